@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+const shared = {
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+  setupFiles: ['packages/contract/test/seed-properties.ts'],
+};
+const api = { ...shared, include: ['apps/server/test/**/*.test.ts'] };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...shared, name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
+      { test: { ...api, name: 'sqlite', env: { TEST_DATABASE_URL: '' } } },
+      ...(process.env.TEST_DATABASE_URL ? [{ test: { ...api, name: 'postgres' } }] : []),
+    ],
+  },
+});

@@ -1,0 +1,44 @@
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** Text lengths, in characters as a person counts them. */
+export const LENGTHS = {
+  password: { min: 8, max: 128 },
+  displayName: { min: 3, max: 30 },
+  name: { min: 1, max: 80 },
+  address: { min: 1, max: 200 },
+  description: { min: 0, max: 1000 },
+  note: { min: 0, max: 140 },
+  review: { min: 10, max: 1000 },
+  reply: { min: 1, max: 1000 },
+  broadcastTitle: { min: 1, max: 60 },
+  broadcastBody: { min: 1, max: 200 },
+  search: { min: 1, max: 200 },
+} as const satisfies Record<string, Range>;
+
+export const LIMITS = {
+  radiusKm: { min: 1, max: 25, default: 5 },
+  pageSize: { min: 1, max: 200, default: 50 },
+  awardPoints: { min: 1, max: 100 },
+  rewardCost: { min: 1, max: 100_000 },
+  stars: { min: 1, max: 5 },
+  reviewsToRank: 3,
+  awardsPerDay: 3,
+  broadcastsPerDay: 2,
+  undoMs: 10 * MINUTE_MS,
+  redemptionMs: 30 * MINUTE_MS,
+  tokenIdleMs: 90 * DAY_MS,
+  intervalsPerDay: 6,
+  photosPerVenue: 20,
+  productsPerVenue: 100,
+  rewardsPerVenue: 50,
+  jsonBodyBytes: 64 * 1024,
+  photoBytes: 5 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoLongSide: 1600,
+} as const;

@@ -1,0 +1,57 @@
+import { DAY_MS, MINUTE_MS } from './limits';
+
+export const DAY_MINUTES = 24 * 60;
+export const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+const THURSDAY = 4;
+
+interface ZoneClock {
+  format: Intl.DateTimeFormat;
+  minute: number;
+  localMs: number;
+}
+
+// Making and running a formatter is slow, and nearly every caller asks about the present minute.
+const clocks = new Map<string, ZoneClock>();
+
+function clockOf(timeZone: string): ZoneClock {
+  let clock = clocks.get(timeZone);
+  if (!clock) {
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    clock = { format, minute: NaN, localMs: 0 };
+    clocks.set(timeZone, clock);
+  }
+  return clock;
+}
+
+/** What a wall clock in the zone shows, to the minute, as if it were a UTC time. */
+function wallClockMs(timeZone: string, now: number): number {
+  const clock = clockOf(timeZone);
+  const minute = Math.floor(now / MINUTE_MS);
+  if (clock.minute !== minute) {
+    // Read from the text, since Hermes on iOS splits formatToParts in its own way.
+    const numbers = (clock.format.format(now).match(/\d+/g) ?? []).map(Number);
+    const [month = 1, day = 1, year = 1970, hours = 0, minutes = 0] = numbers;
+    clock.localMs = Date.UTC(year, month - 1, day, hours % 24, minutes);
+    clock.minute = minute;
+  }
+  return clock.localMs;
+}
+
+/** The calendar day in the zone, counted from 1970. */
+export function localDay(timeZone: string, now: number): number {
+  return Math.floor(wallClockMs(timeZone, now) / DAY_MS);
+}
+
+/** Minutes since Sunday 00:00 in the zone. */
+export function minuteOfWeek(timeZone: string, now: number): number {
+  return (wallClockMs(timeZone, now) / MINUTE_MS + THURSDAY * DAY_MINUTES) % WEEK_MINUTES;
+}

@@ -1,0 +1,21 @@
+// Its own entry point, so that the phone metadata loads only with the screens that need it.
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+} from 'libphonenumber-js';
+import type { Checked, ProblemKey } from './problems';
+
+const LENGTH_PROBLEMS: Record<string, ProblemKey> = {
+  TOO_SHORT: 'phone_short',
+  TOO_LONG: 'phone_long',
+};
+
+/** Reads a number as dialled in the country (ISO 3166-1 alpha-2), and gives it in E.164. */
+export function readPhone(typed: string, country: string | null): Checked<string> {
+  const defaultCountry = country !== null && isSupportedCountry(country) ? country : undefined;
+  const number = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
+  if (number?.isValid()) return { ok: true, value: number.number };
+  const fault = validatePhoneNumberLength(typed, defaultCountry) ?? '';
+  return { ok: false, problems: { phone: { key: LENGTH_PROBLEMS[fault] ?? 'phone_invalid' } } };
+}

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { normalizeCode } from '../codes';
+import type { LatLon } from '../distance';
+import { LIMITS, type Range } from '../limits';
+import { failsWith } from '../problems';
+import { CATEGORIES, FEATURES } from '../tags';
+import { countCharacters } from '../text';
+
+// PostgreSQL refuses NUL, and half a surrogate pair has no UTF-8 form.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+// The longest emoji takes 15 code units. The bound stops one letter from carrying thousands of accents.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+export const storableText = z
+  .string()
+  .refine((text) => !UNSTORABLE.test(text), failsWith('unreadable'));
+
+/** Text of a length that is counted as a person counts it. */
+export function countedText({ min, max }: Range, base = storableText): z.ZodString {
+  const tooShort = min === 1 ? failsWith('required') : failsWith('too_short', { limit: min });
+  const fits = (text: string): boolean =>
+    text.length <= max ||
+    (text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= max);
+  return base
+    .refine((text) => min === 0 || countCharacters(text) >= min, tooShort)
+    .refine(fits, failsWith('too_long', { limit: max }))
+    .meta({ description: `${min} to ${max} characters` });
+}
+
+export function trimmedText(length: Range): z.ZodString {
+  return countedText(length, storableText.trim());
+}
+
+/** Absent, null and blank all read as null. */
+export function optionalText(length: Range): z.ZodType<string | null, string | null | undefined> {
+  return trimmedText({ ...length, min: 0 })
+    .nullish()
+    .transform((text) => text || null);
+}
+
+export function wholeNumber({ min, max }: Range): z.ZodInt {
+  return z.int().min(min).max(max);
+}
+
+export const idSchema = storableText.min(1).max(200);
+export const timestampSchema = z.int().meta({ description: 'Milliseconds since 1970' });
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const typedCodeSchema = storableText
+  .max(100)
+  .overwrite(normalizeCode)
+  .refine((code) => code !== '', failsWith('required'));
+
+function tagList<const Name extends string>(
+  names: readonly Name[],
+): z.ZodArray<z.ZodEnum<{ [Key in Name]: Key }>> {
+  return z.array(z.enum(names)).overwrite((tags) => [...new Set(tags)]);
+}
+
+export const categoriesSchema = tagList(CATEGORIES);
+export const featuresSchema = tagList(FEATURES);
+
+// Number('') is 0 and Number('0x10') is 16, so only plain decimals are converted.
+function readDecimal(value: unknown): unknown {
+  const isDecimal =
+    typeof value === 'string' && /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i.test(value);
+  return isDecimal ? Number(value) : value;
+}
+
+function readCommaList(value: unknown): string[] {
+  return String(value)
+    .split(',')
+    .map((item) => item.trim().toLowerCase())
+    .filter((item) => item !== '');
+}
+
+export function queryNumber<Schema extends z.ZodType<number>>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>> {
+  return z.preprocess(readDecimal, schema);
+}
+
+export function queryList<Item>(schema: z.ZodType<Item[]>): z.ZodType<Item[]> {
+  return z.preprocess(readCommaList, schema).default([]).meta({ description: 'Comma-separated' });
+}
+
+const latLonPair = z.tuple([latitudeSchema, longitudeSchema]);
+
+export const queryPoint: z.ZodType<LatLon, string> = z
+  .string()
+  .meta({ description: 'latitude,longitude' })
+  .transform((text, context) => {
+    const pair = latLonPair.safeParse(text.split(',').map(readDecimal));
+    if (pair.success) return { lat: pair.data[0], lon: pair.data[1] };
+    context.addIssue({ code: 'custom', ...failsWith('point') });
+    return z.NEVER;
+  });
+
+export const pageQuerySchema = z.object({
+  limit: queryNumber(wholeNumber(LIMITS.pageSize)).default(LIMITS.pageSize.default),
+  cursor: idSchema.optional(),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const nextCursorSchema = z.string().nullable();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const noContentSchema = z.undefined();

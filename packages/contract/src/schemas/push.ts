@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { inboxMessageSchema } from './broadcasts';
+import { idSchema } from './fields';
+import { transactionSchema } from './points';
+import { redemptionSchema } from './rewards';
+
+/** How long the server holds `GET /push` open when it has nothing to say. */
+export const PUSH_WAIT_MS = 25_000;
+
+export const pushQuerySchema = z.object({
+  /** Without one, the answer comes at once with no events and the cursor to start from. */
+  cursor: idSchema.optional(),
+});
+
+export const pushEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('transaction'), transaction: transactionSchema }),
+  /** A merchant confirmed it. Expiry and cancelling come as a `refund` transaction. */
+  z.object({ type: z.literal('redemption'), redemption: redemptionSchema }),
+  z.object({ type: z.literal('message'), message: inboxMessageSchema }),
+]);
+export type PushEvent = z.output<typeof pushEventSchema>;
+
+export const pushBatchSchema = z.object({ events: z.array(pushEventSchema), cursor: z.string() });
+export type PushBatch = z.output<typeof pushBatchSchema>;

@@ -1,0 +1,4 @@
+export { buildRegion, MONTEVIDEO } from './build-region';
+export { countryAt } from './country';
+export { openRegion, type Region } from './region';
+export { RegionError } from './region-error';

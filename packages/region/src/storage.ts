@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { regionSchema, type RegionInfo } from '@breakfast/contract';
+import { z } from 'zod';
+import { RegionError } from './region-error';
+
+/** Raise it whenever a file's layout changes. */
+const FORMAT = 1;
+const MANIFEST = 'region.json';
+const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
+
+export const REGION_FILES = {
+  tiles: 'region.pmtiles',
+  businesses: 'businesses.json',
+} as const;
+export type RegionPart = keyof typeof REGION_FILES;
+
+const manifestSchema = z.object({
+  format: z.literal(FORMAT),
+  folder: z.string().regex(BUILD_FOLDER),
+  info: regionSchema,
+});
+export type Manifest = z.output<typeof manifestSchema>;
+
+/** Each build has a folder of its own, and one rename of the manifest makes it the current one. */
+export async function saveRegion(
+  directory: string,
+  info: RegionInfo,
+  parts: Record<RegionPart, Uint8Array | string>,
+): Promise<void> {
+  const folder = `build-${randomUUID()}`;
+  const manifest: Manifest = { format: FORMAT, folder, info };
+  const write = (name: string, data: Uint8Array | string): Promise<void> =>
+    writeFile(join(directory, folder, name), data, { flush: true });
+  const remove = (name: string): Promise<void> =>
+    rm(join(directory, name), { recursive: true, force: true });
+
+  await mkdir(join(directory, folder), { recursive: true });
+  try {
+    for (const [part, data] of Object.entries(parts)) {
+      await write(REGION_FILES[part as RegionPart], data);
+    }
+    await write(MANIFEST, JSON.stringify(manifest));
+    await rename(join(directory, folder, MANIFEST), join(directory, MANIFEST));
+  } catch (error) {
+    await remove(folder);
+    throw error;
+  }
+  for (const name of await readdir(directory)) {
+    if (name !== folder && BUILD_FOLDER.test(name)) await remove(name);
+  }
+}
+
+export function readManifest(directory: string): Manifest | null {
+  try {
+    return manifestSchema.parse(JSON.parse(readFileSync(join(directory, MANIFEST), 'utf8')));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw new RegionError(
+      `The region in ${directory} is damaged or from another release. Build it again with the "region" command.`,
+      { cause: error },
+    );
+  }
+}

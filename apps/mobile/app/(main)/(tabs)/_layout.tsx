@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
+import { TabScene } from '@/components/navigation/TabScene';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    />
+  );
+}

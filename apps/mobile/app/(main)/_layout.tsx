@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { STACK_OPTIONS } from '@/components/navigation/stack-options';
+import { profileRead } from '@/lib/api/accounts';
+import { useRead } from '@/lib/read';
+import { forgetLink } from '@/lib/wanted-link';
+import { updateUser } from '@/stores/session';
+
+/** Every screen in this folder is behind the sign-in. */
+export default function SignedInLayout(): ReactNode {
+  // The account can change on another device, or in the operator's console.
+  const { data: user } = useRead(profileRead);
+  useEffect(() => {
+    if (user) updateUser(user);
+  }, [user]);
+  useEffect(forgetLink, []);
+
+  return <Stack screenOptions={STACK_OPTIONS} />;
+}

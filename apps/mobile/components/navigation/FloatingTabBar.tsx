@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { Tap } from '@/components/shared/Tap';
+import { SHADOWS, TEXT_SIZES } from '@/lib/theme';
+import { useMode } from '@/stores/session';
+import { MODE_TABS, TAB_ICONS, type TabName } from './tabs';
+
+const BAR_HEIGHT = 64;
+const BAR_MARGIN = 12;
+const BUTTON_RISE = 20;
+export const TAB_BAR_HEIGHT = BAR_MARGIN + BAR_HEIGHT + BUTTON_RISE;
+
+interface TabButtonProps {
+  name: TabName;
+  isRaised: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, isRaised, isSelected, onPress }: TabButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const tone = isSelected ? 'action' : 'muted';
+  const [fontSize, lineHeight] = TEXT_SIZES.xs;
+  return (
+    <Tap
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="grow basis-11 items-center justify-end gap-1 rounded-md pb-2.5"
+      style={{ height: BAR_HEIGHT + (isRaised ? BUTTON_RISE : 0), marginTop: isRaised ? -BUTTON_RISE : 0 }}
+    >
+      {isRaised ? (
+        <View className="-mb-0.5 size-[58px] items-center justify-center rounded-full border-4 border-white bg-roast-40" style={SHADOWS.card}>
+          <Icon name={TAB_ICONS[name]} size={24} tone="inverse" />
+        </View>
+      ) : (
+        <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
+      )}
+      {/* As in the platforms' own tab bars, labels keep their size: five have to fit in a row. */}
+      <AppText variant={isSelected ? 'tinyStrong' : 'tiny'} tone={tone} allowFontScaling={false} style={{ fontSize, lineHeight }} className="web:whitespace-nowrap">
+        {t(`common.tabs.${name}`)}
+      </AppText>
+    </Tap>
+  );
+}
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { all, raised } = MODE_TABS[useMode()];
+  return (
+    <View role="navigation" aria-label={t('common.tabs.label')} className="absolute inset-x-3" style={{ bottom: insets.bottom + BAR_MARGIN }}>
+      <View role="tablist" className="flex-row items-end rounded-xl bg-white px-1" style={SHADOWS.float}>
+        {all
+          .filter((name) => state.routeNames.includes(name))
+          .map((name) => (
+            <TabButton
+              key={name}
+              name={name}
+              isRaised={name === raised}
+              isSelected={name === state.routes[state.index]?.name}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SHADOWS } from '@/lib/theme';
+import { useBottomClearance } from './clearance';
+import { OfflineBanner } from './OfflineBanner';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useDocumentTitle } from './use-document-title';
+
+interface PageProps extends PageHeaderProps {
+  children: ReactNode;
+  /** The screen's main action, pinned above the keyboard. */
+  footer?: ReactNode;
+  /** False gives the children the whole body with no padding, for a PagedList, a map or a camera. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Replaces the standard header. It must hold the heading of level 1 and clear the status bar. */
+  header?: ReactNode;
+}
+
+/** The frame of every screen. */
+export function Page({ children, footer, scroll = true, scrollRef, header, ...headerProps }: PageProps): ReactNode {
+  const clearance = useBottomClearance();
+  useDocumentTitle(headerProps.title);
+  return (
+    <View role="main" className="flex-1 bg-oat-98">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header === undefined ? <PageHeader {...headerProps} /> : header}
+        <OfflineBanner />
+        {scroll ? (
+          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+            <View className="grow gap-3 p-4" style={{ marginBottom: footer ? 0 : clearance }}>
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && (
+          <View className="gap-2 bg-white px-4 pt-3" style={[SHADOWS.float, { paddingBottom: 12 + clearance }]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Href } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/go-back';
+import { SHADOWS } from '@/lib/theme';
+import { AppText } from './AppText';
+import { TabBarHeight } from './clearance';
+import { IconButton } from './IconButton';
+
+export interface PageHeaderProps {
+  title: string;
+  /** By default none on a tab and `back` elsewhere. */
+  leading?: 'back' | 'close' | 'none';
+  /** Where the button leads when no screen lies behind this one. */
+  backTo?: Href;
+  /** Replaces going back, as between the steps of a form. */
+  onBack?: () => void;
+  /** IconButtons at the right. */
+  actions?: ReactNode;
+  /** Stays under the title, edge to edge: a search box, chips, steps. */
+  underTitle?: ReactNode;
+}
+
+export function PageHeader({ title, leading, backTo, onBack, actions, underTitle }: PageHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const button = leading ?? (use(TabBarHeight) > 0 ? 'none' : 'back');
+  return (
+    <View className="z-10 bg-white" style={[SHADOWS.card, { paddingTop: top }]}>
+      <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-3">
+        {button !== 'none' && (
+          <IconButton
+            icon={button === 'back' ? 'arrow-left' : 'x'}
+            label={t(`common.${button}`)}
+            onPress={onBack ?? (() => goBack(backTo))}
+          />
+        )}
+        <AppText variant="title" level={1} numberOfLines={2} maxFontSizeMultiplier={1.5} className={`flex-1 pt-0.5 ${button === 'none' ? '' : 'text-center'}`}>
+          {title}
+        </AppText>
+        <View className={`flex-row justify-end gap-2 ${button === 'none' ? '' : 'min-w-11'}`}>{actions}</View>
+      </View>
+      {underTitle}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, PanResponder, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH } from '@/lib/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const RISE = 80;
+const DRAG_TO_CLOSE = 80;
+
+interface SheetProps {
+  /** The children exist only while it is visible. A sheet may also be mounted just when needed. */
+  visible?: boolean;
+  title: string;
+  /** Called by the close button, the backdrop, a drag down, Escape and Android's back. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** Pinned under the scrolling children. */
+  footer?: ReactNode;
+}
+
+function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [drop] = useState(() => new Animated.Value(RISE));
+  const settle = useMemo(
+    () => Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }),
+    [drop],
+  );
+  useEffect(() => settle.start(), [settle]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy > 6,
+        onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(0, dy)),
+        onPanResponderEnd: (_, { dy }) => {
+          settle.start();
+          if (dy > DRAG_TO_CLOSE) onClose();
+        },
+      }),
+    [drop, settle, onClose],
+  );
+
+  return (
+    <Animated.View
+      style={{ zIndex: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, marginTop: insets.top + 24, transform: [{ translateY: drop }] }}
+    >
+      <View onAccessibilityEscape={onClose} className="shrink rounded-t-xl bg-white" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View {...drag.panHandlers} className="px-4 pt-2">
+          <View className="h-1 w-10 self-center rounded-full bg-oat-80" />
+          <View className="flex-row items-center gap-3 py-1">
+            <AppText variant="title" level={2} maxFontSizeMultiplier={1.5} className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </View>
+        </View>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-4 py-2">{children}</View>
+        </ScrollView>
+        {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet. The Modal under it holds the focus, and returns it on closing. */
+export function Sheet({ visible = true, ...panel }: SheetProps): ReactNode {
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={panel.title} onRequestClose={panel.onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 items-center justify-end">
+          <Panel {...panel} />
+          <Pressable aria-hidden tabIndex={-1} onPress={panel.onClose} className="absolute inset-0 bg-oat-10/50" />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

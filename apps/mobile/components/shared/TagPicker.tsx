@@ -1,0 +1,50 @@
+import { CATEGORIES, FEATURES, type Category, type Feature, type Tag } from '@breakfast/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from './Card';
+import { CheckRow } from './CheckRow';
+import { FieldError } from './FieldError';
+import { SectionHeading } from './SectionHeading';
+
+interface PickerProps<Name extends Tag> {
+  chosen: readonly Name[];
+  onChange: (chosen: Name[]) => void;
+  /** How many venues each tag would find. */
+  counts?: Partial<Record<Tag, number>>;
+  error?: string;
+}
+
+const GROUP_ICONS = { categories: 'coffee', features: 'sun' } as const;
+
+function TagGroup<Name extends Tag>({ group, tags, chosen, onChange, counts, error }: PickerProps<Name> & { group: keyof typeof GROUP_ICONS; tags: readonly Name[] }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`common.${group}`);
+  return (
+    <View role="group" aria-label={title} className="gap-2">
+      <SectionHeading icon={GROUP_ICONS[group]} title={title} />
+      <FieldError message={error} />
+      <Card padding="rows">
+        {tags.map((tag) => (
+          <CheckRow
+            key={tag}
+            label={t(`tags.${tag as Tag}`)}
+            note={counts?.[tag]}
+            checked={chosen.includes(tag)}
+            onChange={(checked) =>
+              onChange(tags.filter((each) => (each === tag ? checked : chosen.includes(each))))
+            }
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+export function CategoryChoices(props: PickerProps<Category>): ReactNode {
+  return <TagGroup group="categories" tags={CATEGORIES} {...props} />;
+}
+
+export function FeatureChoices(props: PickerProps<Feature>): ReactNode {
+  return <TagGroup group="features" tags={FEATURES} {...props} />;
+}

@@ -1,0 +1,86 @@
+import { refusalSchema } from '@breakfast/contract';
+import axios from 'axios';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { isOnline } from '@/lib/connectivity';
+import { ApiError } from './api-error';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+// The exported web app is served by the API's own server.
+const API_URL: string =
+  Platform.OS === 'web' && !__DEV__ ? window.location.origin : Constants.expoConfig?.extra?.apiUrl;
+
+export type Query = Record<string, string | number | boolean | null | undefined>;
+
+export interface RequestOptions {
+  query?: Query;
+  /** JSON, or FormData for an upload. */
+  body?: unknown;
+  signal?: AbortSignal;
+  idempotencyKey?: string;
+  timeoutMs?: number;
+  /** Gets the share of the body that has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+interface SessionLink {
+  token: () => string | null;
+  onExpired: () => void;
+}
+
+let session: SessionLink | undefined;
+
+/** The session store calls this once, since lib/ cannot import it. */
+export function linkSession(link: SessionLink): void {
+  session = link;
+}
+
+/** The full address of a path that the server gave, such as a photo's. */
+export function absoluteUrl(path: string): string {
+  return API_URL.replace(/\/$/, '') + path;
+}
+
+function failureOf(error: unknown): unknown {
+  if (!axios.isAxiosError(error) || axios.isCancel(error)) return error;
+  const { response } = error;
+  const body = refusalSchema.safeParse(response?.data).data;
+  // A fault of the server or of a proxy can come after the write was committed.
+  const isRefused = response !== undefined && response.status < 500;
+  return new ApiError(isRefused ? 'refusal' : 'no_answer', body);
+}
+
+/** Calls the API. Fails with an ApiError, unless it was cancelled. */
+export async function request<Answer = void>(
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+  path: string,
+  { query, body, signal, idempotencyKey, timeoutMs, onProgress }: RequestOptions = {},
+): Promise<Answer> {
+  if (!isOnline()) throw new ApiError('no_connection');
+  const token = session?.token();
+  const isUpload = body instanceof FormData;
+  try {
+    const response = await axios.request<Answer>({
+      method,
+      url: absoluteUrl(path),
+      params: query,
+      data: method === 'GET' ? undefined : (body ?? {}),
+      signal,
+      timeout: timeoutMs ?? (isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
+      headers: {
+        Authorization: token ? `Bearer ${token}` : undefined,
+        'Idempotency-Key': idempotencyKey,
+        ...(isUpload && { 'Content-Type': 'multipart/form-data' }),
+      },
+      onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
+    });
+    return response.data;
+  } catch (error) {
+    const failure = failureOf(error);
+    const isExpired = failure instanceof ApiError && failure.code === 'not_signed_in';
+    // A late answer to an earlier session must not end the present one.
+    if (isExpired && token && token === session?.token()) session.onExpired();
+    throw failure;
+  }
+}

@@ -1,0 +1,22 @@
+import type { FieldProblems, RefusalCode } from '@breakfast/contract';
+import { t } from 'i18next';
+import { ApiError } from '@/lib/api/api-error';
+
+export type RefusalTexts = Partial<Record<RefusalCode, string>>;
+
+/** Why a read or write failed, in the user's language. */
+export function failureText(error: unknown, ownTexts: RefusalTexts = {}): string {
+  if (!(error instanceof ApiError)) return t('common.unexpected');
+  if (error.code) return ownTexts[error.code] ?? t(`refusals.${error.code}`);
+  if (error.kind === 'no_connection') return t('common.offline');
+  return t(error.kind === 'no_answer' ? 'common.noAnswer' : 'common.unexpected');
+}
+
+export function problemTexts(problems: FieldProblems): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(problems).map(([name, { key, values }]) => [
+      name,
+      t(`problems.${key}`, { replace: values }),
+    ]),
+  );
+}

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { isRefusal } from './api/api-error';
+
+/** Raise this when a saved answer changes shape. Older answers are then fetched again. */
+const SAVED_VERSION = '1';
+
+// Android reads at most 2 MB from one storage entry.
+const MAX_SAVED_READS = 30;
+
+export const readCache = new QueryClient({
+  defaultOptions: {
+    queries: { retry: (failures, error) => failures < 1 && !isRefusal(error) },
+    // A write is never queued for later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+function firstPage(data: unknown): InfiniteData<unknown> {
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
+/** Keeps the newest reads, and of each its last good answer. */
+function serialize(saved: PersistedClient): string {
+  const queries = [...saved.clientState.queries]
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .slice(0, MAX_SAVED_READS)
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: query.meta?.paged ? firstPage(state.data) : state.data,
+        status: 'success',
+        error: null,
+      },
+    }));
+  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+}
+
+export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'breakfast.reads',
+    throttleTime: 250,
+    serialize,
+  }),
+  buster: SAVED_VERSION,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) =>
+      meta?.saved === true && state.data !== undefined && !isRefusal(state.error),
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+};

@@ -1,0 +1,99 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { request, type Query } from './api/client';
+import { readCache } from './read-cache';
+
+/** Describes a GET. Its path and query are also its key in the cache. */
+export interface Read<Answer> {
+  path: string;
+  query?: Query;
+  /** Keeps the answer on the phone, to show it offline and at the next start. */
+  saved?: boolean;
+  /** How long an answer needs no new request. By default it is shown and asked for again. */
+  freshMs?: number;
+  /** Never set: it only carries the answer's type. */
+  answer?: Answer;
+}
+
+interface ReadOptions {
+  /** False waits, for instance for a position. */
+  enabled?: boolean;
+  /** Shows the last answer while one for a new query loads. */
+  keepPrevious?: boolean;
+}
+
+export type PagedResult<Page> = UseInfiniteQueryResult<Page[]>;
+
+function pathKey(path: string): string[] {
+  return path.split('/').filter(Boolean);
+}
+
+function keyOf({ path, query = {} }: Read<unknown>, paged = false): QueryKey {
+  return [...pathKey(path), { query, paged }];
+}
+
+interface CacheOptions {
+  queryKey: QueryKey;
+  meta: Record<string, unknown>;
+  staleTime?: number;
+  gcTime?: number;
+}
+
+function cacheOptions(read: Read<unknown>, paged: boolean): CacheOptions {
+  return {
+    queryKey: keyOf(read, paged),
+    meta: { saved: read.saved, paged },
+    staleTime: read.freshMs,
+    gcTime: read.saved ? Infinity : undefined,
+  };
+}
+
+export function useRead<Answer>(
+  read: Read<Answer>,
+  { enabled = true, keepPrevious }: ReadOptions = {},
+): UseQueryResult<Answer> {
+  return useQuery<Answer>({
+    ...cacheOptions(read, false),
+    queryFn: ({ signal }) => request('GET', read.path, { query: read.query, signal }),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+function pagesOf<Page>({ pages }: { pages: Page[] }): Page[] {
+  return pages;
+}
+
+/** Reads a list that the API gives in pages. Its `data` is the pages loaded so far. */
+export function usePagedRead<Page extends { next: string | null }>(
+  read: Read<Page>,
+  { enabled = true, keepPrevious }: ReadOptions = {},
+): PagedResult<Page> {
+  return useInfiniteQuery<Page, Error, Page[], QueryKey, string | null>({
+    ...cacheOptions(read, true),
+    queryFn: ({ signal, pageParam }) =>
+      request('GET', read.path, { query: { ...read.query, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: pagesOf,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** Loads again every read at or under these paths: '/venues' covers '/venues/7/rewards'. */
+export async function refreshReads(...paths: string[]): Promise<void> {
+  await Promise.all(paths.map((path) => readCache.invalidateQueries({ queryKey: pathKey(path) })));
+}
+
+/** Stores what a write answered as the answer of a read without pages. */
+export function putAnswer<Answer>(read: Read<Answer>, answer: Answer): void {
+  void readCache.cancelQueries({ queryKey: keyOf(read) });
+  readCache.setQueryData(keyOf(read), answer);
+}

@@ -1,0 +1,111 @@
+import type { Session, User } from '@breakfast/contract';
+import { t, type ParseKeys } from 'i18next';
+import { useState } from 'react';
+import { closeSession, profileRead } from '@/lib/api/accounts';
+import { linkSession } from '@/lib/api/client';
+import { putAnswer } from '@/lib/read';
+import { readCache, savedReads } from '@/lib/read-cache';
+import { clearAccountStores, createSavedStore } from './saved-store';
+import { showToast } from './toast';
+
+export type Mode = 'customer' | 'merchant';
+
+interface SessionState {
+  token: string | null;
+  user: User | null;
+  mode: Mode;
+  /** Kept until its owner says that it is saved, since the server never gives it again. */
+  recoveryCode: string | null;
+  needsPreferences: boolean;
+  signOutWarnings: Record<string, ParseKeys | null>;
+}
+
+export const useSession = createSavedStore<SessionState>({
+  name: 'session',
+  version: 1,
+  initial: {
+    token: null,
+    user: null,
+    mode: 'customer',
+    recoveryCode: null,
+    needsPreferences: false,
+    signOutWarnings: {},
+  },
+});
+
+type Stage = 'signed-out' | 'recovery-code' | 'name' | 'preferences' | 'ready';
+
+/** How far the person is on the way into the app. */
+export function useStage(): Stage {
+  return useSession(({ user, recoveryCode, needsPreferences }) => {
+    if (!user) return 'signed-out';
+    if (recoveryCode) return 'recovery-code';
+    if (user.displayName === null) return 'name';
+    return needsPreferences ? 'preferences' : 'ready';
+  });
+}
+
+/** The signed-in person, for screens behind the sign-in. */
+export function useUser(): User {
+  const user = useSession((session) => session.user);
+  // A screen may render once more after a sign-out, before the router removes it.
+  const [userAtMount] = useState(user);
+  const known = user ?? userAtMount;
+  if (!known) throw new Error('useUser() needs a screen behind the sign-in.');
+  return known;
+}
+
+/** Only an account that owns a venue is ever in merchant mode. */
+export function useMode(): Mode {
+  return useSession(({ user, mode }) => (user?.venueId ? mode : 'customer'));
+}
+
+export function setMode(mode: Mode): void {
+  useSession.setState({ mode });
+}
+
+export function startSession({ token, user, recoveryCode }: Session & { recoveryCode?: string }): void {
+  useSession.setState({
+    token,
+    user,
+    recoveryCode: recoveryCode ?? null,
+    needsPreferences: user.displayName === null,
+  });
+}
+
+/** Records a change to the account that the server has confirmed. */
+export function updateUser(changes: Partial<User>): void {
+  const current = useSession.getState().user;
+  if (!current || (changes.id && changes.id !== current.id)) return;
+  const user = { ...current, ...changes };
+  useSession.setState({ user });
+  putAnswer(profileRead, user);
+}
+
+/** Makes the sign-out question carry a text, until it is set to null again. */
+export function setSignOutWarning(topic: string, warning: ParseKeys | null): void {
+  useSession.setState(({ signOutWarnings }) => ({
+    signOutWarnings: { ...signOutWarnings, [topic]: warning },
+  }));
+}
+
+/** Clears the account from this phone, in storage and in memory. */
+export async function forgetAccount(): Promise<void> {
+  const cleared = clearAccountStores();
+  readCache.clear();
+  await Promise.all([cleared, savedReads.persister.removeClient()]);
+}
+
+export async function signOut(): Promise<void> {
+  // Offline, the phone still forgets the token, which then lapses unused on the server.
+  await closeSession().catch(() => undefined);
+  await forgetAccount();
+}
+
+linkSession({
+  token: () => useSession.getState().token,
+  onExpired: () => {
+    void forgetAccount();
+    showToast({ message: t('account.signIn.expired'), icon: 'log-out' });
+  },
+});

@@ -1,0 +1,32 @@
+import type { Config } from 'tailwindcss';
+import defaults from 'tailwindcss/defaultTheme';
+import { COLORS, COLUMN_WIDTH, FONTS, RADII, TEXT_SIZES } from './lib/theme';
+
+function mapValues<From, To>(
+  table: Record<string, From>,
+  convert: (value: From) => To,
+): Record<string, To> {
+  return Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value)]));
+}
+
+const rem = (pixels: number): string => `${pixels / 16}rem`;
+
+// Text is in rem and space in px, so that a larger text setting leaves room for the text.
+export default {
+  content: ['./{app,components}/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...COLORS, transparent: 'transparent' },
+    spacing: mapValues(defaults.spacing, (size) =>
+      size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+    ),
+    borderRadius: { none: '0px', full: '9999px', ...mapValues(RADII, (radius) => `${radius}px`) },
+    fontSize: mapValues(TEXT_SIZES, ([size, line]): [string, string] => [rem(size), rem(line)]),
+    extend: {
+      fontFamily: mapValues(FONTS, (family) => [family]),
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+    },
+  },
+} satisfies Config;

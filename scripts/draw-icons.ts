@@ -17,6 +17,11 @@ const ICONS = [
 
 for (const { name, size, share, fill, radius } of ICONS) {
   const ground = `<svg width="${size}" height="${size}"><rect width="100%" height="100%" rx="${radius}%" fill="${fill}"/></svg>`;
-  const mark = await sharp(asset('mark.svg'), { density: 900 }).resize(Math.round(size * share)).toBuffer();
-  await sharp(Buffer.from(ground)).composite([{ input: mark }]).png({ palette: true }).toFile(asset(name));
+  const mark = await sharp(asset('mark.svg'), { density: 900 })
+    .resize(Math.round(size * share))
+    .toBuffer();
+  await sharp(Buffer.from(ground))
+    .composite([{ input: mark }])
+    .png({ palette: true })
+    .toFile(asset(name));
 }

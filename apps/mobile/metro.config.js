@@ -8,7 +8,8 @@ config.resolver.assetExts.push('pmtiles', 'pbf', 'wasm');
 // Large and never used: the router's symbol fonts, and zod's messages in every language.
 function isUnused(name, importer) {
   return (
-    name === 'expo-symbols' || (/\/locales\/index\.c?js$/.test(name) && /[\\/]zod[\\/]/.test(importer))
+    name === 'expo-symbols' ||
+    (/\/locales\/index\.c?js$/.test(name) && /[\\/]zod[\\/]/.test(importer))
   );
 }
 

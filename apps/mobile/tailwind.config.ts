@@ -19,7 +19,7 @@ export default {
   darkMode: 'class',
   theme: {
     colors: { ...COLORS, transparent: 'transparent' },
-    spacing: mapValues(defaults.spacing, (size) =>
+    spacing: mapValues(defaults.spacing as Record<string, string>, (size) =>
       size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
     ),
     borderRadius: { none: '0px', full: '9999px', ...mapValues(RADII, (radius) => `${radius}px`) },

@@ -11,7 +11,11 @@ export default function NotFoundPage(): ReactNode {
   useEffect(forgetLink, []);
   return (
     <Page title={t('common.notFound.title')}>
-      <BlankState icon="coffee" title={t('common.notFound.heading')} message={t('common.notFound.message')}>
+      <BlankState
+        icon="coffee"
+        title={t('common.notFound.heading')}
+        message={t('common.notFound.message')}
+      >
         <Button label={t('common.notFound.home')} onPress={() => router.replace('/')} />
       </BlankState>
     </Page>

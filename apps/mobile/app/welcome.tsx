@@ -12,7 +12,12 @@ export default function WelcomePage(): ReactNode {
     case 'name':
       return <NameStep />;
     case 'preferences':
-      return <PreferencesForm isFirstTime onSaved={() => useSession.setState({ needsPreferences: false })} />;
+      return (
+        <PreferencesForm
+          isFirstTime
+          onSaved={() => useSession.setState({ needsPreferences: false })}
+        />
+      );
     default:
       return null;
   }

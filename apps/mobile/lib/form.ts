@@ -7,10 +7,15 @@ import { failureText, problemTexts } from './i18n/failure-text';
 import { useWrite, type WriteOptions, type WriteStatus } from './write';
 
 type Name<Values> = keyof Values & string;
-type TextName<Values> = { [Key in Name<Values>]: Values[Key] extends string ? Key : never }[Name<Values>];
+type TextName<Values> = {
+  [Key in Name<Values>]: Values[Key] extends string ? Key : never;
+}[Name<Values>];
 type FieldErrors = Partial<Record<string, string>>;
 
-interface FormOptions<Values, Schema extends z.ZodType, Answer> extends WriteOptions<z.output<Schema>, Answer> {
+interface FormOptions<Values, Schema extends z.ZodType, Answer> extends WriteOptions<
+  z.output<Schema>,
+  Answer
+> {
   /** The contract's schema for the request, whose field names the values share. */
   schema: Schema;
   initial: Values;
@@ -67,7 +72,9 @@ export function useForm<Values extends object, Schema extends z.ZodType, Answer>
   function fieldErrorsOf(error: Error | null): FieldErrors {
     if (!(error instanceof ApiError) || !error.code) return {};
     const name = refusalFields[error.code];
-    return name ? { [name]: failureText(error, options.refusalTexts) } : problemTexts(error.problems);
+    return name
+      ? { [name]: failureText(error, options.refusalTexts) }
+      : problemTexts(error.problems);
   }
 
   const write = useWrite<z.output<Schema>, Answer>({

@@ -64,7 +64,11 @@ export function setMode(mode: Mode): void {
   useSession.setState({ mode });
 }
 
-export function startSession({ token, user, recoveryCode }: Session & { recoveryCode?: string }): void {
+export function startSession({
+  token,
+  user,
+  recoveryCode,
+}: Session & { recoveryCode?: string }): void {
   useSession.setState({
     token,
     user,

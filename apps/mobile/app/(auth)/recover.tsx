@@ -25,7 +25,9 @@ export default function RecoverPage(): ReactNode {
     <Page
       title={t('account.recover.title')}
       backTo="/sign-in"
-      footer={<SubmitButton write={form} label={t('account.recover.submit')} onPress={form.submit} />}
+      footer={
+        <SubmitButton write={form} label={t('account.recover.submit')} onPress={form.submit} />
+      }
     >
       <AppText tone="soft">{t('account.recover.intro')}</AppText>
       <Card className="gap-4">
@@ -38,7 +40,11 @@ export default function RecoverPage(): ReactNode {
           autoCorrect={false}
           onSubmitEditing={() => form.focus('password')}
         />
-        <NewPasswordField {...form.field('password')} label={t('account.newPassword')} onSubmitEditing={form.submit} />
+        <NewPasswordField
+          {...form.field('password')}
+          label={t('account.newPassword')}
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </Page>
   );

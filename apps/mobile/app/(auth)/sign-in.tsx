@@ -27,11 +27,28 @@ export default function SignInPage(): ReactNode {
       <BrandHeader />
       <Card className="gap-4">
         <EmailField {...form.field('email')} onSubmitEditing={() => form.focus('password')} />
-        <TextField {...form.field('password')} password label={t('account.password')} autoComplete="current-password" onSubmitEditing={form.submit} />
+        <TextField
+          {...form.field('password')}
+          password
+          label={t('account.password')}
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+        />
         <SubmitButton write={form} label={t('account.signIn.title')} onPress={form.submit} />
-        <Button compact variant="plain" className="-my-2" label={t('account.signIn.forgot')} onPress={() => router.push('/recover')} />
+        <Button
+          compact
+          variant="plain"
+          className="-my-2"
+          label={t('account.signIn.forgot')}
+          onPress={() => router.push('/recover')}
+        />
       </Card>
-      <Button variant="tonal" icon="user-plus" label={t('account.signIn.create')} onPress={() => router.push('/sign-up')} />
+      <Button
+        variant="tonal"
+        icon="user-plus"
+        label={t('account.signIn.create')}
+        onPress={() => router.push('/sign-up')}
+      />
     </Page>
   );
 }

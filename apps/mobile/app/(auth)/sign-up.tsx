@@ -24,12 +24,18 @@ export default function SignUpPage(): ReactNode {
     <Page
       title={t('account.signUp.title')}
       backTo="/sign-in"
-      footer={<SubmitButton write={form} label={t('account.signUp.submit')} onPress={form.submit} />}
+      footer={
+        <SubmitButton write={form} label={t('account.signUp.submit')} onPress={form.submit} />
+      }
     >
       <AppText tone="soft">{t('account.signUp.intro')}</AppText>
       <Card className="gap-4">
         <EmailField {...form.field('email')} onSubmitEditing={() => form.focus('password')} />
-        <NewPasswordField {...form.field('password')} label={t('account.password')} onSubmitEditing={form.submit} />
+        <NewPasswordField
+          {...form.field('password')}
+          label={t('account.password')}
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </Page>
   );

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { STACK_OPTIONS } from '@/components/navigation/stack-options';
 import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
+import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
 import { forgetLink } from '@/lib/wanted-link';
 import { updateUser } from '@/stores/session';
 
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactNode {
     if (user) updateUser(user);
   }, [user]);
   useEffect(forgetLink, []);
+  usePreloadedScreens();
 
   return <Stack screenOptions={STACK_OPTIONS} />;
 }

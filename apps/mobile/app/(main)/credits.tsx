@@ -22,7 +22,11 @@ const SECTIONS = [
     icon: 'type',
     sources: [
       { name: 'Epilogue', terms: 'font', url: 'https://fonts.google.com/specimen/Epilogue' },
-      { name: 'Be Vietnam Pro', terms: 'font', url: 'https://fonts.google.com/specimen/Be+Vietnam+Pro' },
+      {
+        name: 'Be Vietnam Pro',
+        terms: 'font',
+        url: 'https://fonts.google.com/specimen/Be+Vietnam+Pro',
+      },
       { name: 'Noto Sans', terms: 'font', url: 'https://fonts.google.com/noto/specimen/Noto+Sans' },
       { name: 'Feather', terms: 'feather', url: 'https://feathericons.com' },
     ],

@@ -26,9 +26,16 @@ export function AppSettings(): ReactNode {
         label={t('account.language.label')}
         value={language}
         onChange={(choice) => useSettings.setState({ language: choice })}
-        options={LANGUAGE_CHOICES.map((value) => ({ value, label: t(`account.language.${value}`) }))}
+        options={LANGUAGE_CHOICES.map((value) => ({
+          value,
+          label: t(`account.language.${value}`),
+        }))}
       />
-      <ListRow icon="heart" title={t('account.credits.title')} onPress={() => router.push('/credits')} />
+      <ListRow
+        icon="heart"
+        title={t('account.credits.title')}
+        onPress={() => router.push('/credits')}
+      />
     </Card>
   );
 }

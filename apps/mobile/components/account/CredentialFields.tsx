@@ -7,10 +7,26 @@ type FieldProps = Omit<TextFieldProps, 'label'>;
 
 export function EmailField(props: FieldProps): ReactNode {
   const { t } = useTranslation();
-  return <TextField label={t('account.email')} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+  return (
+    <TextField
+      label={t('account.email')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }
 
 export function NewPasswordField(props: TextFieldProps): ReactNode {
   const { t } = useTranslation();
-  return <TextField password autoComplete="new-password" hint={t('account.passwordHint', { min: LENGTHS.password.min })} {...props} />;
+  return (
+    <TextField
+      password
+      autoComplete="new-password"
+      hint={t('account.passwordHint', { min: LENGTHS.password.min })}
+      {...props}
+    />
+  );
 }

@@ -61,7 +61,12 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useNameForm(onClose);
   return (
-    <FormSheet title={t('account.name.change')} form={form} submitLabel={t('common.save')} onClose={onClose}>
+    <FormSheet
+      title={t('account.name.change')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <NameField form={form} />
     </FormSheet>
   );

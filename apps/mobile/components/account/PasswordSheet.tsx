@@ -23,9 +23,23 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <FormSheet title={t('account.changePassword.title')} form={form} submitLabel={t('common.save')} onClose={onClose}>
-      <TextField {...form.field('oldPassword')} password label={t('account.changePassword.current')} autoComplete="current-password" />
-      <NewPasswordField {...form.field('password')} label={t('account.newPassword')} onSubmitEditing={form.submit} />
+    <FormSheet
+      title={t('account.changePassword.title')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        {...form.field('oldPassword')}
+        password
+        label={t('account.changePassword.current')}
+        autoComplete="current-password"
+      />
+      <NewPasswordField
+        {...form.field('password')}
+        label={t('account.newPassword')}
+        onSubmitEditing={form.submit}
+      />
     </FormSheet>
   );
 }

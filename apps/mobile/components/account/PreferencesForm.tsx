@@ -34,11 +34,19 @@ export function PreferencesForm({ isFirstTime = false, onSaved }: PreferencesFor
       title={t('account.preferences.title')}
       leading={isFirstTime ? 'none' : 'back'}
       backTo="/account"
-      footer={<SubmitButton write={form} label={t('account.preferences.submit')} onPress={form.submit} />}
+      footer={
+        <SubmitButton write={form} label={t('account.preferences.submit')} onPress={form.submit} />
+      }
     >
       <AppText tone="soft">{t('account.preferences.intro')}</AppText>
-      <CategoryChoices chosen={form.values.preferredCategories} onChange={(chosen) => form.change({ preferredCategories: chosen })} />
-      <FeatureChoices chosen={form.values.preferredFeatures} onChange={(chosen) => form.change({ preferredFeatures: chosen })} />
+      <CategoryChoices
+        chosen={form.values.preferredCategories}
+        onChange={(chosen) => form.change({ preferredCategories: chosen })}
+      />
+      <FeatureChoices
+        chosen={form.values.preferredFeatures}
+        onChange={(chosen) => form.change({ preferredFeatures: chosen })}
+      />
       <DiscardGuard when={form.isDirty && !isFirstTime} />
     </Page>
   );

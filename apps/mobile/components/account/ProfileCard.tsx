@@ -25,7 +25,11 @@ export function ProfileCard(): ReactNode {
             {t('account.since', { date: dateText(createdAt) })}
           </AppText>
         </View>
-        <IconButton icon="edit-2" label={t('account.name.change')} onPress={() => setRenaming(true)} />
+        <IconButton
+          icon="edit-2"
+          label={t('account.name.change')}
+          onPress={() => setRenaming(true)}
+        />
       </View>
       {venueId !== null && (
         <SegmentedControl

@@ -26,7 +26,12 @@ export function RecoveryCodeStep(): ReactNode {
     <Page
       title={t('account.recoveryCode.title')}
       leading="none"
-      footer={<Button label={t('account.recoveryCode.kept')} onPress={() => useSession.setState({ recoveryCode: null })} />}
+      footer={
+        <Button
+          label={t('account.recoveryCode.kept')}
+          onPress={() => useSession.setState({ recoveryCode: null })}
+        />
+      }
     >
       <AppText tone="soft">{t('account.recoveryCode.intro')}</AppText>
       <Card className="gap-4">

@@ -12,7 +12,11 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
   const isOnline = useIsOnline();
   return (
     <View role="main" className="flex-1 bg-oat-98">
-      <BlankState icon="alert-circle" title={t('common.loadFailed')} message={t(isOnline ? 'common.unexpected' : 'common.offline')}>
+      <BlankState
+        icon="alert-circle"
+        title={t('common.loadFailed')}
+        message={t(isOnline ? 'common.unexpected' : 'common.offline')}
+      >
         <Button
           label={t('common.retry')}
           // React remembers a script that failed, so only a reload fetches it again.

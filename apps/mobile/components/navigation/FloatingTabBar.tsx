@@ -31,17 +31,29 @@ function TabButton({ name, isRaised, isSelected, onPress }: TabButtonProps): Rea
       aria-selected={isSelected}
       onPress={onPress}
       className="grow basis-11 items-center justify-end gap-1 rounded-md pb-2.5"
-      style={{ height: BAR_HEIGHT + (isRaised ? BUTTON_RISE : 0), marginTop: isRaised ? -BUTTON_RISE : 0 }}
+      style={{
+        height: BAR_HEIGHT + (isRaised ? BUTTON_RISE : 0),
+        marginTop: isRaised ? -BUTTON_RISE : 0,
+      }}
     >
       {isRaised ? (
-        <View className="-mb-0.5 size-[58px] items-center justify-center rounded-full border-4 border-white bg-roast-40" style={SHADOWS.card}>
+        <View
+          className="-mb-0.5 size-[58px] items-center justify-center rounded-full border-4 border-white bg-roast-40"
+          style={SHADOWS.card}
+        >
           <Icon name={TAB_ICONS[name]} size={24} tone="inverse" />
         </View>
       ) : (
         <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
       )}
       {/* As in the platforms' own tab bars, labels keep their size: five have to fit in a row. */}
-      <AppText variant={isSelected ? 'tinyStrong' : 'tiny'} tone={tone} allowFontScaling={false} style={{ fontSize, lineHeight }} className="web:whitespace-nowrap">
+      <AppText
+        variant={isSelected ? 'tinyStrong' : 'tiny'}
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight }}
+        className="web:whitespace-nowrap"
+      >
         {t(`common.tabs.${name}`)}
       </AppText>
     </Tap>
@@ -52,8 +64,17 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const { all, raised } = MODE_TABS[useMode()];
   return (
-    <View role="navigation" aria-label={t('common.tabs.label')} className="absolute inset-x-3" style={{ bottom: insets.bottom + BAR_MARGIN }}>
-      <View role="tablist" className="flex-row items-end rounded-xl bg-white px-1" style={SHADOWS.float}>
+    <View
+      role="navigation"
+      aria-label={t('common.tabs.label')}
+      className="absolute inset-x-3"
+      style={{ bottom: insets.bottom + BAR_MARGIN }}
+    >
+      <View
+        role="tablist"
+        className="flex-row items-end rounded-xl bg-white px-1"
+        style={SHADOWS.float}
+      >
         {all
           .filter((name) => state.routeNames.includes(name))
           .map((name) => (

@@ -17,8 +17,16 @@ export const TAB_ICONS = {
 export type TabName = keyof typeof TAB_ICONS;
 
 export const MODE_TABS: Record<Mode, { home: TabName; raised: TabName; all: TabName[] }> = {
-  customer: { home: 'discover', raised: 'my-code', all: ['discover', 'wallet', 'my-code', 'inbox', 'account'] },
-  merchant: { home: 'my-venue', raised: 'scan', all: ['my-venue', 'my-rewards', 'scan', 'messages', 'account'] },
+  customer: {
+    home: 'discover',
+    raised: 'my-code',
+    all: ['discover', 'wallet', 'my-code', 'inbox', 'account'],
+  },
+  merchant: {
+    home: 'my-venue',
+    raised: 'scan',
+    all: ['my-venue', 'my-rewards', 'scan', 'messages', 'account'],
+  },
 };
 
 /** The one mode that a tab belongs to, or null when both have it. */

@@ -22,7 +22,14 @@ interface AppTextProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-export function AppText({ variant = 'body', tone = 'ink', level, className = '', style, ...props }: AppTextProps): ReactNode {
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  className = '',
+  style,
+  ...props
+}: AppTextProps): ReactNode {
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}

@@ -24,7 +24,16 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
   loading?: boolean;
 }
 
-export function Button({ label, variant = 'primary', icon, compact = false, loading = false, className = '', onPress, ...props }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  compact = false,
+  loading = false,
+  className = '',
+  onPress,
+  ...props
+}: ButtonProps): ReactNode {
   const { fill, tone } = props.disabled ? DISABLED : VARIANTS[variant];
   return (
     // A loading button stays enabled, so that it keeps the keyboard focus.

@@ -12,7 +12,13 @@ interface CardProps extends ViewProps {
   onPress?: () => void;
 }
 
-export function Card({ padding = 'normal', className = '', style, onPress, ...props }: CardProps): ReactNode {
+export function Card({
+  padding = 'normal',
+  className = '',
+  style,
+  onPress,
+  ...props
+}: CardProps): ReactNode {
   const look = {
     className: `rounded-lg bg-white ${PADDINGS[padding]} ${className}`,
     style: [SHADOWS.card, style],

@@ -12,7 +12,14 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   icon?: IconName;
 }
 
-export function Chip({ label, selected, count, icon, className = '', ...props }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  selected,
+  count,
+  icon,
+  className = '',
+  ...props
+}: ChipProps): ReactNode {
   const shownIcon = selected ? 'check' : icon;
   const tone = selected ? 'inverse' : 'soft';
   return (

@@ -20,16 +20,33 @@ interface ConfirmSheetProps {
   children?: ReactNode;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, danger = false, write, onConfirm, children, ...sheet }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger = false,
+  write,
+  onConfirm,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = { label: confirmLabel, variant: danger ? 'danger' : 'primary', onPress: onConfirm } as const;
+  const confirm = {
+    label: confirmLabel,
+    variant: danger ? 'danger' : 'primary',
+    onPress: onConfirm,
+  } as const;
   return (
     <Sheet
       {...sheet}
       footer={
         <>
           {write ? <SubmitButton write={write} {...confirm} /> : <Button {...confirm} />}
-          <Button variant="tonal" label={cancelLabel ?? t('common.cancel')} onPress={sheet.onClose} />
+          <Button
+            variant="tonal"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={sheet.onClose}
+          />
         </>
       }
     >

@@ -14,7 +14,13 @@ interface FormSheetProps {
 }
 
 /** A form in a sheet, which asks before typed text is lost. Mount it only while it is open. */
-export function FormSheet({ title, form, submitLabel, onClose, children }: FormSheetProps): ReactNode {
+export function FormSheet({
+  title,
+  form,
+  submitLabel,
+  onClose,
+  children,
+}: FormSheetProps): ReactNode {
   const [isAsking, setAsking] = useState(false);
   return (
     <Sheet

@@ -14,7 +14,13 @@ interface IconButtonProps extends Omit<TapProps, 'children'> {
   variant?: keyof typeof FILLS;
 }
 
-export function IconButton({ icon, label, variant = 'grey', className = '', ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  variant = 'grey',
+  className = '',
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Tap
       aria-label={label}

@@ -5,7 +5,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 
-export interface ListRowProps extends Pick<TapProps, 'role' | 'aria-checked' | 'disabled' | 'onPress'> {
+export interface ListRowProps extends Pick<
+  TapProps,
+  'role' | 'aria-checked' | 'disabled' | 'onPress'
+> {
   title: string;
   subtitle?: string;
   /** Drawn in a round grey disc. */
@@ -19,12 +22,22 @@ export interface ListRowProps extends Pick<TapProps, 'role' | 'aria-checked' | '
 
 const ROW = 'flex-row items-center gap-3 py-2';
 
-export function ListRow({ title, subtitle, icon, leading, trailing, danger = false, ...tap }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  danger = false,
+  ...tap
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
       {icon && (
-        <View className={`size-10 items-center justify-center rounded-full ${danger ? 'bg-jam-95' : 'bg-oat-95'}`}>
+        <View
+          className={`size-10 items-center justify-center rounded-full ${danger ? 'bg-jam-95' : 'bg-oat-95'}`}
+        >
           <Icon name={icon} size={18} tone={danger ? 'danger' : 'soft'} />
         </View>
       )}
@@ -41,5 +54,11 @@ export function ListRow({ title, subtitle, icon, leading, trailing, danger = fal
       {trailing ?? (tap.onPress && <Icon name="chevron-right" size={18} tone="muted" />)}
     </>
   );
-  return tap.onPress ? <Tap className={ROW} {...tap}>{content}</Tap> : <View className={ROW}>{content}</View>;
+  return tap.onPress ? (
+    <Tap className={ROW} {...tap}>
+      {content}
+    </Tap>
+  ) : (
+    <View className={ROW}>{content}</View>
+  );
 }

@@ -22,7 +22,14 @@ interface NoticeProps {
   className?: string;
 }
 
-export function Notice({ message, title, kind = 'info', icon, action, className = '' }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  title,
+  kind = 'info',
+  icon,
+  action,
+  className = '',
+}: NoticeProps): ReactNode {
   const look = KINDS[kind];
   useAnnouncement(kind === 'error' || kind === 'success' ? message : null);
   return (

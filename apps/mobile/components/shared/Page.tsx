@@ -18,7 +18,14 @@ interface PageProps extends PageHeaderProps {
 }
 
 /** The frame of every screen. */
-export function Page({ children, footer, scroll = true, scrollRef, header, ...headerProps }: PageProps): ReactNode {
+export function Page({
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  header,
+  ...headerProps
+}: PageProps): ReactNode {
   const clearance = useBottomClearance();
   useDocumentTitle(headerProps.title);
   return (
@@ -27,7 +34,12 @@ export function Page({ children, footer, scroll = true, scrollRef, header, ...he
         {header === undefined ? <PageHeader {...headerProps} /> : header}
         <OfflineBanner />
         {scroll ? (
-          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+          >
             <View className="grow gap-3 p-4" style={{ marginBottom: footer ? 0 : clearance }}>
               {children}
             </View>
@@ -36,7 +48,10 @@ export function Page({ children, footer, scroll = true, scrollRef, header, ...he
           <View className="flex-1">{children}</View>
         )}
         {footer && (
-          <View className="gap-2 bg-white px-4 pt-3" style={[SHADOWS.float, { paddingBottom: 12 + clearance }]}>
+          <View
+            className="gap-2 bg-white px-4 pt-3"
+            style={[SHADOWS.float, { paddingBottom: 12 + clearance }]}
+          >
             {footer}
           </View>
         )}

@@ -23,7 +23,14 @@ export interface PageHeaderProps {
   underTitle?: ReactNode;
 }
 
-export function PageHeader({ title, leading, backTo, onBack, actions, underTitle }: PageHeaderProps): ReactNode {
+export function PageHeader({
+  title,
+  leading,
+  backTo,
+  onBack,
+  actions,
+  underTitle,
+}: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const button = leading ?? (use(TabBarHeight) > 0 ? 'none' : 'back');
@@ -37,10 +44,18 @@ export function PageHeader({ title, leading, backTo, onBack, actions, underTitle
             onPress={onBack ?? (() => goBack(backTo))}
           />
         )}
-        <AppText variant="title" level={1} numberOfLines={2} maxFontSizeMultiplier={1.5} className={`flex-1 pt-0.5 ${button === 'none' ? '' : 'text-center'}`}>
+        <AppText
+          variant="title"
+          level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          className={`flex-1 pt-0.5 ${button === 'none' ? '' : 'text-center'}`}
+        >
           {title}
         </AppText>
-        <View className={`flex-row justify-end gap-2 ${button === 'none' ? '' : 'min-w-11'}`}>{actions}</View>
+        <View className={`flex-row justify-end gap-2 ${button === 'none' ? '' : 'min-w-11'}`}>
+          {actions}
+        </View>
       </View>
       {underTitle}
     </View>

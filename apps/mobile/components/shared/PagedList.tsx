@@ -23,11 +23,25 @@ interface PagedListProps<Page, Item> {
 function ListEnd({ read }: { read: PagedResult<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (read.isFetchingNextPage) return <Spinner />;
-  return <Button variant="plain" label={t('common.showMore')} onPress={() => void read.fetchNextPage()} />;
+  return (
+    <Button
+      variant="plain"
+      label={t('common.showMore')}
+      onPress={() => void read.fetchNextPage()}
+    />
+  );
 }
 
 /** A virtualised list with every state of its read. It goes in a Page with `scroll={false}`. */
-export function PagedList<Page, Item extends { id: string }>({ read, itemsOf, renderItem, empty, header, gap = 12, extraClearance = 0 }: PagedListProps<Page, Item>): ReactNode {
+export function PagedList<Page, Item extends { id: string }>({
+  read,
+  itemsOf,
+  renderItem,
+  empty,
+  header,
+  gap = 12,
+  extraClearance = 0,
+}: PagedListProps<Page, Item>): ReactNode {
   const clearance = useBottomClearance();
   const [isPulled, setPulled] = useState(false);
   const pages = usableData(read);
@@ -58,7 +72,9 @@ export function PagedList<Page, Item extends { id: string }>({ read, itemsOf, re
           {header}
         </View>
       }
-      ListEmptyComponent={<View className="grow">{pages ? empty : <ReadFallback read={read} />}</View>}
+      ListEmptyComponent={
+        <View className="grow">{pages ? empty : <ReadFallback read={read} />}</View>
+      }
       ListFooterComponent={read.hasNextPage ? <ListEnd read={read} /> : null}
       onEndReached={() => {
         if (read.hasNextPage && !read.isError) void read.fetchNextPage({ cancelRefetch: false });
@@ -66,7 +82,11 @@ export function PagedList<Page, Item extends { id: string }>({ read, itemsOf, re
       refreshing={isPulled && !read.isPaused}
       onRefresh={refresh}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: 16 + clearance + extraClearance }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        padding: 16,
+        paddingBottom: 16 + clearance + extraClearance,
+      }}
     />
   );
 }

@@ -25,11 +25,20 @@ export function PhotoTile({ name, photoUrl, size = 76 }: PhotoTileProps): ReactN
       className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size, borderRadius: RADII.md, backgroundColor: tint[90] }}
     >
-      <Text allowFontScaling={false} className="font-heading" style={{ color: tint[30], fontSize: size * 0.38, paddingTop: size * 0.06 }}>
+      <Text
+        allowFontScaling={false}
+        className="font-heading"
+        style={{ color: tint[30], fontSize: size * 0.38, paddingTop: size * 0.06 }}
+      >
         {initial?.toUpperCase()}
       </Text>
       {photoUrl && (
-        <Image source={absoluteUrl(photoUrl)} recyclingKey={photoUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={absoluteUrl(photoUrl)}
+          recyclingKey={photoUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

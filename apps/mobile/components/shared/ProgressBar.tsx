@@ -21,7 +21,10 @@ export function ProgressBar({ share, label, onDark = false }: ProgressBarProps):
       aria-valuenow={percent}
       className={`h-2 overflow-hidden rounded-full ${onDark ? 'bg-white/25' : 'bg-oat-90'}`}
     >
-      <View className={`h-full rounded-full ${onDark ? 'bg-honey-80' : 'bg-honey-50'}`} style={{ width: `${percent}%` }} />
+      <View
+        className={`h-full rounded-full ${onDark ? 'bg-honey-80' : 'bg-honey-50'}`}
+        style={{ width: `${percent}%` }}
+      />
     </View>
   );
 }

@@ -22,12 +22,23 @@ export function usableData<Data>({ data, error }: ReadState<Data>): Data | undef
 export function ReadFallback({ read }: { read: ReadState<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (!useIsOnline()) {
-    return <BlankState icon="wifi-off" title={t('common.offline')} message={t('common.offlineHint')} />;
+    return (
+      <BlankState icon="wifi-off" title={t('common.offline')} message={t('common.offlineHint')} />
+    );
   }
   if (!read.error) return <Spinner />;
   return (
-    <BlankState icon="alert-circle" title={t('common.loadFailed')} message={failureText(read.error)}>
-      <Button variant="tonal" label={t('common.retry')} loading={read.isFetching} onPress={() => read.refetch()} />
+    <BlankState
+      icon="alert-circle"
+      title={t('common.loadFailed')}
+      message={failureText(read.error)}
+    >
+      <Button
+        variant="tonal"
+        label={t('common.retry')}
+        loading={read.isFetching}
+        onPress={() => read.refetch()}
+      />
     </BlankState>
   );
 }
@@ -54,7 +65,12 @@ interface ReadBoundaryProps<Data> {
   isEmpty?: (data: Data) => boolean;
 }
 
-export function ReadBoundary<Data>({ read, children, empty, isEmpty }: ReadBoundaryProps<Data>): ReactNode {
+export function ReadBoundary<Data>({
+  read,
+  children,
+  empty,
+  isEmpty,
+}: ReadBoundaryProps<Data>): ReactNode {
   const data = usableData(read);
   if (data === undefined) return <ReadFallback read={read} />;
   return (

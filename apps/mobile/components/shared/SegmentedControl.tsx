@@ -16,7 +16,13 @@ interface SegmentedControlProps<Value> {
   floating?: boolean;
 }
 
-export function SegmentedControl<Value extends string | number>({ label, options, value, onChange, floating = false }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  floating = false,
+}: SegmentedControlProps<Value>): ReactNode {
   const restingTone = floating ? 'inverse' : 'soft';
   return (
     <View

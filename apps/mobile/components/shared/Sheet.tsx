@@ -1,6 +1,15 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, PanResponder, Platform, Pressable, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/lib/theme';
 import { AppText } from './AppText';
@@ -25,7 +34,8 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(RISE));
   const settle = useMemo(
-    () => Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }),
+    () =>
+      Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }),
     [drop],
   );
   useEffect(() => settle.start(), [settle]);
@@ -45,9 +55,20 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
 
   return (
     <Animated.View
-      style={{ zIndex: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, marginTop: insets.top + 24, transform: [{ translateY: drop }] }}
+      style={{
+        zIndex: 1,
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: COLUMN_WIDTH,
+        marginTop: insets.top + 24,
+        transform: [{ translateY: drop }],
+      }}
     >
-      <View onAccessibilityEscape={onClose} className="shrink rounded-t-xl bg-white" style={{ paddingBottom: insets.bottom + 16 }}>
+      <View
+        onAccessibilityEscape={onClose}
+        className="shrink rounded-t-xl bg-white"
+        style={{ paddingBottom: insets.bottom + 16 }}
+      >
         <View {...drag.panHandlers} className="px-4 pt-2">
           <View className="h-1 w-10 self-center rounded-full bg-oat-80" />
           <View className="flex-row items-center gap-3 py-1">
@@ -70,11 +91,22 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
 export function Sheet({ visible = true, ...panel }: SheetProps): ReactNode {
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={panel.title} onRequestClose={panel.onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 items-center justify-end">
           <Panel {...panel} />
-          <Pressable aria-hidden tabIndex={-1} onPress={panel.onClose} className="absolute inset-0 bg-oat-10/50" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={panel.onClose}
+            className="absolute inset-0 bg-oat-10/50"
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -11,7 +11,12 @@ interface SubmitButtonProps extends ButtonProps {
 }
 
 /** The button of a write: busy while it runs, disabled offline, and under the reason it failed. */
-export function SubmitButton({ write, disabled, className = '', ...button }: SubmitButtonProps): ReactNode {
+export function SubmitButton({
+  write,
+  disabled,
+  className = '',
+  ...button
+}: SubmitButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className={`gap-2 ${className}`}>

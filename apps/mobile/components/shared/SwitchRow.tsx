@@ -16,7 +16,9 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View className={`w-12 rounded-full p-[3px] ${value ? 'items-end bg-roast-40' : 'items-start bg-oat-50'} ${row.disabled ? 'opacity-40' : ''}`}>
+        <View
+          className={`w-12 rounded-full p-[3px] ${value ? 'items-end bg-roast-40' : 'items-start bg-oat-50'} ${row.disabled ? 'opacity-40' : ''}`}
+        >
           <View className="size-6 rounded-full bg-white" />
         </View>
       }

@@ -17,7 +17,14 @@ interface PickerProps<Name extends Tag> {
 
 const GROUP_ICONS = { categories: 'coffee', features: 'sun' } as const;
 
-function TagGroup<Name extends Tag>({ group, tags, chosen, onChange, counts, error }: PickerProps<Name> & { group: keyof typeof GROUP_ICONS; tags: readonly Name[] }): ReactNode {
+function TagGroup<Name extends Tag>({
+  group,
+  tags,
+  chosen,
+  onChange,
+  counts,
+  error,
+}: PickerProps<Name> & { group: keyof typeof GROUP_ICONS; tags: readonly Name[] }): ReactNode {
   const { t } = useTranslation();
   const title = t(`common.${group}`);
   return (

@@ -20,7 +20,16 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, maxCharacters, password = false, trailing, className = '', ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  maxCharacters,
+  password = false,
+  trailing,
+  className = '',
+  ...input
+}: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const noteId = useId();
   const [isRevealed, setRevealed] = useState(false);

@@ -23,9 +23,16 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   return (
-    <View role="status" className="absolute inset-x-4" style={{ top: top + 72, pointerEvents: toast?.action ? 'auto' : 'none' }}>
+    <View
+      role="status"
+      className="absolute inset-x-4"
+      style={{ top: top + 72, pointerEvents: toast?.action ? 'auto' : 'none' }}
+    >
       {toast && (
-        <View className="flex-row items-center gap-2.5 rounded-md bg-oat-20 px-4" style={SHADOWS.float}>
+        <View
+          className="flex-row items-center gap-2.5 rounded-md bg-oat-20 px-4"
+          style={SHADOWS.float}
+        >
           <Icon name={toast.icon ?? 'check-circle'} size={18} tone="glow" />
           <AppText variant="label" tone="inverse" className="flex-1 py-3.5">
             {toast.message}

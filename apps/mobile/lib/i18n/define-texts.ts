@@ -3,9 +3,9 @@ type Translation<Texts> = {
 };
 
 /** An area's texts. The type check fails when the Italian lacks a key or has one too many. */
-export function defineTexts<Texts>(texts: {
+export function defineTexts<Texts>(texts: { en: Texts; it: NoInfer<Translation<Texts>> }): {
   en: Texts;
-  it: NoInfer<Translation<Texts>>;
-}): { en: Texts; it: Translation<Texts> } {
+  it: Translation<Texts>;
+} {
   return texts;
 }

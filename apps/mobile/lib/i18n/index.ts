@@ -13,7 +13,19 @@ import { registration } from './texts/registration';
 import { tags } from './texts/tags';
 import { venue } from './texts/venue';
 
-const AREAS = { account, common, community, discover, map, points, problems, refusals, registration, tags, venue };
+const AREAS = {
+  account,
+  common,
+  community,
+  discover,
+  map,
+  points,
+  problems,
+  refusals,
+  registration,
+  tags,
+  venue,
+};
 
 const LANGUAGES = ['en', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];

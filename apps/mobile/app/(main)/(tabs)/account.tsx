@@ -28,17 +28,39 @@ export default function AccountPage(): ReactNode {
           subtitle={preferences.join(' · ') || t('account.preferences.none')}
           onPress={() => router.push('/preferences')}
         />
-        <ListRow icon="star" title={t('account.myReviews')} onPress={() => router.push('/my-reviews')} />
-        <ListRow icon="lock" title={t('account.changePassword.title')} onPress={() => setSheet('password')} />
+        <ListRow
+          icon="star"
+          title={t('account.myReviews')}
+          onPress={() => router.push('/my-reviews')}
+        />
+        <ListRow
+          icon="lock"
+          title={t('account.changePassword.title')}
+          onPress={() => setSheet('password')}
+        />
         {venueId === null && (
-          <ListRow icon="home" title={t('account.registerVenue')} subtitle={t('account.registerVenueHint')} onPress={() => router.push('/register-venue')} />
+          <ListRow
+            icon="home"
+            title={t('account.registerVenue')}
+            subtitle={t('account.registerVenueHint')}
+            onPress={() => router.push('/register-venue')}
+          />
         )}
       </Card>
       <SectionHeading icon="smartphone" title={t('account.app')} />
       <AppSettings />
       <Card padding="rows">
-        <ListRow icon="log-out" title={t('account.signOut.action')} onPress={() => setSheet('sign-out')} />
-        <ListRow danger icon="trash-2" title={t('account.deleteAccount')} onPress={() => router.push('/delete-account')} />
+        <ListRow
+          icon="log-out"
+          title={t('account.signOut.action')}
+          onPress={() => setSheet('sign-out')}
+        />
+        <ListRow
+          danger
+          icon="trash-2"
+          title={t('account.deleteAccount')}
+          onPress={() => router.push('/delete-account')}
+        />
       </Card>
       {sheet === 'password' && <PasswordSheet onClose={() => setSheet(null)} />}
       {sheet === 'sign-out' && <SignOutSheet onClose={() => setSheet(null)} />}

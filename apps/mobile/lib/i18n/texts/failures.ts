@@ -1,4 +1,10 @@
-import { LIMITS, PROBLEM_TEXTS, REFUSALS, type ProblemKey, type RefusalCode } from '@breakfast/contract';
+import {
+  LIMITS,
+  PROBLEM_TEXTS,
+  REFUSALS,
+  type ProblemKey,
+  type RefusalCode,
+} from '@breakfast/contract';
 import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const refusals = defineTexts({

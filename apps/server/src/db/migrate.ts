@@ -1,0 +1,44 @@
+import { OperatorError } from '../operator-error';
+import type { Database } from './database';
+import type { Handle } from './handle';
+import { lock } from './lock';
+import { accounts } from './migrations/001-accounts';
+import { venues } from './migrations/002-venues';
+import { points } from './migrations/003-points';
+import { community } from './migrations/004-community';
+import { SPELLINGS, type Migration } from './migrations/spellings';
+
+/** A released migration is never edited: add the next one. */
+const MIGRATIONS: readonly Migration[] = [accounts, venues, points, community];
+
+async function storedVersion(db: Handle): Promise<number> {
+  const { rows } = await db.raw.query(SPELLINGS[db.dialect].findVersionTable, []);
+  if (rows.length === 0) return 0;
+  const { version } = await db.selectFrom('schema_version').selectAll().executeTakeFirstOrThrow();
+  if (version > MIGRATIONS.length) {
+    throw new OperatorError(
+      `The database was written by a newer version of this program (format ${version}; this one knows ${MIGRATIONS.length}). Upgrade the program.`,
+    );
+  }
+  return version;
+}
+
+export async function migrate(database: Database): Promise<void> {
+  if ((await storedVersion(database.read)) === MIGRATIONS.length) return;
+  await database.write(async (tx) => {
+    // Nodes that start together wait here for the first one, however long it takes.
+    if (tx.dialect === 'postgres') await tx.raw.script('set local lock_timeout = 0');
+    await lock(tx, 'migrations');
+    const version = await storedVersion(tx);
+    if (version === 0) {
+      await tx.raw.script(`
+        create table schema_version (version integer not null);
+        insert into schema_version values (0);
+      `);
+    }
+    for (const migration of MIGRATIONS.slice(version)) {
+      await tx.raw.script(migration(SPELLINGS[tx.dialect]));
+    }
+    await tx.updateTable('schema_version').set({ version: MIGRATIONS.length }).execute();
+  });
+}

@@ -1,0 +1,113 @@
+import { hash } from 'node:crypto';
+import type { QueryResult } from 'kysely';
+import pg from 'pg';
+import { DatabaseUnavailable, LOCK_WAIT_MS, type Database, type Work } from './database';
+import { Handle, type Connection } from './handle';
+
+const CONNECT_WAIT_MS = 5000;
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 3;
+
+// SQLSTATE: connection lost, out of disk or connections, lock wait over, shutting down, I/O, read-only.
+const PASSING_FAULT = /^(08|53|55P03|57|58|25006|25P03|40P01)/;
+
+function explained(error: unknown): unknown {
+  if (!(error instanceof Error)) return error;
+  const isOurMistake = error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? '');
+  return isOurMistake ? error : new DatabaseUnavailable(error);
+}
+
+function rethrow(error: unknown): never {
+  throw explained(error);
+}
+
+function isDeadlock(error: unknown): boolean {
+  return error instanceof Error && (error.cause as pg.DatabaseError | undefined)?.code === DEADLOCK;
+}
+
+function handleOn(client: pg.Pool | pg.PoolClient): Handle {
+  const connection: Connection = {
+    async query<Row>(
+      text: string,
+      values: readonly unknown[],
+      reused = false,
+    ): Promise<QueryResult<Row>> {
+      const name = reused ? hash('sha1', text, 'base64') : undefined;
+      const result = await client.query({ name, text, values: [...values] }).catch(rethrow);
+      return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
+    },
+    async script(text) {
+      await client.query(text).catch(rethrow);
+    },
+  };
+  return new Handle('postgres', connection);
+}
+
+// A connection that breaks says so through its next query; unheard, the event would end the process.
+function ignoreBreak(): void {}
+
+export function connectionSettings(url: string): pg.ClientConfig {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  return {
+    connectionString: url,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_WAIT_MS,
+    lock_timeout: LOCK_WAIT_MS,
+  };
+}
+
+function openPool(url: string): pg.Pool {
+  return new pg.Pool({ ...connectionSettings(url), max: 10 })
+    .on('error', ignoreBreak)
+    .on('connect', (client) => client.on('error', ignoreBreak));
+}
+
+export function openPostgres(url: string): Database {
+  // Two pools, so that writes which wait for a lock cannot starve the reads.
+  const readers = openPool(url);
+  const writers = openPool(url);
+  const handles = new WeakMap<pg.PoolClient, Handle>();
+
+  async function transaction<Result>(
+    pool: pg.Pool,
+    begin: string,
+    work: Work<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch(rethrow);
+    const handle = handles.get(client) ?? handleOn(client);
+    handles.set(client, handle);
+    let broken = false;
+    try {
+      await handle.raw.script(begin);
+      const result = await work(handle);
+      await handle.raw.script('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return {
+    read: handleOn(readers),
+    snapshot: (work) =>
+      transaction(readers, 'begin isolation level repeatable read read only', work),
+    async write(work) {
+      for (let tries = 1; ; tries++) {
+        try {
+          return await transaction(writers, 'begin isolation level read committed', work);
+        } catch (error) {
+          if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
+        }
+      }
+    },
+    async close() {
+      await Promise.all([readers.end(), writers.end()]);
+    },
+  };
+}

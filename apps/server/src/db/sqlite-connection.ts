@@ -1,0 +1,43 @@
+import Sqlite from 'better-sqlite3';
+import type { QueryResult } from 'kysely';
+import { DatabaseUnavailable } from './database';
+import type { Connection } from './handle';
+
+const PASSING_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM)/;
+
+function explained(error: unknown): unknown {
+  const passes = error instanceof Sqlite.SqliteError && PASSING_FAULT.test(error.code);
+  return passes ? new DatabaseUnavailable(error) : error;
+}
+
+export class SqliteConnection implements Connection {
+  private readonly statements = new Map<string, Sqlite.Statement>();
+
+  constructor(readonly native: Sqlite.Database) {}
+
+  query<Row>(text: string, values: readonly unknown[], reused = false): QueryResult<Row> {
+    try {
+      let statement = this.statements.get(text);
+      if (!statement) {
+        statement = this.native.prepare(text);
+        if (reused) this.statements.set(text, statement);
+      }
+      if (statement.reader) return { rows: statement.all(values) as Row[] };
+      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+    } catch (error) {
+      throw explained(error);
+    }
+  }
+
+  script(text: string): void {
+    try {
+      this.native.exec(text);
+    } catch (error) {
+      throw explained(error);
+    }
+  }
+
+  command(text: string): void {
+    this.query(text, [], true);
+  }
+}

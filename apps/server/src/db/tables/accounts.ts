@@ -1,0 +1,26 @@
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    password_hash: string;
+    recovery_hash: string;
+    display_name: string | null;
+    public_code: string;
+    preferred_categories: Generated<string>;
+    preferred_features: Generated<string>;
+    push_token: string | null;
+    created_at: number;
+  };
+  sessions: { token_hash: string; user_id: string; last_used_at: number };
+  failed_guesses: { guesser: string; counts_until: number };
+  idempotency_keys: {
+    user_id: string;
+    key: string;
+    request_hash: string;
+    answer: string;
+    /** The other person whom the answer tells of, so that it can be blanked when they leave. */
+    other_user_id: string | null;
+  };
+}

@@ -1,0 +1,85 @@
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  regionDir: string;
+  databaseUrl: string | null;
+  trustProxy: string;
+  rateLimits: boolean;
+  logLevel: (typeof LOG_LEVELS)[number];
+}
+
+/** The Expo project. The packaged program in `dist/` lies at the same depth as this file. */
+export const APP_PROJECT_DIR = fileURLToPath(new URL('../../mobile', import.meta.url));
+export const WEB_APP_DIR = join(APP_PROJECT_DIR, 'dist');
+
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const environmentSchema = z.object({
+  PORT: z
+    .string()
+    .refine((port) => /^\d+$/.test(port) && Number(port) < 2 ** 16, 'a number from 0 to 65535')
+    .default('3000'),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'an address like postgres://user:password@host/database')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+      'addresses or ranges like 10.0.0.0/8, or loopback, with commas between them',
+    )
+    .default('loopback'),
+  RATE_LIMITS: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['on', 'off'], 'on or off'))
+    .default('on'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
+});
+
+/** A setting that is blank counts as not set. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    const faults = error.issues.map(
+      ({ path, message }) => `${String(path[0])} must be ${message}.`,
+    );
+    throw new OperatorError(faults.join(' '));
+  }
+  const dataDir = resolve(data.DATA_DIR);
+  return {
+    port: Number(data.PORT),
+    host: data.HOST,
+    dataDir,
+    regionDir: join(dataDir, 'region'),
+    databaseUrl: data.DATABASE_URL ?? null,
+    trustProxy: data.TRUST_PROXY,
+    rateLimits: data.RATE_LIMITS === 'on',
+    logLevel: data.LOG_LEVEL,
+  };
+}

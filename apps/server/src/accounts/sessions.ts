@@ -1,0 +1,74 @@
+import { LIMITS, MINUTE_MS } from '@breakfast/contract';
+import type { Context } from '../context';
+import type { Handle } from '../db/handle';
+import { prepared } from '../db/prepared';
+import { digest, newToken } from '../random';
+
+export interface Caller {
+  id: string;
+  displayName: string | null;
+  tokenHash: string;
+}
+
+// Noting every use would make every read a write.
+const NOTE_USE_AFTER_MS = 60 * MINUTE_MS;
+
+const findSession = prepared((db, values: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select(['users.id', 'users.display_name', 'sessions.last_used_at'])
+    .where('token_hash', '=', values.tokenHash),
+);
+
+export async function findCaller(
+  { database, log }: Context,
+  token: string,
+): Promise<Caller | null> {
+  const tokenHash = digest(token);
+  const [session] = await findSession(database.read, { tokenHash });
+  const now = Date.now();
+  if (!session || now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
+
+  if (now - session.last_used_at >= NOTE_USE_AFTER_MS) {
+    // Not awaited: reads go on while the database takes no writes.
+    database
+      .write((tx) =>
+        tx
+          .updateTable('sessions')
+          .set({ last_used_at: now })
+          .where('token_hash', '=', tokenHash)
+          .execute(),
+      )
+      .catch((error: unknown) => log.warn({ err: error }, 'Could not note the use of a token'));
+  }
+  return { id: session.id, displayName: session.display_name, tokenHash };
+}
+
+export async function startSession(tx: Handle, userId: string): Promise<string> {
+  const token = newToken();
+  await tx
+    .insertInto('sessions')
+    .values({ token_hash: digest(token), user_id: userId, last_used_at: Date.now() })
+    .execute();
+  return token;
+}
+
+export async function endSession(tx: Handle, { tokenHash }: Caller): Promise<void> {
+  await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+}
+
+export async function endSessions(tx: Handle, userId: string, exceptTokenHash = ''): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('token_hash', '<>', exceptTokenHash)
+    .execute();
+}
+
+export async function forgetIdleSessions(tx: Handle): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', Date.now() - LIMITS.tokenIdleMs)
+    .execute();
+}

@@ -1,0 +1,22 @@
+import { accountRoutes } from './accounts/routes';
+import type { Context } from './context';
+import type { Api, Routes } from './http/api';
+import { createApi } from './http/create-api';
+import { healthRoutes } from './http/health';
+import { placeRoutes } from './places/routes';
+import { Switchboard } from './push/switchboard';
+import { venueRoutes } from './venues/routes';
+import { webAppRoutes } from './web-app/routes';
+
+const AREAS: Routes[] = [healthRoutes, accountRoutes, venueRoutes, placeRoutes, webAppRoutes];
+
+/** Builds the HTTP app from its parts and listens to nothing, so that tests can inject. */
+export async function buildApp(parts: Omit<Context, 'push'>): Promise<Api> {
+  const switchboard = new Switchboard();
+  const context = { ...parts, push: switchboard };
+  const api = await createApi(context);
+  for (const routes of AREAS) {
+    api.register(async (scope: Api) => routes(scope, context));
+  }
+  return api;
+}

@@ -1,0 +1,52 @@
+import { check, LIMITS } from '@breakfast/contract';
+import Fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Api } from './api';
+import { readJsonBodies } from './bodies';
+import { answerError } from './errors';
+import { setHeaders } from './headers';
+import { serveOpenApi } from './openapi';
+import { invalid, Refusal } from './refusal';
+import { requireSignIn } from './sign-in-check';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Fastify with the conventions that hold for every route, and no route of the product yet. */
+export async function createApi(context: Context): Promise<Api> {
+  const api = Fastify({
+    loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.trustProxy,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Loading a country's venues takes longer than the default allows.
+    pluginTimeout: 0,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const checked = check(schema, input);
+    return checked.ok ? { value: checked.value } : { error: invalid(checked.problems) };
+  });
+  // The types and the tests hold answers to their schemas, so the server need not parse them again.
+  api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  // The route's pattern, never the address: that holds codes, positions and diets.
+  api.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const ms = Math.round(reply.elapsedTime);
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms });
+    done();
+  });
+
+  readJsonBodies(api);
+  await setHeaders(api);
+  requireSignIn(api, context);
+  await serveOpenApi(api);
+  return api;
+}

@@ -1,0 +1,36 @@
+import { existsSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { Routes } from '../http/api';
+import { Refusal } from '../http/refusal';
+import { PUBLIC } from '../http/sign-in-check';
+import { WEB_APP_DIR } from '../settings';
+
+// Expo puts a hash of the content into these files' names.
+const NEVER_CHANGES = /^(_expo|assets)\//;
+
+export const webAppRoutes: Routes = async (api) => {
+  await api.register(fastifyStatic, {
+    root: WEB_APP_DIR,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
+  const options = { config: PUBLIC, schema: { hide: true } };
+
+  api.get('/', options, (_request, reply) => reply.redirect('/app/'));
+
+  for (const url of ['/app', '/app/*']) {
+    api.get<{ Params: { '*'?: string } }>(url, options, ({ params }, reply) => {
+      const path = params['*'] ?? '';
+      if (NEVER_CHANGES.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+      if (extname(path)) return reply.sendFile(path);
+      if (!existsSync(join(WEB_APP_DIR, 'index.html'))) {
+        throw new Refusal('not_found', {
+          message: 'The browser app is not built. Run "npm run build:web".',
+        });
+      }
+      return reply.sendFile('index.html');
+    });
+  }
+};

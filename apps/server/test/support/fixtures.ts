@@ -1,0 +1,40 @@
+import { venueInputSchema, type VenueStatus } from '@breakfast/contract';
+import { startSession } from '../../src/accounts/sessions';
+import { insertUser, readUser } from '../../src/accounts/users';
+import type { Database } from '../../src/db/database';
+import { newId } from '../../src/random';
+import { insertVenue } from '../../src/venues/rows';
+
+export const ROME = { lat: 41.9028, lon: 12.4964 };
+
+export const VENUE_INPUT = {
+  name: 'Bar Esempio',
+  address: 'Via dei Tigli 8',
+  ...ROME,
+  description: '',
+  categories: ['traditional'],
+  features: [],
+  hours: [],
+};
+
+/** A signed-in account that skips the slow password hash, and so cannot sign in again. */
+export function addAccount(database: Database, displayName = 'Test Person') {
+  return database.write(async (tx) => {
+    const email = `${newId()}@example.com`;
+    const id = await insertUser(tx, { email, displayName, passwordHash: '', recoveryHash: '' });
+    return { ...(await readUser(tx, id)), email, token: await startSession(tx, id) };
+  });
+}
+
+/** With no owner it is an unclaimed listing. */
+export function addVenue(
+  database: Database,
+  ownerId: string | null,
+  input = {},
+  status: VenueStatus = 'approved',
+) {
+  const venue = venueInputSchema.parse({ ...VENUE_INPUT, ...input });
+  return database.write((tx) =>
+    insertVenue(tx, venue, { owner_id: ownerId, registered: ownerId ? 1 : 0, status }),
+  );
+}

@@ -1,0 +1,68 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const root = fileURLToPath(new URL('../../../..', import.meta.url));
+
+type Environment = Record<string, string>;
+
+function launch(args: string[], environment: Environment) {
+  const child = spawn(process.execPath, ['scripts/run.js', 'apps/server/src/main.ts', ...args], {
+    cwd: root,
+    env: { ...process.env, DATABASE_URL: '', PORT: '0', ...environment },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (chunk) => (output.stdout = (output.stdout + chunk).slice(-100_000)));
+  child.stderr.on('data', (chunk) => (output.stderr += chunk));
+  const exited = once(child, 'close').then(([code]) => ({
+    code: code as number | null,
+    ...output,
+  }));
+  return { child, exited };
+}
+
+/** Runs a subcommand to its end. */
+export function runProgram(args: string[], environment: Environment) {
+  return launch(args, environment).exited;
+}
+
+/** Starts `serve` or `demo` in a process of its own, and waits for its address. */
+export async function startProgram(environment: Environment, args = ['serve']) {
+  const { child, exited } = launch(args, environment);
+  const url = await new Promise<string>((resolve, reject) => {
+    const lines = createInterface(child.stdout).on('line', (line) => {
+      const address = /http:\/\/[\d.]+:\d+/.exec(line)?.[0];
+      if (!address) return;
+      lines.close();
+      child.stdout.resume();
+      resolve(address);
+    });
+    void exited.then(({ stderr }) => reject(new Error(`The program ended early: ${stderr}`)));
+  });
+  return {
+    url,
+    pid: child.pid!,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
+
+/** Calls a running server as the holder of a token. */
+export async function call(
+  url: string,
+  token: string,
+  method = 'GET',
+  body?: object,
+  headers?: Environment,
+) {
+  const response = await fetch(url, {
+    method,
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json', ...headers },
+    body: body && JSON.stringify(body),
+  });
+  const text = await response.text();
+  return { status: response.status, body: text ? JSON.parse(text) : undefined };
+}

@@ -1,0 +1,3 @@
+import { buildWebAppIfStale } from '../apps/server/src/web-app/build';
+
+await buildWebAppIfStale();

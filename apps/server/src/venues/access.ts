@@ -1,4 +1,6 @@
+import type { Database, Work } from '../db/database';
 import type { Handle } from '../db/handle';
+import { lock } from '../db/lock';
 import { prepared } from '../db/prepared';
 import type { VenueRow } from '../db/tables/venues';
 import { Refusal } from '../http/refusal';
@@ -45,6 +47,19 @@ export async function ownedVenue(db: Handle, id: string, callerId: string): Prom
   const venue = await visibleVenue(db, id, callerId);
   if (venue.owner_id !== callerId) throw new Refusal('not_owner');
   return venue;
+}
+
+/** An owner's write. Racing ones take turns, so that the venue's limits hold. */
+export function writeAsOwner<Result>(
+  database: Database,
+  { params, caller }: { params: { id: string }; caller: { id: string } },
+  work: Work<Result>,
+): Promise<Result> {
+  return database.write(async (tx) => {
+    await lock(tx, params.id);
+    await ownedVenue(tx, params.id, caller.id);
+    return work(tx);
+  });
 }
 
 /** Only an approved, registered venue has points, reviews and followers. */

@@ -37,8 +37,12 @@ export const venueInputSchema = venueFieldsSchema.refine(
 );
 export type VenueInput = z.output<typeof venueInputSchema>;
 
+export const photoOrderSchema = z.object({
+  photoIds: z.array(idSchema).max(LIMITS.photosPerVenue),
+});
+
 export const venueUpdateSchema = venueInputSchema.safeExtend({
-  photoIds: z.array(idSchema).max(LIMITS.photosPerVenue).nullish(),
+  photoIds: photoOrderSchema.shape.photoIds.nullish(),
 });
 export type VenueUpdate = z.output<typeof venueUpdateSchema>;
 
@@ -64,6 +68,9 @@ export type VenueSummary = z.output<typeof venueSummarySchema>;
 export const photoSchema = z.object({ id: z.string(), url: z.string(), thumbUrl: z.string() });
 export type Photo = z.output<typeof photoSchema>;
 
+export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
+export const productParamsSchema = z.object({ id: idSchema, productId: idSchema });
+
 export const productInputSchema = z.object({
   name: trimmedText(LENGTHS.name),
   description: trimmedText(LENGTHS.description).default(''),
@@ -75,6 +82,7 @@ export const productSchema = z.object({
   name: z.string(),
   description: z.string(),
   photoUrl: z.string().nullable(),
+  thumbUrl: z.string().nullable(),
 });
 export type Product = z.output<typeof productSchema>;
 
@@ -87,7 +95,8 @@ export const venueSchema = venueSummarySchema.extend({
   products: z.array(productSchema),
   following: z.boolean(),
   myPoints: z.int(),
-  /** Present for the owner alone. */
+  /** These two are present for the owner alone. */
   operatorNote: z.string().nullable().optional(),
+  editedSinceReview: z.boolean().optional(),
 });
 export type Venue = z.output<typeof venueSchema>;

@@ -1,14 +1,23 @@
 import type { Migration } from './spellings';
 
 // Setting the status, even to what it is, is the operator's word that the venue was looked at.
+// Going live also retires the note that held it back, unless the same statement writes a new one.
 const CLEAR_REVIEW_MARK = {
   sqlite: `
     create trigger venue_reviewed after update of status on venues when new.needs_review = 1
     begin update venues set needs_review = 0 where id = new.id; end;
+    create trigger venue_approved after update of status on venues
+    when new.status = 'approved' and old.status <> 'approved' and new.operator_note = old.operator_note
+    begin update venues set operator_note = null where id = new.id; end;
   `,
   postgres: `
     create function clear_review_mark() returns trigger language plpgsql
-    as $$ begin new.needs_review := 0; return new; end $$;
+    as $$ begin
+      new.needs_review := 0;
+      if new.status = 'approved' and old.status <> 'approved' and new.operator_note = old.operator_note
+      then new.operator_note := null; end if;
+      return new;
+    end $$;
     create trigger venue_reviewed before update of status on venues
     for each row execute function clear_review_mark();
   `,
@@ -45,7 +54,7 @@ export const venues: Migration = ({ dialect, bytes }) => `
 
   create view venues_to_review as
     select venues.id, status, name, address, lat, lon, phone, osm_id, operator_note,
-      users.email as owner_email, venues.created_at
+      needs_review as edited, users.email as owner_email, venues.created_at
     from venues left join users on users.id = venues.owner_id
     where status = 'pending' or (status = 'approved' and needs_review = 1);
 

@@ -1,0 +1,133 @@
+import {
+  idParamsSchema,
+  noContentSchema,
+  photoOrderSchema,
+  photoParamsSchema,
+  photoSchema,
+  productParamsSchema,
+  productSchema,
+  venueSchema,
+} from '@breakfast/contract';
+import type { Routes } from '../http/api';
+import { PUBLIC } from '../http/sign-in-check';
+import { ownedVenue, writeAsOwner } from '../venues/access';
+import { readVenue } from '../venues/detail';
+import { findProduct, setProductPhoto } from '../venues/products';
+import { readPhotoFile } from './files';
+import { addToGallery, removeFromGallery, reorderGallery, requireGalleryRoom } from './gallery';
+import { acceptUploads, receivePhoto } from './upload';
+import { photoUrl, thumbnailUrl } from './urls';
+
+const FILE_ROUTES = [
+  { size: 'image', path: photoUrl(':id'), summary: 'A photo, as JPEG' },
+  { size: 'thumbnail', path: thumbnailUrl(':id'), summary: 'A photo’s thumbnail, as JPEG' },
+] as const;
+
+const UPLOAD = 'Multipart, with a JPEG or PNG in the field `photo`.';
+
+export const photoRoutes: Routes = async (api, { database }) => {
+  await acceptUploads(api);
+
+  // An image tag sends no token, so the random id is the key. A file never changes under its id.
+  for (const { size, path, summary } of FILE_ROUTES) {
+    api.get(
+      path,
+      { config: PUBLIC, schema: { summary, params: idParamsSchema } },
+      async ({ params }, reply) => {
+        const file = await readPhotoFile(database.read, params.id, size);
+        return reply
+          .type('image/jpeg')
+          .header('cache-control', 'public, max-age=31536000, immutable')
+          .send(file);
+      },
+    );
+  }
+
+  api.post(
+    '/venues/:id/photos',
+    {
+      schema: {
+        summary: 'Add a photo of the venue',
+        description: UPLOAD,
+        params: idParamsSchema,
+        response: { 201: photoSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id } = await ownedVenue(database.read, request.params.id, request.caller.id);
+      await requireGalleryRoom(database.read, id);
+      const photo = await receivePhoto(request, (files) =>
+        writeAsOwner(database, request, (tx) => addToGallery(tx, id, files)),
+      );
+      return reply.code(201).send(photo);
+    },
+  );
+
+  api.put(
+    '/venues/:id/photos',
+    {
+      schema: {
+        summary: 'Put the named photos first, in this order; the first is the cover',
+        params: idParamsSchema,
+        body: photoOrderSchema,
+        response: { 200: venueSchema },
+      },
+    },
+    (request) =>
+      writeAsOwner(database, request, async (tx) => {
+        await reorderGallery(tx, request.params.id, request.body.photoIds);
+        return readVenue(tx, request.params.id, request.caller.id);
+      }),
+  );
+
+  api.delete(
+    '/venues/:id/photos/:photoId',
+    {
+      schema: {
+        summary: 'Delete a photo of the venue',
+        params: photoParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id, photoId } = request.params;
+      await writeAsOwner(database, request, (tx) => removeFromGallery(tx, id, photoId));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/venues/:id/products/:productId/photo',
+    {
+      schema: {
+        summary: 'Set or replace a product’s photo',
+        description: UPLOAD,
+        params: productParamsSchema,
+        response: { 201: productSchema },
+      },
+    },
+    async (request, reply) => {
+      await ownedVenue(database.read, request.params.id, request.caller.id);
+      await findProduct(database.read, request.params);
+      const product = await receivePhoto(request, (files) =>
+        writeAsOwner(database, request, (tx) => setProductPhoto(tx, request.params, files)),
+      );
+      return reply.code(201).send(product);
+    },
+  );
+
+  api.delete(
+    '/venues/:id/products/:productId/photo',
+    {
+      schema: {
+        summary: 'Delete a product’s photo',
+        params: productParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await writeAsOwner(database, request, (tx) => setProductPhoto(tx, request.params, null));
+      return reply.code(204).send();
+    },
+  );
+};

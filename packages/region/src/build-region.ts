@@ -1,5 +1,7 @@
 import { basename } from 'node:path';
+import { serialize } from 'node:v8';
 import type { RegionInfo } from '@breakfast/contract';
+import { buildAddressIndex } from './addresses/build-index';
 import { findBusinesses } from './businesses/find-businesses';
 import { describeExtent } from './extent';
 import { readExtract } from './sources/extract';
@@ -7,6 +9,7 @@ import { readMontevideo } from './sources/montevideo';
 import { saveRegion } from './storage';
 import { cutTiles } from './tiles/cut-tiles';
 import { packArchive } from './tiles/pmtiles';
+import { buildWalkingGraph } from './walking/build-graph';
 
 /** The city that comes with the npm packages. */
 export const MONTEVIDEO = { bundled: 'Montevideo' } as const;
@@ -39,7 +42,13 @@ export async function buildRegion({
   onProgress?.('Cutting map tiles');
   const tiles = packArchive(cutTiles(objects, info.bounds), info);
 
+  onProgress?.('Indexing streets and house numbers');
+  const addresses = serialize(await buildAddressIndex(objects));
+
+  onProgress?.('Joining the walking network');
+  const walking = serialize(buildWalkingGraph(objects));
+
   onProgress?.(`Saving ${info.name}`);
-  await saveRegion(directory, info, { tiles, businesses });
+  await saveRegion(directory, info, { tiles, businesses, addresses, walking });
   return info;
 }

@@ -7,7 +7,7 @@ import { packageFile } from './package-file';
 
 /** Holds `0-255.pbf` and the other ranges of `MAP_FONT`: Noto Sans, under the SIL Open Font License. */
 export function glyphFolder(): string {
-  return packageFile('tileserver-gl-styles', 'fonts/Noto Sans Regular');
+  return packageFile('tileserver-gl-styles/package.json', 'fonts/Noto Sans Regular');
 }
 
 /**
@@ -30,7 +30,10 @@ function flattened(ring: Position[]): Position[] {
 
 /** Country outlines from Natural Earth, as the text of a GeoJSON file. */
 export async function worldGeoJson(): Promise<string> {
-  const text = await readFile(packageFile('world-atlas', 'countries-50m.json'), 'utf8');
+  const text = await readFile(
+    packageFile('world-atlas/package.json', 'countries-50m.json'),
+    'utf8',
+  );
   const atlas = JSON.parse(text) as Topology<{ countries: GeometryCollection }>;
   const world = feature(atlas, atlas.objects.countries) as FeatureCollection<
     Polygon | MultiPolygon

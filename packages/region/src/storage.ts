@@ -7,13 +7,15 @@ import { z } from 'zod';
 import { RegionError } from './region-error';
 
 /** Raise it whenever a file's layout changes. */
-const FORMAT = 1;
+const FORMAT = 2;
 const MANIFEST = 'region.json';
 const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
 
 export const REGION_FILES = {
   tiles: 'region.pmtiles',
   businesses: 'businesses.json',
+  addresses: 'addresses.bin',
+  walking: 'walking.bin',
 } as const;
 export type RegionPart = keyof typeof REGION_FILES;
 

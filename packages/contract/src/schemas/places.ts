@@ -11,6 +11,11 @@ export const placeQuerySchema = z.object({
   near: queryPoint.optional(),
 });
 
+export const geocodeQuerySchema = placeQuerySchema.extend({
+  /** For a search box in which a street must not come before the city of its name. */
+  only: z.literal('cities').optional(),
+});
+
 export const reverseQuerySchema = z.object({ at: queryPoint });
 
 export const placeSchema = z.object({

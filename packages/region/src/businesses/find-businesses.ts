@@ -1,5 +1,4 @@
 import {
-  countCharacters,
   LENGTHS,
   type Business,
   type Category,
@@ -9,6 +8,7 @@ import {
 import { readPhone } from '@breakfast/contract/phone';
 import { addressLabel } from '../address-label';
 import { countryAt } from '../country';
+import { fitText } from '../fit-text';
 import { anchorOf, roundDegrees, valuesOf, type MapObject, type OsmTags } from '../map-object';
 import { loadHoursReader } from './weekly-hours';
 
@@ -51,12 +51,6 @@ function opensOnlyLate(hours: Interval[], tag = ''): boolean {
   return openings.length > 0 && openings.every(isLate);
 }
 
-function fitted(text: string, maxCharacters: number): string {
-  const clean = text.replace(/[\p{Cc}\s]+/gu, ' ').trim();
-  if (countCharacters(clean) <= maxCharacters) return clean;
-  return `${[...clean].slice(0, maxCharacters - 1).join('')}…`;
-}
-
 function addressOf(tags: OsmTags, country: string | null): string {
   const street = tags['addr:street'] ?? tags['addr:place'];
   if (!street) return tags['addr:full'] ?? '';
@@ -85,8 +79,8 @@ function toBusiness({ osmId, tags, shape }: MapObject, hours: Interval[]): Busin
   const isRegional = valuesOf(tags.cuisine).includes('regional');
   return {
     osmId,
-    name: fitted(tags.name ?? '', LENGTHS.name.max),
-    address: fitted(addressOf(tags, country), LENGTHS.address.max),
+    name: fitText(tags.name ?? '', LENGTHS.name.max),
+    address: fitText(addressOf(tags, country), LENGTHS.address.max),
     lat: roundDegrees(point.lat),
     lon: roundDegrees(point.lon),
     phone: phoneOf(tags, country),

@@ -73,6 +73,19 @@ function multipolygonShape(
   return polygons.length > 0 ? { type: 'MultiPolygon', coordinates: polygons } : undefined;
 }
 
+/** Some countries tie a house to its street with a relation, in place of a tag. */
+function nameStreetsOfHouses(objects: MapObject[], relations: Relation[]): void {
+  const streets = new Map<string, string>();
+  for (const { tags, members } of relations) {
+    if (tags?.type !== 'associatedStreet' || !tags.name) continue;
+    for (const { type, ref } of members) streets.set(`${type}/${ref}`, tags.name);
+  }
+  for (const object of objects) {
+    const street = object.tags['addr:housenumber'] && streets.get(object.osmId);
+    if (street) object.tags = { 'addr:street': street, ...object.tags };
+  }
+}
+
 export async function readExtract(file: string): Promise<MapObject[]> {
   const objects: MapObject[] = [];
   const nodes = new NodeStore();
@@ -101,6 +114,8 @@ export async function readExtract(file: string): Promise<MapObject[]> {
     if (relation.tags?.type !== 'multipolygon') continue;
     keep(relation, multipolygonShape(relation.members, ways, nodes));
   }
+
+  nameStreetsOfHouses(objects, relations);
 
   // The format has no end mark. A file that stops between two blocks ends on a full one, has not
   // reached its relations, and holds the nodes of ways that never came.

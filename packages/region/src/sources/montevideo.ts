@@ -33,7 +33,7 @@ function addPiece({ shape }: MapObject, piece: Shape): void {
 
 /** The demo's city: eight tiles of raw OpenStreetMap data, with what their edges cut put together. */
 export async function readMontevideo(): Promise<MapObject[]> {
-  const folder = packageFile('@mapbox/mvt-fixtures', 'real-world/osm-qa-montevideo');
+  const folder = packageFile('@mapbox/mvt-fixtures/package.json', 'real-world/osm-qa-montevideo');
   const objects = new Map<string, MapObject>();
   for (const name of (await readdir(folder)).sort()) {
     const [zoom = 0, column = 0, row = 0] = name.split(/[-.]/).map(Number);

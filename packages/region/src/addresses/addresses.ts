@@ -1,0 +1,168 @@
+import { distanceKm, type LatLon, type Place } from '@breakfast/contract';
+import { addressLabel } from '../address-label';
+import { item, leastBy, lowerBound } from '../arrays';
+import { countryAt, countryNames } from '../country';
+import { roundDegrees } from '../map-object';
+import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
+import { Segments } from '../segments';
+import { WordIndex } from '../word-index';
+import type { AddressIndex, Site } from './build-index';
+import { matchSite, townWordsOf, type SiteMatch } from './match-site';
+import { readingsOf } from './readings';
+import { isNumber, searchTermsOf, wordsOf } from './words';
+
+export interface RankedAddress extends RankedPlace {
+  strays: string[];
+}
+
+const MAX_WORDS = 16;
+const MAX_CANDIDATES = 40;
+const MAX_COST = 3.5;
+/** An alternative is at most this much worse than the best. */
+const MAX_COST_GAP = 0.9;
+/** These only choose between namesakes, so they stay below any difference in the words. */
+const TIE_COSTS = { otherTown: 0.015, farthest: 0.01 };
+const DOOR_REACH_METERS = 40;
+const STREET_REACH_METERS = 250;
+
+/** The region's streets, house numbers and landmarks. */
+export class Addresses {
+  private readonly terms: WordIndex;
+  private readonly doorPoints: Segments;
+  private readonly streetLines: Segments;
+  private readonly countryWords: string[];
+
+  constructor(
+    private readonly index: AddressIndex,
+    private readonly centre: LatLon,
+  ) {
+    this.terms = new WordIndex(index.terms);
+    this.doorPoints = new Segments(index.doorPoints);
+    this.streetLines = new Segments(index.streetLines);
+    const country = countryAt(centre);
+    this.countryWords = country ? countryNames(country).flatMap(wordsOf) : [];
+  }
+
+  search(text: string, near = this.centre): RankedAddress[] {
+    const words = wordsOf(text).slice(0, MAX_WORDS);
+    const query = { words, readings: readingsOf(words), countryWords: this.countryWords };
+    const matches = this.candidates(words, near)
+      .flatMap((site) => matchSite(query, site, this.index) ?? [])
+      .sort(byCost);
+    const worst = Math.min(MAX_COST, (matches[0]?.cost ?? 0) + MAX_COST_GAP);
+    return matches
+      .filter(({ cost }) => cost <= worst)
+      .slice(0, 2 * MAX_RESULTS)
+      .flatMap((match) => this.resultsOf(match, words, near))
+      .sort(byCost);
+  }
+
+  /** The nearest house number, or else the nearest street. */
+  at(point: LatLon): Place | null {
+    const door = this.doorPoints.around(point, DOOR_REACH_METERS)[0]?.id;
+    if (door === undefined) return this.streetAt(point);
+    const { sites } = this.index;
+    const site = lowerBound(sites.length, (id) => item(sites, id).endDoor <= door);
+    return this.doorPlace(item(sites, site), door);
+  }
+
+  streetAt(point: LatLon): Place | null {
+    const [line] = this.streetLines.around(point, STREET_REACH_METERS);
+    if (!line) return null;
+    return this.sitePlace(item(this.index.sites, item(this.index.lineSites, line.id)), line.point);
+  }
+
+  /** The sites that share the most and the rarest words with the query, however they are mistyped. */
+  private candidates(words: string[], near: LatLon): Site[] {
+    const { sites } = this.index;
+    const scores = new Map<number, number>();
+    for (const term of new Set(searchTermsOf(words))) {
+      const credited = new Set<number>();
+      const credit = (ids: Uint32Array, weight: number): void => {
+        const score = weight * Math.log(1 + sites.length / ids.length);
+        for (const id of ids) {
+          if (!credited.has(id)) scores.set(id, (scores.get(id) ?? 0) + score);
+          credited.add(id);
+        }
+      };
+      credit(this.terms.exact(term), 1);
+      if (isNumber(term)) continue;
+      if (term.length > 2 || term === words.at(-1)) credit(this.terms.startingWith(term), 0.7);
+      for (const corrected of term.length > 2 ? this.terms.corrections(term) : []) {
+        credit(this.terms.exact(corrected), 0.7);
+        if (term.length > 5) credit(this.terms.startingWith(corrected), 0.5);
+      }
+      if (term.length > 8) credit(this.terms.startingWith(term.slice(0, -4)), 0.4);
+    }
+    // Streets with many doors are asked for most. Among equals, the nearest comes first.
+    return [...scores]
+      .map(([id, score]) => {
+        const site = item(sites, id);
+        const offset = Math.abs(site.lat - near.lat) + Math.abs(site.lon - near.lon);
+        const doors = site.endDoor - site.firstDoor;
+        return { site, cost: offset / 100 - score * (1 + Math.log1p(doors) / 8) };
+      })
+      .sort(byCost)
+      .slice(0, MAX_CANDIDATES)
+      .map(({ site }) => site);
+  }
+
+  private resultsOf(match: SiteMatch, words: string[], near: LatLon): RankedAddress[] {
+    const { site, doors, strays } = match;
+    const ranked = (place: Place, town: string): RankedAddress => {
+      const km = distanceKm(near, place);
+      const isTypedTown = townWordsOf(town).some((word) => words.includes(word));
+      const tie = (isTypedTown ? 0 : TIE_COSTS.otherTown) + (TIE_COSTS.farthest * km) / (km + 5);
+      return { place, cost: match.cost + tie, strays };
+    };
+    if (doors.length > 0) {
+      return doors.map((door) => ranked(this.doorPlace(site, door), this.townOf(site, door)));
+    }
+    return [ranked(this.sitePlace(site, this.likelyPoint(match)), item(site.towns, 0))];
+  }
+
+  /** An unknown number is probably beside the closest known one, and a street can be miles long. */
+  private likelyPoint({ site, number }: SiteMatch): LatLon {
+    const doors = Array.from(
+      { length: site.endDoor - site.firstDoor },
+      (_, at) => site.firstDoor + at,
+    );
+    const closest = leastBy(doors, (door) => {
+      const gap = Math.abs(
+        Number.parseInt(item(this.index.doorKeys, door)) - Number.parseInt(number),
+      );
+      const isOtherSide = gap % 2 === 1;
+      return isOtherSide ? gap + 10 : gap;
+    });
+    return closest === undefined ? site : this.doorPoint(closest);
+  }
+
+  private doorPoint(door: number): LatLon {
+    const { ends } = this.index.doorPoints;
+    return { lon: item(ends, 4 * door), lat: item(ends, 4 * door + 1) };
+  }
+
+  private townOf(site: Site, door: number): string {
+    return item(site.towns, item(this.index.doorTowns, door));
+  }
+
+  private doorPlace(site: Site, door: number): Place {
+    const point = this.doorPoint(door);
+    const country = countryAt(point);
+    const number = item(this.index.doorNumbers, door);
+    const label = addressLabel(
+      { street: site.name, number, town: this.townOf(site, door) },
+      country,
+    );
+    return { ...point, label, precision: 'address', country };
+  }
+
+  private sitePlace({ name, towns, precision }: Site, { lat, lon }: LatLon): Place {
+    const country = countryAt({ lat, lon });
+    const label = addressLabel(
+      { street: name, town: towns.find((town) => town !== name) },
+      country,
+    );
+    return { lat: roundDegrees(lat), lon: roundDegrees(lon), label, precision, country };
+  }
+}

@@ -1,0 +1,132 @@
+import { item, leastBy } from '../arrays';
+import { align, findMatches, STRAY_COST, type Alignment, type Name } from './align';
+import type { AddressIndex, Site } from './build-index';
+import { isNumberSuffix, type Reading } from './readings';
+import { wordCost } from './word-match';
+import { isNumber, spellingsOf, wordsOf } from './words';
+
+export interface AddressQuery {
+  words: string[];
+  readings: Reading[];
+  /** The country's names, which may follow any address. */
+  countryWords: string[];
+}
+
+export interface SiteMatch {
+  site: Site;
+  cost: number;
+  /** The doors with the typed number. Without any, the match is the street as a whole. */
+  doors: number[];
+  /** The typed number's words, parted by spaces. */
+  number: string;
+  /** Words after the street that it does not account for, such as another town. */
+  strays: string[];
+}
+
+const COSTS = {
+  known: 0.02,
+  /** A postcode, a floor or a province's code. */
+  extra: 0.1,
+  /** Less than a shortened word, so that a missing number never leads to another street. */
+  noDoor: 0.12,
+  swallowed: 0.3,
+  partOfRange: 0.03,
+  noNumber: { street: 0.2, place: 0.3 },
+};
+const GENERIC_SHARE = 0.002;
+const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civico|snc|sn|s)$/;
+
+/** Its town's name tells nothing either: it follows every address there. */
+function nameOf(spelling: string, townWords: string[], { wordCounts, sites }: AddressIndex): Name {
+  const words = spelling.split(' ');
+  const common = Math.max(3, sites.length * GENERIC_SHARE);
+  const counts = words.map((word) =>
+    Math.max(wordCounts.get(word) ?? 1, townWords.includes(word) ? common : 1),
+  );
+  const rarest = Math.min(...counts);
+  return { words, isGeneric: counts.map((count) => count > rarest && count >= common) };
+}
+
+export function townWordsOf(town: string): string[] {
+  return spellingsOf(town).join(' ').split(' ');
+}
+
+/** What each typed word costs when it is not read as part of the street's name or number. */
+function spareCostsOf({ words, countryWords }: AddressQuery, known: string[]): number[] {
+  return words.map((word, index) => {
+    const followsNumber = isNumber(words[index - 1]);
+    if (followsNumber && isNumberSuffix(word)) return STRAY_COST;
+    if (known.includes(word) || countryWords.includes(word)) return COSTS.known;
+    if (NUMBER_MARK.test(word)) return COSTS.known;
+    if (isNumber(word)) return word.length > 3 ? COSTS.extra : STRAY_COST;
+    const isUnfinished = index === words.length - 1;
+    if (word.length < 3 && !isUnfinished) return STRAY_COST;
+    return Math.min(STRAY_COST, ...known.map((other) => COSTS.extra + wordCost(word, other)));
+  });
+}
+
+function doorsNumbered(
+  site: Site,
+  number: string[],
+  { doorKeys }: AddressIndex,
+): [number[], number] {
+  const typed = number.join(' ');
+  const [exact, inRange]: [number[], number[]] = [[], []];
+  for (let door = site.firstDoor; door < site.endDoor; door++) {
+    const key = item(doorKeys, door);
+    if (key === typed) exact.push(door);
+    else if (key.includes(typed) && /^\d+ \d+$/.test(key) && key.split(' ').includes(typed)) {
+      inRange.push(door);
+    }
+  }
+  if (exact.length > 0) return [exact, 0];
+  if (inRange.length > 0) return [inRange, COSTS.partOfRange];
+  // An unknown number gains nothing by swallowing the postcode or the words around it.
+  const swallowed = number.slice(1).filter((word) => !isNumberSuffix(word)).length;
+  return [[], COSTS.noDoor + swallowed * COSTS.swallowed];
+}
+
+/** The cheapest way to read the query as this street or landmark, if there is one. */
+export function matchSite(
+  query: AddressQuery,
+  site: Site,
+  index: AddressIndex,
+): SiteMatch | undefined {
+  const { words } = query;
+  const townWords = site.towns.flatMap(townWordsOf);
+  const names = site.spellings.map((spelling) => nameOf(spelling, townWords, index));
+  const local = [...townWords, ...site.postcodes.flatMap(wordsOf)];
+  const spareCosts = spareCostsOf(query, [...local, ...names.flatMap((name) => name.words)]);
+  const namesTown = words.some((word) => townWords.includes(word));
+  const isStray = (at: number): boolean => item(spareCosts, at) >= STRAY_COST;
+
+  const complete = (alignment: Alignment, { street, number: span }: Reading): SiteMatch[] => {
+    const number = words.slice(...span);
+    const [doors, doorCost] =
+      number.length === 0 || alignment.isDoubtful
+        ? [[], COSTS.noNumber[site.precision]]
+        : doorsNumbered(site, number, index);
+    let cost = alignment.cost + doorCost;
+    if (number.length > 0 && site.precision === 'place') cost += COSTS.noNumber.place;
+    const strays: string[] = [];
+    for (const [at, word] of words.entries()) {
+      if (at >= span[0] && at < span[1]) continue;
+      const isCode = at >= span[1] && (isNumber(word) || word.length === 2);
+      if (isStray(at) && at >= alignment.end && !isCode && !namesTown) strays.push(word);
+      if (at >= street[0] && at < street[1]) continue;
+      // In "Via Ignota 5 Roma", what follows the number is no street.
+      if (isStray(at) && at < street[0] && doors.length === 0) return [];
+      cost += Math.min(item(spareCosts, at), isCode ? COSTS.extra : STRAY_COST);
+    }
+    return [{ site, cost, doors, number: number.join(' '), strays }];
+  };
+
+  const found = names.flatMap((name) => {
+    const matches = findMatches(words, name);
+    return query.readings.flatMap((reading) => {
+      const alignment = align(matches, name, spareCosts, reading.street);
+      return alignment ? complete(alignment, reading) : [];
+    });
+  });
+  return leastBy(found, ({ cost }) => cost);
+}

@@ -1,0 +1,33 @@
+import { isNumber } from './words';
+
+/** One way to take the typed words apart. What lies outside both spans is town, postcode or noise. */
+export interface Reading {
+  street: readonly [start: number, end: number];
+  number: readonly [start: number, end: number];
+}
+
+const MAX_NUMBER_WORDS = 3;
+const MAX_SUFFIX_LENGTH = 3;
+const LONG_SUFFIX = /^(bis|ter|quater|rosso)$/;
+
+/** A word that can only be part of the house number, when it follows one. */
+export function isNumberSuffix(word: string): boolean {
+  return (word.length === 1 && !isNumber(word)) || LONG_SUFFIX.test(word);
+}
+
+/** Any number may be the house's or part of the street's name, so each is tried as both. */
+export function readingsOf(words: string[]): Reading[] {
+  const readings: Reading[] = [{ street: [0, words.length], number: [0, 0] }];
+  words.forEach((word, start) => {
+    if (!isNumber(word)) return;
+    for (let end = start + 1; end <= start + MAX_NUMBER_WORDS; end++) {
+      const number = [start, end] as const;
+      if (start > 0) readings.push({ street: [0, start], number });
+      const next = words[end];
+      if (next === undefined) break;
+      readings.push({ street: [end, words.length], number });
+      if (!isNumber(next) && next.length > MAX_SUFFIX_LENGTH && !LONG_SUFFIX.test(next)) break;
+    }
+  });
+  return readings;
+}

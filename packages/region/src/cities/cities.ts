@@ -1,0 +1,140 @@
+import { closeSync, openSync, readSync } from 'node:fs';
+import { distanceKm, foldText, type LatLon, type Place } from '@breakfast/contract';
+import { item } from '../arrays';
+import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
+import { WordIndex } from '../word-index';
+import { cityLabel, liesIn, nameAsSought } from './city-label';
+import { loadCityTable, type CityTable } from './city-table';
+import { cityListFile, readCity, type City } from './geonames';
+
+const COSTS = {
+  /** Less by `perDigit` for each digit of the population. */
+  hamlet: 0.28,
+  perDigit: 0.04,
+  otherName: 0.03,
+  farAway: 0.06,
+  unfinished: 0.3,
+  typo: 0.4,
+  qualified: 0.05,
+};
+const NEARBY_KM = 50;
+const MIN_TYPO_LENGTH = 4;
+const MAX_NAME_WORDS = 8;
+const MAX_NAMESAKES = 200;
+const KM_PER_DEGREE = 111;
+
+interface Candidate {
+  id: number;
+  cost: number;
+  /** Tells the names that made it a candidate. */
+  fits: (key: string) => boolean;
+}
+
+export interface CitySearch {
+  near?: LatLon;
+  /** `whole` leaves out names that only begin like the text, and `exact` those with a typo too. */
+  match?: 'whole' | 'exact';
+}
+
+/** The world's cities, towns and villages. */
+export class Cities {
+  private readonly names: WordIndex;
+  private readonly listFile = cityListFile();
+
+  private constructor(private readonly table: CityTable) {
+    this.names = new WordIndex(table.names);
+  }
+
+  static async load(cacheFolder: string): Promise<Cities> {
+    return new Cities(await loadCityTable(cacheFolder));
+  }
+
+  /** By any of its names, with or without its province or country after it. */
+  search(text: string, options: CitySearch = {}): RankedPlace[] {
+    const words = foldText(text).split(' ');
+    const candidates = this.named(words.join(''), options);
+    for (let length = 1; length < Math.min(words.length, MAX_NAME_WORDS); length++) {
+      const namesakes = this.named(words.slice(0, length).join(''), { match: 'whole', ...options });
+      for (const { id, cost, fits } of namesakes.slice(0, MAX_NAMESAKES)) {
+        if (!liesIn(this.cityOf(id), words.slice(length), this.table.divisions)) continue;
+        candidates.push({ id, cost: cost + COSTS.qualified, fits });
+      }
+    }
+
+    const best = new Map<number, Candidate & { city: City }>();
+    for (const candidate of candidates.sort(byCost)) {
+      if (best.size === MAX_RESULTS) break;
+      if (!best.has(candidate.id)) {
+        best.set(candidate.id, { ...candidate, city: this.cityOf(candidate.id) });
+      }
+    }
+    const cities = [...best.values()].map(({ city }) => city);
+    return [...best.values()].map(({ city, cost, fits }) => {
+      const namesakes = cities.filter((other) => other !== city && other.name === city.name);
+      return { place: this.placeOf(city, nameAsSought(city, fits, text), namesakes), cost };
+    });
+  }
+
+  /** Measured to a city's edge, which its population tells, so that a suburb's centre does not win. */
+  nearest(point: LatLon): Place {
+    const { lats, populations, settlements } = this.table;
+    let [nearest, least] = [0, Infinity];
+    for (let id = 0; id < lats.length; id++) {
+      const radiusKm = Math.sqrt(item(populations, id)) / 250;
+      const atLeastKm = Math.abs(item(lats, id) - point.lat) * KM_PER_DEGREE - radiusKm;
+      if (atLeastKm >= least || !settlements[id]) continue;
+      const km = distanceKm(point, this.pointOf(id)) - radiusKm;
+      if (km < least) [nearest, least] = [id, km];
+    }
+    const city = this.cityOf(nearest);
+    return this.placeOf(city, city.name);
+  }
+
+  private named(key: string, { near, match }: CitySearch): Candidate[] {
+    if (key === '') return [];
+    const candidates: Candidate[] = [];
+    let worstKept = Infinity;
+    const add = (nameIds: Uint32Array, matchCost: number, fits: Candidate['fits']): void => {
+      for (const nameId of nameIds) {
+        const id = nameId >> 1;
+        let cost = matchCost + COSTS.hamlet + (nameId & 1) * COSTS.otherName;
+        cost -= COSTS.perDigit * Math.log10(item(this.table.populations, id) + 1);
+        if (cost > worstKept) continue;
+        if (near && distanceKm(near, this.pointOf(id)) > NEARBY_KM) cost += COSTS.farAway;
+        // One letter begins tens of thousands of names.
+        if (candidates.push({ id, cost, fits }) < 2 * MAX_NAMESAKES) continue;
+        candidates.sort(byCost).length = MAX_NAMESAKES;
+        worstKept = item(candidates, MAX_NAMESAKES - 1).cost;
+      }
+    };
+    add(this.names.exact(key), 0, (other) => other === key);
+    if (!match)
+      add(this.names.startingWith(key), COSTS.unfinished, (other) => other.startsWith(key));
+    const forgivesTypo = match !== 'exact' && key.length >= MIN_TYPO_LENGTH;
+    for (const corrected of forgivesTypo ? this.names.corrections(key) : []) {
+      add(this.names.exact(corrected), COSTS.typo, (other) => other === corrected);
+    }
+    return candidates.sort(byCost);
+  }
+
+  private pointOf(id: number): LatLon {
+    return { lat: item(this.table.lats, id), lon: item(this.table.lons, id) };
+  }
+
+  private cityOf(id: number): City {
+    const start = item(this.table.lineStarts, id);
+    const line = Buffer.alloc(item(this.table.lineStarts, id + 1) - start);
+    const file = openSync(this.listFile, 'r');
+    try {
+      readSync(file, line, { position: start });
+    } finally {
+      closeSync(file);
+    }
+    return readCity(line.toString());
+  }
+
+  private placeOf(city: City, name: string, namesakes?: City[]): Place {
+    const label = cityLabel(name, city, this.table.divisions, namesakes);
+    return { lat: city.lat, lon: city.lon, label, precision: 'city', country: city.country };
+  }
+}

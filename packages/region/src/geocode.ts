@@ -1,0 +1,77 @@
+import { distanceKm, foldText, type LatLon, type Place } from '@breakfast/contract';
+import type { Addresses } from './addresses/addresses';
+import { isNumber } from './addresses/words';
+import type { Cities } from './cities/cities';
+import { byCost, MAX_RESULTS, type RankedPlace } from './ranked-place';
+
+/** A street this close to a city's centre may be in that city. */
+const CITY_REACH_KM = 20;
+/** Two words or more are unaccounted for, so the town alone is the safer answer. */
+const DOUBTFUL_COST = 2;
+const MAX_TAIL_WORDS = 6;
+
+export interface PlaceSources {
+  addresses: Addresses | undefined;
+  /** Called only when the addresses do not settle the question. */
+  cities: () => Promise<Cities>;
+}
+
+/** What may be the town at the end of an address, the longest first. */
+function townTails(text: string): string[] {
+  if (!/[\d,]/.test(text)) return [];
+  const tails: string[] = [];
+  const words = text
+    .split(',')
+    .flatMap((part) => [',', ...foldText(part).split(' ')])
+    .slice(1);
+  const isName = (word: string): boolean => word !== ',' && !/\d/.test(word);
+  words.forEach((word, index) => {
+    const tail = words.slice(index).filter(isName);
+    if (index === 0 || !isName(word) || tail.length > MAX_TAIL_WORDS) return;
+    const isSetOff = words[index - 1] === ',' || isNumber(words[index - 1]);
+    // "12 Via Roma" is not in Rome, but "10 Downing Street London" is in London.
+    if (isSetOff || words.slice(0, index).filter(isName).length >= 2) tails.push(tail.join(' '));
+  });
+  return tails;
+}
+
+async function rankPlaces(
+  { addresses, cities: loadCities }: PlaceSources,
+  text: string,
+  near: LatLon | undefined,
+): Promise<RankedPlace[]> {
+  const local = addresses?.search(text, near) ?? [];
+  const [best] = local;
+  if (best?.place.precision === 'address' && best.strays.length === 0) return local;
+
+  const cities = await loadCities();
+  const ranked = [...local, ...cities.search(text, { near })].sort(byCost);
+  if ((ranked[0]?.cost ?? Infinity) > DOUBTFUL_COST && best?.place.precision !== 'address') {
+    const searches = townTails(text).map((tail) => cities.search(tail, { near, match: 'whole' }));
+    return [...(searches.find((towns) => towns.length > 0) ?? []), ...ranked];
+  }
+  if (!best || ranked[0] !== best || best.strays.length === 0) return ranked;
+
+  // Every town has a Via Roma. The one in the region is not the answer for another town's.
+  const towns = cities.search(best.strays.join(' '), { near: best.place, match: 'exact' });
+  const isThere = ({ place }: RankedPlace): boolean =>
+    distanceKm(place, best.place) < CITY_REACH_KM;
+  return towns.some(isThere) ? ranked : [...towns.slice(0, 3), ...ranked];
+}
+
+/** Addresses, streets, landmarks and cities that fit the text, the best first. */
+export async function geocode(
+  sources: PlaceSources,
+  text: string,
+  near?: LatLon,
+): Promise<Place[]> {
+  const ranked = await rankPlaces(sources, text, near);
+  return ranked.slice(0, MAX_RESULTS).map(({ place }) => place);
+}
+
+export async function reverseGeocode(
+  { addresses, cities }: PlaceSources,
+  at: LatLon,
+): Promise<Place> {
+  return addresses?.at(at) ?? (await cities()).nearest(at);
+}

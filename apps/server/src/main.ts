@@ -1,3 +1,4 @@
+import { RegionError } from '@breakfast/region/error';
 import { program } from 'commander';
 import { DatabaseUnavailable } from './db/database';
 import { OperatorError } from './operator-error';
@@ -16,6 +17,19 @@ program
   .action(async () => (await import('./commands/serve')).serve(settings()));
 
 program
+  .command('region')
+  .description("build a city's map, address index and walking network into DATA_DIR/region")
+  .argument('<file>', 'an OpenStreetMap extract in the .osm.pbf format')
+  .action(async (file: string) =>
+    (await import('./commands/region')).buildRegionFrom(settings(), file),
+  );
+
+program
+  .command('listings')
+  .description("import the region's cafés as unclaimed listings, or bring them up to date")
+  .action(async () => (await import('./commands/listings')).importRegionListings(settings()));
+
+program
   .command('recovery-code')
   .description('print a new recovery code for someone whom you have identified')
   .argument('<email>')
@@ -26,7 +40,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError || error instanceof DatabaseUnavailable)) throw error;
+  const isMendable = error instanceof OperatorError || error instanceof RegionError;
+  if (!(isMendable || error instanceof DatabaseUnavailable)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -6,10 +6,11 @@ import { accounts } from './migrations/001-accounts';
 import { venues } from './migrations/002-venues';
 import { points } from './migrations/003-points';
 import { community } from './migrations/004-community';
+import { listings } from './migrations/005-listings';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
-const MIGRATIONS: readonly Migration[] = [accounts, venues, points, community];
+const MIGRATIONS: readonly Migration[] = [accounts, venues, points, community, listings];
 
 async function storedVersion(db: Handle): Promise<number> {
   const { rows } = await db.raw.query(SPELLINGS[db.dialect].findVersionTable, []);

@@ -1,13 +1,88 @@
-import { regionSchema } from '@breakfast/contract';
+import {
+  businessListSchema,
+  geocodeQuerySchema,
+  geocodeSchema,
+  placeQuerySchema,
+  placeSchema,
+  regionSchema,
+  reverseQuerySchema,
+  walkQuerySchema,
+  walkSchema,
+} from '@breakfast/contract';
+import { geocode, reverseGeocode } from '@breakfast/region';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
+import { Atlas } from './atlas';
+import { serveMapFiles } from './map-routes';
 
-export const placeRoutes: Routes = (api) => {
+export const placeRoutes: Routes = async (api, context) => {
+  const atlas = new Atlas(context);
+  // Says at start, not at the first request, when the region has to be built again.
+  atlas.region();
+  await serveMapFiles(api, atlas);
+
   api.get(
     '/region',
     { schema: { summary: 'The built region', response: { 200: regionSchema } } },
-    () => {
-      throw new Refusal('not_found', { message: 'No region is built.' });
+    () => atlas.requireRegion().info,
+  );
+
+  api.get(
+    '/geocode',
+    {
+      schema: {
+        summary: 'Find an address, street or landmark in the region, or a city anywhere',
+        querystring: geocodeQuerySchema,
+        response: { 200: geocodeSchema },
+      },
+    },
+    async ({ query: { q, near, only } }) => {
+      const [best, ...alternatives] =
+        only === 'cities'
+          ? (await atlas.cities()).search(q, { near }).map(({ place }) => place)
+          : await geocode(atlas.sources(), q, near);
+      if (!best) throw new Refusal('not_found', { message: 'We found no place of that name.' });
+      return { ...best, alternatives };
+    },
+  );
+
+  api.get(
+    '/geocode/reverse',
+    {
+      schema: {
+        summary: 'The nearest address, or else street, or else city',
+        querystring: reverseQuerySchema,
+        response: { 200: placeSchema },
+      },
+    },
+    ({ query }) => reverseGeocode(atlas.sources(), query.at),
+  );
+
+  api.get(
+    '/geocode/businesses',
+    {
+      schema: {
+        summary: "The region's cafés by name, to fill in the registration form",
+        querystring: placeQuerySchema,
+        response: { 200: businessListSchema },
+      },
+    },
+    ({ query }) => ({ businesses: atlas.region()?.searchBusinesses(query.q, query.near) ?? [] }),
+  );
+
+  api.get(
+    '/route',
+    {
+      schema: {
+        summary: 'The shortest walk within the region',
+        querystring: walkQuerySchema,
+        response: { 200: walkSchema },
+      },
+    },
+    ({ query }) => {
+      const walk = atlas.region()?.walk(query.from, query.to);
+      if (!walk) throw new Refusal('no_route');
+      return walk;
     },
   );
 };

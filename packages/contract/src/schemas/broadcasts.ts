@@ -23,9 +23,28 @@ const sentMessageSchema = z.object({
 export const broadcastSchema = sentMessageSchema.extend({ recipients: z.int() });
 export type Broadcast = z.output<typeof broadcastSchema>;
 
+export const outboxSchema = z.object({
+  broadcasts: z.array(broadcastSchema),
+  next: nextCursorSchema,
+  followers: z.int(),
+  broadcastsLeftToday: z.int(),
+});
+export type Outbox = z.output<typeof outboxSchema>;
+
+/** What the service itself writes to an inbox about a venue, in English. */
+export const SERVICE_NOTICES = {
+  owner_left: {
+    title: 'Your points here are paused',
+    body: 'The owner of this venue has left the app. Your points stay in your wallet, and you can use them again if a new owner takes over.',
+  },
+} as const;
+export type ServiceNotice = keyof typeof SERVICE_NOTICES;
+
 export const inboxMessageSchema = sentMessageSchema.extend({
   venueId: z.string(),
   venueName: z.string(),
+  /** Null for a merchant's own words. Otherwise a client may show its own translation. */
+  notice: z.enum(Object.keys(SERVICE_NOTICES) as ServiceNotice[]).nullable(),
 });
 export type InboxMessage = z.output<typeof inboxMessageSchema>;
 

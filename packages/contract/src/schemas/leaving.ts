@@ -14,3 +14,8 @@ export const forfeitSchema = z.object({
   ownVenue: z.object({ name: z.string(), customers: z.int(), points: z.int() }).nullable(),
 });
 export type Forfeit = z.output<typeof forfeitSchema>;
+
+/** Whether deleting the account needs `forfeitPoints`. */
+export function affectsPoints({ balances, ownVenue }: Forfeit): boolean {
+  return balances.length > 0 || (ownVenue !== null && ownVenue.customers > 0);
+}

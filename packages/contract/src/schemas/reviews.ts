@@ -30,8 +30,11 @@ export const reviewPageSchema = z.object({
 });
 export type ReviewPage = z.output<typeof reviewPageSchema>;
 
+const ownReviewSchema = reviewSchema.extend({ venueId: z.string(), venueName: z.string() });
+export type OwnReview = z.output<typeof ownReviewSchema>;
+
 export const ownReviewPageSchema = z.object({
-  reviews: z.array(reviewSchema.extend({ venueId: z.string(), venueName: z.string() })),
+  reviews: z.array(ownReviewSchema),
   next: nextCursorSchema,
 });
 export type OwnReviewPage = z.output<typeof ownReviewPageSchema>;

@@ -1,0 +1,21 @@
+import type { Broadcast, BroadcastInput, Inbox, Outbox } from '@breakfast/contract';
+import type { Read } from '@/lib/read';
+import { request } from './client';
+
+export const inboxRead: Read<Inbox> = { path: '/inbox', saved: true };
+
+export function outboxRead(venueId: string): Read<Outbox> {
+  return { path: `/venues/${venueId}/broadcasts` };
+}
+
+export function sendBroadcast(
+  venueId: string,
+  body: BroadcastInput,
+  idempotencyKey: string,
+): Promise<Broadcast> {
+  return request('POST', `/venues/${venueId}/broadcasts`, { body, idempotencyKey });
+}
+
+export function setFollowing(venueId: string, following: boolean): Promise<void> {
+  return request(following ? 'PUT' : 'DELETE', `/venues/${venueId}/follow`);
+}

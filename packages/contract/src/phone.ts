@@ -14,8 +14,10 @@ const LENGTH_PROBLEMS: Record<string, ProblemKey> = {
 /** Reads a number as dialled in the country (ISO 3166-1 alpha-2), and gives it in E.164. */
 export function readPhone(typed: string, country: string | null): Checked<string> {
   const defaultCountry = country !== null && isSupportedCountry(country) ? country : undefined;
-  const number = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
+  // A number copied from a phone's contacts comes wrapped in invisible direction marks.
+  const dialled = typed.replace(/\p{Cf}/gu, '').trim();
+  const number = parsePhoneNumberFromString(dialled, { defaultCountry, extract: false });
   if (number?.isValid()) return { ok: true, value: number.number };
-  const fault = validatePhoneNumberLength(typed, defaultCountry) ?? '';
+  const fault = validatePhoneNumberLength(dialled, defaultCountry) ?? '';
   return { ok: false, problems: { phone: { key: LENGTH_PROBLEMS[fault] ?? 'phone_invalid' } } };
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/routes';
 import type { Context } from './context';
+import { discoveryRoutes } from './discovery/routes';
 import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
@@ -8,7 +9,14 @@ import { Switchboard } from './push/switchboard';
 import { venueRoutes } from './venues/routes';
 import { webAppRoutes } from './web-app/routes';
 
-const AREAS: Routes[] = [healthRoutes, accountRoutes, venueRoutes, placeRoutes, webAppRoutes];
+const AREAS: Routes[] = [
+  healthRoutes,
+  accountRoutes,
+  venueRoutes,
+  discoveryRoutes,
+  placeRoutes,
+  webAppRoutes,
+];
 
 /** Builds the HTTP app from its parts and listens to nothing, so that tests can inject. */
 export async function buildApp(parts: Omit<Context, 'push'>): Promise<Api> {

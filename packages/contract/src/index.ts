@@ -1,5 +1,6 @@
 export * from './codes';
 export * from './distance';
+export * from './finding';
 export * from './hours';
 export * from './limits';
 export * from './local-time';

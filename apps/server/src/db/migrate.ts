@@ -7,10 +7,18 @@ import { venues } from './migrations/002-venues';
 import { points } from './migrations/003-points';
 import { community } from './migrations/004-community';
 import { listings } from './migrations/005-listings';
+import { venueChanges } from './migrations/006-venue-changes';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
-const MIGRATIONS: readonly Migration[] = [accounts, venues, points, community, listings];
+const MIGRATIONS: readonly Migration[] = [
+  accounts,
+  venues,
+  points,
+  community,
+  listings,
+  venueChanges,
+];
 
 async function storedVersion(db: Handle): Promise<number> {
   const { rows } = await db.raw.query(SPELLINGS[db.dialect].findVersionTable, []);

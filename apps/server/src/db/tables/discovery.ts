@@ -1,0 +1,4 @@
+export interface DiscoveryTables {
+  /** Written by triggers alone. */
+  venue_changes: { version: number; venue_id: string };
+}

@@ -1,0 +1,71 @@
+import {
+  comparePlacings,
+  distanceKm,
+  LIMITS,
+  type Placing,
+  type VenueFilters,
+} from '@breakfast/contract';
+import FlatQueue from 'flatqueue';
+import type { Band } from './band';
+import type { IndexedVenue } from './indexed-venue';
+import { chordOfArc, DOUBT_KM } from './sphere';
+
+export interface Placed extends Placing {
+  venue: IndexedVenue;
+}
+
+// More than any distance, so that one number orders by tier and then by distance.
+const TIER_KM = LIMITS.radiusKm.max + 1;
+
+/**
+ * Keeps the first `size` matches that come after a cursor, without sorting them all. A rough score
+ * rules out nearly every venue, and the shared order decides among those left.
+ */
+export class Shortlist {
+  private readonly worstFirst = new FlatQueue<number>();
+  private readonly scores: number[] = [];
+  private readonly venues: IndexedVenue[] = [];
+  private readonly tierWeight: number;
+  private readonly cursorScore: number;
+  private bar = Infinity;
+
+  constructor(
+    private readonly filters: VenueFilters,
+    private readonly size: number,
+    private readonly after: Placing | null,
+  ) {
+    this.tierWeight = filters.sort === 'best' ? TIER_KM : 0;
+    this.cursorScore = after ? after.tier * this.tierWeight + chordOfArc(after.km) : -Infinity;
+  }
+
+  offer(band: Band, at: number, chordKm: number): void {
+    const score = (band.tiers[at] ?? 0) * this.tierWeight + chordKm;
+    if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
+      this.keep(band.venueAt(at), score);
+  }
+
+  inOrder(): Placed[] {
+    return this.venues
+      .filter((_, index) => (this.scores[index] ?? 0) <= this.bar)
+      .map((venue) => this.place(venue))
+      .sort(comparePlacings)
+      .slice(0, this.size);
+  }
+
+  private keep(venue: IndexedVenue, score: number): void {
+    const isCloseToCursor = score <= this.cursorScore + DOUBT_KM;
+    if (isCloseToCursor && this.after && comparePlacings(this.place(venue), this.after) <= 0)
+      return;
+    this.scores.push(score);
+    this.venues.push(venue);
+    this.worstFirst.push(0, -score);
+    if (this.worstFirst.length > this.size) this.worstFirst.pop();
+    if (this.worstFirst.length === this.size)
+      this.bar = DOUBT_KM - (this.worstFirst.peekValue() ?? 0);
+  }
+
+  private place(venue: IndexedVenue): Placed {
+    const tier = this.filters.sort === 'best' ? venue.tier : 0;
+    return { tier, km: distanceKm(this.filters, venue), id: venue.id, venue };
+  }
+}

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
+import { renderRouter } from 'expo-router/testing-library';
+import { forgetAccount, startSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+import { createBackstage, sessionOf, type Person } from './backstage';
+
+declare global {
+  var standIn: { url: string; fetch: typeof fetch };
+}
+
+async function operator(sql: string) {
+  const response = await standIn.fetch(`${standIn.url}/stand-in/sql`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ sql }),
+  });
+  if (!response.ok) throw new Error(await response.text());
+  return (await response.json()).rows;
+}
+
+export const backstage = createBackstage(standIn.url, operator, standIn.fetch);
+
+/** Starts the whole app at a route, signed in as the person if there is one. */
+export async function openApp(path: string, person?: Person) {
+  if (person) startSession(await sessionOf(person));
+  renderRouter('./app', { initialUrl: path });
+  // renderRouter switches to fake timers, but the stand-in answers in real time.
+  await act(() => jest.runOnlyPendingTimersAsync());
+  jest.useRealTimers();
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillIn(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function setAirplaneMode(isOn: boolean) {
+  const [listener] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  act(() => listener({ isConnected: !isOn }));
+}
+
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+afterEach(async () => {
+  cleanup();
+  await forgetAccount();
+  useSettings.setState(useSettings.getInitialState());
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,22 @@
+// Stands in for the native modules that every screen needs. A test mocks any others itself.
+import { configure } from '@testing-library/react-native';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories cannot import */
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'breakfast', extra: { apiUrl: globalThis.standIn.url } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+
+configure({ asyncUtilTimeout: 30_000 });

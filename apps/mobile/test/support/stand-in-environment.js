@@ -1,0 +1,28 @@
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
+const path = require('node:path');
+const { createInterface } = require('node:readline');
+const ReactNativeEnvironment = require('react-native/jest/react-native-env');
+
+const root = path.dirname(require.resolve('../../../../package.json'));
+
+/** Gives each test file the real routes on an empty in-memory database. */
+module.exports = class StandInEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/test/support/stand-in.ts'], {
+      cwd: root,
+      stdio: ['pipe', 'pipe', 'inherit'],
+    });
+    const lines = createInterface(this.server.stdout);
+    const [url] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
+    if (!url) throw new Error('The stand-in server did not start.');
+    this.global.standIn = { url, fetch };
+    this.global.process.env.no_proxy = '*';
+  }
+
+  async teardown() {
+    this.server?.stdin.end();
+    await super.teardown();
+  }
+};

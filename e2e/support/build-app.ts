@@ -1,0 +1,1 @@
+export { buildWebAppIfStale as default } from '../../apps/server/src/web-app/build';

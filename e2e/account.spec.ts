@@ -47,7 +47,7 @@ test('a newcomer signs up, and later gets back in with the recovery code', async
   await button(other, 'Set new password').click();
   await expect(other.getByTestId('recovery-code')).not.toHaveText(code);
 
-  await page.reload();
+  await page.goto('/app/account');
   await expect(button(page, 'Sign in')).toBeVisible();
 });
 
@@ -86,7 +86,10 @@ test('a sheet keeps typed text, and returns the focus', async ({ openApp, backst
   await expect(page.getByText('<b>Bea</b> 👩‍🍳', { exact: true })).toBeVisible();
 });
 
-test('preferences ask before they are lost, and wait for a connection', async ({ openApp, backstage }) => {
+test('preferences ask before they are lost, and wait for a connection', async ({
+  openApp,
+  backstage,
+}) => {
   const person = await backstage.person();
   const page = await openApp('/account', { as: person });
   await button(page, /^Preferences/).click();
@@ -102,13 +105,21 @@ test('preferences ask before they are lost, and wait for a connection', async ({
   await page.context().setOffline(false);
   await button(page, 'Save and discover').click();
   await expect(page).toHaveURL(/\/app\/discover/);
-  expect(await person.get('/me')).toMatchObject({ preferredCategories: ['organic'], preferredFeatures: [] });
+  expect(await person.get('/me')).toMatchObject({
+    preferredCategories: ['organic'],
+    preferredFeatures: [],
+  });
 });
 
-test('offline, screens still open and signing out clears the phone', async ({ openApp, backstage }) => {
+test('offline, screens still open and signing out clears the phone', async ({
+  openApp,
+  backstage,
+}) => {
   const person = await backstage.person();
   const page = await openApp('/account', { as: person });
-  await page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('/credits-')));
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('/credits-')),
+  );
   await page.context().setOffline(true);
   await button(page, 'Credits').click();
   await expect(page.getByText('GeoNames')).toBeVisible();

@@ -42,7 +42,12 @@ function playwrightCounts({ stats }: PlaywrightReport): Counts {
   return { passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped };
 }
 
-function runSuite<Report>(title: string, [program, ...args]: [string, ...string[]], countsOf: (report: Report) => Counts, folder = '.'): void {
+function runSuite<Report>(
+  title: string,
+  [program, ...args]: [string, ...string[]],
+  countsOf: (report: Report) => Counts,
+  folder = '.',
+): void {
   console.log(`\n${title}\n`);
   rmSync(reportFile, { force: true });
   const manifest = createRequire(import.meta.url).resolve(`${program}/package.json`);
@@ -65,19 +70,34 @@ function runSuite<Report>(title: string, [program, ...args]: [string, ...string[
 const hasChromium = findChromium() !== undefined;
 const toReport = `--outputFile=${reportFile}`;
 
-runSuite('The contract, the region builder and the API', ['vitest', 'run', '--reporter=default', '--reporter=json', toReport], jestCounts);
-runSuite('The app on the iOS and Android presets', ['jest', '--json', toReport], jestCounts, 'apps/mobile');
+runSuite(
+  'The contract, the region builder and the API',
+  ['vitest', 'run', '--reporter=default', '--reporter=json', toReport],
+  jestCounts,
+);
+runSuite(
+  'The app on the iOS and Android presets',
+  ['jest', '--json', toReport],
+  jestCounts,
+  'apps/mobile',
+);
 runSuite(
   hasChromium ? 'The browser flows' : 'The browser flows that need Chromium',
-  ['playwright', 'test', ...(hasChromium ? ['--reporter=list,json'] : ['--list', '--reporter=json'])],
+  [
+    'playwright',
+    'test',
+    ...(hasChromium ? ['--reporter=list,json'] : ['--list', '--reporter=json']),
+  ],
   playwrightCounts,
 );
 rmSync(scratch, { recursive: true });
 
 const wants = [
   !hasChromium && 'the browser flows, for want of Chromium. Install it, or set CHROMIUM_PATH.',
-  !process.env.TEST_DATABASE_URL && 'the second run of the API tests, for want of PostgreSQL. Set TEST_DATABASE_URL.',
-  !process.env.OSM_EXTRACTS && 'the tests on real cities, for want of the extracts. Set OSM_EXTRACTS to a folder with bolzano.osm.pbf.',
+  !process.env.TEST_DATABASE_URL &&
+    'the second run of the API tests, for want of PostgreSQL. Set TEST_DATABASE_URL.',
+  !process.env.OSM_EXTRACTS &&
+    'the tests on real cities, for want of the extracts. Set OSM_EXTRACTS to a folder with bolzano.osm.pbf.',
 ].filter(Boolean);
 
 console.log();

@@ -1,4 +1,5 @@
-const ES_MODULE_PACKAGES = '(jest-)?react-native|@react-native|@?expo|@react-navigation|@maplibre|nativewind';
+const ES_MODULE_PACKAGES =
+  '(jest-)?react-native|@react-native|@?expo|@react-navigation|@maplibre|nativewind';
 
 function project(platform) {
   return {
@@ -6,7 +7,10 @@ function project(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/stand-in-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phone.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`, '/node_modules/react-native-reanimated/plugin/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES})`,
+      '/node_modules/react-native-reanimated/plugin/',
+    ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/empty.js',
       '^@/(.*)$': '<rootDir>/$1',

@@ -15,6 +15,7 @@ export function watchForFaults(context: BrowserContext, serverUrl: string, fault
   });
   context.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());
-    if (protocol !== 'data:' && origin !== serverUrl) faults.push(`Left our server: ${request.url()}`);
+    if (protocol !== 'data:' && origin !== serverUrl)
+      faults.push(`Left our server: ${request.url()}`);
   });
 }

@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import type { LatLon } from '@breakfast/contract';
-import { test as base, expect, type Browser, type BrowserContext, type Page } from '@playwright/test';
-import { SESSION_KEY, sessionOf, type Backstage, type Person } from '../../apps/mobile/test/support/backstage';
+import {
+  test as base,
+  expect,
+  type Browser,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
+import { SESSION_KEY, sessionOf, type Backstage, type Person } from './backstage';
 import { writeQrVideo } from './camera';
 import { findChromium } from './chromium';
 import { watchForFaults } from './faults';
 import { startServer, type World } from './server';
 
-export { PASSWORD, ROME, type Merchant, type Person } from '../../apps/mobile/test/support/backstage';
+export { PASSWORD, ROME, type Merchant, type Person } from './backstage';
 export { BOLZANO_EXTRACT } from './server';
 export { expect };
 
@@ -25,7 +31,10 @@ interface PhoneOptions {
 }
 
 // Whatever the app asks for, no name but our server's resolves.
-const LOCAL_ONLY = ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+const LOCAL_ONLY = [
+  '--no-proxy-server',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+];
 
 async function storageOf(origin: string, person: Person) {
   const value = JSON.stringify({ version: 1, state: await sessionOf(person) });
@@ -57,7 +66,11 @@ export const test = base.extend<
     async function browserSeeing(text: string) {
       const video = testInfo.outputPath(`${randomUUID()}.y4m`);
       writeQrVideo(video, text);
-      const args = [...LOCAL_ONLY, '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`];
+      const args = [
+        ...LOCAL_ONLY,
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${video}`,
+      ];
       const own = await playwright.chromium.launch({ ...launchOptions, args });
       opened.push(own);
       return own;
@@ -92,9 +105,12 @@ export const test = base.extend<
 /** axe finds nothing, and every control is large enough for a thumb. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))).toEqual([]);
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`)),
+  ).toEqual([]);
 
-  const controls = 'button, input:not([type=file]), textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+  const controls =
+    'button, input:not([type=file]), textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const tooSmall = await page
     .locator(controls)
     .filter({ visible: true })

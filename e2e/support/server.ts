@@ -2,18 +2,20 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { createBackstage } from '../../apps/mobile/test/support/backstage';
+import { createBackstage } from './backstage';
 import { runProgram, startProgram } from '../../apps/server/test/support/program';
 
 /** What the server holds at the start. A city has its map and listings; `demo` is `npm start`. */
 export type World = 'empty' | 'montevideo' | 'bolzano' | 'demo';
 
-export const BOLZANO_EXTRACT = process.env.OSM_EXTRACTS && join(process.env.OSM_EXTRACTS, 'bolzano.osm.pbf');
+export const BOLZANO_EXTRACT =
+  process.env.OSM_EXTRACTS && join(process.env.OSM_EXTRACTS, 'bolzano.osm.pbf');
 
 async function buildCity(world: 'montevideo' | 'bolzano', dataDir: string) {
   const { buildRegion, MONTEVIDEO } = await import('@breakfast/region');
   const source = world === 'bolzano' ? BOLZANO_EXTRACT : MONTEVIDEO;
-  if (!source) throw new Error('Bolzano needs OSM_EXTRACTS. Skip the flow without BOLZANO_EXTRACT.');
+  if (!source)
+    throw new Error('Bolzano needs OSM_EXTRACTS. Skip the flow without BOLZANO_EXTRACT.');
   await buildRegion({ source, directory: join(dataDir, 'region') });
   const { code, stderr } = await runProgram(['listings'], { DATA_DIR: dataDir });
   if (code !== 0) throw new Error(stderr);
@@ -23,10 +25,14 @@ export async function startServer(world: World) {
   const dataDir = mkdtempSync(join(tmpdir(), 'breakfast-flow-'));
   if (world === 'montevideo' || world === 'bolzano') await buildCity(world, dataDir);
   const isDemo = world === 'demo';
-  const program = await startProgram({ DATA_DIR: dataDir, HOST: '127.0.0.1' }, [isDemo ? 'demo' : 'serve']);
+  const program = await startProgram({ DATA_DIR: dataDir, HOST: '127.0.0.1' }, [
+    isDemo ? 'demo' : 'serve',
+  ]);
 
   async function operator(sql: string) {
-    const database = new Sqlite(join(dataDir, isDemo ? 'demo' : '', 'breakfast.db'), { timeout: 30_000 });
+    const database = new Sqlite(join(dataDir, isDemo ? 'demo' : '', 'breakfast.db'), {
+      timeout: 30_000,
+    });
     try {
       const statement = database.prepare(sql);
       return statement.reader ? statement.all() : [statement.run()];

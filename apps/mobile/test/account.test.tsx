@@ -5,8 +5,7 @@ import { refreshReads } from '@/lib/read';
 import { readCache } from '@/lib/read-cache';
 import { createSavedStore } from '@/stores/saved-store';
 import { setSignOutWarning, useSession } from '@/stores/session';
-import { backstage, fillIn, openApp, press, setAirplaneMode } from './support/app';
-import { PASSWORD } from './support/backstage';
+import { backstage, fillIn, openApp, PASSWORD, press, setAirplaneMode } from './support/app';
 
 test('signing up leads through the recovery code and the name to the preferences', async () => {
   await openApp('/');
@@ -97,7 +96,7 @@ test('a token that the server has ended signs the phone out', async () => {
   const person = await backstage.person();
   await openApp('/account', person);
   await screen.findByText('Test Person');
-  await waitFor(() => expect(readCache.isFetching()).toBe(0));
+  await refreshReads(profileRead.path);
   await person.delete('/auth/session');
   void refreshReads(profileRead.path);
   expect(await screen.findByText('You were signed out. Sign in again.')).toBeOnTheScreen();

@@ -5,14 +5,14 @@ import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
 import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
 import { forgetLink } from '@/lib/wanted-link';
-import { updateUser } from '@/stores/session';
+import { useSession } from '@/stores/session';
 
 /** Every screen in this folder is behind the sign-in. */
 export default function SignedInLayout(): ReactNode {
   // The account can change on another device, or in the operator's console.
   const { data: user } = useRead(profileRead);
   useEffect(() => {
-    if (user) updateUser(user);
+    if (user && user.id === useSession.getState().user?.id) useSession.setState({ user });
   }, [user]);
   useEffect(forgetLink, []);
   usePreloadedScreens();

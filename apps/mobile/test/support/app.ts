@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
 import { forgetAccount, startSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
-import { createBackstage, sessionOf, type Person } from './backstage';
+import { createBackstage, sessionOf, type Person } from '../../../../e2e/support/backstage';
 
 declare global {
   var standIn: { url: string; fetch: typeof fetch };
@@ -23,13 +24,20 @@ async function operator(sql: string) {
 
 export const backstage = createBackstage(standIn.url, operator, standIn.fetch);
 
+/** renderRouter switches to fake timers just before it renders, but the stand-in answers in real time. */
+function InRealTime({ children }: { children: ReactNode }) {
+  jest.useRealTimers();
+  return children;
+}
+
+export async function signInAs(person: Person) {
+  startSession(await sessionOf(person));
+}
+
 /** Starts the whole app at a route, signed in as the person if there is one. */
 export async function openApp(path: string, person?: Person) {
-  if (person) startSession(await sessionOf(person));
-  renderRouter('./app', { initialUrl: path });
-  // renderRouter switches to fake timers, but the stand-in answers in real time.
-  await act(() => jest.runOnlyPendingTimersAsync());
-  jest.useRealTimers();
+  if (person) await signInAs(person);
+  renderRouter('./app', { initialUrl: path, wrapper: InRealTime });
 }
 
 export async function press(name: string | RegExp, role = 'button') {
@@ -45,11 +53,16 @@ export function setAirplaneMode(isOn: boolean) {
   act(() => listener({ isConnected: !isOn }));
 }
 
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// Answers arrive whenever the server sends them, which no act() can wrap.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 afterEach(async () => {
   cleanup();
+  onlineManager.setOnline(true);
   await forgetAccount();
   useSettings.setState(useSettings.getInitialState());
   await AsyncStorage.clear();
 });
+export { PASSWORD, ROME, type Merchant, type Person } from '../../../../e2e/support/backstage';

@@ -10,10 +10,14 @@ const root = path.dirname(require.resolve('../../../../package.json'));
 module.exports = class StandInEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/test/support/stand-in.ts'], {
-      cwd: root,
-      stdio: ['pipe', 'pipe', 'inherit'],
-    });
+    this.server = spawn(
+      process.execPath,
+      ['--import', 'tsx', 'apps/server/test/support/stand-in.ts'],
+      {
+        cwd: root,
+        stdio: ['pipe', 'pipe', 'inherit'],
+      },
+    );
     const lines = createInterface(this.server.stdout);
     const [url] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
     if (!url) throw new Error('The stand-in server did not start.');

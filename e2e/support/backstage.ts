@@ -31,7 +31,10 @@ export function createBackstage(url: string, operator: Operator, send: typeof fe
 
   async function person(profile: ProfileChange = {}) {
     const email = `${randomUUID()}@example.com`;
-    const { token, recoveryCode } = await call('', 'POST', '/auth/accounts', { email, password: PASSWORD });
+    const { token, recoveryCode } = await call('', 'POST', '/auth/accounts', {
+      email,
+      password: PASSWORD,
+    });
     const user: User = await call(token, 'PUT', '/me', { displayName: 'Test Person', ...profile });
     return {
       ...user,

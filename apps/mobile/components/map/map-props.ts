@@ -36,7 +36,7 @@ export interface StreetMapProps {
   pins?: readonly Pin[];
   /** Drawn large and above the rest, whether or not it is among `pins`. */
   selectedPin?: Pin | null;
-  /** Taps on pins that share a spot go through them in turn. */
+  /** Pins that share a spot show as a count, and taps go through them in turn. */
   onPinPress?: (pin: Pin) => void;
   /** A tap beside the pins. */
   onPress?: (point: LatLon) => void;

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { IconButton } from '@/components/shared/IconButton';
+import { SHADOWS } from '@/lib/theme';
+
+interface MapControlsProps {
+  top: number;
+  bottom: number;
+  hasDetail: boolean;
+  onZoom: (steps: number) => void;
+}
+
+export function MapControls({ top, bottom, hasDetail, onZoom }: MapControlsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View
+        className="pointer-events-none absolute right-1.5 rounded-sm bg-white/90 px-1.5 py-0.5"
+        style={{ top: top + 6 }}
+      >
+        <AppText variant="tiny" tone="soft" maxFontSizeMultiplier={1.3}>
+          {t('map.credit')}
+        </AppText>
+      </View>
+      {!hasDetail && (
+        <View
+          className="pointer-events-none absolute left-3 right-16 flex-row"
+          style={{ bottom: bottom + 12 }}
+        >
+          <View
+            role="status"
+            className="shrink flex-row items-center gap-2 rounded-md bg-white px-3 py-2"
+            style={SHADOWS.card}
+          >
+            <Icon name="info" size={16} />
+            <AppText variant="caption" tone="soft" className="shrink">
+              {t('map.noDetail')}
+            </AppText>
+          </View>
+        </View>
+      )}
+      <View className="absolute right-3 gap-2" style={{ bottom: bottom + 12 }}>
+        <IconButton
+          variant="floating"
+          icon="plus"
+          label={t('map.zoomIn')}
+          onPress={() => onZoom(1)}
+        />
+        <IconButton
+          variant="floating"
+          icon="minus"
+          label={t('map.zoomOut')}
+          onPress={() => onZoom(-1)}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { Asset } from 'expo-asset';
+import {
+  addProtocol,
+  Map as WebMap,
+  type LayerSpecification,
+  type MapGeoJSONFeature,
+  type Point,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import { Protocol } from 'pmtiles';
+import { MOVE_MS, type CameraMove, type CanvasProps } from './canvas-props';
+import { toLatLon, ZOOMS, type MapView } from './geometry';
+import { CLUSTERING, MAP_IMAGES, OVERLAY_LAYERS, OVERLAYS, PIN_DISCS } from './overlays';
+
+/** Around the pointer, which brings a pin's target to 44 px. */
+const REACH = 5;
+
+addProtocol('pmtiles', new Protocol().tile);
+
+export function moveCamera(map: WebMap, { target, padding }: CameraMove, animate = true): void {
+  const motion = { animate, duration: MOVE_MS };
+  if ('bounds' in target) map.fitBounds(target.bounds, { ...motion, padding, linear: true });
+  else map.easeTo({ ...motion, ...target, offset: [0, (padding.top - padding.bottom) / 2] });
+}
+
+export function viewOf(map: WebMap): MapView {
+  const [[west, south], [east, north]] = map.getBounds().toArray();
+  const center = toLatLon(map.getCenter().toArray());
+  return { center, zoom: map.getZoom(), bounds: [west, south, east, north] };
+}
+
+export function pinsAt(map: WebMap, { x, y }: Point): MapGeoJSONFeature[] {
+  const box: [[number, number], [number, number]] = [
+    [x - REACH, y - REACH],
+    [x + REACH, y + REACH],
+  ];
+  return map.queryRenderedFeatures(box, { layers: [PIN_DISCS] });
+}
+
+/** Null where there is no WebGL. */
+export function createWebMap(
+  container: HTMLElement,
+  { mapStyle, start }: Pick<CanvasProps, 'mapStyle' | 'start'>,
+): WebMap | null {
+  let map: WebMap;
+  try {
+    map = new WebMap({
+      container,
+      // Each library declares the style's types in its own copy of the specification.
+      style: mapStyle as StyleSpecification,
+      minZoom: ZOOMS.min,
+      maxZoom: ZOOMS.max,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+    });
+  } catch {
+    return null;
+  }
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  moveCamera(map, start, false);
+  // Offline, the map keeps what it has, and the page's banner says why the rest is missing.
+  map.on('error', ({ error }) => navigator.onLine && console.error(error));
+  return map;
+}
+
+/** Without its images the map still draws each pin's disc. */
+export async function addImages(map: WebMap): Promise<void> {
+  await Promise.allSettled(
+    Object.entries(MAP_IMAGES).map(async ([name, image]) => {
+      const { data } = await map.loadImage(Asset.fromModule(image).uri);
+      map.addImage(name, data);
+    }),
+  );
+}
+
+export function addOverlays(map: WebMap): void {
+  for (const name of OVERLAYS) {
+    map.addSource(name, {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+      ...(name === 'pins' && CLUSTERING),
+    });
+    for (const layer of OVERLAY_LAYERS[name]) map.addLayer(layer as LayerSpecification);
+  }
+  map.on('mouseenter', PIN_DISCS, () => (map.getCanvas().style.cursor = 'pointer'));
+  map.on('mouseleave', PIN_DISCS, () => (map.getCanvas().style.cursor = ''));
+}

@@ -5,7 +5,10 @@ import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
 import { placeRoutes } from './places/routes';
+import { pointRoutes } from './points/routes';
+import { pushRoutes } from './push/routes';
 import { Switchboard } from './push/switchboard';
+import { rewardRoutes } from './rewards/routes';
 import { venueRoutes } from './venues/routes';
 import { webAppRoutes } from './web-app/routes';
 
@@ -14,6 +17,8 @@ const AREAS: Routes[] = [
   accountRoutes,
   venueRoutes,
   discoveryRoutes,
+  pointRoutes,
+  rewardRoutes,
   placeRoutes,
   webAppRoutes,
 ];
@@ -23,7 +28,7 @@ export async function buildApp(parts: Omit<Context, 'push'>): Promise<Api> {
   const switchboard = new Switchboard();
   const context = { ...parts, push: switchboard };
   const api = await createApi(context);
-  for (const routes of AREAS) {
+  for (const routes of [...AREAS, pushRoutes(switchboard)]) {
     api.register(async (scope: Api) => routes(scope, context));
   }
   return api;

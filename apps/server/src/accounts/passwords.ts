@@ -20,6 +20,6 @@ export async function passwordMatches(
   hash: string | undefined,
   password: string,
 ): Promise<boolean> {
-  const expected = hash ?? (await (decoy ??= argon2.hash(newToken(), COST)));
+  const expected = hash || (await (decoy ??= argon2.hash(newToken(), COST)));
   return hashing(() => argon2.verify(expected, password.normalize()));
 }

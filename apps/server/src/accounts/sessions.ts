@@ -45,6 +45,10 @@ export async function findCaller(
   return { id: session.id, displayName: session.display_name, tokenHash };
 }
 
+export async function isSignedIn(db: Handle, { tokenHash }: Caller): Promise<boolean> {
+  return (await findSession(db, { tokenHash })).length > 0;
+}
+
 export async function startSession(tx: Handle, userId: string): Promise<string> {
   const token = newToken();
   await tx

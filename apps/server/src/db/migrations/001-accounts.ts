@@ -35,4 +35,5 @@ export const accounts: Migration = ({ keyOrdered }) => `
     other_user_id text,
     primary key (user_id, key)
   );
+  create index answers_by_other_user on idempotency_keys (other_user_id) where other_user_id is not null;
 `;

@@ -81,7 +81,6 @@ export const points: Migration = ({ dialect, serialKey, keyOrdered }) => `
     created_at bigint not null,
     expires_at bigint not null,
     ended_at bigint,
-    confirmed_by text,
     use_number bigint
   );
   create index open_redemptions_by_expiry on redemptions (expires_at) where status = 'open';

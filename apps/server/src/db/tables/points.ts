@@ -10,7 +10,7 @@ export interface PointTables {
     type: TransactionType;
     amount: number;
     balance_after: number;
-    /** The friend in a transfer, or the merchant in an award or its undoing. */
+    /** The friend in a transfer, or the merchant who made an award or undid it. */
     counterpart_id: string | null;
     /** The redemption that was paid or refunded, or the award that was undone. */
     source_id: string | null;
@@ -39,7 +39,6 @@ export interface PointTables {
     created_at: number;
     expires_at: number;
     ended_at: number | null;
-    confirmed_by: string | null;
     /** Counts a person's used codes from 1, so that push can tell which are news to them. */
     use_number: number | null;
   };

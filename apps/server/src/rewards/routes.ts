@@ -1,0 +1,136 @@
+import {
+  idParamsSchema,
+  idSchema,
+  redemptionInputSchema,
+  redemptionWithBalanceSchema,
+  redemptionWithHolderSchema,
+  rewardInputSchema,
+  rewardListSchema,
+  rewardSchema,
+  typedCodeSchema,
+} from '@breakfast/contract';
+import { z } from 'zod';
+import type { Routes } from '../http/api';
+import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
+import { answerAndNotify } from '../points/answer-and-notify';
+import { countingMisses } from '../points/people';
+import { addReward, listRewards, replaceReward } from './catalogue';
+import { cancelRedemption, confirmRedemption, readRedemption, redeem } from './redemptions';
+
+const codeParamsSchema = z.object({ code: typedCodeSchema });
+
+export const rewardRoutes: Routes = (api, context) => {
+  const { database } = context;
+
+  api.get(
+    '/venues/:id/rewards',
+    {
+      schema: {
+        summary: "A venue's rewards",
+        params: idParamsSchema,
+        response: { 200: rewardListSchema },
+      },
+    },
+    async ({ caller, params }) => ({
+      rewards: await listRewards(database.read, params.id, caller.id),
+    }),
+  );
+
+  api.post(
+    '/venues/:id/rewards',
+    {
+      schema: {
+        summary: 'Add a reward',
+        params: idParamsSchema,
+        body: rewardInputSchema,
+        response: { 201: rewardSchema },
+      },
+    },
+    async ({ caller, params, body }, reply) =>
+      reply.code(201).send(await database.write((tx) => addReward(tx, params.id, caller.id, body))),
+  );
+
+  api.put(
+    '/venues/:id/rewards/:rewardId',
+    {
+      schema: {
+        summary: 'Edit or deactivate a reward',
+        params: idParamsSchema.extend({ rewardId: idSchema }),
+        body: rewardInputSchema,
+        response: { 200: rewardSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      database.write((tx) => replaceReward(tx, params, caller.id, body)),
+  );
+
+  api.post(
+    '/redemptions',
+    {
+      schema: {
+        summary: 'Pay for a reward and get its code',
+        headers: idempotencyHeadersSchema,
+        body: redemptionInputSchema,
+        response: { 201: redemptionWithBalanceSchema },
+      },
+    },
+    async (request, reply) => {
+      const { caller, body } = request;
+      const write = writeOnce(database, request, (tx) => redeem(tx, caller.id, body));
+      return reply.code(201).send(await answerAndNotify(context, caller.id, write));
+    },
+  );
+
+  api.get(
+    '/redemptions/:code',
+    {
+      schema: {
+        summary: "A redemption, for its holder or the venue's owner",
+        params: codeParamsSchema,
+        response: { 200: redemptionWithHolderSchema },
+      },
+    },
+    ({ caller, params }) =>
+      countingMisses(
+        context,
+        caller.id,
+        readRedemption(context, database.read, caller.id, params.code),
+      ),
+  );
+
+  api.post(
+    '/redemptions/:code/confirm',
+    {
+      schema: {
+        summary: 'Spend a code at your venue',
+        headers: idempotencyHeadersSchema,
+        params: codeParamsSchema,
+        response: { 200: redemptionWithHolderSchema },
+      },
+    },
+    (request) => {
+      const { caller, params } = request;
+      const write = writeOnce(database, request, (tx) =>
+        confirmRedemption(context, tx, caller.id, params.code),
+      );
+      return answerAndNotify(context, caller.id, write);
+    },
+  );
+
+  api.post(
+    '/redemptions/:code/cancel',
+    {
+      schema: {
+        summary: 'Give your code up and get the points back',
+        params: codeParamsSchema,
+        response: { 200: redemptionWithBalanceSchema },
+      },
+    },
+    ({ caller, params }) =>
+      answerAndNotify(
+        context,
+        caller.id,
+        database.write((tx) => cancelRedemption(context, tx, caller.id, params.code)),
+      ),
+  );
+};

@@ -12,6 +12,17 @@ program
 
 // Each subcommand loads its own code, so that the small ones start fast.
 program
+  .command('demo')
+  .description('serve a city with demo accounts and fictional venues, from DATA_DIR/demo')
+  .option(
+    '--region <file>',
+    'an .osm.pbf extract of the city; Montevideo at first, then the last one',
+  )
+  .action(async ({ region }: { region?: string }) =>
+    (await import('./commands/demo')).runDemo(process.env, region),
+  );
+
+program
   .command('serve')
   .description('run the service on DATA_DIR, or on PostgreSQL when DATABASE_URL is set')
   .action(async () => (await import('./commands/serve')).serve(settings()));
@@ -28,6 +39,11 @@ program
   .command('listings')
   .description("import the region's cafés as unclaimed listings, or bring them up to date")
   .action(async () => (await import('./commands/listings')).importRegionListings(settings()));
+
+program
+  .command('ledger:check')
+  .description('recompute every balance and rating from the history; exit 1 when one differs')
+  .action(async () => (await import('./commands/ledger-check')).checkLedger(settings()));
 
 program
   .command('recovery-code')

@@ -5,15 +5,18 @@ import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('../../../..', import.meta.url));
 
+const PROGRAM = 'apps/server/src/main.ts';
+
 type Environment = Record<string, string>;
 
 function launch(args: string[], environment: Environment) {
-  const child = spawn(process.execPath, ['scripts/run.js', 'apps/server/src/main.ts', ...args], {
+  const child = spawn(process.execPath, ['scripts/run.js', ...args], {
     cwd: root,
     env: { ...process.env, DATABASE_URL: '', PORT: '0', ...environment },
   });
   const output = { stdout: '', stderr: '' };
-  child.stdout.on('data', (chunk) => (output.stdout = (output.stdout + chunk).slice(-100_000)));
+  // A server under load logs without end, so only the beginning is kept.
+  child.stdout.on('data', (chunk) => output.stdout.length < 100_000 && (output.stdout += chunk));
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const exited = once(child, 'close').then(([code]) => ({
     code: code as number | null,
@@ -24,11 +27,15 @@ function launch(args: string[], environment: Environment) {
 
 /** Runs a subcommand to its end. */
 export function runProgram(args: string[], environment: Environment) {
-  return launch(args, environment).exited;
+  return launch([PROGRAM, ...args], environment).exited;
 }
 
 /** Starts `serve` or `demo` in a process of its own, and waits for its address. */
-export async function startProgram(environment: Environment, args = ['serve']) {
+export function startProgram(environment: Environment, args = ['serve']) {
+  return startScript([PROGRAM, ...args], environment);
+}
+
+export async function startScript(args: string[], environment: Environment) {
   const { child, exited } = launch(args, environment);
   const url = await new Promise<string>((resolve, reject) => {
     const lines = createInterface(child.stdout).on('line', (line) => {

@@ -1,13 +1,17 @@
 import { accountRoutes } from './accounts/routes';
+import { broadcastRoutes } from './broadcasts/routes';
 import type { Context } from './context';
 import { discoveryRoutes } from './discovery/routes';
 import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
+import { leavingRoutes } from './leaving/routes';
+import { offerRoutes } from './offers/routes';
 import { placeRoutes } from './places/routes';
 import { pointRoutes } from './points/routes';
 import { pushRoutes } from './push/routes';
 import { Switchboard } from './push/switchboard';
+import { reviewRoutes } from './reviews/routes';
 import { rewardRoutes } from './rewards/routes';
 import { venueRoutes } from './venues/routes';
 import { webAppRoutes } from './web-app/routes';
@@ -19,6 +23,10 @@ const AREAS: Routes[] = [
   discoveryRoutes,
   pointRoutes,
   rewardRoutes,
+  reviewRoutes,
+  broadcastRoutes,
+  offerRoutes,
+  leavingRoutes,
   placeRoutes,
   webAppRoutes,
 ];

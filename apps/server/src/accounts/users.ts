@@ -1,5 +1,6 @@
 import type { Category, Feature, ProfileChange, User } from '@breakfast/contract';
 import type { Handle } from '../db/handle';
+import { lock } from '../db/lock';
 import { Refusal } from '../http/refusal';
 import { newCode, newId } from '../random';
 
@@ -68,6 +69,12 @@ export async function readUser(db: Handle, id: string): Promise<User> {
     venueId: row.venue_id,
     createdAt: row.created_at,
   };
+}
+
+/** Keeps the account from being deleted until the write ends, or refuses when it just was. */
+export async function lockAccount(tx: Handle, id: string): Promise<void> {
+  await lock(tx, id);
+  if (!(await findSecrets(tx, 'id', id))) throw new Refusal('not_signed_in');
 }
 
 export async function changeProfile(tx: Handle, id: string, change: ProfileChange): Promise<User> {

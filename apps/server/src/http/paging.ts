@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalid } from './refusal';
 
 export function writeCursor(position: unknown): string {
@@ -11,6 +11,11 @@ export function readCursor<Position>(cursor: string, schema: z.ZodType<Position>
   } catch {
     throw invalid({ cursor: { key: 'malformed' } });
   }
+}
+
+/** For a list that runs down a serial number: the one below which the page starts. */
+export function idBefore(cursor: string | undefined): number {
+  return cursor === undefined ? Number.MAX_SAFE_INTEGER : readCursor(cursor, z.int());
 }
 
 /** Takes up to `limit + 1` rows: the extra one only tells that there is a next page. */

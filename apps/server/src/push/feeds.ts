@@ -1,5 +1,6 @@
 import type { PushBatch, PushEvent } from '@breakfast/contract';
 import { z } from 'zod';
+import { inboxFeed } from '../broadcasts/inbox';
 import type { Handle } from '../db/handle';
 import { readCursor, writeCursor } from '../http/paging';
 import { historyFeed } from '../points/history-feed';
@@ -7,7 +8,7 @@ import { usedCodeFeed } from '../rewards/used-feed';
 import type { Feed } from './feed';
 
 /** A cursor holds one position for each, in this order. Add a feed at the end. */
-const FEEDS: Feed[] = [historyFeed, usedCodeFeed];
+const FEEDS: Feed[] = [historyFeed, usedCodeFeed, inboxFeed];
 
 const positionsSchema = z.array(z.int().min(0));
 

@@ -1,14 +1,18 @@
-import type { BroadcastKind } from '@breakfast/contract';
+import type { BroadcastKind, ServiceNotice } from '@breakfast/contract';
 import type { Generated } from 'kysely';
 
 export interface CommunityTables {
   reviews: {
+    /** The order of writing, which times cannot give within one millisecond. */
+    position: Generated<number>;
     id: string;
     venue_id: string;
     user_id: string;
     stars: number;
     text: string;
     reply: string | null;
+    /** A venue can change hands, and a reply leaves with its author. */
+    replied_by: string | null;
     created_at: number;
     updated_at: number;
   };
@@ -19,9 +23,11 @@ export interface CommunityTables {
     title: string;
     body: string;
     sent_at: number;
-    local_day: number;
     recipients: number;
+    /** Set when the service wrote it. It then goes to `notice_recipients`, and not to followers. */
+    notice: ServiceNotice | null;
   };
+  notice_recipients: { user_id: string; broadcast_id: number };
   /** A stretch of following. An inbox is the broadcasts inside its stretches, so sending copies nothing. */
   follows: {
     user_id: string;

@@ -1,0 +1,56 @@
+import { lockAccount } from '../accounts/users';
+import type { Handle } from '../db/handle';
+import { lock } from '../db/lock';
+import { anyVenue, requireActive, visibleVenue } from '../venues/access';
+import { latestBroadcasts } from './rows';
+
+/** A broadcast takes this lock too, so it falls wholly before or wholly after a change of followers. */
+export function lockFollowers(tx: Handle, venueId: string): Promise<void> {
+  return lock(tx, `followers ${venueId}`);
+}
+
+async function lastBroadcastId(db: Handle, venueId: string): Promise<number> {
+  return (await latestBroadcasts(db, venueId, 1))[0]?.id ?? 0;
+}
+
+export async function follow(tx: Handle, venueId: string, userId: string): Promise<void> {
+  await lockAccount(tx, userId);
+  requireActive(await visibleVenue(tx, venueId, userId));
+  await lockFollowers(tx, venueId);
+  const last = await lastBroadcastId(tx, venueId);
+  // A stretch that has missed nothing goes on, so toggling adds no rows.
+  const continued = await tx
+    .updateTable('follows')
+    .set({ until_broadcast: null })
+    .where('user_id', '=', userId)
+    .where('venue_id', '=', venueId)
+    .where((stretch) => stretch('until_broadcast', 'is', null).or('until_broadcast', '=', last))
+    .executeTakeFirstOrThrow();
+  if (continued.numUpdatedRows > 0) return;
+  await tx
+    .insertInto('follows')
+    .values({ user_id: userId, venue_id: venueId, after_broadcast: last })
+    .execute();
+}
+
+export async function unfollow(tx: Handle, venueId: string, userId: string): Promise<void> {
+  await anyVenue(tx, venueId);
+  await lockFollowers(tx, venueId);
+  await tx
+    .updateTable('follows')
+    .set({ until_broadcast: await lastBroadcastId(tx, venueId) })
+    .where('user_id', '=', userId)
+    .where('venue_id', '=', venueId)
+    .where('until_broadcast', 'is', null)
+    .execute();
+}
+
+export async function countFollowers(db: Handle, venueId: string): Promise<number> {
+  const { followers } = await db
+    .selectFrom('follows')
+    .select((rows) => rows.fn.countAll<number>().as('followers'))
+    .where('venue_id', '=', venueId)
+    .where('until_broadcast', 'is', null)
+    .executeTakeFirstOrThrow();
+  return followers;
+}

@@ -1,0 +1,32 @@
+import { partnerOfferListSchema } from '@breakfast/contract';
+import type { Routes } from '../http/api';
+import { Refusal } from '../http/refusal';
+import { venueOwnedBy } from '../venues/access';
+
+export const offerRoutes: Routes = (api, { database }) => {
+  api.get(
+    '/partner-offers',
+    {
+      schema: {
+        summary: 'The offers of partners and suppliers, the first to expire on top',
+        response: { 200: partnerOfferListSchema },
+      },
+    },
+    async ({ caller }) => {
+      const venue = await venueOwnedBy(database.read, caller.id);
+      if (venue?.status !== 'approved') {
+        throw new Refusal('not_owner', {
+          message: 'Partner offers are for the owners of approved venues.',
+        });
+      }
+      const offers = await database.read
+        .selectFrom('partner_offers')
+        .select(['id', 'supplier_name as supplierName', 'title', 'code', 'expires_at as expiresAt'])
+        .where('expires_at', '>', Date.now())
+        .orderBy('expires_at')
+        .orderBy('id')
+        .execute();
+      return { offers };
+    },
+  );
+};

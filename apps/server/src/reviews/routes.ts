@@ -1,0 +1,100 @@
+import {
+  idParamsSchema,
+  noContentSchema,
+  ownReviewPageSchema,
+  pageQuerySchema,
+  replyInputSchema,
+  reviewInputSchema,
+  reviewPageSchema,
+  reviewSchema,
+} from '@breakfast/contract';
+import type { Routes } from '../http/api';
+import { listOwnReviews, listVenueReviews } from './queries';
+import { deleteReview, editReview, replyToReview, writeReview } from './service';
+
+export const reviewRoutes: Routes = (api, { database }) => {
+  api.get(
+    '/venues/:id/reviews',
+    {
+      schema: {
+        summary: 'The reviews of a venue, newest first',
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: reviewPageSchema },
+      },
+    },
+    ({ caller, params, query }) =>
+      database.snapshot((db) => listVenueReviews(db, params.id, caller.id, query)),
+  );
+
+  api.post(
+    '/venues/:id/reviews',
+    {
+      schema: {
+        summary: 'Review a venue',
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 201: reviewSchema },
+      },
+    },
+    async ({ caller, params, body }, reply) =>
+      reply
+        .code(201)
+        .send(await database.write((tx) => writeReview(tx, params.id, caller.id, body))),
+  );
+
+  api.get(
+    '/me/reviews',
+    {
+      schema: {
+        summary: 'Your reviews, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: ownReviewPageSchema },
+      },
+    },
+    ({ caller, query }) => listOwnReviews(database.read, caller.id, query),
+  );
+
+  api.put(
+    '/reviews/:id',
+    {
+      schema: {
+        summary: 'Edit your review',
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: reviewSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      database.write((tx) => editReview(tx, params.id, caller.id, body)),
+  );
+
+  api.delete(
+    '/reviews/:id',
+    {
+      schema: {
+        summary: 'Delete your review',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ caller, params }, reply) => {
+      await database.write((tx) => deleteReview(tx, params.id, caller.id));
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/reviews/:id/reply',
+    {
+      schema: {
+        summary: 'Reply to a review of your venue, in place of an earlier reply',
+        params: idParamsSchema,
+        body: replyInputSchema,
+        response: { 200: reviewSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      database.write((tx) => replyToReview(tx, params.id, caller.id, body.reply)),
+  );
+};

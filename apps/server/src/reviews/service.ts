@@ -1,0 +1,125 @@
+// A review changes only under its author's lock, so the stars taken off a sum are the ones that were added.
+import type { Review, ReviewInput } from '@breakfast/contract';
+import { lockAccount } from '../accounts/users';
+import type { Handle } from '../db/handle';
+import { Refusal } from '../http/refusal';
+import { newId } from '../random';
+import { anyVenue, requireActive, visibleVenue, type VenueStanding } from '../venues/access';
+import { findReview, toReview } from './queries';
+
+function requireReviewable(venue: VenueStanding, authorId: string): void {
+  if (venue.owner_id === authorId) throw new Refusal('own_venue');
+  requireActive(venue);
+}
+
+async function shiftRating(
+  tx: Handle,
+  venueId: string,
+  by: { stars: number; reviews: number },
+): Promise<void> {
+  await tx
+    .updateTable('venues')
+    .set((sum) => ({
+      rating_sum: sum('rating_sum', '+', by.stars),
+      rating_count: sum('rating_count', '+', by.reviews),
+    }))
+    .where('id', '=', venueId)
+    .execute();
+}
+
+async function lockOwnReview(
+  tx: Handle,
+  id: string,
+  authorId: string,
+): ReturnType<typeof findReview> {
+  await lockAccount(tx, authorId);
+  const review = await findReview(tx, id);
+  if (review.user_id !== authorId) {
+    throw new Refusal('not_owner', { message: 'Only its author can change a review.' });
+  }
+  return review;
+}
+
+export async function writeReview(
+  tx: Handle,
+  venueId: string,
+  authorId: string,
+  { stars, text }: ReviewInput,
+  now = Date.now(),
+): Promise<Review> {
+  await lockAccount(tx, authorId);
+  requireReviewable(await visibleVenue(tx, venueId, authorId), authorId);
+  const { id } = await tx
+    .insertInto('reviews')
+    .values({
+      id: newId(),
+      venue_id: venueId,
+      user_id: authorId,
+      stars,
+      text,
+      created_at: now,
+      updated_at: now,
+    })
+    .onConflict((conflict) => conflict.columns(['user_id', 'venue_id']).doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('already_reviewed'));
+  await shiftRating(tx, venueId, { stars, reviews: 1 });
+  return toReview(await findReview(tx, id), authorId);
+}
+
+export async function editReview(
+  tx: Handle,
+  id: string,
+  authorId: string,
+  { stars, text }: ReviewInput,
+): Promise<Review> {
+  const review = await lockOwnReview(tx, id, authorId);
+  requireReviewable(await anyVenue(tx, review.venue_id), authorId);
+  const changes = { stars, text, updated_at: Date.now() };
+  await tx.updateTable('reviews').set(changes).where('id', '=', id).execute();
+  await shiftRating(tx, review.venue_id, { stars: stars - review.stars, reviews: 0 });
+  return toReview({ ...review, ...changes }, authorId);
+}
+
+export async function deleteReview(tx: Handle, id: string, authorId: string): Promise<void> {
+  const review = await lockOwnReview(tx, id, authorId);
+  await tx.deleteFrom('reviews').where('id', '=', id).execute();
+  await shiftRating(tx, review.venue_id, { stars: -review.stars, reviews: -1 });
+}
+
+export async function replyToReview(
+  tx: Handle,
+  id: string,
+  ownerId: string,
+  reply: string,
+): Promise<Review> {
+  await lockAccount(tx, ownerId);
+  const venue = await anyVenue(tx, (await findReview(tx, id)).venue_id);
+  if (venue.owner_id !== ownerId) throw new Refusal('not_owner');
+  await tx
+    .updateTable('reviews')
+    .set({ reply, replied_by: ownerId })
+    .where('id', '=', id)
+    .execute();
+  return toReview(await findReview(tx, id), ownerId);
+}
+
+/** Removes a person's reviews and replies. The caller holds their lock. */
+export async function withdrawReviews(tx: Handle, userId: string): Promise<void> {
+  await tx
+    .updateTable('reviews')
+    .set({ reply: null, replied_by: null })
+    .where('replied_by', '=', userId)
+    .execute();
+  await tx
+    .updateTable('venues')
+    .from('reviews')
+    .set((sum) => ({
+      rating_sum: sum('rating_sum', '-', sum.ref('reviews.stars')),
+      rating_count: sum('rating_count', '-', 1),
+    }))
+    .whereRef('venues.id', '=', 'reviews.venue_id')
+    .where('reviews.user_id', '=', userId)
+    .execute();
+  await tx.deleteFrom('reviews').where('user_id', '=', userId).execute();
+}

@@ -1,4 +1,4 @@
-import { shownRating } from '@breakfast/contract';
+import { shownRating, type VenueSummary } from '@breakfast/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { auditLedger } from '../src/points/audit';
@@ -37,6 +37,22 @@ test('writing, editing and deleting a review moves the rating with it', async ()
   expect(await ratingOf(anna, venueId)).toEqual([null, 0]);
   expect(await anna.delete(`/reviews/${id}`)).toMatchObject(refusal(404, 'not_found'));
   expect((await review(anna, venueId)).status).toBe(201);
+});
+
+test('a rating shows at once in Discover, and decides Best from the third review on', async () => {
+  const here = { lat: 45.07, lon: 7.69 };
+  const [few, many] = [await merchant(here), await merchant(here)];
+  const people = [await person(), await person(), await person()];
+  const best = async () => {
+    const { venues } = (await few.get(`/venues?lat=${here.lat}&lon=${here.lon}&sort=best`)).body;
+    return venues.map(({ rating, ratingCount }: VenueSummary) => `${rating} (${ratingCount})`);
+  };
+  await review(people[0]!, few.venueId, 5);
+  expect(await best()).toEqual(['5 (1)', 'null (0)']);
+  const posted = await Promise.all(people.map((author) => review(author, many.venueId, 4)));
+  expect(await best()).toEqual(['4 (3)', '5 (1)']);
+  await people[0]!.delete(`/reviews/${posted[0]!.body.id}`);
+  expect(await best()).toEqual(['5 (1)', '4 (2)']);
 });
 
 test.each([

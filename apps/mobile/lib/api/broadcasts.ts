@@ -1,4 +1,4 @@
-import type { Broadcast, BroadcastInput, Inbox, Outbox } from '@breakfast/contract';
+import type { Inbox, Outbox } from '@breakfast/contract';
 import type { Read } from '@/lib/read';
 import { request } from './client';
 
@@ -6,14 +6,6 @@ export const inboxRead: Read<Inbox> = { path: '/inbox', saved: true };
 
 export function outboxRead(venueId: string): Read<Outbox> {
   return { path: `/venues/${venueId}/broadcasts` };
-}
-
-export function sendBroadcast(
-  venueId: string,
-  body: BroadcastInput,
-  idempotencyKey: string,
-): Promise<Broadcast> {
-  return request('POST', `/venues/${venueId}/broadcasts`, { body, idempotencyKey });
 }
 
 export function setFollowing(venueId: string, following: boolean): Promise<void> {

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/Button';
+
+export function FindVenueButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="tonal"
+      icon="compass"
+      label={t('community.findVenue')}
+      onPress={() => router.dismissTo('/discover')}
+    />
+  );
+}

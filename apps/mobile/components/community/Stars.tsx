@@ -1,0 +1,76 @@
+import { LIMITS } from '@breakfast/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+import { AppText } from '@/components/shared/AppText';
+import { FieldError } from '@/components/shared/FieldError';
+import { Tap } from '@/components/shared/Tap';
+import { COLORS } from '@/lib/theme';
+
+const COUNTS = Array.from({ length: LIMITS.stars.max }, (_, index) => index + 1);
+
+// Feather's star is an outline only.
+function Star({ filled, size }: { filled: boolean; size: number }): ReactNode {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Polygon
+        points="12 2 15.09 8.26 22 9.27 17 14.14 18.18 21.02 12 17.77 5.82 21.02 7 14.14 2 9.27 8.91 8.26"
+        fill={filled ? COLORS.honey[80] : 'none'}
+        stroke={filled ? COLORS.honey[50] : COLORS.oat[50]}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+export function GivenStars({ stars }: { stars: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('community.reviews.stars', { count: stars })}
+      className="flex-row gap-0.5"
+    >
+      {COUNTS.map((count) => (
+        <Star key={count} filled={count <= stars} size={15} />
+      ))}
+    </View>
+  );
+}
+
+interface StarChoiceProps {
+  /** 0 until one is chosen. */
+  stars: number;
+  onChange: (stars: number) => void;
+  error?: string;
+}
+
+export function StarChoice({ stars, onChange, error }: StarChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const label = t('community.reviews.rating');
+  return (
+    <View className="gap-1">
+      <AppText variant="captionStrong" tone="soft" aria-hidden>
+        {label}
+      </AppText>
+      <View role="radiogroup" aria-label={label} className="-ml-1 flex-row gap-1">
+        {COUNTS.map((count) => (
+          <Tap
+            key={count}
+            role="radio"
+            aria-checked={count === stars}
+            aria-label={t('community.reviews.stars', { count })}
+            className="items-center justify-center"
+            onPress={() => onChange(count)}
+          >
+            <Star filled={count <= stars} size={36} />
+          </Tap>
+        ))}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

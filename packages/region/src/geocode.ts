@@ -28,9 +28,10 @@ function townTails(text: string): string[] {
   words.forEach((word, index) => {
     const tail = words.slice(index).filter(isName);
     if (index === 0 || !isName(word) || tail.length > MAX_TAIL_WORDS) return;
-    const isSetOff = words[index - 1] === ',' || isNumber(words[index - 1]);
+    const before = words.slice(0, index);
     // "12 Via Roma" is not in Rome, but "10 Downing Street London" is in London.
-    if (isSetOff || words.slice(0, index).filter(isName).length >= 2) tails.push(tail.join(' '));
+    const followsStreet = before.some(isNumber) && before.filter(isName).length >= 2;
+    if (followsStreet || !isName(before.at(-1) ?? '')) tails.push(tail.join(' '));
   });
   return tails;
 }

@@ -6,17 +6,20 @@ import { roundDegrees } from '../map-object';
 import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
 import { Segments } from '../segments';
 import { WordIndex } from '../word-index';
+import { runsOf } from './align';
 import type { AddressIndex, Site } from './build-index';
+import { findCandidates, type Vocabulary } from './candidates';
 import { matchSite, townWordsOf, type SiteMatch } from './match-site';
 import { readingsOf } from './readings';
-import { isNumber, searchTermsOf, wordsOf } from './words';
+import { wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
   strays: string[];
 }
 
+// As in Canada and Britain. Their pieces would read as house numbers.
+const LETTERED_POSTCODE = /\b([a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2})\b/gi;
 const MAX_WORDS = 16;
-const MAX_CANDIDATES = 40;
 const MAX_COST = 3.5;
 /** An alternative is at most this much worse than the best. */
 const MAX_COST_GAP = 0.9;
@@ -27,7 +30,7 @@ const STREET_REACH_METERS = 250;
 
 /** The region's streets, house numbers and landmarks. */
 export class Addresses {
-  private readonly terms: WordIndex;
+  private readonly vocabulary: Vocabulary;
   private readonly doorPoints: Segments;
   private readonly streetLines: Segments;
   private readonly countryWords: string[];
@@ -36,17 +39,20 @@ export class Addresses {
     private readonly index: AddressIndex,
     private readonly centre: LatLon,
   ) {
-    this.terms = new WordIndex(index.terms);
     this.doorPoints = new Segments(index.doorPoints);
     this.streetLines = new Segments(index.streetLines);
     const country = countryAt(centre);
     this.countryWords = country ? countryNames(country).flatMap(wordsOf) : [];
+    const towns = new Set(index.sites.flatMap((site) => site.towns));
+    const localWords = new Set([...this.countryWords, ...[...towns].flatMap(townWordsOf)]);
+    this.vocabulary = { sites: index.sites, terms: new WordIndex(index.terms), localWords };
   }
 
   search(text: string, near = this.centre): RankedAddress[] {
-    const words = wordsOf(text).slice(0, MAX_WORDS);
-    const query = { words, readings: readingsOf(words), countryWords: this.countryWords };
-    const matches = this.candidates(words, near)
+    const words = wordsOf(text.replace(LETTERED_POSTCODE, ' ')).slice(0, MAX_WORDS);
+    const { countryWords } = this;
+    const query = { words, runs: runsOf(words), readings: readingsOf(words), countryWords };
+    const matches = findCandidates(words, near, this.vocabulary)
       .flatMap((site) => matchSite(query, site, this.index) ?? [])
       .sort(byCost);
     const worst = Math.min(MAX_COST, (matches[0]?.cost ?? 0) + MAX_COST_GAP);
@@ -70,41 +76,6 @@ export class Addresses {
     const [line] = this.streetLines.around(point, STREET_REACH_METERS);
     if (!line) return null;
     return this.sitePlace(item(this.index.sites, item(this.index.lineSites, line.id)), line.point);
-  }
-
-  /** The sites that share the most and the rarest words with the query, however they are mistyped. */
-  private candidates(words: string[], near: LatLon): Site[] {
-    const { sites } = this.index;
-    const scores = new Map<number, number>();
-    for (const term of new Set(searchTermsOf(words))) {
-      const credited = new Set<number>();
-      const credit = (ids: Uint32Array, weight: number): void => {
-        const score = weight * Math.log(1 + sites.length / ids.length);
-        for (const id of ids) {
-          if (!credited.has(id)) scores.set(id, (scores.get(id) ?? 0) + score);
-          credited.add(id);
-        }
-      };
-      credit(this.terms.exact(term), 1);
-      if (isNumber(term)) continue;
-      if (term.length > 2 || term === words.at(-1)) credit(this.terms.startingWith(term), 0.7);
-      for (const corrected of term.length > 2 ? this.terms.corrections(term) : []) {
-        credit(this.terms.exact(corrected), 0.7);
-        if (term.length > 5) credit(this.terms.startingWith(corrected), 0.5);
-      }
-      if (term.length > 8) credit(this.terms.startingWith(term.slice(0, -4)), 0.4);
-    }
-    // Streets with many doors are asked for most. Among equals, the nearest comes first.
-    return [...scores]
-      .map(([id, score]) => {
-        const site = item(sites, id);
-        const offset = Math.abs(site.lat - near.lat) + Math.abs(site.lon - near.lon);
-        const doors = site.endDoor - site.firstDoor;
-        return { site, cost: offset / 100 - score * (1 + Math.log1p(doors) / 8) };
-      })
-      .sort(byCost)
-      .slice(0, MAX_CANDIDATES)
-      .map(({ site }) => site);
   }
 
   private resultsOf(match: SiteMatch, words: string[], near: LatLon): RankedAddress[] {

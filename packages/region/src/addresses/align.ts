@@ -1,5 +1,6 @@
 import { item } from '../arrays';
-import { wordCost } from './word-match';
+import { spellsOut, wordCost } from './word-match';
+import { isNumber } from './words';
 
 export interface Name {
   words: string[];
@@ -9,6 +10,9 @@ export interface Name {
 
 export interface Alignment {
   cost: number;
+  /** The part of the cost that comes from the name's words being changed or left out. */
+  looseness: number;
+  hasStray: boolean;
   /** Something else was typed in the place of one of its words, as Viale for Via. */
   isDoubtful: boolean;
   /** Where the name's last match ends in the typed words. */
@@ -18,17 +22,17 @@ export interface Alignment {
 /** What a typed word costs that is neither in the name nor known of the street. */
 export const STRAY_COST = 1;
 
-const COSTS = { generic: 0.04, forename: 0.08, surname: 0.3, joined: 0.03, strayInside: 0.1 };
+const COSTS = {
+  generic: 0.04,
+  forename: 0.08,
+  surname: 0.3,
+  joined: 0.03,
+  spelledOut: 0.3,
+  strayInside: 0.1,
+};
 
-/** How many typed words may match how many of the name's, written as one. */
-const JOINS = [
-  [1, 1],
-  [1, 2],
-  [2, 1],
-  [1, 3],
-  [3, 1],
-  [1, 4],
-] as const;
+/** How many words may be written as one, on either side. */
+const MAX_JOINED = 4;
 
 interface Match {
   typedStart: number;
@@ -47,37 +51,50 @@ interface Chain extends Alignment {
   isUnbroken: boolean;
 }
 
+/** Each word, then it and the next as one, and so on: `runs[start][count - 1]`. */
+export function runsOf(words: string[]): string[][] {
+  return words.map((_, start) => {
+    let run = '';
+    return words.slice(start, start + MAX_JOINED).map((word) => (run += word));
+  });
+}
+
 /** Every way in which some of the typed words can be read as some of the name's. */
-export function findMatches(typed: string[], { words, isGeneric }: Name): Match[] {
+export function findMatches(typed: string[][], { words, isGeneric }: Name): Match[] {
   const matches: Match[] = [];
+  const nameRuns = runsOf(words);
+  const compare = (
+    typedStart: number,
+    typedCount: number,
+    nameStart: number,
+    nameCount: number,
+  ): void => {
+    const text = typed[typedStart]?.[typedCount - 1];
+    const runs = item(nameRuns, nameStart);
+    const run = runs[nameCount - 1];
+    // What ends before the run's last word is a match for the words before it.
+    if (!text || !run || text.length <= (runs[nameCount - 2]?.length ?? 0)) return;
+    const isJoined = typedCount + nameCount > 2;
+    const [typedEnd, nameEnd] = [typedStart + typedCount, nameStart + nameCount];
+    let cost = wordCost(text, run) + (isJoined ? COSTS.joined : 0);
+    let isAnchor = text === run || text.length > 2 || (typedEnd === typed.length && !isJoined);
+    if (cost === Infinity) {
+      if (isJoined || !spellsOut(text, run)) return;
+      [cost, isAnchor] = [COSTS.spelledOut, false];
+    }
+    isAnchor &&= !/^\d+$/.test(run) && isGeneric.slice(nameStart, nameEnd).includes(false);
+    matches.push({ typedStart, typedEnd, nameStart, nameEnd, cost, isAnchor });
+  };
   for (let typedStart = 0; typedStart < typed.length; typedStart++) {
     for (let nameStart = 0; nameStart < words.length; nameStart++) {
-      for (const [typedCount, nameCount] of JOINS) {
-        const [typedEnd, nameEnd] = [typedStart + typedCount, nameStart + nameCount];
-        if (typedEnd > typed.length || nameEnd > words.length) continue;
-        const text = joined(typed, typedStart, typedEnd);
-        if (nameCount > 1 && text.length < 3) continue;
-        const cost = wordCost(text, joined(words, nameStart, nameEnd));
-        if (cost === Infinity) continue;
-        // What ends before the run's last word is a match for the words before it.
-        if (nameCount > 1 && text.length <= joined(words, nameStart, nameEnd - 1).length) continue;
-        const isAnchor = cost === 0 || text.length > 2 || typedEnd === typed.length;
-        matches.push({
-          typedStart,
-          typedEnd,
-          nameStart,
-          nameEnd,
-          cost: cost + (typedCount + nameCount > 2 ? COSTS.joined : 0),
-          isAnchor: isAnchor && isGeneric.slice(nameStart, nameEnd).includes(false),
-        });
+      compare(typedStart, 1, nameStart, 1);
+      for (let count = 2; count <= MAX_JOINED; count++) {
+        compare(typedStart, 1, nameStart, count);
+        compare(typedStart, count, nameStart, 1);
       }
     }
   }
   return matches;
-}
-
-function joined(words: string[], start: number, end: number): string {
-  return end - start === 1 ? item(words, start) : words.slice(start, end).join('');
 }
 
 /**
@@ -91,25 +108,35 @@ export function align(
   [start, end]: readonly [number, number],
 ): Alignment | undefined {
   const surname = isGeneric.lastIndexOf(false);
+  /** Carries the chain over the typed words and the name's words that lie before the given ones. */
   const bridge = (chain: Chain, typedTo: number, nameTo: number, isEdge: boolean): Chain => {
-    let { cost } = chain;
-    let [hasStray, skipsName] = [false, false];
+    let [spare, skipped, hasStray, skipsName] = [0, 0, false, false];
     for (let index = chain.end; index < typedTo; index++) {
-      cost += item(spareCosts, index) + (isEdge ? 0 : COSTS.strayInside);
+      spare += item(spareCosts, index) + (isEdge ? 0 : COSTS.strayInside);
       hasStray ||= item(spareCosts, index) >= STRAY_COST;
     }
     for (let index = chain.nameEnd; index < nameTo; index++) {
-      cost += isGeneric[index] ? COSTS.generic : index === surname ? COSTS.surname : COSTS.forename;
+      const isSurname = index === surname || isNumber(words[index]);
+      skipped += isGeneric[index] ? COSTS.generic : isSurname ? COSTS.surname : COSTS.forename;
       skipsName ||= !isGeneric[index];
     }
-    const replaces = hasStray && nameTo > chain.nameEnd;
-    if (replaces && skipsName && isEdge) cost = Infinity;
-    const isDoubtful = chain.isDoubtful || (replaces && (skipsName || isEdge));
-    return { ...chain, cost, isDoubtful, isUnbroken: chain.isUnbroken && nameTo === chain.nameEnd };
+    const replaces = hasStray && skipped > 0;
+    return {
+      cost: replaces && skipsName && isEdge ? Infinity : chain.cost + spare + skipped,
+      looseness: chain.looseness + skipped,
+      hasStray: chain.hasStray || hasStray,
+      isDoubtful: chain.isDoubtful || (replaces && (skipsName || isEdge)),
+      isAnchored: chain.isAnchored,
+      isUnbroken: chain.isUnbroken && skipped === 0,
+      end: chain.end,
+      nameEnd: chain.nameEnd,
+    };
   };
 
   const empty: Chain = {
     cost: 0,
+    looseness: 0,
+    hasStray: false,
     isDoubtful: false,
     isAnchored: false,
     isUnbroken: true,
@@ -120,23 +147,20 @@ export function align(
   let best: Alignment | undefined;
   for (const match of matches) {
     if (match.typedStart < start || match.typedEnd > end) continue;
-    let cheapest: Chain | undefined;
-    for (const chain of chains) {
-      if (chain.end > match.typedStart || chain.nameEnd > match.nameStart) continue;
-      const bridged = bridge(chain, match.typedStart, match.nameStart, chain === empty);
-      if (bridged.cost < (cheapest?.cost ?? Infinity)) cheapest = bridged;
+    let chain: Chain | undefined;
+    for (const before of chains) {
+      if (before.end > match.typedStart || before.nameEnd > match.nameStart) continue;
+      const bridged = bridge(before, match.typedStart, match.nameStart, before === empty);
+      if (bridged.cost < (chain?.cost ?? Infinity)) chain = bridged;
     }
-    if (!cheapest) continue;
-    const extended = {
-      ...cheapest,
-      cost: cheapest.cost + match.cost,
-      isAnchored: cheapest.isAnchored || match.isAnchor,
-      end: match.typedEnd,
-      nameEnd: match.nameEnd,
-    };
-    chains.push(extended);
-    const whole = bridge(extended, end, words.length, true);
-    const isNamed = whole.isAnchored || (whole.isUnbroken && match.cost === 0);
+    if (!chain) continue;
+    chain.cost += match.cost;
+    chain.looseness += match.cost;
+    chain.isAnchored ||= match.isAnchor;
+    [chain.end, chain.nameEnd] = [match.typedEnd, match.nameEnd];
+    chains.push(chain);
+    const whole = bridge(chain, end, words.length, true);
+    const isNamed = whole.isAnchored || (whole.isUnbroken && !whole.hasStray && match.cost === 0);
     if (isNamed && whole.cost < (best?.cost ?? Infinity)) best = whole;
   }
   return best;

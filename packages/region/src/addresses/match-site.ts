@@ -7,6 +7,7 @@ import { isNumber, spellingsOf, wordsOf } from './words';
 
 export interface AddressQuery {
   words: string[];
+  runs: string[][];
   readings: Reading[];
   /** The country's names, which may follow any address. */
   countryWords: string[];
@@ -29,12 +30,15 @@ const COSTS = {
   extra: 0.1,
   /** Less than a shortened word, so that a missing number never leads to another street. */
   noDoor: 0.12,
+  splitName: 0.3,
   swallowed: 0.3,
   partOfRange: 0.03,
   noNumber: { street: 0.2, place: 0.3 },
 };
+const LOOSE = 0.3;
 const GENERIC_SHARE = 0.002;
-const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civico|snc|sn|s)$/;
+const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civico)$/;
+const NO_NUMBER = /^(snc|sn|s|n|c)$/;
 
 /** Its town's name tells nothing either: it follows every address there. */
 function nameOf(spelling: string, townWords: string[], { wordCounts, sites }: AddressIndex): Name {
@@ -43,21 +47,31 @@ function nameOf(spelling: string, townWords: string[], { wordCounts, sites }: Ad
   const counts = words.map((word) =>
     Math.max(wordCounts.get(word) ?? 1, townWords.includes(word) ? common : 1),
   );
-  const rarest = Math.min(...counts);
-  return { words, isGeneric: counts.map((count) => count > rarest && count >= common) };
+  const rarest = Math.min(...counts.filter((_, index) => !isNumber(words[index])));
+  return {
+    words,
+    isGeneric: counts.map(
+      (count, index) => !isNumber(words[index]) && count > rarest && count >= common,
+    ),
+  };
 }
 
+const wordsByTown = new Map<string, string[]>();
+
 export function townWordsOf(town: string): string[] {
-  return spellingsOf(town).join(' ').split(' ');
+  const words = wordsByTown.get(town) ?? spellingsOf(town).join(' ').split(' ');
+  wordsByTown.set(town, words);
+  return words;
 }
 
 /** What each typed word costs when it is not read as part of the street's name or number. */
 function spareCostsOf({ words, countryWords }: AddressQuery, known: string[]): number[] {
   return words.map((word, index) => {
+    if (NUMBER_MARK.test(word) && isNumber(words[index + 1])) return COSTS.known;
     const followsNumber = isNumber(words[index - 1]);
     if (followsNumber && isNumberSuffix(word)) return STRAY_COST;
     if (known.includes(word) || countryWords.includes(word)) return COSTS.known;
-    if (NUMBER_MARK.test(word)) return COSTS.known;
+    if (NO_NUMBER.test(word)) return COSTS.known;
     if (isNumber(word)) return word.length > 3 ? COSTS.extra : STRAY_COST;
     const isUnfinished = index === words.length - 1;
     if (word.length < 3 && !isUnfinished) return STRAY_COST;
@@ -100,7 +114,11 @@ export function matchSite(
   const namesTown = words.some((word) => townWords.includes(word));
   const isStray = (at: number): boolean => item(spareCosts, at) >= STRAY_COST;
 
-  const complete = (alignment: Alignment, { street, number: span }: Reading): SiteMatch[] => {
+  const complete = (
+    alignment: Alignment,
+    { street, number: span }: Reading,
+    name: Name,
+  ): SiteMatch[] => {
     const number = words.slice(...span);
     const [doors, doorCost] =
       number.length === 0 || alignment.isDoubtful
@@ -108,6 +126,8 @@ export function matchSite(
         : doorsNumbered(site, number, index);
     let cost = alignment.cost + doorCost;
     if (number.length > 0 && site.precision === 'place') cost += COSTS.noNumber.place;
+    // A loose match is too little to go on when other words are left over beside it.
+    if (doors.length === 0 && alignment.hasStray && alignment.looseness >= LOOSE) return [];
     const strays: string[] = [];
     for (const [at, word] of words.entries()) {
       if (at >= span[0] && at < span[1]) continue;
@@ -116,16 +136,19 @@ export function matchSite(
       if (at >= street[0] && at < street[1]) continue;
       // In "Via Ignota 5 Roma", what follows the number is no street.
       if (isStray(at) && at < street[0] && doors.length === 0) return [];
+      // In "Via 4 Novembre", the number does not part "via" from the rest of the name.
+      if (name.words.includes(word) && !townWords.includes(word)) cost += COSTS.splitName;
       cost += Math.min(item(spareCosts, at), isCode ? COSTS.extra : STRAY_COST);
     }
     return [{ site, cost, doors, number: number.join(' '), strays }];
   };
 
   const found = names.flatMap((name) => {
-    const matches = findMatches(words, name);
+    const matches = findMatches(query.runs, name);
+    if (!matches.some(({ isAnchor, cost }) => isAnchor || cost === 0)) return [];
     return query.readings.flatMap((reading) => {
       const alignment = align(matches, name, spareCosts, reading.street);
-      return alignment ? complete(alignment, reading) : [];
+      return alignment ? complete(alignment, reading, name) : [];
     });
   });
   return leastBy(found, ({ cost }) => cost);

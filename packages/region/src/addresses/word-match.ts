@@ -1,5 +1,3 @@
-import { isNumber } from './words';
-
 const COSTS = {
   abbreviated: 0.1,
   shortened: 0.25,
@@ -47,14 +45,24 @@ function shortensWithTypo(typed: string, word: string): boolean {
   );
 }
 
+/** Rules out most pairs cheaply: one typo leaves one of the first two letters in or near its place. */
+function beginsAlike(typed: string, word: string): boolean {
+  return (
+    typed[0] === word[0] || typed[1] === word[1] || typed[0] === word[1] || typed[1] === word[0]
+  );
+}
+
+/** The map itself abbreviates first names and titles: G., St., Dr. */
+export function spellsOut(typed: string, word: string): boolean {
+  return shortens(word, typed) && (word.length === 1 || CONSONANTS.test(word));
+}
+
 /** What it costs to read the typed word as the name's word. Infinity when it cannot be. */
 export function wordCost(typed: string, word: string): number {
   if (typed === word) return 0;
-  if (isNumber(typed) || isNumber(word)) return Infinity;
+  if (!beginsAlike(typed, word) || /\d/.test(typed + word)) return Infinity;
   // Only consonants: surely an abbreviation, where "via" for "viale" may be another word.
   if (shortens(typed, word)) return CONSONANTS.test(typed) ? COSTS.abbreviated : COSTS.shortened;
-  // The map itself abbreviates first names and titles: G., St., Dr.
-  if ((word.length === 1 || CONSONANTS.test(word)) && shortens(word, typed)) return COSTS.shortened;
   const length = Math.max(typed.length, word.length);
   if (length > 2 && isWithinTypos(typed, word, 1)) return COSTS.typo;
   if (shortensWithTypo(typed, word)) return COSTS.shortenedWithTypo;

@@ -12,10 +12,14 @@ const COSTS = {
   hamlet: 0.28,
   perDigit: 0.04,
   otherName: 0.03,
+  looseOtherName: 0.06,
   farAway: 0.06,
   unfinished: 0.3,
-  typo: 0.4,
-  qualified: 0.05,
+  typo: 0.32,
+  /** Without a comma, "piazza ve" is more likely a street than Piazza in Veneto. */
+  qualified: { afterComma: 0.05, bare: 0.35 },
+  /** On top of a typo in several words, or "via cla" would be Viacha before Via Claudia. */
+  runTogether: 0.3,
 };
 const NEARBY_KM = 50;
 const MIN_TYPO_LENGTH = 4;
@@ -26,8 +30,8 @@ const KM_PER_DEGREE = 111;
 interface Candidate {
   id: number;
   cost: number;
-  /** Tells the names that made it a candidate. */
-  fits: (key: string) => boolean;
+  /** The name that was typed, when it is one of the city's other names. */
+  otherKey?: string;
 }
 
 export interface CitySearch {
@@ -52,12 +56,13 @@ export class Cities {
   /** By any of its names, with or without its province or country after it. */
   search(text: string, options: CitySearch = {}): RankedPlace[] {
     const words = foldText(text).split(' ');
-    const candidates = this.named(words.join(''), options);
+    const candidates = this.named(words, options);
+    const qualified = COSTS.qualified[text.includes(',') ? 'afterComma' : 'bare'];
     for (let length = 1; length < Math.min(words.length, MAX_NAME_WORDS); length++) {
-      const namesakes = this.named(words.slice(0, length).join(''), { match: 'whole', ...options });
-      for (const { id, cost, fits } of namesakes.slice(0, MAX_NAMESAKES)) {
+      const namesakes = this.named(words.slice(0, length), { match: 'whole', ...options });
+      for (const { id, cost, otherKey } of namesakes.slice(0, MAX_NAMESAKES)) {
         if (!liesIn(this.cityOf(id), words.slice(length), this.table.divisions)) continue;
-        candidates.push({ id, cost: cost + COSTS.qualified, fits });
+        candidates.push({ id, cost: cost + qualified, otherKey });
       }
     }
 
@@ -69,9 +74,9 @@ export class Cities {
       }
     }
     const cities = [...best.values()].map(({ city }) => city);
-    return [...best.values()].map(({ city, cost, fits }) => {
+    return [...best.values()].map(({ city, cost, otherKey }) => {
       const namesakes = cities.filter((other) => other !== city && other.name === city.name);
-      return { place: this.placeOf(city, nameAsSought(city, fits, text), namesakes), cost };
+      return { place: this.placeOf(city, nameAsSought(city, otherKey, text), namesakes), cost };
     });
   }
 
@@ -90,29 +95,32 @@ export class Cities {
     return this.placeOf(city, city.name);
   }
 
-  private named(key: string, { near, match }: CitySearch): Candidate[] {
+  private named(words: string[], { near, match }: CitySearch): Candidate[] {
+    const key = words.join('');
     if (key === '') return [];
     const candidates: Candidate[] = [];
     let worstKept = Infinity;
-    const add = (nameIds: Uint32Array, matchCost: number, fits: Candidate['fits']): void => {
+    const add = (nameIds: Uint32Array, matchCost: number): void => {
       for (const nameId of nameIds) {
         const id = nameId >> 1;
-        let cost = matchCost + COSTS.hamlet + (nameId & 1) * COSTS.otherName;
+        const isOtherName = (nameId & 1) === 1;
+        let cost = matchCost + COSTS.hamlet;
+        if (isOtherName) cost += matchCost === 0 ? COSTS.otherName : COSTS.looseOtherName;
         cost -= COSTS.perDigit * Math.log10(item(this.table.populations, id) + 1);
         if (cost > worstKept) continue;
         if (near && distanceKm(near, this.pointOf(id)) > NEARBY_KM) cost += COSTS.farAway;
+        const otherKey = isOtherName && matchCost === 0 ? key : undefined;
         // One letter begins tens of thousands of names.
-        if (candidates.push({ id, cost, fits }) < 2 * MAX_NAMESAKES) continue;
+        if (candidates.push({ id, cost, otherKey }) < 2 * MAX_NAMESAKES) continue;
         candidates.sort(byCost).length = MAX_NAMESAKES;
         worstKept = item(candidates, MAX_NAMESAKES - 1).cost;
       }
     };
-    add(this.names.exact(key), 0, (other) => other === key);
-    if (!match)
-      add(this.names.startingWith(key), COSTS.unfinished, (other) => other.startsWith(key));
+    add(this.names.exact(key), 0);
+    if (!match) add(this.names.startingWith(key), COSTS.unfinished);
     const forgivesTypo = match !== 'exact' && key.length >= MIN_TYPO_LENGTH;
     for (const corrected of forgivesTypo ? this.names.corrections(key) : []) {
-      add(this.names.exact(corrected), COSTS.typo, (other) => other === corrected);
+      add(this.names.exact(corrected), COSTS.typo + (words.length > 1 ? COSTS.runTogether : 0));
     }
     return candidates.sort(byCost);
   }

@@ -17,7 +17,7 @@ export function liesIn(city: City, words: string[], divisions: Divisions): boole
     ...divisionsOf(city, divisions),
     ...countries,
     ...countries.map(initials),
-    city.name,
+    ...city.names,
     city.country === 'US' ? 'USA' : city.country,
     city.stateCode,
     city.provinceCode,
@@ -29,12 +29,12 @@ export function liesIn(city: City, words: string[], divisions: Divisions): boole
 }
 
 /** The name that the person meant, with the list's own after it: "Firenze (Florence)". */
-export function nameAsSought(city: City, fits: (key: string) => boolean, typed: string): string {
-  const fitting = city.names.filter((name) => fits(cityKey(name)));
-  if (fitting.length === 0 || fitting[0] === city.name) return city.name;
+export function nameAsSought(city: City, otherKey: string | undefined, typed: string): string {
+  if (otherKey === undefined) return city.name;
+  const spellings = city.names.filter((name) => cityKey(name) === otherKey);
   const spelled = typed.normalize('NFC').toLowerCase();
-  const exact = fitting.findLast((name) => spelled.includes(name.toLowerCase()));
-  return `${exact ?? fitting[0]} (${city.name})`;
+  const asTyped = spellings.findLast((name) => spelled.includes(name.toLowerCase()));
+  return `${asTyped ?? spellings[0]} (${city.name})`;
 }
 
 export function cityLabel(

@@ -43,7 +43,8 @@ export function readCity(line: string): City {
 
 /** Without spaces, so that San Remo finds Sanremo. */
 export function cityKey(name: string): string {
-  return foldText(name).replaceAll(' ', '');
+  // Most names are a plain word, and there are 700,000 to index.
+  return /^[A-Za-z]+$/.test(name) ? name.toLowerCase() : foldText(name).replaceAll(' ', '');
 }
 
 /** Names by code: `IT.13` is a state and `IT.13.LE` a province. */

@@ -14,7 +14,7 @@ type TileLayers = Parameters<typeof fromGeojsonVt>[0];
 
 const MERCATOR_LIMIT = 85.05;
 
-function tileOf(lon: number, lat: number, zoom: number): [column: number, row: number] {
+export function tileOf(lon: number, lat: number, zoom: number): [column: number, row: number] {
   const radians = Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat)) * RADIANS_PER_DEGREE;
   const down = (1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2;
   return [Math.floor(((lon + 180) / 360) * 2 ** zoom), Math.floor(down * 2 ** zoom)];

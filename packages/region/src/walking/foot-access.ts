@@ -3,7 +3,8 @@ import { valuesOf, type OsmTags } from '../map-object';
 const WALKABLE =
   /^((trunk|primary|secondary|tertiary)(_link)?|residential|unclassified|living_street|road|service|track|pedestrian|footway|path|steps|cycleway|bridleway|corridor|platform|elevator)$/;
 const NOT_BUILT = /^(construction|proposed|planned|abandoned|razed|disused|no)$/;
-const REFUSED = /^(no|private|military|permit|delivery|agricultural|forestry|emergency)$/;
+const REFUSED =
+  /^(no|private|military|permit|customers|use_sidepath|delivery|agricultural|forestry|emergency)$/;
 const ALPINE = /^(alpine|demanding_alpine|difficult_alpine)_hiking$/;
 
 /** The tag for walkers overrides the one for everybody. */

@@ -1,7 +1,8 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { RADIANS_PER_DEGREE } from '@breakfast/contract';
+import { afterAll } from 'vitest';
 import { buildRegion, openRegion } from '../../src';
 import type { OsmTags } from '../../src/map-object';
 import { METERS_PER_DEGREE } from '../../src/segments';
@@ -11,8 +12,11 @@ import { osmBlocks } from './osm-file';
 /** Metres east and north of the town's origin. */
 export type Spot = [east: number, north: number];
 
+const scratch = mkdtempSync(join(tmpdir(), 'breakfast-region-'));
+afterAll(() => rmSync(scratch, { recursive: true }));
+
 export function temporaryFolder() {
-  return mkdtempSync(join(tmpdir(), 'breakfast-region-'));
+  return mkdtempSync(join(scratch, 'folder-'));
 }
 
 /** A made-up map, drawn in metres. It lies in Forlì unless told otherwise. */

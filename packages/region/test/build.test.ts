@@ -1,0 +1,106 @@
+import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { buildRegion, openRegion, RegionError } from '../src';
+import { MAX_EXTRACT_MEGABYTES } from '../src/sources/pbf-blocks';
+import { osmBlocks } from './support/osm-file';
+import { temporaryFolder, Town } from './support/town';
+
+function gridTown() {
+  const town = new Town();
+  for (let row = 0; row < 30; row++) town.street(`Via ${row}`, [0, 50 * row]);
+  return town;
+}
+
+describe('a bad file leaves the previous region whole', async () => {
+  const town = gridTown();
+  const directory = temporaryFolder();
+  const { info, tilesFile } = await town.build(directory);
+  const tiles = readFileSync(tilesFile);
+  const blocks = osmBlocks(town.elements, 10);
+  const whole = Buffer.concat(blocks);
+
+  async function expectRefusal(source: string, message: RegExp) {
+    const error = await buildRegion({ source, directory }).catch((thrown) => thrown);
+    expect(error).toBeInstanceOf(RegionError);
+    expect(error.message).toMatch(message);
+    expect(error.message).not.toContain('\n');
+    expect(openRegion(directory)!.info).toEqual(info);
+    expect(readFileSync(tilesFile)).toEqual(tiles);
+  }
+
+  test('missing', () => expectRefusal(join(directory, 'nowhere.osm.pbf'), /does not exist/));
+  test('a folder', () => expectRefusal(directory, /is not a file/));
+  test('empty', () => expectRefusal(town.save(Buffer.alloc(0)), /not an OpenStreetMap extract/));
+  test('XML', () =>
+    expectRefusal(town.save(Buffer.from('<osm version="0.6"/>')), /\.osm\.pbf format/));
+
+  test('too large', async () => {
+    const file = town.save();
+    truncateSync(file, MAX_EXTRACT_MEGABYTES * 2 ** 20 + 1);
+    await expectRefusal(file, new RegExp(`the most is ${MAX_EXTRACT_MEGABYTES} MB`));
+  });
+
+  test('cut off between any two blocks', async () => {
+    for (let count = 1; count < blocks.length; count++) {
+      await expectRefusal(town.save(Buffer.concat(blocks.slice(0, count))), /cut off/);
+    }
+  });
+
+  test('cut off at any byte', () =>
+    fc.assert(
+      fc.asyncProperty(fc.integer({ min: 32, max: whole.length - 1 }), (length) =>
+        expectRefusal(town.save(whole.subarray(0, length)), /cut off/),
+      ),
+      { numRuns: 30 },
+    ));
+
+  test('damaged inside a block', () =>
+    expectRefusal(
+      town.save(Buffer.from(whole).fill(7, whole.length - 30, whole.length - 20)),
+      /damaged/,
+    ));
+});
+
+test('a rebuild replaces the region and leaves no old files', async () => {
+  const directory = temporaryFolder();
+  const first = await gridTown().build(directory);
+  expect(openRegion(directory, first)).toBe(first);
+  await gridTown().build(directory);
+  expect(openRegion(directory, first)).not.toBe(first);
+  expect(readdirSync(directory)).toHaveLength(2);
+});
+
+test('no region is null, and one from another release asks to be built again', async () => {
+  const directory = temporaryFolder();
+  expect(openRegion(directory)).toBeNull();
+  await gridTown().build(directory);
+  const manifest = join(directory, 'region.json');
+  writeFileSync(manifest, readFileSync(manifest, 'utf8').replace(/"format":\d+/, '"format":0'));
+  expect(() => openRegion(directory)).toThrow(/Build it again/);
+});
+
+test('a stray metropolis far away changes neither name, centre nor bounds', async () => {
+  const town = gridTown();
+  town.node([200, 700], { place: 'town', name: 'Borgo', population: '9000' });
+  town.node([250_000, 90_000], { place: 'city', name: 'Metropoli', population: '2000000' });
+  const { info } = await town.build();
+  expect(info.name).toBe('Borgo');
+  expect(info.lat).toBeCloseTo(town.at([200, 700]).lat, 6);
+  expect(info.bounds[2]).toBeCloseTo(town.at([400, 0]).lon, 6);
+});
+
+test('without a town on the map, the addresses name the region, or else the file', async () => {
+  const town = gridTown();
+  expect((await town.build()).info.name).toBe('town');
+  town.street('Via Alta', [0, -50], ['1'], { 'addr:city': 'Forlì' });
+  expect((await town.build()).info.name).toBe('Forlì');
+});
+
+test('nodes in any order give the same map', async () => {
+  const town = gridTown();
+  town.elements.reverse();
+  const region = await town.build();
+  expect(region.walk(town.at([0, 0]), town.at([400, 0]))).toMatchObject({ meters: 400 });
+});

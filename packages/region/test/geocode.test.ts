@@ -1,0 +1,234 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { distanceKm } from '@breakfast/contract';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { Cities, geocode, reverseGeocode } from '../src';
+import { temporaryFolder, Town } from './support/town';
+
+const cacheFolder = temporaryFolder();
+const cities = await Cities.load(cacheFolder);
+
+async function geocoderOf(town?: Town) {
+  const sources = { addresses: (await town?.build())?.addresses, cities: async () => cities };
+  const labels = async (text: string) => (await geocode(sources, text)).map(({ label }) => label);
+  return { sources, labels, best: async (text: string) => (await geocode(sources, text))[0] };
+}
+
+describe('cities', async () => {
+  const { sources, labels, best } = await geocoderOf();
+
+  test.each([
+    ...['forli', "FORLI'", 'Forlì', 'Forli\u0300', 'Frolì'].map((typed) => [
+      typed,
+      'Forlì, Emilia-Romagna, Italy',
+    ]),
+    ['L’Aquila', "L'Aquila, Abruzzo, Italy"],
+    ['laquila', "L'Aquila, Abruzzo, Italy"],
+    ['Florence', 'Florence, Tuscany, Italy'],
+    ['firenze', 'Firenze (Florence), Tuscany, Italy'],
+    ['Firenze (Florence), Tuscany, Italy', 'Firenze (Florence), Tuscany, Italy'],
+    ['München', 'München (Munich), Bavaria, Germany'],
+    ['Москва', 'Москва (Moscow), Russia'],
+    ['Bologan', 'Bologna, Emilia-Romagna, Italy'],
+    ['forlimp', 'Forlimpopoli, Emilia-Romagna, Italy'],
+    ['Castro, Lecce', 'Castro, Apulia, Italy'],
+    ['paris tx', 'Paris, Texas, United States'],
+    ['Via Roma 12, 20121 Milano', 'Milano (Milan), Lombardy, Italy'],
+    ['10 Downing Street London', 'London, England, United Kingdom'],
+  ])('%s is %s', async (typed, label) => {
+    expect(await best(typed)).toMatchObject({ label, precision: 'city' });
+  });
+
+  test('namesakes are several choices with different labels, the nearby one first', async () => {
+    const castros = await labels('Castro');
+    expect(new Set(castros.filter((label) => label.startsWith('Castro, '))).size).toBeGreaterThan(
+      3,
+    );
+    const [nearby] = await geocode(sources, 'Castro', { lat: 40.1, lon: 18.4 });
+    expect(nearby!.label).toBe('Castro, Apulia, Italy');
+  });
+
+  test.each(['qqzzxxjj', '?!', '12 Via Roma'])('%s is nothing', async (typed) => {
+    expect(await labels(typed)).toEqual([]);
+  });
+
+  test('a position is in the city, not in the suburb whose centre is closer', async () => {
+    expect((await reverseGeocode(sources, { lat: 41.85, lon: 12.47 })).label).toMatch(/^Rome/);
+    expect(await reverseGeocode(sources, { lat: -90, lon: 180 })).toMatchObject({
+      precision: 'city',
+    });
+  });
+
+  test('the cached index gives the same answers, and a damaged one is rebuilt', async () => {
+    expect((await Cities.load(cacheFolder)).search('Cesena')).toEqual(cities.search('Cesena'));
+    writeFileSync(join(cacheFolder, readdirSync(cacheFolder)[0]!), 'damaged');
+    expect((await Cities.load(cacheFolder)).search('Cesena')).toEqual(cities.search('Cesena'));
+  });
+});
+
+describe('addresses', async () => {
+  const town = new Town();
+  town.node([0, 0], { place: 'city', name: 'Forlì' });
+  town.node([0, 9000], { place: 'village', name: 'Borgo Alto' });
+  town.street('Piazza Giuseppe Verdi', [0, 0], ['1', '3']);
+  town.street('Via dei Tigli', [0, 200], ['8', '10']);
+  town.street('Viale dei Tigli', [0, 400], ['2', '10']);
+  town.street('Via Roma', [0, 600], ['12', '12/A', '120', '5-7']);
+  town.street('Via Roma', [0, 9000], ['12']);
+  town.street('Via IV Novembre', [0, 800], ['4', '9']);
+  town.street('Via dei Bottai - Bindergasse', [0, 1000], ['6']);
+  town.street('Albrecht-Dürer-Straße', [0, 1200], ['5']);
+  town.street('Via Milano', [0, 1400], ['1;3']);
+  town.node([300, 1010], { 'addr:street': 'Bindergasse', 'addr:housenumber': '30' });
+  town.node([300, 100], { tourism: 'museum', name: 'Museo del Pane' });
+  const { sources, labels, best } = await geocoderOf(town);
+
+  test.each([
+    [
+      'Piazza Giuseppe Verdi 3',
+      [
+        'P.za Giuseppe Verdi 3',
+        'P.zza Giuseppe Verdi 3',
+        'piazza verdi 3',
+        'p.za g. verdi, 3',
+        '3 piazza verdi',
+        'Pizza Verdi 3',
+      ],
+    ],
+    [
+      'Via Roma 12/A',
+      [
+        'Via Roma 12/A',
+        'via roma 12A',
+        'Via Roma 12 a',
+        'Via Roma, 12/a',
+        'via roma n. 12/a, 47121 Forlì FC, Italia',
+      ],
+    ],
+    ['Via Roma 12', ['via roma 12', 'viaroma12', 'Via Rmoa 12', 'Forlì, via Roma 12']],
+    ['Via Roma 5-7', ['Via Roma 5-7', 'Via Roma 7']],
+    ['Viale dei Tigli 10', ['V.le dei Tigli 10', 'viale tigli 10']],
+    ['Via dei Tigli 10', ['via tigli 10']],
+    ['Via IV Novembre 9', ['Via 4 Novembre 9', 'via iv novembre 9']],
+    [
+      'Via dei Bottai - Bindergasse 6',
+      ['Bindergasse 6', 'via bottai 6', 'Binder Gasse 6', 'Bindergasse - Via dei Bottai 6'],
+    ],
+    ['Via dei Bottai - Bindergasse 30', ['Via dei Bottai 30']],
+    ['Albrecht-Dürer-Straße 5', ['Dürerstr. 5', 'albrecht duerer strasse 5', 'A. Durer Str 5']],
+    ['Via Milano 3', ['Via Milano 3']],
+  ])('%s', async (address, typings) => {
+    for (const typed of typings) {
+      expect(await best(typed), typed).toMatchObject({
+        label: `${address}, Forlì`,
+        precision: 'address',
+      });
+    }
+  });
+
+  test.each([
+    ['V.le dei Tigli 8', 'Viale dei Tigli'],
+    ['Via dei Tigli 2', 'Via dei Tigli'],
+    ['Via Roma 999', 'Via Roma'],
+    ['Via Roma 12/B', 'Via Roma'],
+    ['Via Roma snc', 'Via Roma'],
+    ['Viale Roma 12', 'Via Roma'],
+    ['via rom', 'Via Roma'],
+    ['piazza v', 'Piazza Giuseppe Verdi'],
+    ['Via 4 Novembre', 'Via IV Novembre'],
+  ])('%s is the street %s and no door', async (typed, street) => {
+    expect(await best(typed)).toMatchObject({ label: `${street}, Forlì`, precision: 'street' });
+  });
+
+  test('a town or a position chooses between streets of one name', async () => {
+    expect((await best('Via Roma 12, Borgo Alto'))!.label).toBe('Via Roma 12, Borgo Alto');
+    const [nearest] = await geocode(sources, 'Via Roma 12', town.at([0, 8000]));
+    expect(nearest!.label).toBe('Via Roma 12, Borgo Alto');
+  });
+
+  test('an address in another city gives that city, and so does its bare name', async () => {
+    for (const typed of ['Via Roma 12, Milano', 'Milano']) {
+      expect(await best(typed)).toMatchObject({
+        label: expect.stringMatching(/^Milano/),
+        precision: 'city',
+      });
+    }
+  });
+
+  test('an unknown street is nothing, or its town', async () => {
+    expect(await labels('Via Inesistente 12')).toEqual([]);
+    expect(await labels('Via Giuseppe Garibaldi 3')).toEqual([]);
+    expect(await best('Via Inesistente 12, Forlì')).toMatchObject({ precision: 'city' });
+  });
+
+  test('a landmark is a place', async () => {
+    expect(await best('museo del pane')).toMatchObject({ precision: 'place', country: 'IT' });
+  });
+
+  test('a position is an address, or else a street, or else a city', async () => {
+    const at = (east: number, north: number) => reverseGeocode(sources, town.at([east, north]));
+    expect(await at(95, 15)).toMatchObject({
+      label: 'Piazza Giuseppe Verdi 3, Forlì',
+      country: 'IT',
+    });
+    expect(await at(350, 230)).toMatchObject({
+      label: 'Via dei Tigli, Forlì',
+      precision: 'street',
+    });
+    expect(await at(-1500, 0)).toMatchObject({ precision: 'city' });
+  });
+
+  test('any text gives at most six places and no error', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.string({ unit: 'grapheme', maxLength: 40 }),
+        fc.constantFrom('', 'via roma 1'),
+        async (text, lead) => {
+          expect((await labels(lead + text)).length).toBeLessThanOrEqual(6);
+        },
+      ),
+    ));
+});
+
+describe('other countries', () => {
+  test('English and French streets, whose number comes first', async () => {
+    const town = new Town({ lat: 45.5, lon: -73.57 });
+    town.street('West 5th Avenue', [0, 0], ['5', '21']);
+    town.street('Saint Mary Street', [0, 200], ['21']);
+    town.street("Boulevard de l'Église", [0, 400], ['7', '7 bis']);
+    const { best } = await geocoderOf(town);
+    expect((await best('21 W 5th Ave, H2X 1Y4'))!.label).toBe('21 West 5th Avenue');
+    expect((await best('21 st mary st'))!.label).toBe('21 Saint Mary Street');
+    expect((await best('7bis bd de l eglise'))!.label).toBe("7 bis Boulevard de l'Église");
+  });
+
+  test('Cyrillic, with a typo and the words in another order', async () => {
+    const town = new Town({ lat: 42.7, lon: 23.32 });
+    town.street('Витошка улица', [0, 0], ['14']);
+    const { best } = await geocoderOf(town);
+    for (const typed of ['витошка 14', 'Витпшка улица 14', 'ул. Витошка 14']) {
+      expect((await best(typed))!.label).toBe('Витошка улица 14');
+    }
+  });
+
+  test('houses tied to their street by a relation, or numbered along a line', async () => {
+    const town = new Town();
+    const house = town.node([0, 300], { 'addr:housenumber': '4' });
+    town.relation([{ type: 'node', ref: house, role: 'house' }], {
+      type: 'associatedStreet',
+      name: 'Rue Basse',
+    });
+    town.street('Calle Larga', [0, 0], ['1', '9']);
+    town.way(
+      [
+        [0, 10],
+        [100, 10],
+      ],
+      { 'addr:interpolation': 'odd' },
+    );
+    const { best } = await geocoderOf(town);
+    expect(await best('4 rue basse')).toMatchObject({ precision: 'address' });
+    expect(distanceKm((await best('Calle Larga 3'))!, town.at([25, 10]))).toBeLessThan(0.001);
+  });
+});

@@ -1,0 +1,125 @@
+import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { TILE_LAYERS, TILE_ZOOMS } from '@breakfast/contract';
+import { VectorTile } from '@mapbox/vector-tile';
+import { PbfReader } from 'pbf';
+import { PMTiles, tileIdToZxy, zxyToTileId } from 'pmtiles';
+import { expect, test } from 'vitest';
+import { worldGeoJson } from '../src';
+import { tileOf } from '../src/tiles/cut-tiles';
+import { packArchive } from '../src/tiles/pmtiles';
+import { Town } from './support/town';
+
+function openArchive(bytes: Buffer) {
+  return new PMTiles({
+    getKey: () => 'archive',
+    getBytes: async (offset, length) => ({
+      data: new Uint8Array(bytes.subarray(offset, offset + length)).buffer,
+    }),
+  });
+}
+
+const town = new Town({ lat: 44.2226, lon: 12.03 });
+town.node([0, 0], { place: 'city', name: 'Forlì' });
+town.way(
+  [
+    [0, 0],
+    [90, 0],
+  ],
+  { highway: 'primary', name: 'Corso Grande' },
+);
+town.way(
+  [
+    [0, 0],
+    [0, 90],
+  ],
+  { highway: 'footway' },
+);
+town.way(
+  [
+    [0, 95],
+    [90, 95],
+  ],
+  { waterway: 'stream' },
+);
+town.square([10, 10], 10, { building: 'yes' });
+town.square([10, 30], 10, { leisure: 'park' });
+const shores = [
+  town.way([
+    [40, 40],
+    [80, 40],
+    [80, 80],
+  ]),
+  town.way([
+    [40, 40],
+    [40, 80],
+    [80, 80],
+  ]),
+];
+town.relation(
+  [
+    ...shores.map((ref) => ({ type: 'way' as const, ref, role: 'outer' })),
+    { type: 'way', ref: town.square([50, 50], 10), role: 'inner' },
+  ],
+  { type: 'multipolygon', natural: 'water' },
+);
+const { info, tilesFile } = await town.build();
+const archive = openArchive(readFileSync(tilesFile));
+
+async function layersAt(zoom: number) {
+  const tile = await archive.getZxy(zoom, ...tileOf(info.lon, info.lat, zoom));
+  return new VectorTile(new PbfReader(tile!.data)).layers;
+}
+
+test('the header has the zooms and the bounds', async () => {
+  expect(await archive.getHeader()).toMatchObject({
+    minZoom: TILE_ZOOMS.min,
+    maxZoom: TILE_ZOOMS.max,
+    minLon: info.bounds[0],
+    maxLat: info.bounds[3],
+  });
+});
+
+test('the closest tile has every layer, with kinds, names and islands', async () => {
+  const layers = await layersAt(TILE_ZOOMS.max);
+  expect(Object.keys(layers).sort()).toEqual([...TILE_LAYERS].sort());
+  expect([0, 1].map((index) => ({ ...layers.streets!.feature(index).properties }))).toEqual([
+    { kind: 'major', name: 'Corso Grande' },
+    { kind: 'path' },
+  ]);
+  expect(layers.water!.feature(0).loadGeometry()).toHaveLength(2);
+});
+
+test('a far tile leaves out the detail', async () => {
+  const layers = await layersAt(11);
+  expect(layers.buildings).toBeUndefined();
+  expect(layers.streets).toHaveLength(1);
+});
+
+test('an archive too long for one directory reads back', async () => {
+  const first = zxyToTileId(12, 0, 0);
+  const ids = Array.from({ length: 4500 }, (_, index) => first + 3 * index);
+  const large = openArchive(
+    packArchive(
+      ids.map((id) => ({ id, data: gzipSync(`${id}`) })),
+      info,
+    ),
+  );
+  for (const id of ids.filter((_, index) => index % 500 === 0 || index % 500 === 499)) {
+    const tile = await large.getZxy(...tileIdToZxy(id));
+    expect(Buffer.from(tile!.data).toString()).toBe(`${id}`);
+  }
+  expect(await large.getZxy(...tileIdToZxy(first + 1))).toBeUndefined();
+});
+
+test('no country is smeared across the antimeridian', async () => {
+  const { features } = JSON.parse(await worldGeoJson());
+  const rings: number[][][] = features.flatMap(({ geometry }) => geometry.coordinates.flat());
+  const jumps = rings.flatMap((ring) =>
+    ring.filter(
+      ([lon, lat], index) => lat !== -90 && Math.abs(lon - (ring[index - 1]?.[0] ?? lon)) > 90,
+    ),
+  );
+  expect(rings.length).toBeGreaterThan(1000);
+  expect(jumps).toEqual([]);
+});

@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { WordIndex, WordPacker } from '../src/word-index';
+
+const LETTERS = [...'abc'];
+const word = fc.string({ unit: fc.constantFrom(...LETTERS), minLength: 1, maxLength: 5 });
+
+function typosOf(text: string) {
+  const edits = [...text, ''].flatMap((letter, at) => {
+    const [head, rest] = [text.slice(0, at), text.slice(at + 1)];
+    const changed = LETTERS.flatMap((other) => [head + other + rest, head + other + letter + rest]);
+    return [...changed, head + rest, head + rest.charAt(0) + letter + rest.slice(1)];
+  });
+  return new Set(edits.filter((edit) => edit !== text));
+}
+
+test('it finds what brute force finds', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(word, { maxLength: 60 }), word, async (words, typed) => {
+      const packer = new WordPacker();
+      words.forEach((added, id) => packer.add(added, id));
+      const index = new WordIndex(await packer.pack());
+      const idsWhere = (fits: (other: string) => boolean) =>
+        new Set(words.flatMap((other, id) => (fits(other) ? [id] : [])));
+
+      expect(new Set(index.exact(typed))).toEqual(idsWhere((other) => other === typed));
+      expect(new Set(index.startingWith(typed))).toEqual(
+        idsWhere((other) => other.startsWith(typed)),
+      );
+      const corrected = index.corrections(typed).flatMap((other) => [...index.exact(other)]);
+      expect(new Set(corrected)).toEqual(idsWhere((other) => typosOf(typed).has(other)));
+    }),
+  ));

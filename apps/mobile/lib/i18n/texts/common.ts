@@ -111,7 +111,7 @@ export const common = defineTexts({
       account: 'Account',
       'my-venue': 'Locale',
       'my-rewards': 'Premi',
-      scan: 'Scansiona',
+      scan: 'Scanner',
       messages: 'Messaggi',
     },
   },

@@ -21,3 +21,8 @@ export function readPhone(typed: string, country: string | null): Checked<string
   const fault = validatePhoneNumberLength(dialled, defaultCountry) ?? '';
   return { ok: false, problems: { phone: { key: LENGTH_PROBLEMS[fault] ?? 'phone_invalid' } } };
 }
+
+/** A stored number, grouped for reading: "+39 0471 123456". */
+export function phoneText(stored: string): string {
+  return parsePhoneNumberFromString(stored)?.formatInternational() ?? stored;
+}

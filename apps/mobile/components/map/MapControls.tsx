@@ -42,15 +42,14 @@ export function MapControls({ top, bottom, hasDetail, onZoom }: MapControlsProps
           </View>
         </View>
       )}
-      <View className="absolute right-3 gap-2" style={{ bottom: bottom + 12 }}>
+      <View
+        className="absolute right-3 rounded-md bg-white"
+        style={[SHADOWS.float, { bottom: bottom + 12 }]}
+      >
+        <IconButton variant="plain" icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+        <View className="mx-2 h-px bg-oat-90" />
         <IconButton
-          variant="floating"
-          icon="plus"
-          label={t('map.zoomIn')}
-          onPress={() => onZoom(1)}
-        />
-        <IconButton
-          variant="floating"
+          variant="plain"
           icon="minus"
           label={t('map.zoomOut')}
           onPress={() => onZoom(-1)}

@@ -1,0 +1,37 @@
+import type { Venue } from '@breakfast/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+
+export function BalanceHere({ venue }: { venue: Venue }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1 rounded-lg bg-roast-30 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <AppText variant="captionStrong" tone="inverse">
+            {t('venue.balance')}
+          </AppText>
+          <AppText variant="title" tone="glow">
+            {t('common.points', { count: venue.myPoints })}
+          </AppText>
+        </View>
+        <Button
+          compact
+          variant="tonal"
+          icon="gift"
+          label={t('venue.rewards')}
+          onPress={() => router.push(`/venue/${venue.id}/rewards`)}
+        />
+      </View>
+      {venue.myPoints === 0 && (
+        <AppText variant="caption" tone="inverse">
+          {t('venue.earn')}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Venue } from '@breakfast/contract';
+import { phoneText } from '@breakfast/contract/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { ListRow } from '@/components/shared/ListRow';
+import { Notice } from '@/components/shared/Notice';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useUser } from '@/stores/session';
+import { BalanceHere } from './BalanceHere';
+import { ListingNote } from './ListingNote';
+import { callPhone } from './other-apps';
+import { ProductShelf } from './ProductShelf';
+import { TagSections } from './TagSections';
+import { VenueIntro } from './VenueIntro';
+import { WeekHours } from './WeekHours';
+
+function OwnerNotice({ status }: Pick<Venue, 'status'>): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'approved') return <Notice icon="eye" message={t('venue.yours')} />;
+  return (
+    <Notice
+      kind="warning"
+      icon="eye-off"
+      title={t(`venue.${status}.title`)}
+      message={t(`venue.${status}.message`)}
+    />
+  );
+}
+
+export function VenueProfile({ venue }: { venue: Venue }): ReactNode {
+  const { t } = useTranslation();
+  const isOwn = useUser().venueId === venue.id;
+  const { phone } = venue;
+  return (
+    <>
+      {isOwn && <OwnerNotice status={venue.status} />}
+      <VenueIntro venue={venue} />
+      {venue.registered && <BalanceHere venue={venue} />}
+      <TagSections venue={venue} />
+      {venue.description !== '' && (
+        <Card className="gap-2">
+          <SectionHeading icon="info" title={t('venue.about')} />
+          <AppText tone="soft">{venue.description}</AppText>
+        </Card>
+      )}
+      <ProductShelf products={venue.products} />
+      <WeekHours hours={venue.hours} timeZone={venue.timeZone} />
+      {phone && (
+        <Card padding="rows">
+          <ListRow
+            icon="phone"
+            title={t('venue.call', { phone: phoneText(phone) })}
+            onPress={() => callPhone(phone)}
+          />
+        </Card>
+      )}
+      {!venue.registered && <ListingNote listingId={venue.id} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Walk } from '@breakfast/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Notice } from '@/components/shared/Notice';
+import { useAnnouncement } from '@/components/shared/use-announcement';
+import { failureText } from '@/lib/i18n/failure-text';
+import { distanceText } from '@/lib/numbers';
+import { locate, type PositionStatus } from '@/stores/position';
+import type { WalkState } from './use-walk';
+
+function WalkLength({ minutes, meters }: Walk): ReactNode {
+  const { t } = useTranslation();
+  const hours = Math.floor(minutes / 60);
+  const time =
+    hours === 0
+      ? t('venue.directions.minutes', { minutes })
+      : t('venue.directions.hours', { hours, minutes: minutes % 60 });
+  useAnnouncement(time);
+  return (
+    <View role="status" className="flex-row flex-wrap items-baseline gap-x-2">
+      <AppText variant="title">{time}</AppText>
+      <AppText variant="strong" tone="muted">
+        {distanceText(meters / 1000)}
+      </AppText>
+    </View>
+  );
+}
+
+function NoPosition({ status }: { status: PositionStatus }): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'locating')
+    return <Notice icon="loader" message={t('venue.directions.locating')} />;
+  const action =
+    status === 'blocked' && Platform.OS !== 'web'
+      ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
+      : { label: t('venue.directions.locate'), onPress: locate };
+  return <Notice kind="warning" message={t('venue.directions.noPosition')} action={action} />;
+}
+
+interface WalkStatusProps {
+  state: WalkState;
+  positionStatus: PositionStatus;
+}
+
+/** How long the walk is, or why there is none. */
+export function WalkStatus({ state, positionStatus }: WalkStatusProps): ReactNode {
+  const { t } = useTranslation();
+  switch (state.kind) {
+    case 'found':
+      return <WalkLength {...state.walk} />;
+    case 'noPosition':
+      return <NoPosition status={positionStatus} />;
+    case 'searching':
+      return <Notice icon="loader" message={t('venue.directions.searching')} />;
+    case 'failed':
+      return (
+        <Notice
+          kind="error"
+          message={failureText(state.error)}
+          action={{ label: t('common.retry'), onPress: state.retry }}
+        />
+      );
+    default:
+      return <Notice kind="warning" message={t(`venue.directions.${state.kind}`)} />;
+  }
+}

@@ -1,0 +1,30 @@
+import type { Venue } from '@breakfast/contract';
+import { openURL } from 'expo-linking';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
+import { showToast } from '@/stores/toast';
+
+/** The link holds the venue alone: the maps app finds the person by itself. */
+function mapsLink({ name, lat, lon }: Venue): string {
+  const point = `${lat.toFixed(6)},${lon.toFixed(6)}`;
+  // Android reads the label from between brackets, which encodeURIComponent leaves as they are.
+  const label = encodeURIComponent(name.replace(/[()]/g, ''));
+  return Platform.select({
+    ios: `https://maps.apple.com/?daddr=${point}&dirflg=w`,
+    android: `geo:${point}?q=${point}(${label})`,
+    default: `https://www.google.com/maps/dir/?api=1&destination=${point}&travelmode=walking`,
+  });
+}
+
+// In a browser, React Native opens a new tab, and Expo replaces the page.
+export function openInMapsApp(venue: Venue): void {
+  Linking.openURL(mapsLink(venue)).catch(() =>
+    showToast({ message: t('venue.directions.cannotOpen'), icon: 'alert-circle' }),
+  );
+}
+
+export function callPhone(phone: string): void {
+  openURL(`tel:${phone}`).catch(() =>
+    showToast({ message: t('venue.cannotCall'), icon: 'alert-circle' }),
+  );
+}

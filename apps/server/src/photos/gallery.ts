@@ -43,17 +43,13 @@ async function arrange(
     .execute();
 }
 
-/** Gives the ids of the photos that are there. */
-export async function requireGalleryRoom(db: Handle, venueId: string): Promise<string[]> {
-  const ids = await galleryIds(db, venueId);
-  if (ids.length < LIMITS.photosPerVenue) return ids;
-  throw new Refusal('limit_reached', {
-    message: `A venue can have ${LIMITS.photosPerVenue} photos. Delete one first.`,
-  });
-}
-
 export async function addToGallery(tx: Handle, venueId: string, files: PhotoFiles): Promise<Photo> {
-  const ids = await requireGalleryRoom(tx, venueId);
+  const ids = await galleryIds(tx, venueId);
+  if (ids.length >= LIMITS.photosPerVenue) {
+    throw new Refusal('limit_reached', {
+      message: `A venue can have ${LIMITS.photosPerVenue} photos. Delete one first.`,
+    });
+  }
   const id = await insertPhoto(tx, venueId, ids.length, files);
   await arrange(tx, venueId, ids, [...ids, id]);
   return toPhoto(id);

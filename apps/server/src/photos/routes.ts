@@ -9,12 +9,13 @@ import {
   venueSchema,
 } from '@breakfast/contract';
 import type { Routes } from '../http/api';
+import { idempotencyHeadersSchema } from '../http/idempotency';
 import { PUBLIC } from '../http/sign-in-check';
-import { ownedVenue, writeAsOwner } from '../venues/access';
+import { createAsOwner, ownedVenue, writeAsOwner } from '../venues/access';
 import { readVenue } from '../venues/detail';
 import { findProduct, setProductPhoto } from '../venues/products';
 import { readPhotoFile } from './files';
-import { addToGallery, removeFromGallery, reorderGallery, requireGalleryRoom } from './gallery';
+import { addToGallery, removeFromGallery, reorderGallery } from './gallery';
 import { acceptUploads, receivePhoto } from './upload';
 import { photoUrl, thumbnailUrl } from './urls';
 
@@ -48,6 +49,7 @@ export const photoRoutes: Routes = async (api, { database }) => {
     {
       schema: {
         summary: 'Add a photo of the venue',
+        headers: idempotencyHeadersSchema,
         description: UPLOAD,
         params: idParamsSchema,
         response: { 201: photoSchema },
@@ -55,9 +57,8 @@ export const photoRoutes: Routes = async (api, { database }) => {
     },
     async (request, reply) => {
       const { id } = await ownedVenue(database.read, request.params.id, request.caller.id);
-      await requireGalleryRoom(database.read, id);
       const photo = await receivePhoto(request, (files) =>
-        writeAsOwner(database, request, (tx) => addToGallery(tx, id, files)),
+        createAsOwner(database, request, (tx) => addToGallery(tx, id, files)),
       );
       return reply.code(201).send(photo);
     },

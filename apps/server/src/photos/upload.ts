@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { LIMITS } from '@breakfast/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -55,6 +56,8 @@ export function receivePhoto<Result>(
   }
   return receiving(async () => {
     const bytes = await readUpload(request);
+    // The file stands for the body, so that an Idempotency-Key tells one photo from another.
+    request.body = hash('sha256', bytes);
     return store(await decoding(() => developPhoto(bytes)));
   });
 }

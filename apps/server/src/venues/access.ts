@@ -1,8 +1,10 @@
+import type { FastifyRequest } from 'fastify';
 import type { Database, Work } from '../db/database';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/lock';
 import { prepared } from '../db/prepared';
 import type { VenueRow } from '../db/tables/venues';
+import { writeOnce } from '../http/idempotency';
 import { Refusal } from '../http/refusal';
 
 const STANDING = ['id', 'name', 'owner_id', 'registered', 'status', 'time_zone'] as const;
@@ -49,17 +51,36 @@ export async function ownedVenue(db: Handle, id: string, callerId: string): Prom
   return venue;
 }
 
-/** An owner's write. Racing ones take turns, so that the venue's limits hold. */
+type VenueRequest = FastifyRequest & { params: { id: string } };
+
+/** Racing writes take turns, so that the venue's limits hold. */
+async function holdAsOwner(tx: Handle, { params, caller }: VenueRequest): Promise<void> {
+  await lock(tx, params.id);
+  await ownedVenue(tx, params.id, caller.id);
+}
+
 export function writeAsOwner<Result>(
   database: Database,
-  { params, caller }: { params: { id: string }; caller: { id: string } },
+  request: VenueRequest,
   work: Work<Result>,
 ): Promise<Result> {
   return database.write(async (tx) => {
-    await lock(tx, params.id);
-    await ownedVenue(tx, params.id, caller.id);
+    await holdAsOwner(tx, request);
     return work(tx);
   });
+}
+
+/** As `writeAsOwner`, and once for each `Idempotency-Key`. */
+export async function createAsOwner<Result>(
+  database: Database,
+  request: VenueRequest,
+  work: Work<Result>,
+): Promise<Result> {
+  const { answer } = await writeOnce(database, request, async (tx) => {
+    await holdAsOwner(tx, request);
+    return { answer: await work(tx) };
+  });
+  return answer;
 }
 
 /** Only an approved, registered venue has points, reviews and followers. */

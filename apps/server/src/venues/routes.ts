@@ -9,8 +9,9 @@ import {
   venueUpdateSchema,
 } from '@breakfast/contract';
 import type { Api, Routes } from '../http/api';
+import { idempotencyHeadersSchema } from '../http/idempotency';
 import { photoRoutes } from '../photos/routes';
-import { writeAsOwner } from './access';
+import { createAsOwner, writeAsOwner } from './access';
 import { readVenue } from './detail';
 import { addProduct, editProduct, removeProduct } from './products';
 import { editVenue, registerVenue } from './profile';
@@ -58,13 +59,14 @@ export const venueRoutes: Routes = (api, context) => {
     {
       schema: {
         summary: 'Add a product',
+        headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: productInputSchema,
         response: { 201: productSchema },
       },
     },
     async (request, reply) => {
-      const product = await writeAsOwner(database, request, (tx) =>
+      const product = await createAsOwner(database, request, (tx) =>
         addProduct(tx, request.params.id, request.body),
       );
       return reply.code(201).send(product);

@@ -1,0 +1,81 @@
+import type { VenueSummary } from '@breakfast/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VenueRow } from '@/components/discover/VenueRow';
+import { Card } from '@/components/shared/Card';
+import { ListRow } from '@/components/shared/ListRow';
+import { Notice } from '@/components/shared/Notice';
+import { weekdayText } from '@/lib/dates';
+import { hoursOn, isComplete, MONDAY_FIRST, readHours } from '@/lib/registration/typed-hours';
+import type { VenueForm } from '@/lib/registration/use-venue-form';
+import type { VenueValues } from '@/lib/registration/venue-values';
+import type { RegistrationStep } from '@/stores/venue-draft';
+import { ClaimNotice } from './ClaimNotice';
+import { STEPS } from './steps';
+
+function asSummary(values: VenueValues): VenueSummary {
+  return {
+    ...values,
+    id: '',
+    name: values.name.trim(),
+    lat: values.lat ?? 0,
+    lon: values.lon ?? 0,
+    hours: readHours(values.hours).filter(isComplete),
+    // The server takes the zone from the pin. Whoever registers a bar is very likely in it.
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    rating: null,
+    ratingCount: 0,
+    openNow: null,
+    registered: true,
+    photoUrl: null,
+  };
+}
+
+/** "Mon, Tue, Wed: 07:00–12:00", a line for each set of hours. */
+function weekLines({ hours }: VenueSummary): string[] {
+  const daysByTimes = new Map<string, string[]>();
+  for (const day of MONDAY_FIRST) {
+    const times = hoursOn(hours, day)
+      .map(({ open, close }) => `${open}–${close}`)
+      .join(', ');
+    if (times)
+      daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), weekdayText(day, 'short')]);
+  }
+  return [...daysByTimes].map(([times, days]) => `${days.join(', ')}: ${times}`);
+}
+
+interface DraftPreviewProps {
+  form: VenueForm;
+  onEdit: (step: RegistrationStep) => void;
+}
+
+export function DraftPreview({ form, onEdit }: DraftPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { values } = form;
+  const venue = asSummary(values);
+  const tags = [...values.categories, ...values.features].map((tag) => t(`tags.${tag}`));
+  const parts = [
+    { step: 'place', lines: [values.address, values.phone] },
+    { step: 'hours', lines: weekLines(venue) },
+    { step: 'offer', lines: [tags.join(' · '), values.description] },
+  ] as const;
+
+  return (
+    <>
+      <VenueRow venue={venue} />
+      <Card padding="rows">
+        {parts.map(({ step, lines }) => (
+          <ListRow
+            key={step}
+            icon={STEPS[step].icon}
+            title={t(`registration.preview.${step}`)}
+            subtitle={lines.filter(Boolean).join('\n') || t('registration.hours.unset')}
+            onPress={() => onEdit(step)}
+          />
+        ))}
+      </Card>
+      <ClaimNotice form={form} />
+      <Notice icon="clock" message={t('registration.preview.next')} />
+    </>
+  );
+}

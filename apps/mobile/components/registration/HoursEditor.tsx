@@ -1,0 +1,73 @@
+import type { Interval } from '@breakfast/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { FieldError } from '@/components/shared/FieldError';
+import { Icon } from '@/components/shared/Icon';
+import { Tap } from '@/components/shared/Tap';
+import { weekdayText } from '@/lib/dates';
+import { faultyDay, hoursOn, MONDAY_FIRST, readHours } from '@/lib/registration/typed-hours';
+import { DayEditor } from './DayEditor';
+
+interface HoursEditorProps {
+  week: Interval[];
+  onChange: (week: Interval[]) => void;
+  error?: string;
+}
+
+export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [chosenDay, setChosenDay] = useState<number | null>(readHours(week).length > 0 ? null : 1);
+  const dayAtFault = error ? faultyDay(week) : undefined;
+  if (dayAtFault !== undefined && dayAtFault !== chosenDay) setChosenDay(dayAtFault);
+  const hours = readHours(week);
+  const nothing = t(hours.length > 0 ? 'registration.hours.closed' : 'registration.hours.unset');
+
+  return (
+    <>
+      <Card padding="rows">
+        {MONDAY_FIRST.map((day, index) => {
+          const isChosen = day === chosenDay;
+          const times = hoursOn(hours, day).map(({ open, close }) => `${open}–${close}`);
+          return (
+            <View key={day} className={index > 0 ? 'border-t border-oat-90' : ''}>
+              <Tap
+                aria-expanded={isChosen}
+                onPress={() => setChosenDay(isChosen ? null : day)}
+                className="flex-row items-center gap-2 py-3"
+              >
+                <AppText variant="label" className="flex-1 capitalize">
+                  {weekdayText(day)}
+                </AppText>
+                <AppText
+                  variant="caption"
+                  tone={times.length > 0 ? 'ink' : 'muted'}
+                  className="shrink text-right"
+                >
+                  {times.join('\n') || nothing}
+                </AppText>
+                <Icon name={isChosen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+              </Tap>
+              {isChosen && (
+                <DayEditor
+                  day={day}
+                  week={week}
+                  onChange={onChange}
+                  error={day === dayAtFault ? error : undefined}
+                />
+              )}
+            </View>
+          );
+        })}
+      </Card>
+      {dayAtFault === undefined && <FieldError message={error} />}
+      {hours.length === 0 && (
+        <AppText variant="caption" tone="muted">
+          {t('registration.hours.optional')}
+        </AppText>
+      )}
+    </>
+  );
+}

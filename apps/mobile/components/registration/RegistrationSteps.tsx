@@ -1,0 +1,120 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, type ScrollView } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Page } from '@/components/shared/Page';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { SubmitButton } from '@/components/shared/SubmitButton';
+import { useAnnouncement } from '@/components/shared/use-announcement';
+import { registerVenue } from '@/lib/api/registration';
+import { useVenueForm } from '@/lib/registration/use-venue-form';
+import { pinOf, type VenueValues } from '@/lib/registration/venue-values';
+import { updateUser } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { REGISTRATION_STEPS, useVenueDraft, type RegistrationStep } from '@/stores/venue-draft';
+import { DraftPreview } from './DraftPreview';
+import { FindBar } from './FindBar';
+import { HoursEditor } from './HoursEditor';
+import { ListingPrefill } from './ListingPrefill';
+import { Namesakes } from './Namesakes';
+import { OfferFields } from './OfferFields';
+import { PlaceFields } from './PlaceFields';
+import { StepBar } from './StepBar';
+import { firstStepWith, STEPS } from './steps';
+
+function goTo(step: RegistrationStep | undefined): void {
+  if (step) useVenueDraft.setState({ step });
+}
+
+function useAndroidBack(previous: RegistrationStep | undefined): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!previous || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        goTo(previous);
+        return true;
+      });
+      return () => listener.remove();
+    }, [previous]),
+  );
+}
+
+/** Mount it once the draft has been restored. */
+export function RegistrationSteps({ listingId }: { listingId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const scroll = useRef<ScrollView>(null);
+  const step = useVenueDraft((draft) => draft.step);
+  const form = useVenueForm({
+    initial: useVenueDraft.getState().values,
+    send: registerVenue,
+    onSuccess: (venue) => updateUser({ venueId: venue.id }),
+    onFault: (fields) => goTo(firstStepWith(fields)),
+  });
+  const { values } = form;
+  const pin = pinOf(values);
+  const index = REGISTRATION_STEPS.indexOf(step);
+  const [previous, next] = [REGISTRATION_STEPS[index - 1], REGISTRATION_STEPS[index + 1]];
+  const title = t(`registration.steps.${step}.title`);
+
+  useEffect(() => void useVenueDraft.setState({ values }), [values]);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
+  useAnnouncement(title);
+  useAndroidBack(previous);
+
+  function goOn(): void {
+    if (form.validate(STEPS[step].fields)) goTo(next);
+    else if (step === 'offer' && values.categories.length === 0) scroll.current?.scrollTo({ y: 0 });
+  }
+
+  function fill(known: VenueValues): void {
+    form.reset(known);
+    goTo('place');
+    showToast({ message: t('registration.find.filled') });
+  }
+
+  return (
+    <Page
+      title={t('registration.title')}
+      backTo="/account"
+      onBack={previous && (() => goTo(previous))}
+      scrollRef={scroll}
+      underTitle={<StepBar reached={index + 1} total={REGISTRATION_STEPS.length} />}
+      footer={
+        next ? (
+          <Button label={t(`registration.steps.${step}.action`)} onPress={goOn} />
+        ) : (
+          <SubmitButton
+            write={form}
+            label={t('registration.steps.preview.action')}
+            onPress={form.submit}
+          />
+        )
+      }
+    >
+      <SectionHeading
+        icon={STEPS[step].icon}
+        title={title}
+        trailing={
+          <AppText variant="caption" tone="muted">
+            {t('registration.stepOf', { number: index + 1, total: REGISTRATION_STEPS.length })}
+          </AppText>
+        }
+      />
+      {listingId && <ListingPrefill listingId={listingId} draft={values} onFill={fill} />}
+      {pin && (step === 'place' || step === 'preview') && <Namesakes form={form} pin={pin} />}
+      {step === 'find' && <FindBar form={form} onFill={fill} onNext={goOn} />}
+      {step === 'place' && <PlaceFields form={form} />}
+      {step === 'hours' && (
+        <HoursEditor
+          week={values.hours}
+          error={form.errors.hours}
+          onChange={(hours) => form.change({ hours })}
+        />
+      )}
+      {step === 'offer' && <OfferFields form={form} />}
+      {step === 'preview' && <DraftPreview form={form} onEdit={goTo} />}
+    </Page>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Venue } from '@breakfast/contract';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { DiscardGuard } from '@/components/shared/DiscardGuard';
+import { Page } from '@/components/shared/Page';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { SubmitButton } from '@/components/shared/SubmitButton';
+import { TextField } from '@/components/shared/TextField';
+import { saveVenue } from '@/lib/api/registration';
+import { goBack } from '@/lib/go-back';
+import { useVenueForm } from '@/lib/registration/use-venue-form';
+import { valuesOf } from '@/lib/registration/venue-values';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { showToast } from '@/stores/toast';
+import { ClaimNotice } from './ClaimNotice';
+import { HoursEditor } from './HoursEditor';
+import { OfferFields } from './OfferFields';
+import { PlaceFields } from './PlaceFields';
+import { firstStepWith } from './steps';
+
+const SECTIONS = ['place', 'hours', 'offer'] as const;
+type Section = (typeof SECTIONS)[number];
+
+function sectionNamed(name: string | undefined): Section {
+  return SECTIONS.find((section) => section === name) ?? 'place';
+}
+
+export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string }): ReactNode {
+  const { t } = useTranslation();
+  const scroll = useRef<ScrollView>(null);
+  const [section, setSection] = useState(sectionNamed(opensOn));
+
+  function turnTo(shown: Section): void {
+    setSection(shown);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const form = useVenueForm({
+    initial: valuesOf(venue),
+    send: (input) => saveVenue(venue.id, input),
+    onSuccess: () => {
+      showToast({ message: t('common.saved') });
+      goBack('/my-venue');
+    },
+    onFault: (fields) => {
+      if (fields.length > 0) turnTo(sectionNamed(firstStepWith(fields)));
+    },
+  });
+
+  // The form may have opened on a saved copy, and must not send that back over a newer one.
+  const catchUp = useStableCallback((fresh: Venue) => {
+    if (!form.isDirty) form.reset(valuesOf(fresh));
+  });
+  useEffect(() => catchUp(venue), [catchUp, venue]);
+
+  return (
+    <Page
+      title={t('registration.edit.title')}
+      backTo="/my-venue"
+      scrollRef={scroll}
+      underTitle={
+        <View className="px-4 pb-3">
+          <SegmentedControl
+            label={t('registration.edit.section')}
+            value={section}
+            onChange={turnTo}
+            options={SECTIONS.map((value) => ({ value, label: t(`registration.edit.${value}`) }))}
+          />
+        </View>
+      }
+      footer={<SubmitButton write={form} label={t('common.save')} onPress={form.submit} />}
+    >
+      {section === 'place' && (
+        <>
+          <Card className="gap-3">
+            <TextField {...form.field('name')} label={t('registration.name')} />
+            {venue.status === 'pending' && <ClaimNotice form={form} />}
+          </Card>
+          <PlaceFields form={form} />
+          {venue.status === 'approved' && (
+            <AppText variant="caption" tone="muted">
+              {t('registration.edit.staysLive')}
+            </AppText>
+          )}
+        </>
+      )}
+      {section === 'hours' && (
+        <HoursEditor
+          week={form.values.hours}
+          error={form.errors.hours}
+          onChange={(hours) => form.change({ hours })}
+        />
+      )}
+      {section === 'offer' && <OfferFields form={form} />}
+      <DiscardGuard when={form.isDirty && !form.isPending} />
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import { LIMITS } from '@breakfast/contract';
+import { t } from 'i18next';
+import { failureText } from '@/lib/i18n/failure-text';
+
+/** The phone or browser cannot decode the chosen file, as with HEIC in most browsers. */
+export class UnreadablePhoto extends Error {}
+
+export function photoFailureText(error: unknown): string {
+  if (error instanceof UnreadablePhoto) return t('registration.photos.unreadable');
+  return failureText(error, {
+    too_large: t('registration.photos.tooLarge'),
+    unsupported_type: t('registration.photos.unreadable'),
+    limit_reached: t('registration.photos.full', { limit: LIMITS.photosPerVenue }),
+  });
+}

@@ -1,0 +1,80 @@
+import {
+  check,
+  venueFieldsSchema,
+  venueInputSchema,
+  type Place,
+  type Venue,
+  type VenueInput,
+} from '@breakfast/contract';
+import type { readPhone } from '@breakfast/contract/phone';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { ApiError } from '@/lib/api/api-error';
+import { placeAtRead } from '@/lib/api/registration';
+import { venueRead } from '@/lib/api/venues';
+import { useForm, type Form } from '@/lib/form';
+import { putAnswer, useRead } from '@/lib/read';
+import { useLoaded } from '@/lib/use-loaded';
+import { pinOf, toVenueInput, type VenueValues } from './venue-values';
+
+type PhoneReader = typeof readPhone;
+
+export interface VenueForm extends Form<VenueValues> {
+  /** What the map has at the pin, once that is known. */
+  placeAtPin: Place | undefined;
+}
+
+interface VenueFormOptions {
+  initial: VenueValues;
+  send: (input: VenueInput) => Promise<Venue>;
+  onSuccess: (venue: Venue) => void;
+  /** Names the fields that stopped the form, so that the screen can turn to them. */
+  onFault: (fields: string[]) => void;
+}
+
+/** The numbering plans are large, so they load only with this form. */
+async function loadPhoneReader(): Promise<PhoneReader> {
+  return (await import('@breakfast/contract/phone')).readPhone;
+}
+
+/** Until the reader and the pin's country are there, the number is left to the server. */
+function schemaFor(read: PhoneReader | undefined, country: string | null): z.ZodType<VenueInput> {
+  if (!read || !country) return venueInputSchema;
+  return venueInputSchema.safeExtend({
+    phone: venueFieldsSchema.shape.phone.superRefine((typed, context) => {
+      const phone = typed === null ? undefined : read(typed, country);
+      if (phone?.ok === false) context.addIssue({ code: 'custom', params: phone.problems.phone });
+    }),
+  });
+}
+
+export function useVenueForm({ initial, send, onSuccess, onFault }: VenueFormOptions): VenueForm {
+  const [country, setCountry] = useState<string | null>(null);
+  const schema = schemaFor(useLoaded('phone', loadPhoneReader).data, country);
+  const form = useForm({
+    schema,
+    initial,
+    toInput: toVenueInput,
+    send,
+    // `/me` reveals a registration that went through although its answer was lost.
+    refreshes: ['/me', '/venues'],
+    onSuccess: (venue) => {
+      putAnswer(venueRead(venue.id), venue);
+      onSuccess(venue);
+    },
+    onError: (error) => onFault(error instanceof ApiError ? Object.keys(error.problems) : []),
+  });
+
+  const pin = pinOf(form.values);
+  const placeAtPin = useRead(placeAtRead(pin), { enabled: pin !== null }).data;
+  const countryAtPin = placeAtPin?.country ?? null;
+  if (countryAtPin !== country) setCountry(countryAtPin);
+
+  function submit(): void {
+    const checked = check(schema, toVenueInput(form.values));
+    if (!checked.ok) onFault(Object.keys(checked.problems));
+    form.submit();
+  }
+
+  return { ...form, placeAtPin, submit };
+}

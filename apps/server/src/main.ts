@@ -1,14 +1,16 @@
+#!/usr/bin/env node
 import { RegionError } from '@breakfast/region/error';
 import { program } from 'commander';
 import { DatabaseUnavailable } from './db/database';
 import { OperatorError } from './operator-error';
-import { readSettings, type Settings } from './settings';
+import { readSettings, SETTINGS_HELP, type Settings } from './settings';
 
 const settings = (): Settings => readSettings(process.env);
 
 program
   .name('breakfast-bar-finder')
-  .description('Find the breakfast bar that fits your diet, earn points there, and treat friends.');
+  .description('Find the breakfast bar that fits your diet, earn points there, and treat friends.')
+  .addHelpText('after', SETTINGS_HELP);
 
 // Each subcommand loads its own code, so that the small ones start fast.
 program
@@ -46,18 +48,35 @@ program
   .action(async () => (await import('./commands/ledger-check')).checkLedger(settings()));
 
 program
+  .command('backup')
+  .description('copy the SQLite database and the region while the service runs')
+  .argument('<dir>', 'a new folder, which then works as a DATA_DIR')
+  .action(async (dir: string) => (await import('./commands/backup')).backUp(settings(), dir));
+
+program
+  .command('move-to-postgres')
+  .description('copy the SQLite database in DATA_DIR into the empty one at DATABASE_URL')
+  .action(async () => (await import('./commands/move-to-postgres')).moveToPostgres(settings()));
+
+program
   .command('recovery-code')
   .description('print a new recovery code for someone whom you have identified')
-  .argument('<email>')
+  .argument('<email>', 'the address that they sign in with')
   .action(async (email: string) =>
     (await import('./commands/recovery-code')).printRecoveryCode(settings(), email),
   );
 
+function isMendable(error: unknown): error is Error {
+  if ([OperatorError, RegionError, DatabaseUnavailable].some((kind) => error instanceof kind))
+    return true;
+  // The system's own refusals, such as a folder that cannot be written or a full disk.
+  return error instanceof Error && 'syscall' in error;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  const isMendable = error instanceof OperatorError || error instanceof RegionError;
-  if (!(isMendable || error instanceof DatabaseUnavailable)) throw error;
+  if (!isMendable(error)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

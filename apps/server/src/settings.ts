@@ -20,6 +20,15 @@ export interface Settings {
 export const APP_PROJECT_DIR = fileURLToPath(new URL('../../mobile', import.meta.url));
 export const WEB_APP_DIR = join(APP_PROJECT_DIR, 'dist');
 
+export const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT, HOST    where to listen; 3000 and 127.0.0.1
+  DATA_DIR      the folder of the SQLite database and the region; ./data
+  DATABASE_URL  a PostgreSQL address, used in place of SQLite
+  TRUST_PROXY   whose X-Forwarded-For is believed; loopback
+  RATE_LIMITS   on, or off for load tests
+  LOG_LEVEL     ${LOG_LEVELS.join(', ')}; info`;
+
 const proxySchema = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
   z.ipv4(),
@@ -37,7 +46,10 @@ const environmentSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'an address like postgres://user:password@host/database')
+    .refine(
+      (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url),
+      'an address like postgres://user:password@host/database, with signs in the password percent-encoded',
+    )
     .optional(),
   TRUST_PROXY: z
     .string()

@@ -1,9 +1,17 @@
-import { once } from 'node:events';
 import { buildApp } from '../app';
+import { openForServing } from '../db/open';
 import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { withDatabase } from './with-database';
+
+// Longer than the requests are given. Only a database that has gone silent holds the process this long.
+const EXIT_WITHIN_MS = 25_000;
+
+/** The listeners stay, since Ctrl-C under npm arrives twice and the second must not kill. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
 
 function cannotListen({ host, port }: Settings, error: NodeJS.ErrnoException): Error {
   if (error.code === 'EADDRINUSE') {
@@ -17,20 +25,26 @@ function cannotListen({ host, port }: Settings, error: NodeJS.ErrnoException): E
 
 /** Serves until SIGINT or SIGTERM, then finishes the requests under way. */
 export function serve(settings: Settings, onListening?: (address: string) => void): Promise<void> {
-  return withDatabase(settings, async (database) => {
-    const app = await buildApp({ settings, database, log: createLog(settings.logLevel) });
-    try {
-      await app.ready();
-      const address = await app
-        .listen({ host: settings.host, port: settings.port })
-        .catch((error: Error) => {
-          throw cannotListen(settings, error);
-        });
-      const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-      onListening?.(address);
-      await stopped;
-    } finally {
-      await app.close();
-    }
-  });
+  return withDatabase(
+    settings,
+    async (database) => {
+      const app = await buildApp({ settings, database, log: createLog(settings.logLevel) });
+      try {
+        await app.ready();
+        const stopped = stopSignal();
+        const address = await app
+          .listen({ host: settings.host, port: settings.port })
+          .catch((error: Error) => {
+            throw cannotListen(settings, error);
+          });
+        onListening?.(address);
+        await stopped;
+        app.log.info('Stopping after the requests under way');
+        setTimeout(() => process.exit(1), EXIT_WITHIN_MS).unref();
+      } finally {
+        await app.close();
+      }
+    },
+    openForServing,
+  );
 }

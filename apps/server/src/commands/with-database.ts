@@ -5,8 +5,9 @@ import type { Settings } from '../settings';
 export async function withDatabase<Result>(
   settings: Settings,
   use: (database: Database) => Promise<Result>,
+  open = openDatabase,
 ): Promise<Result> {
-  const database = await openDatabase(settings);
+  const database = await open(settings);
   try {
     return await use(database);
   } finally {

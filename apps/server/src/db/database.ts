@@ -19,9 +19,15 @@ export interface Database {
 /** How long a write waits for a lock, such as that of a transaction left open in the console. */
 export const LOCK_WAIT_MS = 3000;
 
+/** The driver's own words. Failing on each of a host's addresses gives a code and no message. */
+export function reasonOf(error: Error): string {
+  if (error instanceof DatabaseUnavailable) return reasonOf(error.cause as Error);
+  return error.message || ((error as NodeJS.ErrnoException).code ?? error.name);
+}
+
 /** The database is locked, full or out of reach. Trying again later is the cure. */
 export class DatabaseUnavailable extends Error {
   constructor(cause: Error) {
-    super(`The database is unavailable: ${cause.message || cause.name}`, { cause });
+    super(`The database is unavailable: ${reasonOf(cause)}`, { cause });
   }
 }

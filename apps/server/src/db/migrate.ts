@@ -32,22 +32,47 @@ async function storedVersion(db: Handle): Promise<number> {
   return version;
 }
 
-export async function migrate(database: Database): Promise<void> {
-  if ((await storedVersion(database.read)) === MIGRATIONS.length) return;
-  await database.write(async (tx) => {
+export async function requireCurrent(db: Handle, place: string): Promise<void> {
+  const version = await storedVersion(db);
+  if (version === MIGRATIONS.length) return;
+  throw new OperatorError(
+    version === 0
+      ? `There is no data in ${place}. Check DATA_DIR and DATABASE_URL.`
+      : `The tables in ${place} are from an earlier release. Run "serve" once to bring them up to date.`,
+  );
+}
+
+async function requireUnicode(tx: Handle): Promise<void> {
+  const { rows } = await tx.raw.query<{ server_encoding: string }>('show server_encoding', []);
+  const encoding = rows[0]?.server_encoding;
+  // SQL_ASCII keeps whatever bytes it is given.
+  if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
+  throw new OperatorError(
+    `A database in ${encoding} cannot hold every name. Create it with "createdb --encoding=UTF8 --template=template0".`,
+  );
+}
+
+export async function applyMigrations(tx: Handle): Promise<void> {
+  if (tx.dialect === 'postgres') {
+    await requireUnicode(tx);
     // Nodes that start together wait here for the first one, however long it takes.
-    if (tx.dialect === 'postgres') await tx.raw.script('set local lock_timeout = 0');
+    await tx.raw.script('set local lock_timeout = 0');
     await lock(tx, 'migrations');
-    const version = await storedVersion(tx);
-    if (version === 0) {
-      await tx.raw.script(`
-        create table schema_version (version integer not null);
-        insert into schema_version values (0);
-      `);
-    }
-    for (const migration of MIGRATIONS.slice(version)) {
-      await tx.raw.script(migration(SPELLINGS[tx.dialect]));
-    }
-    await tx.updateTable('schema_version').set({ version: MIGRATIONS.length }).execute();
-  });
+  }
+  const version = await storedVersion(tx);
+  if (version === 0) {
+    await tx.raw.script(`
+      create table schema_version (version integer not null);
+      insert into schema_version values (0);
+    `);
+  }
+  for (const migration of MIGRATIONS.slice(version)) {
+    await tx.raw.script(migration(SPELLINGS[tx.dialect]));
+  }
+  await tx.updateTable('schema_version').set({ version: MIGRATIONS.length }).execute();
+}
+
+export async function migrate(database: Database): Promise<void> {
+  if ((await storedVersion(database.read)) < MIGRATIONS.length)
+    await database.write(applyMigrations);
 }

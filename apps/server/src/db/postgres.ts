@@ -5,6 +5,16 @@ import { DatabaseUnavailable, LOCK_WAIT_MS, type Database, type Work } from './d
 import { Handle, type Connection } from './handle';
 
 const CONNECT_WAIT_MS = 5000;
+const PROBE_IDLE_AFTER_MS = 10_000;
+
+// The server gives up first. Our own clock is for when it has stopped answering altogether,
+// and the last deadline frees the locks of a node that has.
+const DEADLINES: pg.ClientConfig = {
+  statement_timeout: 7000,
+  query_timeout: 8000,
+  idle_in_transaction_session_timeout: 10_000,
+};
+
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 
@@ -23,6 +33,10 @@ function rethrow(error: unknown): never {
 
 function isDeadlock(error: unknown): boolean {
   return error instanceof Error && (error.cause as pg.DatabaseError | undefined)?.code === DEADLOCK;
+}
+
+function isSilence(error: unknown): boolean {
+  return error instanceof DatabaseUnavailable && !(error.cause instanceof pg.DatabaseError);
 }
 
 function handleOn(client: pg.Pool | pg.PoolClient): Handle {
@@ -53,22 +67,25 @@ export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     types,
+    application_name: 'breakfast-bar-finder',
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_IDLE_AFTER_MS,
     connectionTimeoutMillis: CONNECT_WAIT_MS,
     lock_timeout: LOCK_WAIT_MS,
   };
 }
 
-function openPool(url: string): pg.Pool {
-  return new pg.Pool({ ...connectionSettings(url), max: 10 })
+function openPool(settings: pg.ClientConfig): pg.Pool {
+  return new pg.Pool({ ...settings, max: 10 })
     .on('error', ignoreBreak)
     .on('connect', (client) => client.on('error', ignoreBreak));
 }
 
-export function openPostgres(url: string): Database {
+export function openPostgres(url: string, { withDeadlines = false } = {}): Database {
+  const settings = { ...connectionSettings(url), ...(withDeadlines && DEADLINES) };
   // Two pools, so that writes which wait for a lock cannot starve the reads.
-  const readers = openPool(url);
-  const writers = openPool(url);
+  const readers = openPool(settings);
+  const writers = openPool(settings);
   const handles = new WeakMap<pg.PoolClient, Handle>();
 
   async function transaction<Result>(
@@ -86,7 +103,9 @@ export function openPostgres(url: string): Database {
       await handle.raw.script('commit');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      // A rollback would only queue behind the query that got no answer. Hanging up does the same.
+      broken = isSilence(error);
+      if (!broken) await client.query('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);

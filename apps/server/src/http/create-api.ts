@@ -5,7 +5,8 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from './api';
 import { readJsonBodies } from './bodies';
-import { answerError } from './errors';
+import { closeGracefully } from './closing';
+import { answerBrokenRequest, answerError } from './errors';
 import { setHeaders } from './headers';
 import { serveOpenApi } from './openapi';
 import { invalid, Refusal } from './refusal';
@@ -24,6 +25,8 @@ export async function createApi(context: Context): Promise<Api> {
     // Loading a country's venues takes longer than the default allows.
     pluginTimeout: 0,
     frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenRequest,
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
@@ -46,6 +49,7 @@ export async function createApi(context: Context): Promise<Api> {
 
   readJsonBodies(api);
   await setHeaders(api);
+  closeGracefully(api);
   requireSignIn(api, context);
   await serveOpenApi(api);
   return api;

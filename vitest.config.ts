@@ -5,7 +5,9 @@ const shared = {
   hookTimeout: 120_000,
   setupFiles: ['packages/contract/test/seed-properties.ts'],
 };
-const api = { ...shared, include: ['apps/server/test/**/*.test.ts'] };
+// These choose their own databases and start processes of their own, so they run once.
+const OPERATIONS = ['apps/server/test/operations/**/*.test.ts'];
+const api = { ...shared, include: ['apps/server/test/**/*.test.ts'], exclude: OPERATIONS };
 
 export default defineConfig({
   test: {
@@ -13,6 +15,7 @@ export default defineConfig({
       { test: { ...shared, name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
       { test: { ...api, name: 'sqlite', env: { TEST_DATABASE_URL: '' } } },
       ...(process.env.TEST_DATABASE_URL ? [{ test: { ...api, name: 'postgres' } }] : []),
+      { test: { ...shared, name: 'operations', include: OPERATIONS, testTimeout: 180_000 } },
     ],
   },
 });

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -9,11 +9,15 @@ const PROGRAM = 'apps/server/src/main.ts';
 
 type Environment = Record<string, string>;
 
-function launch(args: string[], environment: Environment) {
-  const child = spawn(process.execPath, ['scripts/run.js', ...args], {
-    cwd: root,
-    env: { ...process.env, DATABASE_URL: '', PORT: '0', ...environment },
-  });
+type Command = [program: string, args: string[], options: SpawnOptionsWithoutStdio];
+
+function fromSources(args: string[], environment: Environment): Command {
+  const env = { ...process.env, DATABASE_URL: '', PORT: '0', ...environment };
+  return [process.execPath, ['scripts/run.js', ...args], { cwd: root, env }];
+}
+
+function launch(...command: Command) {
+  const child = spawn(...command);
   const output = { stdout: '', stderr: '' };
   // A server under load logs without end, so only the beginning is kept.
   child.stdout.on('data', (chunk) => output.stdout.length < 100_000 && (output.stdout += chunk));
@@ -27,7 +31,7 @@ function launch(args: string[], environment: Environment) {
 
 /** Runs a subcommand to its end. */
 export function runProgram(args: string[], environment: Environment) {
-  return launch([PROGRAM, ...args], environment).exited;
+  return launch(...fromSources([PROGRAM, ...args], environment)).exited;
 }
 
 /** Starts `serve` or `demo` in a process of its own, and waits for its address. */
@@ -35,8 +39,12 @@ export function startProgram(environment: Environment, args = ['serve']) {
   return startScript([PROGRAM, ...args], environment);
 }
 
-export async function startScript(args: string[], environment: Environment) {
-  const { child, exited } = launch(args, environment);
+export function startScript(args: string[], environment: Environment) {
+  return startCommand(...fromSources(args, environment));
+}
+
+export async function startCommand(...command: Command) {
+  const { child, exited } = launch(...command);
   const url = await new Promise<string>((resolve, reject) => {
     const lines = createInterface(child.stdout).on('line', (line) => {
       const address = /http:\/\/[\d.]+:\d+/.exec(line)?.[0];

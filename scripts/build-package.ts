@@ -1,0 +1,27 @@
+// Builds what the package holds: the program as a bundle, and the browser app.
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import { buildWebAppIfStale } from '../apps/server/src/web-app/build';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const outdir = join(root, 'apps/server/dist');
+const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')) as {
+  dependencies: Record<string, string>;
+};
+
+rmSync(outdir, { recursive: true, force: true });
+await build({
+  absWorkingDir: root,
+  entryPoints: ['apps/server/src/main.ts'],
+  outdir,
+  bundle: true,
+  // Keeps each subcommand's code apart. Every piece stays in `outdir`, whose depth settings.ts relies on.
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20.19',
+  external: Object.keys(dependencies),
+});
+await buildWebAppIfStale();

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { pino, type DestinationStream } from 'pino';
+import { destination as openStream, pino, type DestinationStream } from 'pino';
 import type { Settings } from './settings';
 
 // Drivers attach the values of the failed statement to their errors, so only these fields are kept.
@@ -9,7 +9,8 @@ function describeError({ name, message, stack }: Error): object {
 
 export function createLog(
   level: Settings['logLevel'],
-  destination?: DestinationStream,
+  // Not waiting for each line keeps a slow pipe from slowing requests. Pino flushes on exit.
+  destination: DestinationStream = openStream({ sync: false }),
 ): FastifyBaseLogger {
   return pino({ level, base: undefined, serializers: { err: describeError } }, destination);
 }

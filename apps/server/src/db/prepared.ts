@@ -1,4 +1,4 @@
-import type { Compilable } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import type { DialectName, Handle } from './handle';
 
 class Placeholder {
@@ -23,5 +23,23 @@ export function prepared<Values extends object, Row>(
       value instanceof Placeholder ? values[value.name as keyof Values] : value,
     );
     return (await handle.raw.query<Row>(query.sql, bound, true)).rows;
+  };
+}
+
+const lastInsertedId = prepared((db, _values: object) =>
+  db.selectNoFrom(sql<number>`last_insert_rowid()`.as('id')),
+);
+
+/** Gives the serial id of the inserted row. On SQLite, `returning` would double the insert's cost. */
+export function preparedInsert<Values extends object>(
+  build: (handle: Handle, values: Values) => Compilable & { returning(column: 'id'): Compilable },
+): (handle: Handle, values: Values) => Promise<number> {
+  const insert = prepared((db, values: Values) =>
+    db.dialect === 'sqlite' ? build(db, values) : build(db, values).returning('id'),
+  );
+  return async (handle, values) => {
+    const [returned] = await insert(handle, values);
+    const row = returned ?? (await lastInsertedId(handle, {}))[0];
+    return (row as { id: number }).id;
   };
 }

@@ -9,7 +9,11 @@ export const IN_MEMORY = ':memory:';
 export function openSqlite(file: string): Database {
   const writer = new SqliteConnection(new Sqlite(file));
   // Under WAL the default is NORMAL, which can lose an answered write in a power cut.
+  // A transfer touches several scattered pages, so small pages and rare checkpoints write far less.
   writer.script(`
+    pragma page_size = 2048;
+    pragma wal_autocheckpoint = 10000;
+    pragma journal_size_limit = 33554432;
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
@@ -21,7 +25,13 @@ export function openSqlite(file: string): Database {
 
   const reader =
     file === IN_MEMORY ? writer : new SqliteConnection(new Sqlite(file, { readonly: true }));
-  const read = new Handle('sqlite', reader);
+  const inSnapshot = new Handle('sqlite', reader);
+  // Each commit empties the reader's page cache but not the writer's, so single reads borrow it while it is idle.
+  const idlest = (): SqliteConnection => (writer.native.inTransaction ? reader : writer);
+  const read = new Handle('sqlite', {
+    query: (text, values, reused) => idlest().query(text, values, reused),
+    script: (text) => reader.script(text),
+  });
   let openSnapshots = 0;
 
   return {
@@ -31,7 +41,7 @@ export function openSqlite(file: string): Database {
     async snapshot(work) {
       if (openSnapshots++ === 0) reader.command('begin');
       try {
-        return await work(read);
+        return await work(inSnapshot);
       } finally {
         if (--openSnapshots === 0) reader.command('commit');
       }

@@ -3,7 +3,8 @@ import { Refusal } from './refusal';
 
 /** Bodies are JSON. An empty one counts as none, whichever type the client's library stamped on it. */
 export function readJsonBodies(api: Api): void {
-  const parseJson = api.getDefaultJsonParser('remove', 'remove');
+  // The schemas drop every key that they do not know, `__proto__` too.
+  const parseJson = api.getDefaultJsonParser('ignore', 'ignore');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>(
     'application/json',

@@ -5,6 +5,7 @@ import type { Handle } from '../db/handle';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { HistoryRow, RedemptionRow } from '../db/tables/points';
+import { storedPoints } from './move-points';
 import { refundOf } from './refunds';
 
 // Written into the SQL, since a partial index is not used for a bound value.
@@ -27,18 +28,6 @@ export function selectOverdue(
 export const overdueOfUser = prepared((db, values: { userId: string; now: number }) =>
   selectOverdue(db, values.now).where('user_id', '=', values.userId),
 );
-
-const storedBalance = prepared((db, values: { userId: string; venueId: string }) =>
-  db
-    .selectFrom('balances')
-    .select('points')
-    .where('user_id', '=', values.userId)
-    .where('venue_id', '=', values.venueId),
-);
-
-async function storedPoints(db: Handle, userId: string, venueId: string): Promise<number> {
-  return (await storedBalance(db, { userId, venueId }))[0]?.points ?? 0;
-}
 
 /** What the given redemptions will give back at a venue. */
 export function owedAt(venueId: string, redemptions: RedemptionRow[]): number {

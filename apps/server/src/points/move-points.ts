@@ -1,15 +1,15 @@
 import type { TransactionType } from '@breakfast/contract';
 import { sql } from 'kysely';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
+import { prepared, preparedInsert } from '../db/prepared';
 import type { HistoryRow } from '../db/tables/points';
 import { Refusal } from '../http/refusal';
 
 type Entry = Omit<HistoryRow, 'id'>;
-type Change = Pick<Entry, 'user_id' | 'venue_id' | 'amount'>;
 type Totals = Record<'awarded' | 'redeemed' | 'forfeited' | 'customers', number>;
 
-export type Move = Change & Pick<Entry, 'type'> & Partial<Omit<Entry, 'balance_after'>>;
+export type Move = Pick<Entry, 'user_id' | 'venue_id' | 'type' | 'amount'> &
+  Partial<Omit<Entry, 'balance_after'>>;
 
 /** Which of a venue's totals each type counts toward, and with which sign. */
 export const TOTAL_OF_TYPE: Record<TransactionType, [total: keyof Totals, sign: number] | null> = {
@@ -22,38 +22,42 @@ export const TOTAL_OF_TYPE: Record<TransactionType, [total: keyof Totals, sign: 
   transfer_in: null,
 };
 
-const changeBalance = prepared((db, change: Change) =>
+const storedBalance = prepared((db, values: { userId: string; venueId: string }) =>
   db
-    .updateTable('balances')
-    .set((row) => ({ points: row('points', '+', change.amount) }))
-    .where('user_id', '=', change.user_id)
-    .where('venue_id', '=', change.venue_id)
-    .where((row) => row(row('points', '+', change.amount), '>=', 0))
-    .returning('points'),
+    .selectFrom('balances')
+    .select('points')
+    .where('user_id', '=', values.userId)
+    .where('venue_id', '=', values.venueId),
 );
 
-const openBalance = prepared((db, change: Change) =>
+export async function storedPoints(db: Handle, userId: string, venueId: string): Promise<number> {
+  return (await storedBalance(db, { userId, venueId }))[0]?.points ?? 0;
+}
+
+const storeBalance = prepared((db, entry: Entry) =>
   db
     .insertInto('balances')
-    .values({ user_id: change.user_id, venue_id: change.venue_id, points: change.amount }),
+    .values({ user_id: entry.user_id, venue_id: entry.venue_id, points: entry.balance_after })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['user_id', 'venue_id'])
+        .doUpdateSet({ points: sql`balances.points + ${entry.amount}` }),
+    ),
 );
 
-const appendEntry = prepared((db, entry: Entry) =>
-  db
-    .insertInto('point_history')
-    .values({
-      user_id: entry.user_id,
-      venue_id: entry.venue_id,
-      type: entry.type,
-      amount: entry.amount,
-      balance_after: entry.balance_after,
-      counterpart_id: entry.counterpart_id,
-      source_id: entry.source_id,
-      local_day: entry.local_day,
-      note: entry.note,
-      created_at: entry.created_at,
-    })
-    .returning('id'),
+const appendEntry = preparedInsert((db, entry: Entry) =>
+  db.insertInto('point_history').values({
+    user_id: entry.user_id,
+    venue_id: entry.venue_id,
+    type: entry.type,
+    amount: entry.amount,
+    balance_after: entry.balance_after,
+    counterpart_id: entry.counterpart_id,
+    source_id: entry.source_id,
+    local_day: entry.local_day,
+    note: entry.note,
+    created_at: entry.created_at,
+  }),
 );
 
 const addToTotals = prepared((db, change: Totals & { venue_id: string }) =>
@@ -92,27 +96,23 @@ async function countInTotals(tx: Handle, entry: Entry): Promise<void> {
 
 /** The only writer of balances, history and totals. The caller holds the wallet, through `holdWallets`. */
 export async function movePoints(tx: Handle, move: Move): Promise<HistoryRow> {
-  const [changed] = await changeBalance(tx, move);
-  if (!changed) {
-    if (move.amount < 0) throw new Refusal('not_enough_points');
-    await openBalance(tx, move);
-  }
+  const balance = (await storedPoints(tx, move.user_id, move.venue_id)) + move.amount;
+  if (balance < 0) throw new Refusal('not_enough_points');
   const entry: HistoryRow = {
     id: 0,
     user_id: move.user_id,
     venue_id: move.venue_id,
     type: move.type,
     amount: move.amount,
-    balance_after: changed?.points ?? move.amount,
+    balance_after: balance,
     counterpart_id: move.counterpart_id ?? null,
     source_id: move.source_id ?? null,
     local_day: move.local_day ?? null,
     note: move.note ?? null,
     created_at: move.created_at ?? Date.now(),
   };
-  const [appended] = await appendEntry(tx, entry);
-  if (!appended) throw new Error('The history took no row.');
-  entry.id = appended.id;
+  await storeBalance(tx, entry);
+  entry.id = await appendEntry(tx, entry);
   await countInTotals(tx, entry);
   return entry;
 }

@@ -26,9 +26,7 @@ export function prepared<Values extends object, Row>(
   };
 }
 
-const lastInsertedId = prepared((db, _values: object) =>
-  db.selectNoFrom(sql<number>`last_insert_rowid()`.as('id')),
-);
+const lastInsertedId = prepared((db) => db.selectNoFrom(sql<number>`last_insert_rowid()`.as('id')));
 
 /** Gives the serial id of the inserted row. On SQLite, `returning` would double the insert's cost. */
 export function preparedInsert<Values extends object>(

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useIncomingMessages } from '@/components/community/inbox-messages';
 import { STACK_OPTIONS } from '@/components/navigation/stack-options';
 import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactNode {
   useEffect(() => {
     if (user && user.id === useSession.getState().user?.id) useSession.setState({ user });
   }, [user]);
+  useIncomingMessages();
   useEffect(forgetLink, []);
   usePreloadedScreens();
 

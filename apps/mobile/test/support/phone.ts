@@ -19,4 +19,9 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
 
+// The preset's own stand-in gives zeros, so every Idempotency-Key would be the same.
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
+
 configure({ asyncUtilTimeout: 30_000 });

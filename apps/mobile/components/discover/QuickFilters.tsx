@@ -1,0 +1,57 @@
+import { isCategory, TAGS, type Tag } from '@breakfast/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/shared/Chip';
+import { tagsOf, withTag } from '@/lib/discover/wishes';
+import type { Discovery } from './use-discovery';
+
+/** Each chip shows how many places a tap on it would leave. */
+export function QuickFilters({ wishes, results, change }: Discovery): ReactNode {
+  const { t } = useTranslation();
+  const chosen = tagsOf(wishes);
+  // Chosen tags come first, but a chip never moves away from under the finger that tapped it.
+  const [ledWhenTapped, setLedWhenTapped] = useState<Partial<Record<Tag, boolean>>>({});
+  const leads = (tag: Tag): boolean => ledWhenTapped[tag] ?? chosen.includes(tag);
+
+  function chipFor(tag: Tag): ReactNode {
+    const isChosen = chosen.includes(tag);
+    const name = t(`tags.${tag}`);
+    const isDedicated = isCategory(tag) && wishes.dedicated.includes(tag);
+    return (
+      <Chip
+        key={tag}
+        label={isDedicated ? t('discover.dedicatedTag', { tag: name }) : name}
+        selected={isChosen}
+        count={isChosen ? undefined : results?.facets[tag]}
+        onPress={() => {
+          setLedWhenTapped({ ...ledWhenTapped, [tag]: leads(tag) });
+          change(withTag(wishes, tag, !isChosen));
+        }}
+      />
+    );
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View
+        role="group"
+        aria-label={t('discover.filters.quick')}
+        className="flex-row gap-2 px-4 py-3"
+      >
+        {TAGS.filter(leads).map(chipFor)}
+        <Chip
+          label={t('discover.filters.openNow')}
+          selected={wishes.openNow}
+          count={wishes.openNow ? undefined : results?.openNowTotal}
+          onPress={() => change({ openNow: !wishes.openNow })}
+        />
+        {TAGS.filter((tag) => !leads(tag)).map(chipFor)}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,122 @@
+import { distanceKm, type VenueSummary } from '@breakfast/contract';
+import { router } from 'expo-router';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { tagsOf } from '@/lib/discover/wishes';
+import { distanceText } from '@/lib/numbers';
+import { RegionOffer } from './Banners';
+import { NoResults } from './NoResults';
+import { ResultsHeading } from './ResultsHeading';
+import { useBalances } from './use-balances';
+import type { Discovery } from './use-discovery';
+import type { Results } from './use-results';
+import { VenueRow } from './VenueRow';
+
+interface MatchProps {
+  venue: VenueSummary;
+  filters: Results['filters'];
+  points?: number;
+  /** In place of the distance. */
+  howFar?: string;
+}
+
+export const Match = memo(function Match({
+  venue,
+  filters,
+  points,
+  howFar,
+}: MatchProps): ReactNode {
+  useTranslation();
+  return (
+    <VenueRow
+      venue={venue}
+      howFar={howFar ?? distanceText(distanceKm(filters, venue))}
+      wanted={tagsOf(filters)}
+      points={points}
+      onPress={() => router.push(`/venue/${venue.id}`)}
+    />
+  );
+});
+
+interface ResultListProps {
+  discovery: Discovery;
+  /** Scrolls with the list, above it. */
+  notices: ReactNode;
+  /** The height at the bottom that other things cover. */
+  covered: number;
+}
+
+export function ResultList({ discovery, notices, covered }: ResultListProps): ReactNode {
+  const { t } = useTranslation();
+  const { results, saved, read } = discovery;
+  const balances = useBalances();
+  const [isPulled, setPulled] = useState(false);
+  const hasVenues = Boolean(results?.total);
+  const hasMore = !saved && !read.isPlaceholderData && read.hasNextPage;
+
+  const list = useRef<FlatList<VenueSummary>>(null);
+  const search = JSON.stringify(results?.filters);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+
+  function refresh(): void {
+    if (!discovery.filters) return;
+    setPulled(true);
+    void read.refetch().then(() => setPulled(false));
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      tabIndex={0}
+      data={results?.venues}
+      // Keyed by place, the rows on screen are refilled and not rebuilt when a filter changes.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item }) =>
+        results && (
+          <View className="pb-3">
+            <Match venue={item} filters={results.filters} points={balances.get(item.id)} />
+          </View>
+        )
+      }
+      initialNumToRender={7}
+      windowSize={3}
+      ListHeaderComponent={
+        <View className={`gap-3 ${hasVenues ? 'pb-2' : ''}`}>
+          {notices}
+          {hasVenues && <RegionOffer {...discovery} />}
+          {hasVenues && <ResultsHeading {...discovery} />}
+        </View>
+      }
+      ListEmptyComponent={<NoResults {...discovery} />}
+      ListFooterComponent={
+        hasMore ? (
+          <Button
+            variant="plain"
+            label={t('common.showMore')}
+            loading={read.isFetchingNextPage}
+            onPress={() => void read.fetchNextPage()}
+          />
+        ) : hasVenues ? (
+          <AppText variant="caption" tone="muted" className="px-2 text-center">
+            {t('discover.tagSource')}
+          </AppText>
+        ) : null
+      }
+      onEndReached={() => {
+        if (hasMore && !read.isError) void read.fetchNextPage({ cancelRefetch: false });
+      }}
+      refreshing={isPulled && !read.isPaused}
+      onRefresh={refresh}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        flexGrow: 1,
+        padding: 16,
+        paddingTop: 12,
+        paddingBottom: 16 + covered,
+      }}
+    />
+  );
+}

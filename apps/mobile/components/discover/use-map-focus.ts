@@ -1,0 +1,60 @@
+import { distanceKm, LIMITS, type LatLon } from '@breakfast/contract';
+import { useState } from 'react';
+import type { MapFocus, VisibleArea } from '@/components/map/map-props';
+import type { Discovery } from './use-discovery';
+import type { Results } from './use-results';
+
+const VENUES_IN_VIEW = 10;
+const CLOSEST_VIEW_KM = 0.4;
+
+/** Close enough to tell the nearest matches apart, however wide the search is. */
+function focusOn({ filters, venues }: Results): MapFocus {
+  const distances = venues.map((venue) => distanceKm(filters, venue)).sort((a, b) => a - b);
+  const reachKm = distances.slice(0, VENUES_IN_VIEW).pop() ?? filters.radius;
+  return {
+    center: { lat: filters.lat, lon: filters.lon },
+    radiusKm: Math.max(CLOSEST_VIEW_KM, reachKm * 1.1),
+  };
+}
+
+interface MapFocusState {
+  focus: MapFocus;
+  onMoved: (area: VisibleArea) => void;
+  /** Set once the person has moved the map, until they search there. */
+  searchArea: (() => void) | null;
+}
+
+/** The map follows the results until the person moves it, and again once they go to another place. */
+export function useMapFocus(
+  results: Results,
+  change: Discovery['change'],
+  focusKey: number,
+): MapFocusState {
+  const [held, setHeld] = useState<{
+    focus: MapFocus;
+    around: string[];
+    area: VisibleArea | null;
+  } | null>(null);
+  const pointKey = ({ lat, lon }: LatLon): string =>
+    `${focusKey} ${lat.toFixed(5)} ${lon.toFixed(5)}`;
+  const around = pointKey(results.filters);
+  const hold = held?.around.includes(around) ? held : null;
+  if (held && !hold) setHeld(null);
+  const focus = hold?.focus ?? focusOn(results);
+
+  function search({ center, radiusKm }: VisibleArea): void {
+    const { min, max } = LIMITS.radiusKm;
+    setHeld({ focus, around: [around, pointKey(center)], area: null });
+    change({
+      spot: { ...center, name: null },
+      radius: Math.min(max, Math.max(min, Math.ceil(radiusKm))),
+    });
+  }
+
+  const area = hold?.area;
+  return {
+    focus,
+    onMoved: (moved) => setHeld({ focus, around: hold?.around ?? [around], area: moved }),
+    searchArea: area ? () => search(area) : null,
+  };
+}

@@ -1,0 +1,80 @@
+import { venueFiltersSchema } from '@breakfast/contract';
+import { NO_WISHES, splitTags, tagsOf, type Spot, type Wishes } from './wishes';
+
+const FIELDS = [
+  'tags',
+  'dedicated',
+  'openNow',
+  'radius',
+  'sort',
+  'q',
+  'lat',
+  'lon',
+  'place',
+  'view',
+] as const;
+
+export type LinkParams = Partial<Record<(typeof FIELDS)[number], string>>;
+
+export type Layout = 'list' | 'map';
+
+export interface Search {
+  wishes: Wishes;
+  /** Null searches around the person, whose position is never put in a link. */
+  spot: Spot | null;
+  layout: Layout;
+}
+
+// An absent `tags` means the saved preferences, so having none needs a word.
+const NO_TAGS = 'none';
+
+export function ownParams(params: Record<string, unknown>): LinkParams {
+  const given = FIELDS.filter((field) => params[field] !== undefined);
+  return Object.fromEntries(given.map((field) => [field, String(params[field])]));
+}
+
+/** Reads what it can of a link. One that names no tags starts from `usual`. */
+export function readLink(params: LinkParams, usual: Wishes): Search {
+  const { shape } = venueFiltersSchema;
+  const base =
+    params.tags === undefined ? usual : { ...NO_WISHES, ...splitTags(params.tags.split(',')) };
+  const read = <Field extends keyof Wishes & keyof LinkParams>(field: Field): Wishes[Field] => {
+    const given =
+      params[field] === undefined ? undefined : shape[field].safeParse(params[field]).data;
+    return (given as Wishes[Field] | undefined) ?? base[field];
+  };
+  const point = venueFiltersSchema.pick({ lat: true, lon: true }).safeParse(params).data;
+  return {
+    wishes: {
+      ...base,
+      dedicated: base.categories.filter((category) => read('dedicated').includes(category)),
+      openNow: read('openNow'),
+      radius: read('radius'),
+      sort: read('sort'),
+      q: read('q'),
+    },
+    spot: point ? { ...point, name: params.place || null } : null,
+    layout: params.view === 'map' ? 'map' : 'list',
+  };
+}
+
+/** Names every field, so that one which is back at its default leaves the link. */
+export function writeLink({
+  wishes,
+  spot,
+  layout,
+}: Search): Record<keyof LinkParams, string | undefined> {
+  const { categories, dedicated, openNow, radius, sort, q } = wishes;
+  return {
+    tags: tagsOf(wishes).join() || NO_TAGS,
+    dedicated: dedicated.filter((category) => categories.includes(category)).join() || undefined,
+    openNow: openNow ? 'true' : undefined,
+    radius: radius === NO_WISHES.radius ? undefined : String(radius),
+    sort: sort === NO_WISHES.sort ? undefined : sort,
+    q: q ?? undefined,
+    lat: spot?.lat.toFixed(5),
+    lon: spot?.lon.toFixed(5),
+    place: spot?.name ?? undefined,
+    view: layout === 'map' ? layout : undefined,
+  };
+}

@@ -6,14 +6,19 @@ import { idBefore, pageOf } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { visibleVenue } from '../venues/access';
 
-type ReviewRow = Selectable<Tables['reviews']> & { display_name: string | null };
+type ReviewRow = Selectable<Tables['reviews']> & {
+  display_name: string | null;
+  venue_name: string;
+};
+type ReviewQuery = SelectQueryBuilder<Tables, 'reviews' | 'users' | 'venues', ReviewRow>;
 
-function withAuthors(db: Handle): SelectQueryBuilder<Tables, 'reviews' | 'users', ReviewRow> {
+function withNames(db: Handle): ReviewQuery {
   return db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.user_id')
+    .innerJoin('venues', 'venues.id', 'reviews.venue_id')
     .selectAll('reviews')
-    .select('users.display_name');
+    .select(['users.display_name', 'venues.name as venue_name']);
 }
 
 export function toReview(row: ReviewRow, callerId: string): Review {
@@ -30,26 +35,33 @@ export function toReview(row: ReviewRow, callerId: string): Review {
 }
 
 export function findReview(db: Handle, id: string): Promise<ReviewRow> {
-  return withAuthors(db)
+  return withNames(db)
     .where('reviews.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+async function newestFirst(
+  reviews: ReviewQuery,
+  { limit, cursor }: PageQuery,
+): Promise<{ rows: ReviewRow[]; next: string | null }> {
+  const found = await reviews
+    .where('reviews.position', '<', idBefore(cursor))
+    .orderBy('reviews.position', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return pageOf(found, limit, (row) => row.position);
 }
 
 export async function listVenueReviews(
   db: Handle,
   venueId: string,
   callerId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<ReviewPage> {
   await visibleVenue(db, venueId, callerId);
-  const ofVenue = withAuthors(db).where('reviews.venue_id', '=', venueId);
+  const ofVenue = withNames(db).where('reviews.venue_id', '=', venueId);
   const own = await ofVenue.where('reviews.user_id', '=', callerId).executeTakeFirst();
-  const found = await ofVenue
-    .where('reviews.position', '<', idBefore(cursor))
-    .orderBy('reviews.position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { rows, next } = pageOf(found, limit, (row) => row.position);
+  const { rows, next } = await newestFirst(ofVenue, page);
   return {
     reviews: rows.map((row) => toReview(row, callerId)),
     next,
@@ -60,17 +72,12 @@ export async function listVenueReviews(
 export async function listOwnReviews(
   db: Handle,
   callerId: string,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<OwnReviewPage> {
-  const found = await withAuthors(db)
-    .innerJoin('venues', 'venues.id', 'reviews.venue_id')
-    .select('venues.name as venue_name')
-    .where('reviews.user_id', '=', callerId)
-    .where('reviews.position', '<', idBefore(cursor))
-    .orderBy('reviews.position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { rows, next } = pageOf(found, limit, (row) => row.position);
+  const { rows, next } = await newestFirst(
+    withNames(db).where('reviews.user_id', '=', callerId),
+    page,
+  );
   return {
     reviews: rows.map((row) => ({
       ...toReview(row, callerId),

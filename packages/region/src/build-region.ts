@@ -4,6 +4,7 @@ import type { RegionInfo } from '@breakfast/contract';
 import { buildAddressIndex } from './addresses/build-index';
 import { findBusinesses } from './businesses/find-businesses';
 import { describeExtent } from './extent';
+import { RegionError } from './region-error';
 import { readExtract } from './sources/extract';
 import { readMontevideo } from './sources/montevideo';
 import { saveRegion } from './storage';
@@ -49,6 +50,10 @@ export async function buildRegion({
   const walking = serialize(buildWalkingGraph(objects));
 
   onProgress?.(`Saving ${info.name}`);
-  await saveRegion(directory, info, { tiles, businesses, addresses, walking });
+  await saveRegion(directory, info, { tiles, businesses, addresses, walking }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new RegionError(`Cannot write to ${directory} (${error.code}).`, { cause: error });
+    },
+  );
   return info;
 }

@@ -5,14 +5,16 @@ import { toLatLon, type Position } from './map-object';
 
 export const METERS_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
 
+const UNITS_PER_DEGREE = 1e7;
+
 export function metersBetween(from: LatLon, to: LatLon): number {
   return distanceKm(from, to) * 1000;
 }
 
 /** Straight pieces of line, or points, in a form that can be saved. */
 export interface PackedSegments {
-  /** Four numbers each: longitude and latitude of one end, then of the other. */
-  ends: Float64Array;
+  /** Longitude and latitude of one end, then of the other, in `UNITS_PER_DEGREE`. */
+  ends: Int32Array;
   tree: ArrayBufferLike | null;
 }
 
@@ -24,11 +26,14 @@ export interface NearSegment {
 }
 
 export function packSegments(segments: readonly (readonly [Position, Position])[]): PackedSegments {
-  const ends = new Float64Array(segments.length * 4);
+  const ends = new Int32Array(segments.length * 4);
   if (segments.length === 0) return { ends, tree: null };
   const tree = new Flatbush(segments.length, undefined, Float32Array);
   segments.forEach(([[x1, y1], [x2, y2]], id) => {
-    ends.set([x1, y1, x2, y2], id * 4);
+    ends.set(
+      [x1, y1, x2, y2].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
+      id * 4,
+    );
     tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
   });
   tree.finish();
@@ -40,6 +45,15 @@ export class Segments {
 
   constructor(private readonly packed: PackedSegments) {
     this.tree = packed.tree && Flatbush.from(packed.tree);
+  }
+
+  /** End `2 * id` is a segment's first, and the next is its second. */
+  end(index: number): LatLon {
+    const { ends } = this.packed;
+    return {
+      lat: item(ends, 2 * index + 1) / UNITS_PER_DEGREE,
+      lon: item(ends, 2 * index) / UNITS_PER_DEGREE,
+    };
   }
 
   /** Those within reach, the nearest first. */
@@ -59,9 +73,9 @@ export class Segments {
   }
 
   private nearestOn(id: number, { lat, lon }: LatLon, narrowing: number): Position {
-    const { ends } = this.packed;
-    const [x, y] = [item(ends, id * 4), item(ends, id * 4 + 1)];
-    const [dx, dy] = [item(ends, id * 4 + 2) - x, item(ends, id * 4 + 3) - y];
+    const { lon: x, lat: y } = this.end(2 * id);
+    const far = this.end(2 * id + 1);
+    const [dx, dy] = [far.lon - x, far.lat - y];
     const weight = narrowing * narrowing;
     const along = ((lon - x) * dx * weight + (lat - y) * dy) / (dx * dx * weight + dy * dy) || 0;
     const share = Math.max(0, Math.min(1, along));

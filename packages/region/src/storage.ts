@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { RegionError } from './region-error';
 
 /** Raise it whenever a file's layout changes. */
-const FORMAT = 2;
+const FORMAT = 3;
 const MANIFEST = 'region.json';
 const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
 

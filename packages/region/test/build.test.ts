@@ -104,3 +104,9 @@ test('nodes in any order give the same map', async () => {
   const region = await town.build();
   expect(region.walk(town.at([0, 0]), town.at([400, 0]))).toMatchObject({ meters: 400 });
 });
+
+test('a folder that cannot be written is named', async () => {
+  const source = gridTown().save();
+  const building = buildRegion({ source, directory: join(source, 'region') });
+  await expect(building).rejects.toThrow(/^Cannot write to .*region \(ENOTDIR\)\.$/);
+});

@@ -7,7 +7,7 @@ import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
 import { Segments } from '../segments';
 import { WordIndex } from '../word-index';
 import { runsOf } from './align';
-import type { AddressIndex, Site } from './build-index';
+import { numberOf, type AddressIndex, type Site } from './build-index';
 import { findCandidates, type Vocabulary } from './candidates';
 import { matchSite, townWordsOf, type SiteMatch } from './match-site';
 import { readingsOf } from './readings';
@@ -100,7 +100,7 @@ export class Addresses {
     );
     const closest = leastBy(doors, (door) => {
       const gap = Math.abs(
-        Number.parseInt(item(this.index.doorKeys, door)) - Number.parseInt(number),
+        Number.parseInt(numberOf(door, this.index).key) - Number.parseInt(number),
       );
       const isOtherSide = gap % 2 === 1;
       return isOtherSide ? gap + 10 : gap;
@@ -109,8 +109,7 @@ export class Addresses {
   }
 
   private doorPoint(door: number): LatLon {
-    const { ends } = this.index.doorPoints;
-    return { lon: item(ends, 4 * door), lat: item(ends, 4 * door + 1) };
+    return this.doorPoints.end(2 * door);
   }
 
   private townOf(site: Site, door: number): string {
@@ -120,7 +119,7 @@ export class Addresses {
   private doorPlace(site: Site, door: number): Place {
     const point = this.doorPoint(door);
     const country = countryAt(point);
-    const number = item(this.index.doorNumbers, door);
+    const number = numberOf(door, this.index).label;
     const label = addressLabel(
       { street: site.name, number, town: this.townOf(site, door) },
       country,

@@ -26,14 +26,19 @@ export interface AddressIndex {
   terms: PackedWords;
   /** In how many street names a word occurs, if in several. */
   wordCounts: Map<string, number>;
-  doorNumbers: string[];
-  /** A number's words, parted by spaces. */
-  doorKeys: string[];
+  /** Each house number once: as written, and as its words parted by spaces. */
+  numbers: { label: string; key: string }[];
+  /** Positions in `numbers`. */
+  doorNumbers: Uint32Array;
   /** Positions in the site's `towns`. */
   doorTowns: Uint16Array;
   doorPoints: PackedSegments;
   streetLines: PackedSegments;
   lineSites: Uint32Array;
+}
+
+export function numberOf(door: number, index: AddressIndex): { label: string; key: string } {
+  return item(index.numbers, item(index.doorNumbers, door));
 }
 
 const OTHER_NAME = /^(name:[a-z]{2,3}|(alt|official|short|loc|old)_name)$/;
@@ -165,12 +170,14 @@ export async function buildAddressIndex(objects: MapObject[]): Promise<AddressIn
     for (const landmark of clusters(group, SAME_DOOR_METERS)) addSite(landmark, 'place');
   }
 
+  const numbers = new Map(kept.map(({ door, key }) => [door.number ?? '', key]));
+  const numberIds = new Map([...numbers.keys()].map((label, id) => [label, id]));
   return {
     sites,
     terms: await terms.pack(),
     wordCounts: countWords(sites),
-    doorNumbers: kept.map(({ door }) => door.number ?? ''),
-    doorKeys: kept.map(({ key }) => key),
+    numbers: [...numbers].map(([label, key]) => ({ label, key })),
+    doorNumbers: new Uint32Array(kept.map(({ door }) => numberIds.get(door.number ?? '') ?? 0)),
     doorTowns: new Uint16Array(kept.map(({ town }) => town)),
     doorPoints: packSegments(kept.map(({ door }) => pointSegment(door.point))),
     streetLines: packSegments(lines),

@@ -1,6 +1,6 @@
 import { item, leastBy } from '../arrays';
 import { align, findMatches, STRAY_COST, type Alignment, type Name } from './align';
-import type { AddressIndex, Site } from './build-index';
+import { numberOf, type AddressIndex, type Site } from './build-index';
 import { isNumberSuffix, type Reading } from './readings';
 import { wordCost } from './word-match';
 import { isNumber, spellingsOf, wordsOf } from './words';
@@ -79,15 +79,11 @@ function spareCostsOf({ words, countryWords }: AddressQuery, known: string[]): n
   });
 }
 
-function doorsNumbered(
-  site: Site,
-  number: string[],
-  { doorKeys }: AddressIndex,
-): [number[], number] {
+function doorsNumbered(site: Site, number: string[], index: AddressIndex): [number[], number] {
   const typed = number.join(' ');
   const [exact, inRange]: [number[], number[]] = [[], []];
   for (let door = site.firstDoor; door < site.endDoor; door++) {
-    const key = item(doorKeys, door);
+    const { key } = numberOf(door, index);
     if (key === typed) exact.push(door);
     else if (key.includes(typed) && /^\d+ \d+$/.test(key) && key.split(' ').includes(typed)) {
       inRange.push(door);

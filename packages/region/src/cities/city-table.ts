@@ -9,7 +9,7 @@ import { WordPacker, type PackedWords } from '../word-index';
 import { cityKey, cityListFile, readCity, readDivisions } from './geonames';
 
 /** Raise it whenever the table's layout changes. */
-const FORMAT = 1;
+const FORMAT = 2;
 const LONGEST_STRETCH_MS = 5;
 
 /** Only what ranking needs. The rest of a city is read from the list, at `lineStarts`. */

@@ -6,7 +6,7 @@ import type { OsmTags } from '../map-object';
 import { RegionError } from '../region-error';
 
 const MEGABYTE = 1024 * 1024;
-export const MAX_EXTRACT_MEGABYTES = 64;
+export const MAX_EXTRACT_MEGABYTES = 50;
 
 // Both bounds are the format's own.
 const MAX_HEADER_BYTES = 64 * 1024;

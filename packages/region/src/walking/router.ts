@@ -65,7 +65,7 @@ export class Router {
 
   /** A*, from both ends of the first edge to either end of the last. Gives the nodes passed. */
   private search(start: NearSegment, goal: NearSegment): LatLon[] {
-    const { linkNodes, firstLinks, nextLinks, edgeMeters, edges } = this.graph;
+    const { linkNodes, firstLinks, nextLinks, edgeMeters } = this.graph;
     const walked = this.walked.fill(Infinity);
     const settled = this.settled.fill(0);
     const queue = new FlatQueue<number>();
@@ -75,13 +75,14 @@ export class Router {
       if (meters >= item(walked, node)) return;
       walked[node] = meters;
       this.arrivedBy[node] = by;
-      const east = (item(edges.ends, 2 * link) - goal.point.lon) * narrowing;
-      const north = item(edges.ends, 2 * link + 1) - goal.point.lat;
+      const { lat, lon } = this.edges.end(link);
+      const east = (lon - goal.point.lon) * narrowing;
+      const north = lat - goal.point.lat;
       const ahead = Math.sqrt(east * east + north * north) * METERS_PER_DEGREE * ESTIMATE_MARGIN;
       queue.push(node, meters + ahead);
     };
     for (const link of [2 * start.id, 2 * start.id + 1]) {
-      arrive(link, metersBetween(start.point, this.pointOf(link)), NO_LINK);
+      arrive(link, metersBetween(start.point, this.edges.end(link)), NO_LINK);
     }
 
     let [lastLink, shortest] = [NO_LINK, Infinity];
@@ -93,7 +94,7 @@ export class Router {
       for (let link = item(firstLinks, node); link !== NO_LINK; link = item(nextLinks, link)) {
         arrive(link ^ 1, meters + item(edgeMeters, link >> 1), link);
         if (link >> 1 !== goal.id) continue;
-        const total = meters + metersBetween(this.pointOf(link), goal.point);
+        const total = meters + metersBetween(this.edges.end(link), goal.point);
         if (total < shortest) [lastLink, shortest] = [link, total];
       }
     }
@@ -104,14 +105,8 @@ export class Router {
       link !== NO_LINK;
       link = item(this.arrivedBy, item(linkNodes, link))
     ) {
-      passed.push(this.pointOf(link));
+      passed.push(this.edges.end(link));
     }
     return passed.reverse();
-  }
-
-  /** Where the link leaves from. */
-  private pointOf(link: number): LatLon {
-    const { ends } = this.graph.edges;
-    return { lon: item(ends, 2 * link), lat: item(ends, 2 * link + 1) };
   }
 }

@@ -1,1 +1,0 @@
-export { countryAt } from '@breakfast/region';

@@ -7,10 +7,24 @@ function describeError({ name, message, stack }: Error): object {
   return { name, message, stack };
 }
 
+/** Lines that cannot be written, as on a full disk, are dropped. Unheard, the error would end the process. */
+function standardOutput(): DestinationStream {
+  function open(): DestinationStream {
+    // Not waiting for each line keeps a slow pipe from slowing requests. Pino flushes on exit.
+    const opened = openStream({ sync: false }).on('error', () => {
+      if (stream !== opened) return;
+      opened.destroy();
+      stream = open();
+    });
+    return opened;
+  }
+  let stream = open();
+  return { write: (line) => stream.write(line) };
+}
+
 export function createLog(
   level: Settings['logLevel'],
-  // Not waiting for each line keeps a slow pipe from slowing requests. Pino flushes on exit.
-  destination: DestinationStream = openStream({ sync: false }),
+  destination = standardOutput(),
 ): FastifyBaseLogger {
   return pino({ level, base: undefined, serializers: { err: describeError } }, destination);
 }

@@ -9,7 +9,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { SESSION_KEY, sessionOf, type Backstage, type Person } from './backstage';
-import { writeQrVideo } from './camera';
+import { writeCameraVideo } from './camera';
 import { findChromium } from './chromium';
 import { watchForFaults } from './faults';
 import { startServer, type World } from './server';
@@ -23,8 +23,8 @@ interface PhoneOptions {
   as?: Person;
   /** Location is denied without one. */
   position?: LatLon;
-  /** The camera is denied without one: the text of a QR code that it sees. */
-  cameraSees?: string;
+  /** The camera is denied without one: the screenshot that it sees, or the text of a QR code. */
+  cameraSees?: Buffer | string;
   locale?: string;
   timeZone?: string;
   viewport?: { width: number; height: number };
@@ -63,9 +63,9 @@ export const test = base.extend<
     const opened: (Browser | BrowserContext)[] = [];
 
     // The camera's picture is a setting of the whole browser.
-    async function browserSeeing(text: string) {
+    async function browserSeeing(subject: Buffer | string) {
       const video = testInfo.outputPath(`${randomUUID()}.y4m`);
-      writeQrVideo(video, text);
+      await writeCameraVideo(video, subject);
       const args = [
         ...LOCAL_ONLY,
         '--use-fake-device-for-media-stream',

@@ -21,11 +21,11 @@ async function buildCity(world: 'montevideo' | 'bolzano', dataDir: string) {
   if (code !== 0) throw new Error(stderr);
 }
 
-export async function startServer(world: World) {
+export async function startServer(world: World, environment = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'breakfast-flow-'));
   if (world === 'montevideo' || world === 'bolzano') await buildCity(world, dataDir);
   const isDemo = world === 'demo';
-  const program = await startProgram({ DATA_DIR: dataDir, HOST: '127.0.0.1' }, [
+  const program = await startProgram({ ...environment, DATA_DIR: dataDir, HOST: '127.0.0.1' }, [
     isDemo ? 'demo' : 'serve',
   ]);
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useIncomingMessages } from '@/components/community/inbox-messages';
 import { STACK_OPTIONS } from '@/components/navigation/stack-options';
+import { WalletUpdates } from '@/components/points/WalletUpdates';
 import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
 import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
@@ -19,5 +20,10 @@ export default function SignedInLayout(): ReactNode {
   useEffect(forgetLink, []);
   usePreloadedScreens();
 
-  return <Stack screenOptions={STACK_OPTIONS} />;
+  return (
+    <>
+      <WalletUpdates />
+      <Stack screenOptions={STACK_OPTIONS} />
+    </>
+  );
 }

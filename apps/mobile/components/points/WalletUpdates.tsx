@@ -3,6 +3,9 @@ import { useEffect } from 'react';
 import { balancesRead } from '@/lib/api/wallet';
 import { pushChannel, usePushEvents } from '@/lib/push-channel';
 import { refreshReads, useRead } from '@/lib/read';
+import { walletPaths } from '@/stores/point-writes';
+// Loaded from the start, it learns the server's time before any countdown needs it.
+import '@/stores/server-clock';
 import { useSettings } from '@/stores/settings';
 import { showToast } from '@/stores/toast';
 import { arrivalText } from './arrival';
@@ -21,7 +24,7 @@ export function WalletUpdates(): null {
   usePushEvents((event) => {
     if (event.type === 'message') return;
     const { venueId } = event.type === 'transaction' ? event.transaction : event.redemption;
-    void refreshReads('/wallet', '/redemptions', `/venues/${venueId}`);
+    void refreshReads(...walletPaths(venueId));
 
     // My Code has its own banner.
     if (event.type !== 'transaction' || pathname === '/my-code') return;

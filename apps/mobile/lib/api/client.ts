@@ -37,6 +37,13 @@ export function linkSession(link: SessionLink): void {
   session = link;
 }
 
+let onServerTime: ((time: number) => void) | undefined;
+
+/** The listener gets the server's time, as each answer states it. */
+export function linkClock(listener: (time: number) => void): void {
+  onServerTime = listener;
+}
+
 /** The full address of a path that the server gave, such as a photo's. */
 export function absoluteUrl(path: string): string {
   return API_URL.replace(/\/$/, '') + path;
@@ -75,6 +82,8 @@ export async function request<Answer = void>(
       },
       onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
     });
+    const serverTime = Date.parse(response.headers.date);
+    if (serverTime) onServerTime?.(serverTime);
     return response.data;
   } catch (error) {
     const failure = failureOf(error);

@@ -1,7 +1,19 @@
 import { defineTexts } from '@/lib/i18n/define-texts';
+import { rewardTexts } from './points/rewards';
+import { tillTexts } from './points/till';
+import { walletTexts } from './points/wallet';
 
 export const points = defineTexts({
   en: {
+    ...walletTexts.en,
+    ...rewardTexts.en,
+    ...tillTexts.en,
+    amount: 'Points',
+    unit_one: 'point',
+    unit_other: 'points',
+    pointsTo_one: '{{count}} point to {{name}}',
+    pointsTo_other: '{{count}} points to {{name}}',
+    undo: 'Undo',
     aFriend: 'a friend',
     arrival: {
       award_one: '+{{count}} point at {{venue}}',
@@ -26,6 +38,15 @@ export const points = defineTexts({
     },
   },
   it: {
+    ...walletTexts.it,
+    ...rewardTexts.it,
+    ...tillTexts.it,
+    amount: 'Punti',
+    unit_one: 'punto',
+    unit_other: 'punti',
+    pointsTo_one: '{{count}} punto a {{name}}',
+    pointsTo_other: '{{count}} punti a {{name}}',
+    undo: 'Annulla',
     aFriend: 'un amico',
     arrival: {
       award_one: '+{{count}} punto da {{venue}}',

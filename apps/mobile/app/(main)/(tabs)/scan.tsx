@@ -1,0 +1,75 @@
+import { codeKind } from '@breakfast/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { ActivityButton } from '@/components/activity/ActivityButton';
+import { UnconfirmedList } from '@/components/points/UnconfirmedCard';
+import { AwardSheet } from '@/components/scan/AwardSheet';
+import { CodeScanner } from '@/components/scan/CodeScanner';
+import { HandOverSheet } from '@/components/scan/HandOverSheet';
+import type { Served } from '@/components/scan/served';
+import { ServedNotice } from '@/components/scan/ServedNotice';
+import { TILL_CODES, TypedCode } from '@/components/scan/TypedCode';
+import { useBottomClearance } from '@/components/shared/clearance';
+import { Notice } from '@/components/shared/Notice';
+import { Page } from '@/components/shared/Page';
+import { venueRead } from '@/lib/api/venues';
+import { feelSuccess } from '@/lib/haptics';
+import { useRead } from '@/lib/read';
+import { codeIn } from '@/lib/treat-link';
+import { TOPICS } from '@/stores/point-writes';
+import { useUser } from '@/stores/session';
+
+export default function ScanPage(): ReactNode {
+  const { t } = useTranslation();
+  const clearance = useBottomClearance();
+  const venueId = useUser().venueId ?? '';
+  const status = useRead(venueRead(venueId)).data?.status ?? 'approved';
+  const [code, setCode] = useState<string | null>(null);
+  const [typed, setTyped] = useState('');
+  const [served, setServed] = useState<Served | null>(null);
+  const open = (next: string): void => setCode((current) => current ?? next);
+  const TillSheet = code && codeKind(code) === 'person' ? AwardSheet : HandOverSheet;
+
+  // A slow answer can come when the next customer's sheet is already open.
+  function finish(result: Served): void {
+    feelSuccess();
+    setServed(result);
+    setCode((current) => (current === code ? null : current));
+    setTyped((current) => (codeIn(current) === code ? '' : current));
+  }
+
+  return (
+    <Page title={t('points.scan.title')} scroll={false} actions={<ActivityButton />}>
+      <View className="flex-1 bg-oat-20">
+        <CodeScanner
+          kinds={TILL_CODES}
+          hint={t('points.scan.hint')}
+          isPaused={code !== null}
+          onCode={open}
+        />
+        <View className="max-h-[65%] overflow-hidden rounded-t-xl bg-oat-98">
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View className="gap-3 p-4" style={{ marginBottom: clearance }}>
+              {status !== 'approved' && (
+                <Notice kind="warning" message={t(`points.scan.${status}`)} />
+              )}
+              {served && <ServedNotice served={served} />}
+              <TypedCode value={typed} onChange={setTyped} onCode={open} />
+              {!code && <UnconfirmedList topics={[TOPICS.till]} />}
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+      {code && (
+        <TillSheet
+          key={code}
+          code={code}
+          venueId={venueId}
+          onServed={finish}
+          onClose={() => setCode(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { normalizeCode } from '@breakfast/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancelCode } from '@/components/rewards/CancelCode';
+import { RewardTicket } from '@/components/rewards/RewardTicket';
+import { Button } from '@/components/shared/Button';
+import { Page } from '@/components/shared/Page';
+import { ReadFallback, StaleNotice, usableData } from '@/components/shared/ReadBoundary';
+import { redemptionRead } from '@/lib/api/rewards';
+import { balancesRead } from '@/lib/api/wallet';
+import { useRead } from '@/lib/read';
+
+export default function RedemptionPage(): ReactNode {
+  const { t } = useTranslation();
+  const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
+  const read = useRead(redemptionRead(code));
+  // The saved wallet has the open codes, so they also show offline.
+  const saved = useRead(balancesRead).data?.openRedemptions.find((open) => open.code === code);
+  const redemption = usableData(read)?.redemption ?? saved;
+  const isOpen = redemption?.status === 'open';
+
+  return (
+    <Page
+      title={t('points.redemption.title')}
+      backTo="/wallet"
+      footer={
+        redemption &&
+        !isOpen && <Button label={t('common.done')} onPress={() => router.dismissTo('/wallet')} />
+      }
+    >
+      <StaleNotice read={read} />
+      {redemption ? <RewardTicket redemption={redemption} /> : <ReadFallback read={read} />}
+      {isOpen && <CancelCode redemption={redemption} />}
+    </Page>
+  );
+}

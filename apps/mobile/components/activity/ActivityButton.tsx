@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/shared/IconButton';
+
+export function ActivityButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="bar-chart-2"
+      label={t('points.activity.title')}
+      onPress={() => router.push('/activity')}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Redemption } from '@breakfast/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { Tap } from '@/components/shared/Tap';
+import { countdownText } from '@/lib/dates';
+import { useTimeLeft } from './use-time-left';
+
+function OpenCode({ redemption }: { redemption: Redemption }): ReactNode {
+  const { t } = useTranslation();
+  const left = useTimeLeft(redemption);
+  return (
+    <Tap
+      onPress={() => router.push(`/redemption/${redemption.code}`)}
+      className="flex-row items-center gap-3 rounded-lg border border-dashed border-honey-60 bg-honey-95 p-3"
+    >
+      <View className="size-12 items-center justify-center rounded-md bg-white">
+        <Icon name="gift" size={22} tone="points" />
+      </View>
+      <View className="flex-1">
+        <AppText variant="heading">{redemption.title}</AppText>
+        <AppText variant="caption" tone="soft">
+          {redemption.venueName}
+        </AppText>
+        <AppText variant="captionStrong" tone="points" style={{ fontVariant: ['tabular-nums'] }}>
+          {left > 0
+            ? t('points.redemption.left', { time: countdownText(left) })
+            : t('points.redemption.timeUp')}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={18} tone="points" />
+    </Tap>
+  );
+}
+
+/** The rewards that are paid for and wait to be collected. */
+export function OpenCodes({ redemptions }: { redemptions: Redemption[] }): ReactNode {
+  return redemptions.map((redemption) => <OpenCode key={redemption.id} redemption={redemption} />);
+}

@@ -1,0 +1,75 @@
+import { LIMITS, MINUTE_MS, type RedemptionWithBalance, type Reward } from '@breakfast/contract';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OnceButton } from '@/components/points/OnceButton';
+import { AppText } from '@/components/shared/AppText';
+import { Notice } from '@/components/shared/Notice';
+import { Sheet } from '@/components/shared/Sheet';
+import { redemptionRead } from '@/lib/api/rewards';
+import { feelSuccess } from '@/lib/haptics';
+import { putAnswer } from '@/lib/read';
+import { useWrite } from '@/lib/write';
+import { redeemReward, TOPICS } from '@/stores/point-writes';
+
+export function showNewCode({ redemption }: RedemptionWithBalance): void {
+  feelSuccess();
+  putAnswer(redemptionRead(redemption.code), { redemption, customerName: null });
+  router.push(`/redemption/${redemption.code}`);
+}
+
+interface RedeemSheetProps {
+  venueId: string;
+  /** The reward as it was when tapped, and as the list has it now. */
+  tapped: Reward;
+  current: Reward | undefined;
+  onClose: () => void;
+}
+
+export function RedeemSheet({ venueId, tapped, current, onClose }: RedeemSheetProps): ReactNode {
+  const { t } = useTranslation();
+  // A price that changes under the thumb is not charged: it takes a tap of its own to accept it.
+  const [seen, setSeen] = useState(tapped);
+  const repriced = current && current.cost !== seen.cost ? current : null;
+
+  function finish(redeemed: RedemptionWithBalance): void {
+    onClose();
+    showNewCode(redeemed);
+  }
+
+  const redeem = useWrite({ send: () => redeemReward(venueId, seen), onSuccess: finish });
+
+  return (
+    <Sheet
+      title={seen.title}
+      onClose={onClose}
+      footer={
+        <OnceButton
+          topic={TOPICS.redeem(venueId)}
+          write={repriced ? { ...redeem, failure: null } : redeem}
+          disabled={repriced !== null}
+          label={t('points.rewards.redeemFor', { count: seen.cost })}
+          onPress={() => redeem.run()}
+          onConfirmed={finish}
+        />
+      }
+    >
+      <AppText tone="soft">
+        {t('points.rewards.terms', { minutes: LIMITS.redemptionMs / MINUTE_MS })}
+      </AppText>
+      {repriced && (
+        <Notice
+          kind="error"
+          message={t('points.rewards.repriced', { count: repriced.cost })}
+          action={{
+            label: t('points.rewards.acceptPrice'),
+            onPress: () => {
+              redeem.clearError();
+              setSeen(repriced);
+            },
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

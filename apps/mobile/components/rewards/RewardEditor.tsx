@@ -1,0 +1,72 @@
+import { LENGTHS, LIMITS, rewardInputSchema, type Reward } from '@breakfast/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/shared/FormSheet';
+import { SwitchRow } from '@/components/shared/SwitchRow';
+import { TextField } from '@/components/shared/TextField';
+import { rewardsRead, saveReward } from '@/lib/api/rewards';
+import { useForm } from '@/lib/form';
+import { typedNumber } from '@/lib/numbers';
+import { useLastAward } from '@/stores/last-award';
+
+interface RewardEditorProps {
+  venueId: string;
+  /** Without one, it creates a reward. */
+  reward?: Reward;
+  onClose: () => void;
+}
+
+export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const perVisit = useLastAward((last) => last.points);
+  const form = useForm({
+    schema: rewardInputSchema,
+    initial: {
+      title: reward?.title ?? '',
+      cost: String(reward?.cost ?? ''),
+      active: reward?.active ?? true,
+    },
+    toInput: (values) => ({ ...values, cost: typedNumber(values.cost) }),
+    send: (input) => saveReward(venueId, input, reward?.id),
+    refreshes: [rewardsRead(venueId).path],
+    refusalTexts: { limit_reached: t('points.editor.full', { limit: LIMITS.rewardsPerVenue }) },
+    onSuccess: onClose,
+  });
+  const cost = rewardInputSchema.shape.cost.safeParse(typedNumber(form.values.cost)).data;
+
+  return (
+    <FormSheet
+      title={t(reward ? 'points.editor.edit' : 'points.editor.new')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        {...form.field('title')}
+        label={t('points.editor.name')}
+        placeholder={t('points.editor.example')}
+        maxCharacters={LENGTHS.name.max}
+        onSubmitEditing={() => form.focus('cost')}
+      />
+      <TextField
+        {...form.field('cost')}
+        label={t('points.editor.cost')}
+        hint={
+          cost
+            ? t('points.editor.visits', { count: Math.ceil(cost / perVisit), perVisit })
+            : t('points.editor.costHint', LIMITS.awardPoints)
+        }
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+      />
+      {reward && (
+        <SwitchRow
+          title={t('points.editor.active')}
+          subtitle={t('points.editor.activeHint')}
+          value={form.values.active}
+          onChange={(active) => form.change({ active })}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,129 @@
+import { LENGTHS, LIMITS } from '@breakfast/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceGroup } from '@/components/points/ChoiceGroup';
+import { AppText } from '@/components/shared/AppText';
+import { Chip } from '@/components/shared/Chip';
+import { Icon } from '@/components/shared/Icon';
+import { Tap } from '@/components/shared/Tap';
+import { TextField } from '@/components/shared/TextField';
+import type { Form } from '@/lib/form';
+
+const AMOUNTS = ['5', '10', '20', '50'];
+const REASONS = ['breakfast', 'coffee', 'pastries'] as const;
+
+interface ChoicesProps {
+  form: Form<{ points: string; reason: string }>;
+}
+
+interface AmountTileProps {
+  label: string;
+  isChosen: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function AmountTile({ label, isChosen, ...tap }: AmountTileProps): ReactNode {
+  return (
+    <Tap
+      role="radio"
+      aria-label={label}
+      aria-checked={isChosen}
+      className={`grow basis-11 items-center justify-center rounded-md border-2 py-3.5 ${isChosen ? 'border-honey-40 bg-honey-90' : 'border-transparent bg-oat-95'}`}
+      {...tap}
+    />
+  );
+}
+
+export function AmountChoices({ form }: ChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const { points } = form.values;
+  const [isTyping, setTyping] = useState(!AMOUNTS.includes(points));
+  return (
+    <>
+      <ChoiceGroup label={t('points.amount')}>
+        {AMOUNTS.map((amount) => (
+          <AmountTile
+            key={amount}
+            label={t('common.points', { count: Number(amount) })}
+            isChosen={!isTyping && amount === points}
+            onPress={() => {
+              setTyping(false);
+              form.change({ points: amount });
+            }}
+          >
+            <AppText variant="title" maxFontSizeMultiplier={1.4} className="pt-0.5">
+              {amount}
+            </AppText>
+          </AmountTile>
+        ))}
+        <AmountTile
+          label={t('points.scan.otherAmount')}
+          isChosen={isTyping}
+          onPress={() => {
+            setTyping(true);
+            form.change({ points: '' });
+            form.focus('points');
+          }}
+        >
+          <Icon name="edit-2" size={18} tone="ink" />
+        </AmountTile>
+      </ChoiceGroup>
+      {isTyping && (
+        <TextField
+          {...form.field('points')}
+          label={t('points.scan.amountField', LIMITS.awardPoints)}
+          inputMode="numeric"
+          autoFocus={points === ''}
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReasonChoices({ form }: ChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const { reason } = form.values;
+  const presets: string[] = REASONS.map((name) => t(`points.scan.reasons.${name}`));
+  const [isTyping, setTyping] = useState(reason !== '' && !presets.includes(reason));
+  return (
+    <>
+      <ChoiceGroup label={t('points.scan.reason')}>
+        {presets.map((preset) => {
+          const isChosen = !isTyping && preset === reason;
+          return (
+            <Chip
+              key={preset}
+              role="radio"
+              label={preset}
+              selected={isChosen}
+              onPress={() => {
+                setTyping(false);
+                form.change({ reason: isChosen ? '' : preset });
+              }}
+            />
+          );
+        })}
+        <Chip
+          role="radio"
+          label={t('points.scan.reasons.other')}
+          selected={isTyping}
+          onPress={() => {
+            setTyping(!isTyping);
+            form.change({ reason: '' });
+          }}
+        />
+      </ChoiceGroup>
+      {isTyping && (
+        <TextField
+          {...form.field('reason')}
+          label={t('points.scan.reasonField')}
+          maxCharacters={LENGTHS.note.max}
+          autoFocus={reason === ''}
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </>
+  );
+}

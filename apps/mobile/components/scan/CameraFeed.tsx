@@ -1,0 +1,70 @@
+import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { CameraFailure, CameraMessage } from './CameraMessage';
+
+interface CameraFeedProps {
+  /** Called over and over while a code is in view. */
+  onSighting: (text: string) => void;
+  /** Drawn over the picture. */
+  children: ReactNode;
+}
+
+/** The only module that imports expo-camera, so that a browser loads it when first used. */
+export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode {
+  const { t } = useTranslation();
+  const [permission, ask, check] = useCameraPermissions();
+  const [hasFailed, setFailed] = useState(false);
+  const status = permission?.status;
+  // On the web the camera keeps the first callback that it was given.
+  const report = useStableCallback(({ data }: { data: string }) => onSighting(data));
+
+  useEffect(() => {
+    if (status === PermissionStatus.UNDETERMINED) void ask();
+  }, [status, ask]);
+
+  // The person may come back from Settings, or from the app that held the camera.
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      setFailed(false);
+      void check();
+    });
+    return () => watch.remove();
+  }, [check]);
+
+  if (!permission) return null;
+  if (!permission.granted) {
+    const isInBrowser = Platform.OS === 'web';
+    const canAsk = permission.canAskAgain || isInBrowser;
+    return (
+      <CameraMessage
+        title={t('points.camera.off')}
+        message={t(isInBrowser ? 'points.camera.allowInBrowser' : 'points.camera.allow')}
+      >
+        <Button
+          compact
+          variant="tonal"
+          label={t(canAsk ? 'points.camera.turnOn' : 'common.openSettings')}
+          onPress={() => void (canAsk ? ask() : Linking.openSettings())}
+        />
+      </CameraMessage>
+    );
+  }
+  if (hasFailed) return <CameraFailure />;
+  return (
+    <>
+      <CameraView
+        facing="back"
+        barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+        onBarcodeScanned={report}
+        onMountError={() => setFailed(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </>
+  );
+}

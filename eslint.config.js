@@ -31,7 +31,13 @@ function appImports(files, layer, libraries) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'apps/mobile/{ios,android}/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'data/',
+    'test-results/',
+    'apps/mobile/{ios,android,assets/region}/',
+  ]),
   {
     files: ['apps/mobile/**'],
     extends: [expo],

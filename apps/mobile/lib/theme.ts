@@ -1,6 +1,8 @@
 /** The one source of the look. Tailwind, the icons, the map style and the app icon read it. */
 export const COLORS = {
   white: '#FFFFFF',
+  /** On the map. */
+  water: '#C8DFEA',
   roast: {
     10: '#351000',
     20: '#532207',

@@ -16,8 +16,8 @@ import { useOverlays } from './overlays';
 import { meaningOfPress, nearestFeature } from './pressed';
 import { streetStyle, type MapFiles } from './street-style';
 
-/** Room for half a pin around what the camera fits. */
-const MARGIN = 28;
+/** Around what the camera fits. A walk's two ends also keep clear of the credit and the buttons. */
+const MARGINS = { area: { across: 16, down: 16 }, points: { across: 68, down: 44 } };
 
 interface LoadedMapProps extends StreetMapProps {
   Canvas: MapEngine['Canvas'];
@@ -35,9 +35,10 @@ export function LoadedMap({ Canvas, files, onFail, ...props }: LoadedMapProps): 
   const isLedByUser = useRef(false);
   const lastView = useRef('');
 
+  const { across, down } = MARGINS['points' in props.focus ? 'points' : 'area'];
   const moveTo = (to: CameraTarget): CameraMove => ({
     target: to,
-    padding: { top: top + MARGIN, right: MARGIN, bottom: bottom + MARGIN, left: MARGIN },
+    padding: { top: top + down, right: across, bottom: bottom + down, left: across },
   });
 
   const wanted = JSON.stringify([target, props.focusKey]);

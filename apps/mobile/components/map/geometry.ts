@@ -1,4 +1,5 @@
 import { distanceKm, EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type LatLon } from '@breakfast/contract';
+import { decode } from '@mapbox/polyline';
 import type { Bounds, MapFocus, VisibleArea } from './map-props';
 
 export const ZOOMS = { min: 1, max: 19 } as const;
@@ -24,6 +25,11 @@ export function toLngLat({ lat, lon }: LatLon): LngLat {
 /** The map repeats sideways, so its longitudes run on past 180°. */
 export function toLatLon([lon = 0, lat = 0]: readonly number[]): LatLon {
   return { lat, lon: lon - 360 * Math.round(lon / 360) };
+}
+
+/** The points of a walk, from the polyline of `GET /route`. */
+export function routePoints(polyline: string): LatLon[] {
+  return decode(polyline).map(([lat, lon]) => ({ lat, lon }));
 }
 
 export function widened([west, south, east, north]: Bounds, km: number): Bounds {

@@ -18,7 +18,7 @@ export interface MapFiles {
 }
 
 const LAND = COLORS.oat[95];
-const WATER = '#C8DFEA';
+const WATER = COLORS.water;
 const GROUND_MARGIN_KM = 30;
 
 type Width = NonNullable<LineLayerSpecification['paint']>['line-width'];

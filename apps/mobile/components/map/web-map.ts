@@ -15,10 +15,22 @@ import { CLUSTERING, MAP_IMAGES, OVERLAY_LAYERS, OVERLAYS, PIN_DISCS } from './o
 
 /** Around the pointer, which brings a pin's target to 44 px. */
 const REACH = 5;
+const MOST_PADDED = 0.75;
 
 addProtocol('pmtiles', new Protocol().tile);
 
-export function moveCamera(map: WebMap, { target, padding }: CameraMove, animate = true): void {
+/** MapLibre does not move at all when the padding leaves no room, as in a very low window. */
+function fittingPadding(map: WebMap, padding: CameraMove['padding']): CameraMove['padding'] {
+  const { top, right, bottom, left } = padding;
+  const { clientWidth, clientHeight } = map.getContainer();
+  const across = Math.min(1, (MOST_PADDED * clientWidth) / (left + right));
+  const down = Math.min(1, (MOST_PADDED * clientHeight) / (top + bottom));
+  return { top: top * down, right: right * across, bottom: bottom * down, left: left * across };
+}
+
+export function moveCamera(map: WebMap, move: CameraMove, animate = true): void {
+  const { target } = move;
+  const padding = fittingPadding(map, move.padding);
   const motion = { animate, duration: MOVE_MS };
   if ('bounds' in target) map.fitBounds(target.bounds, { ...motion, padding, linear: true });
   else map.easeTo({ ...motion, ...target, offset: [0, (padding.top - padding.bottom) / 2] });

@@ -33,25 +33,23 @@ export function VenueIntro({ venue }: { venue: Venue }): ReactNode {
     <Card padding="none">
       <Gallery photos={venue.photos} />
       <View className="gap-3 p-4">
-        <View className="flex-row items-center gap-3">
-          {venue.photos.length === 0 && <PhotoTile name={venue.name} />}
-          <View className="flex-1 gap-0.5">
-            <AppText variant="title" level={2}>
+        <View className="gap-0.5">
+          <View className="flex-row items-center gap-3 pb-1">
+            {venue.photos.length === 0 && <PhotoTile name={venue.name} size={64} />}
+            <AppText variant="title" level={2} className="flex-1">
               {venue.name}
             </AppText>
-            <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
-            <OpeningLine hours={venue.hours} timeZone={venue.timeZone} />
-            {venue.address !== '' && (
-              <View className="flex-row gap-1">
-                <View className="pt-[3px]">
-                  <Icon name="map-pin" size={13} tone="muted" />
-                </View>
-                <AppText selectable variant="caption" tone="muted" className="flex-1">
-                  {venue.address}
-                </AppText>
-              </View>
-            )}
           </View>
+          <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
+          <OpeningLine hours={venue.hours} timeZone={venue.timeZone} />
+          {venue.address !== '' && (
+            <View className="flex-row items-baseline gap-1">
+              <Icon name="map-pin" size={13} tone="muted" />
+              <AppText selectable variant="caption" tone="muted" className="flex-1">
+                {venue.address}
+              </AppText>
+            </View>
+          )}
         </View>
         {venue.registered && (
           <View className="flex-row flex-wrap gap-2">

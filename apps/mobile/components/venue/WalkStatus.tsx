@@ -32,11 +32,15 @@ function NoPosition({ status }: { status: PositionStatus }): ReactNode {
   const { t } = useTranslation();
   if (status === 'locating')
     return <Notice icon="loader" message={t('venue.directions.locating')} />;
+  const message = t('venue.directions.noPosition');
+  if (status === 'blocked' && Platform.OS === 'web') {
+    return <Notice kind="warning" message={`${message} ${t('venue.directions.allowInBrowser')}`} />;
+  }
   const action =
-    status === 'blocked' && Platform.OS !== 'web'
+    status === 'blocked'
       ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
       : { label: t('venue.directions.locate'), onPress: locate };
-  return <Notice kind="warning" message={t('venue.directions.noPosition')} action={action} />;
+  return <Notice kind="warning" message={message} action={action} />;
 }
 
 interface WalkStatusProps {

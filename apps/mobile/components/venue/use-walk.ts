@@ -1,7 +1,6 @@
 import type { LatLon, Walk } from '@breakfast/contract';
-import { decode } from '@mapbox/polyline';
 import { useMemo } from 'react';
-import { isWithin } from '@/components/map/geometry';
+import { isWithin, routePoints } from '@/components/map/geometry';
 import { usableData } from '@/components/shared/ReadBoundary';
 import { isRefusal } from '@/lib/api/api-error';
 import { regionRead, walkRead } from '@/lib/api/venues';
@@ -25,10 +24,7 @@ export function useWalk(from: LatLon | null, to: LatLon): WalkState {
   const isMapped = useIsMapped();
   const read = useRead(walkRead(from ?? to, to), { enabled: from !== null });
   const walk = usableData(read);
-  const points = useMemo(
-    () => decode(walk?.polyline ?? '').map(([lat, lon]) => ({ lat, lon })),
-    [walk],
-  );
+  const points = useMemo(() => routePoints(walk?.polyline ?? ''), [walk]);
 
   if (!from) return { kind: 'noPosition' };
   if (walk) return { kind: 'found', walk, points };

@@ -1,16 +1,17 @@
 // Installs the package as an operator would, in empty folders, and runs it.
 // The tarball is of the working tree, and the git install is of the last commit.
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../apps/server/src/demo/cast';
 import { WEB_APP_DIR } from '../apps/server/src/settings';
 import { call, startCommand } from '../apps/server/test/support/program';
 
-const PHONE_TOOLCHAIN = /^(@?expo|@?react|metro|@babel|hermes|typescript|tsx|esbuild)/;
+const PHONE_TOOLCHAIN = /^(@?expo|@?react|metro|babel|hermes|typescript|tsx|esbuild)/;
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const scratch = mkdtempSync(join(tmpdir(), 'breakfast-package-'));
@@ -59,19 +60,18 @@ async function installAndRun(source: string, nodePrefix?: string): Promise<void>
     PATH: [nodePrefix ? join(nodePrefix, 'bin') : dirname(process.execPath), shell.PATH].join(
       delimiter,
     ),
+    // SQLite compiles several times faster, and its speed is not what is checked here.
+    CFLAGS: '-O0',
+    CXXFLAGS: '-O0',
     // Native modules compile against the headers of the Node.js that will load them.
     ...(nodePrefix && { npm_config_nodedir: nodePrefix }),
   };
-  const run = (command: string, ...args: string[]): string =>
-    execFileSync(command, args, {
-      cwd,
-      env,
-      encoding: 'utf8',
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-  console.log(`Installing ${source} on Node.js ${run('node', '--version').trim()}`);
+  const run = async (command: string, ...args: string[]): Promise<string> =>
+    (await promisify(execFile)(command, args, { cwd, env })).stdout.trim();
+  const title = `${source} on Node.js ${await run('node', '--version')}`;
+  console.log(`Installing ${title}`);
   writeFileSync(join(cwd, 'package.json'), '{}');
-  run('npm', 'install', source);
+  await run('npm', 'install', source);
 
   const modules = join(cwd, 'node_modules');
   assert.deepEqual(
@@ -90,11 +90,10 @@ async function installAndRun(source: string, nodePrefix?: string): Promise<void>
     await tryOut(server.url).finally(server.stop);
     assert.equal((await server.stop()).code, 0, `${subcommand} did not stop cleanly.`);
   }
-  run(program, 'ledger:check');
-  run(program, 'backup', 'copy');
+  await run(program, 'ledger:check');
+  await run(program, 'backup', 'copy');
   assert(existsSync(join(cwd, 'copy/breakfast.db')));
-  rmSync(cwd, { recursive: true });
-  console.log('  demo, serve, ledger:check and backup work.');
+  console.log(`demo, serve, ledger:check and backup work from ${title}`);
 }
 
 function installNode24(): string | undefined {
@@ -124,11 +123,16 @@ try {
   });
   const tarball = join(packed, readdirSync(packed).join());
 
-  await installAndRun(`git+${pathToFileURL(root).href.replace(/\/$/, '')}`);
-  // An install compiles SQLite, so the two sources and the two versions share two installs.
   const node24 = installNode24();
   if (!node24) console.log('Skipped Node.js 24, for want of micromamba.');
-  await installAndRun(tarball, node24);
+  // An install compiles SQLite, so the two sources and the two versions share two installs.
+  const installs = [
+    installAndRun(`git+${pathToFileURL(root).href.replace(/\/$/, '')}`),
+    installAndRun(tarball, node24),
+  ];
+  // Both end before their folders are removed, also when one fails.
+  await Promise.allSettled(installs);
+  await Promise.all(installs);
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+import { button, expect, ROME, test } from './support/fixtures';
+import { PAINTS, pixelsOf } from './support/map';
+
+/** Where Discover centres its matches: between the map's top and the capsule. */
+async function tapTheMiddle(page: Page) {
+  const map = (await page.locator('canvas').boundingBox())!;
+  const capsule = (await page.getByRole('radio', { name: 'Map' }).boundingBox())!;
+  await page.mouse.click(map.x + map.width / 2, (map.y + capsule.y) / 2);
+}
+
+test('with no region the map asks for no tiles, and bars on one spot come in turn', async ({
+  openApp,
+  backstage,
+}) => {
+  const names = ['Bar Sopra', 'Bar Sotto'];
+  for (const name of names) await backstage.merchant({ name });
+  const page = await openApp('/discover', { as: await backstage.person(), position: ROME });
+  const mapFiles: string[] = [];
+  page.on('response', (response) => {
+    const { pathname } = new URL(response.url());
+    if (pathname.startsWith('/map/')) mapFiles.push(`${response.status()} ${pathname}`);
+  });
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(page.getByText('The map has no street detail here')).toBeVisible();
+  await expect.poll(() => pixelsOf(page.locator('canvas'), PAINTS.land)).toBeGreaterThan(20_000);
+
+  for (const name of names) {
+    await expect(async () => {
+      await tapTheMiddle(page);
+      await expect(button(page, new RegExp(name))).toBeVisible({ timeout: 4000 });
+    }).toPass();
+  }
+  expect(mapFiles.sort()).toEqual(['200 /map/glyphs/NotoSans/0-255.pbf', '200 /map/world.json']);
+});

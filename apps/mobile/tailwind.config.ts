@@ -18,7 +18,8 @@ export default {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...COLORS, transparent: 'transparent' },
+    // Tailwind's reset gives an empty field gray 400, and its own is too faint to read.
+    colors: { ...COLORS, transparent: 'transparent', gray: { 400: COLORS.oat[40] } },
     spacing: mapValues(defaults.spacing as Record<string, string>, (size) =>
       size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
     ),

@@ -44,8 +44,10 @@ function stayedSilent(): void {
     useWhereabouts.setState({ status: 'silent' });
 }
 
-async function takeFix(permission: Promise<Location.PermissionResponse>): Promise<void> {
-  const { status, canAskAgain } = await permission;
+async function takeFix(mayAsk: boolean): Promise<void> {
+  const { status, canAskAgain } = await (mayAsk
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
   if (status === Location.PermissionStatus.UNDETERMINED) return;
   if (status === Location.PermissionStatus.DENIED) {
     // A browser never asks twice, whatever expo-location reports for it.
@@ -54,12 +56,15 @@ async function takeFix(permission: Promise<Location.PermissionResponse>): Promis
     return;
   }
   if (!useWhereabouts.getState().position) useWhereabouts.setState({ status: 'locating' });
-  found(await Location.getCurrentPositionAsync(FIX_OPTIONS));
+  // Closing Android's "turn on location" dialog is a return to the app, which must not open it again.
+  found(
+    await Location.getCurrentPositionAsync({ ...FIX_OPTIONS, mayShowUserSettingsDialog: mayAsk }),
+  );
 }
 
-function follow(permission: Promise<Location.PermissionResponse>): void {
+function follow({ mayAsk }: { mayAsk: boolean }): void {
   const patience = setTimeout(stayedSilent, PATIENCE_MS);
-  void takeFix(permission)
+  void takeFix(mayAsk)
     .catch(() => undefined)
     .finally(() => {
       clearTimeout(patience);
@@ -73,7 +78,7 @@ export function locate(): void {
     hasAsked: true,
     status: status === 'silent' ? 'locating' : status,
   }));
-  follow(Location.requestForegroundPermissionsAsync());
+  follow({ mayAsk: true });
 }
 
 export function setLookedAt(lookedAt: LatLon | null): void {
@@ -85,7 +90,7 @@ export function usePosition(): Whereabouts {
   useEffect(() => {
     if (!useWhereabouts.getState().hasAsked) locate();
     const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') follow(Location.getForegroundPermissionsAsync());
+      if (state === 'active') follow({ mayAsk: false });
     });
     return () => returns.remove();
   }, []);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BlankState } from '@/components/shared/BlankState';
 import { ReadFallback } from '@/components/shared/ReadBoundary';
 import { useIsOnline } from '@/lib/connectivity';
@@ -21,14 +22,15 @@ export function NoResults(discovery: Discovery): ReactNode {
   }
   if (filters || !isOnline) return <ReadFallback read={read} />;
   return (
-    <BlankState
-      icon={status === 'locating' ? 'navigation' : 'map-pin'}
-      title={t(
-        status === 'locating' ? 'discover.location.locating' : 'discover.location.startTitle',
-      )}
-      message={t('discover.location.start')}
-    >
+    <View className="grow pt-3">
       <RegionOffer {...discovery} />
-    </BlankState>
+      <BlankState
+        icon={status === 'locating' ? 'navigation' : 'map-pin'}
+        title={t(
+          status === 'locating' ? 'discover.location.locating' : 'discover.location.startTitle',
+        )}
+        message={t('discover.location.start')}
+      />
+    </View>
   );
 }

@@ -24,10 +24,19 @@ export function PlaceChoices({
       <Notice icon="map-pin" message={t('discover.search.noPlace', { text: box.text.trim() })} />
     );
   }
-  const isTyping = box.places.length > 0;
-  const places = isTyping ? box.places : box.namesakes;
+  const { places, ambiguous } = box;
+  if (ambiguous) {
+    const name = shortName(ambiguous.label);
+    return (
+      <Notice
+        icon="map-pin"
+        message={t('discover.search.showing', { place: ambiguous.label })}
+        action={{ label: t('discover.search.namesakes', { name }), onPress: () => box.type(name) }}
+      />
+    );
+  }
   if (places.length === 0) return null;
-  const title = t(isTyping ? 'discover.search.places' : 'discover.search.namesakes');
+  const title = t('discover.search.places');
   return (
     <Card role="group" aria-label={title} padding="rows">
       <AppText variant="captionStrong" tone="muted" className="pt-1.5">

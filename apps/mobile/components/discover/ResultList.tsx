@@ -1,10 +1,10 @@
 import { distanceKm, type VenueSummary } from '@breakfast/contract';
 import { router } from 'expo-router';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
+import { ListEnd, usePaging } from '@/components/shared/PagedList';
 import { tagsOf } from '@/lib/discover/wishes';
 import { distanceText } from '@/lib/numbers';
 import { RegionOffer } from './Banners';
@@ -53,19 +53,13 @@ export function ResultList({ discovery, notices, covered }: ResultListProps): Re
   const { t } = useTranslation();
   const { results, saved, read } = discovery;
   const balances = useBalances();
-  const [isPulled, setPulled] = useState(false);
+  const paging = usePaging(read);
   const hasVenues = Boolean(results?.total);
   const hasMore = !saved && !read.isPlaceholderData && read.hasNextPage;
 
   const list = useRef<FlatList<VenueSummary>>(null);
   const search = JSON.stringify(results?.filters);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-
-  function refresh(): void {
-    if (!discovery.filters) return;
-    setPulled(true);
-    void read.refetch().then(() => setPulled(false));
-  }
 
   return (
     <FlatList
@@ -93,23 +87,14 @@ export function ResultList({ discovery, notices, covered }: ResultListProps): Re
       ListEmptyComponent={<NoResults {...discovery} />}
       ListFooterComponent={
         hasMore ? (
-          <Button
-            variant="plain"
-            label={t('common.showMore')}
-            loading={read.isFetchingNextPage}
-            onPress={() => void read.fetchNextPage()}
-          />
+          <ListEnd read={read} />
         ) : hasVenues ? (
           <AppText variant="caption" tone="muted" className="px-2 text-center">
             {t('discover.tagSource')}
           </AppText>
         ) : null
       }
-      onEndReached={() => {
-        if (hasMore && !read.isError) void read.fetchNextPage({ cancelRefetch: false });
-      }}
-      refreshing={isPulled && !read.isPaused}
-      onRefresh={refresh}
+      {...(discovery.filters && paging)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,

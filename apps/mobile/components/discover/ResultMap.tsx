@@ -51,7 +51,7 @@ export function ResultMap({
   const pins = usePins(results);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = useMemo(() => pins.find(([id]) => id === chosenId) ?? null, [pins, chosenId]);
-  const { venue, walkMinutes, route } = usePreview(chosen, results, position);
+  const { venue, way } = usePreview(chosen, results, position);
   const { focus, onMoved, searchArea } = useMapFocus(results, change, focusKey);
   const balances = useBalances();
   const [cardHeight, setCardHeight] = useState(0);
@@ -79,8 +79,7 @@ export function ResultMap({
         </Card>
       );
     }
-    const walk =
-      walkMinutes === undefined ? undefined : t('discover.view.walk', { minutes: walkMinutes });
+    const walk = way ? t('discover.view.walk', { minutes: way.walk.minutes }) : undefined;
     return (
       <Match
         venue={venue}
@@ -104,7 +103,7 @@ export function ResultMap({
         onPress={() => setChosenId(null)}
         onMoved={onMoved}
         position={position}
-        route={route}
+        route={way?.points}
       />
       <View
         className="absolute inset-x-4 top-9 justify-between gap-3"

@@ -48,7 +48,7 @@ export function VenueRow({
         <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
         <OpeningLine hours={venue.hours} timeZone={venue.timeZone} />
         {tags.length > 0 && (
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
+          <AppText variant="caption" tone="muted" numberOfLines={wanted.length > 2 ? 2 : 1}>
             {tags.join(' · ')}
           </AppText>
         )}

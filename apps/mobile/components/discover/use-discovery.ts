@@ -1,8 +1,9 @@
 import type { VenueFilters, VenuePage } from '@breakfast/contract';
+import { useFocusEffect } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { readLink, writeLink, type Layout, type Search } from '@/lib/discover/link';
 import { NO_WISHES, splitTags, type Spot, type Wishes } from '@/lib/discover/wishes';
-import type { PagedResult } from '@/lib/read';
+import { refreshReads, type PagedResult } from '@/lib/read';
 import { useStableCallback } from '@/lib/use-stable-callback';
 import type { SavedResults } from '@/stores/last-results';
 import { setLookedAt, usePosition, type Whereabouts } from '@/stores/position';
@@ -20,6 +21,11 @@ export interface Discovery extends Search, Pick<Whereabouts, 'status' | 'positio
   results: Results | null;
   /** Set when the results come from the phone, because the server is out of reach. */
   saved: SavedResults | null;
+}
+
+// The tab stays mounted while venues open, close and gain reviews.
+function refreshVenues(): void {
+  void refreshReads('/venues');
 }
 
 /** The search that the link, the preferences and the position make together, and what it finds. */
@@ -45,6 +51,8 @@ export function useDiscovery(): Discovery {
     ({ spot = search.spot, layout = search.layout, ...wishes }: SearchChange) =>
       setParams(writeLink({ wishes: { ...search.wishes, ...wishes }, spot, layout })),
   );
+
+  useFocusEffect(refreshVenues);
 
   // New preferences, saved anywhere, start the chips afresh.
   const followed = useRef(preferences);

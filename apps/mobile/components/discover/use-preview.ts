@@ -1,16 +1,13 @@
 import type { LatLon, VenueSummary } from '@breakfast/contract';
-import { decode } from '@mapbox/polyline';
-import { useMemo } from 'react';
 import type { Pin } from '@/components/map/map-props';
-import { regionRead, venueRead, walkRead } from '@/lib/api/venues';
-import { kmToRegion } from '@/lib/discover/reach';
+import { useIsMapped, useWalk, type WalkState } from '@/components/venue/use-walk';
+import { venueRead } from '@/lib/api/venues';
 import { useRead } from '@/lib/read';
 import type { Results } from './use-results';
 
 interface Preview {
   venue: VenueSummary | undefined;
-  walkMinutes: number | undefined;
-  route: LatLon[] | null;
+  way: Extract<WalkState, { kind: 'found' }> | null;
 }
 
 /** The venue behind a pin, which may lie beyond the pages loaded, and the walk to it. */
@@ -18,15 +15,8 @@ export function usePreview(pin: Pin | null, { venues }: Results, position: LatLo
   const [id, lat, lon] = pin ?? ['', 0, 0];
   const listed = venues.find((venue) => venue.id === id);
   const fetched = useRead(venueRead(id), { enabled: pin !== null && !listed }).data;
-
-  const region = useRead(regionRead).data;
-  const isMapped = (point: LatLon): boolean =>
-    region !== undefined && kmToRegion(region, point) === 0;
-  const canWalk = pin !== null && position !== null && isMapped(position) && isMapped({ lat, lon });
-  const walk = useRead(walkRead(position ?? { lat, lon }, { lat, lon }), { enabled: canWalk }).data;
-  const route = useMemo(
-    () => (walk ? decode(walk.polyline).map(([lat, lon]) => ({ lat, lon })) : null),
-    [walk],
-  );
-  return { venue: listed ?? fetched, walkMinutes: walk?.minutes, route };
+  const isMapped = useIsMapped();
+  const canWalk = pin && position && isMapped(position) && isMapped({ lat, lon });
+  const way = useWalk(canWalk ? position : null, { lat, lon });
+  return { venue: listed ?? fetched, way: way.kind === 'found' ? way : null };
 }

@@ -2,10 +2,11 @@ import { foldText, type Geocode, type Place } from '@breakfast/contract';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isRefusal } from '@/lib/api/api-error';
-import { placeRead } from '@/lib/api/discovery';
+import { addressRead } from '@/lib/api/registration';
 import { shortName } from '@/lib/discover/wishes';
 import { useRead } from '@/lib/read';
 import { useDebounced } from '@/lib/use-debounced';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import type { Discovery } from './use-discovery';
 
 const MIN_PLACE_LETTERS = 2;
@@ -17,13 +18,13 @@ export interface SearchBoxState {
   /** The places that the text may mean. */
   places: Place[];
   isUnknownPlace: boolean;
-  /** The other places of the same name, after the search key has picked the likeliest. */
-  namesakes: Place[];
+  /** The place that the search key went to, when others have the same name. */
+  ambiguous: Place | null;
   goTo: (place: Place) => void;
 }
 
-function namesakesOf({ label, alternatives }: Geocode): Place[] {
-  return alternatives.filter(
+function hasNamesakes({ label, alternatives }: Geocode): boolean {
+  return alternatives.some(
     (other) => foldText(shortName(other.label)) === foldText(shortName(label)),
   );
 }
@@ -58,7 +59,7 @@ export function useSearchBox({
   }, [settled, change]);
 
   const canBePlace = typed.length >= MIN_PLACE_LETTERS && !saved;
-  const geocode = useRead(placeRead(settled, filters), {
+  const geocode = useRead(addressRead(settled, filters), {
     enabled: canBePlace && isSettled,
     keepPrevious: true,
   });
@@ -74,13 +75,15 @@ export function useSearchBox({
   // The search key goes to the place only when no venue here has that name.
   const areNamesKnown = filters === null || results?.filters.q === typed;
   const isDecided = isSubmitted && isSettled && !geocode.isFetching && areNamesKnown;
-  useEffect(() => {
-    if (!isDecided) return;
+  const followSubmit = useStableCallback((place: Geocode | null) => {
     setSubmitted(false);
-    if (!best || results?.total) return;
-    goTo(best);
-    setPicked(best);
+    if (!place || results?.total) return;
+    goTo(place);
+    setPicked(place);
   });
+  useEffect(() => {
+    if (isDecided) followSubmit(best);
+  }, [isDecided, best, followSubmit]);
 
   const isAtPicked = picked !== null && spot?.name === shortName(picked.label) && typed === '';
   return {
@@ -92,7 +95,7 @@ export function useSearchBox({
     submit: () => setSubmitted(canBePlace),
     places: best ? [best, ...best.alternatives] : [],
     isUnknownPlace: canBePlace && isSettled && isRefusal(geocode.error, 'not_found'),
-    namesakes: isAtPicked ? namesakesOf(picked) : [],
+    ambiguous: isAtPicked && hasNamesakes(picked) ? picked : null,
     goTo,
   };
 }

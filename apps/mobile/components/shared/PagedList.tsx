@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import type { PagedResult } from '@/lib/read';
 import { Button } from './Button';
 import { useBottomClearance } from './clearance';
@@ -20,7 +20,7 @@ interface PagedListProps<Page, Item> {
   extraClearance?: number;
 }
 
-function ListEnd({ read }: { read: PagedResult<unknown> }): ReactNode {
+export function ListEnd({ read }: { read: PagedResult<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (read.isFetchingNextPage) return <Spinner />;
   return (
@@ -30,6 +30,23 @@ function ListEnd({ read }: { read: PagedResult<unknown> }): ReactNode {
       onPress={() => void read.fetchNextPage()}
     />
   );
+}
+
+type Paging = Pick<FlatListProps<unknown>, 'onEndReached' | 'refreshing' | 'onRefresh'>;
+
+/** A FlatList's props for loading the next page at its end, and all pages again on a pull. */
+export function usePaging(read: PagedResult<unknown>): Paging {
+  const [isPulled, setPulled] = useState(false);
+  return {
+    onEndReached: () => {
+      if (read.hasNextPage && !read.isError) void read.fetchNextPage({ cancelRefetch: false });
+    },
+    refreshing: isPulled && !read.isPaused,
+    onRefresh: () => {
+      setPulled(true);
+      void read.refetch().then(() => setPulled(false));
+    },
+  };
 }
 
 /** A virtualised list with every state of its read. It goes in a Page with `scroll={false}`. */
@@ -43,18 +60,13 @@ export function PagedList<Page, Item extends { id: string }>({
   extraClearance = 0,
 }: PagedListProps<Page, Item>): ReactNode {
   const clearance = useBottomClearance();
-  const [isPulled, setPulled] = useState(false);
+  const paging = usePaging(read);
   const pages = usableData(read);
   // An item that moved between two requests can come in both pages.
   const items = useMemo(
     () => [...new Map(pages?.flatMap(itemsOf).map((item) => [item.id, item])).values()],
     [pages, itemsOf],
   );
-
-  function refresh(): void {
-    setPulled(true);
-    void read.refetch().then(() => setPulled(false));
-  }
 
   return (
     <FlatList
@@ -76,11 +88,7 @@ export function PagedList<Page, Item extends { id: string }>({
         <View className="grow">{pages ? empty : <ReadFallback read={read} />}</View>
       }
       ListFooterComponent={read.hasNextPage ? <ListEnd read={read} /> : null}
-      onEndReached={() => {
-        if (read.hasNextPage && !read.isError) void read.fetchNextPage({ cancelRefetch: false });
-      }}
-      refreshing={isPulled && !read.isPaused}
-      onRefresh={refresh}
+      {...paging}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,

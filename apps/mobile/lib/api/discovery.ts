@@ -1,4 +1,4 @@
-import type { Geocode, LatLon, Pins, VenueFilters, VenuePage } from '@breakfast/contract';
+import type { Pins, VenueFilters, VenuePage } from '@breakfast/contract';
 import type { Read } from '@/lib/read';
 import type { Query } from './client';
 
@@ -21,12 +21,4 @@ export function matchesRead(filters: VenueFilters): Read<VenuePage> {
 
 export function pinsRead(filters: VenueFilters): Read<Pins> {
   return { path: '/venues/pins', query: matchQuery(filters) };
-}
-
-export function placeRead(q: string, near: LatLon | null): Read<Geocode> {
-  return {
-    path: '/geocode',
-    query: { q, near: near && `${near.lat},${near.lon}` },
-    freshMs: 600_000,
-  };
 }

@@ -15,7 +15,7 @@ export class Tally {
 
   add(traits: number): void {
     this.total++;
-    this.open += (traits & OPEN_BIT) / OPEN_BIT;
+    this.open += +((traits & OPEN_BIT) !== 0);
     for (let byte = 0; byte < TAG_BYTES; byte++) {
       const slot = (byte << 8) | ((traits >> (byte << 3)) & 255);
       this.byteCounts[slot] = (this.byteCounts[slot] ?? 0) + 1;

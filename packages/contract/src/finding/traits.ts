@@ -10,9 +10,9 @@ export interface Traits {
 
 // One integer holds a bit per tag, a bit per dedicated category, and two more.
 export const DEDICATED_BITS = (2 ** CATEGORIES.length - 1) << TAGS.length;
-export const OPEN_BIT = 2 ** (TAGS.length + CATEGORIES.length);
+export const OPEN_BIT = 1 << (TAGS.length + CATEGORIES.length);
 /** Never a trait of a venue: it marks a name that does not fit, beside the unmet traits. */
-export const NAME_BIT = OPEN_BIT * 2;
+export const NAME_BIT = OPEN_BIT << 1;
 
 const TAG_BITS = new Map(TAGS.map((tag, index) => [tag, 1 << index]));
 

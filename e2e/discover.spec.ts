@@ -1,0 +1,225 @@
+import type { Page } from '@playwright/test';
+import { button, expect, expectAccessible, field, ROME, test } from './support/fixtures';
+import { chip, rows } from './support/discover';
+
+// Far from every other flow's venues, since flows may share a server.
+const TURIN = { lat: 45.0705, lon: 7.6868 };
+const north = (km: number) => ({ ...TURIN, lat: TURIN.lat + km / 111.195 });
+const ALWAYS = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '00:00', close: '24:00' }));
+
+const names = (page: Page) => rows(page).getByText(/^Bar \w+$/);
+
+test.beforeAll(async ({ backstage }) => {
+  const vegan = { categories: ['vegan'] };
+  await backstage.merchant({ name: 'Bar Alba', ...north(0.24), ...vegan, hours: ALWAYS });
+  await backstage.merchant({ name: 'Bar Brina', ...north(1.2), features: ['wifi'] });
+  await backstage.merchant({ name: 'Bar Cielo', ...north(3), ...vegan, dedicated: ['vegan'] });
+  await backstage.merchant({ name: 'Bar Dora', ...north(7.5), ...vegan, features: ['wifi'] });
+  await backstage.operator(
+    "UPDATE venues SET rating_sum = 87, rating_count = 20 WHERE name = 'Bar Cielo'",
+  );
+});
+
+test('chips count ahead, and a dead end offers ways out', async ({ openApp, backstage }) => {
+  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  await expect(names(page)).toHaveText(['Bar Alba', 'Bar Brina', 'Bar Cielo']);
+  await expect(rows(page).first()).toContainText(/New · 240 m.*Open 24 hours/);
+  await expectAccessible(page);
+
+  await chip(page, 'Vegan 2').click();
+  await expect(names(page)).toHaveText(['Bar Alba', 'Bar Cielo']);
+  await button(page, 'Sort by: Nearest').click();
+  await expect(rows(page).first()).toContainText(/Bar Cielo.*4\.4 \(20\).*100% Vegan/);
+
+  await chip(page, 'Wi-Fi 0').click();
+  await expect(page.getByText('No venues match these filters')).toBeVisible();
+  await expect(page.getByRole('button', { name: /places? |Clear filters/ })).toHaveText([
+    '1 place within 8 km',
+    '2 places without Wi-Fi',
+    '1 place not marked Vegan',
+    'Clear filters',
+  ]);
+  await expectAccessible(page);
+  await button(page, '1 place within 8 km').click();
+  await expect(names(page)).toHaveText(['Bar Dora']);
+});
+
+test('the sheet sets every filter, and the link keeps them', async ({ openApp, backstage }) => {
+  const person = await backstage.person();
+  const page = await openApp('/discover', { as: person, position: TURIN });
+  await button(page, 'Filters').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('checkbox', { name: 'Vegan 2' }).click();
+  await sheet.getByRole('checkbox', { name: '100% Vegan' }).click();
+  await button(page, 'Larger distance').click();
+  await sheet.getByRole('combobox', { name: 'Sort by' }).selectOption('Best');
+  await button(page, 'Save as my preferences').click();
+  await expect(page.getByText('These are your preferences')).toBeVisible();
+  expect(await person.get('/me')).toMatchObject({ preferredCategories: ['vegan'] });
+  await expectAccessible(page);
+  await button(page, 'Show 1 place').click();
+
+  const expectKept = async () => {
+    await expect(names(page)).toHaveText(['Bar Cielo']);
+    await expect
+      .poll(() => Object.fromEntries(new URL(page.url()).searchParams))
+      .toEqual({ tags: 'vegan', dedicated: 'vegan', radius: '6', sort: 'best' });
+  };
+  await expectKept();
+  await rows(page).click();
+  await expect(page).toHaveURL(/\/venue\//);
+  await page.goBack();
+  await expectKept();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await expectKept();
+  await page.reload();
+  await expectKept();
+});
+
+test('one box finds a name or a city, and tells namesakes apart', async ({
+  openApp,
+  backstage,
+}) => {
+  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  await field(page, 'Name or city').fill('BRÌNA');
+  await expect(names(page)).toHaveText(['Bar Brina']);
+
+  await field(page, 'Name or city').fill('Castro');
+  const choices = page.getByRole('group', { name: 'Go to a place' }).getByRole('button');
+  await expect(choices.nth(2)).toContainText('Castro');
+  expect(new Set(await choices.allTextContents()).size).toBe(await choices.count());
+  await expectAccessible(page);
+  await choices.nth(1).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Breakfast in Castro');
+  await expect(field(page, 'Name or city')).toHaveValue('');
+
+  await button(page, 'Search near me').click();
+  await expect(rows(page)).toHaveCount(3);
+});
+
+test('the map loads when asked for, previews a pin and searches where it was moved', async ({
+  openApp,
+  backstage,
+}) => {
+  const { lat, lon } = north(3);
+  const page = await openApp(`/discover?lat=${lat}&lon=${lon}&radius=1`, {
+    as: await backstage.person(),
+  });
+  await expect(names(page)).toHaveText(['Bar Cielo']);
+  const hasMapFiles = () =>
+    page.evaluate(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/map/')),
+    );
+  expect(await hasMapFiles()).toBe(false);
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  const map = (await page.locator('canvas').boundingBox())!;
+  const capsule = (await page.getByRole('radiogroup').boundingBox())!;
+  // The map centres the only match in the space above the capsule.
+  await expect(async () => {
+    await page.mouse.click(map.x + map.width / 2, (map.y + capsule.y) / 2);
+    await expect(names(page)).toHaveText(['Bar Cielo'], { timeout: 2000 });
+  }).toPass();
+  await expectAccessible(page);
+
+  await expect(async () => {
+    await button(page, 'Zoom out').click();
+    await button(page, 'Search this area').click();
+    await expect(page.getByText(/^[34] places within/)).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  const count = parseInt(await page.getByText(/places within/).innerText());
+  await page.getByRole('radio', { name: 'List' }).click();
+  await expect(rows(page)).toHaveCount(count);
+});
+
+test('offline, the last list stays and the chips narrow it', async ({ openApp, backstage }) => {
+  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  await expect(rows(page)).toHaveCount(3);
+  await page.context().setOffline(true);
+  await expect(page.getByText('Saved results: near you')).toBeVisible();
+  await expect(page.getByText(/Last updated today/)).toBeVisible();
+  await chip(page, 'Vegan 2').click();
+  await expect(page.getByText('2 places in saved results')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('2 places within 5 km')).toBeVisible();
+
+  await page.route(/\/venues\?/, (route) => route.abort());
+  await page.goto('/app/discover');
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
+  await expect(names(page)).toHaveText(['Bar Alba', 'Bar Cielo']);
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(rows(page)).toHaveCount(3);
+});
+
+test('a slow answer never overwrites a newer one', async ({ openApp, backstage }) => {
+  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(
+    /\/venues\?.*categories=vegan$|\/venues\?.*categories=vegan&sort/,
+    async (route) => {
+      await released;
+      await route.continue();
+    },
+  );
+  await chip(page, 'Vegan 2').click();
+  await chip(page, 'Wi-Fi 1').click();
+  await expect(page.getByText('No venues match these filters')).toBeVisible();
+  release();
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(rows(page)).toHaveCount(0);
+});
+
+test('a long list pages to its end, and only part of it is drawn', async ({
+  openApp,
+  backstage,
+}) => {
+  await backstage.operator(`
+    WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 120)
+    INSERT INTO venues (id, registered, status, name, address, lat, lon, time_zone, description,
+      categories, dedicated, features, hours, created_at)
+    SELECT 'long' || n, 0, 'approved', 'Bar ' || n, '', 38 + n / 10000.0, 13, 'Europe/Rome', '', '[]', '[]', '[]', '[]', 0
+    FROM numbers`);
+  const page = await openApp('/discover?lat=38&lon=13', { as: await backstage.person() });
+  await expect(page.getByText('120 places within 5 km')).toBeVisible();
+  const seen = new Set<string>();
+  await expect
+    .poll(
+      async () => {
+        for (const name of await names(page).allTextContents()) seen.add(name);
+        await rows(page)
+          .last()
+          .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+        return seen.has('Bar 120');
+      },
+      { timeout: 90_000, intervals: [100] },
+    )
+    .toBe(true);
+  expect([...seen]).toEqual(Array.from({ length: 120 }, (_, index) => `Bar ${index + 1}`));
+  expect(await rows(page).count()).toBeLessThan(60);
+});
+
+test('a position that never comes gives the banner, and a small Italian screen holds it', async ({
+  openApp,
+  backstage,
+}) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp('/account', {
+    as: await backstage.person(),
+    position: ROME,
+    locale: 'it-IT',
+    viewport,
+  });
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await page.goto('/app/discover');
+  await expect(field(page, 'Nome o città')).toBeVisible();
+  await expect(page.getByText('Non riusciamo a capire dove sei')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Nome o città').fill('torino');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('3 locali entro 5 km')).toBeVisible();
+});

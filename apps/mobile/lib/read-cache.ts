@@ -26,11 +26,11 @@ function firstPage(data: unknown): InfiniteData<unknown> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
-/** Keeps the newest reads, and of each its last good answer. */
+/** Keeps the pinned reads and the newest others, and of each its last good answer. */
 function serialize(saved: PersistedClient): string {
   const queries = [...saved.clientState.queries]
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-    .slice(0, MAX_SAVED_READS)
+    .filter(({ meta }, age) => age < MAX_SAVED_READS || meta?.pinned)
     .map(({ state, ...query }) => ({
       ...query,
       state: {

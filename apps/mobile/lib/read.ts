@@ -15,6 +15,8 @@ export interface Read<Answer> {
   query?: Query;
   /** Keeps the answer on the phone, to show it offline and at the next start. */
   saved?: boolean;
+  /** A saved answer that newer ones never push out. */
+  pinned?: boolean;
   /** How long an answer needs no new request. By default it is shown and asked for again. */
   freshMs?: number;
   /** Never set: it only carries the answer's type. */
@@ -48,7 +50,7 @@ interface CacheOptions {
 function cacheOptions(read: Read<unknown>, paged: boolean): CacheOptions {
   return {
     queryKey: keyOf(read, paged),
-    meta: { saved: read.saved, paged },
+    meta: { saved: read.saved, pinned: read.pinned, paged },
     staleTime: read.freshMs,
     gcTime: read.saved ? Infinity : undefined,
   };
@@ -89,7 +91,14 @@ export function usePagedRead<Page extends { next: string | null }>(
 
 /** Loads again every read at or under these paths: '/venues' covers '/venues/7/rewards'. */
 export async function refreshReads(...paths: string[]): Promise<void> {
-  await Promise.all(paths.map((path) => readCache.invalidateQueries({ queryKey: pathKey(path) })));
+  await Promise.all(
+    paths.map((path) => {
+      const reads = { queryKey: pathKey(path) };
+      // Invalidating alone would accept the answer of a first load that began before the change.
+      void readCache.cancelQueries(reads);
+      return readCache.invalidateQueries(reads);
+    }),
+  );
 }
 
 /** Stores what a write answered as the answer of a read without pages. */

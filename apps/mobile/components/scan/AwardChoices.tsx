@@ -1,9 +1,9 @@
 import { LENGTHS, LIMITS } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceGroup } from '@/components/points/ChoiceGroup';
 import { AppText } from '@/components/shared/AppText';
 import { Chip } from '@/components/shared/Chip';
+import { ChoiceGroup } from '@/components/shared/ChoiceGroup';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { TextField } from '@/components/shared/TextField';
@@ -105,15 +105,18 @@ export function ReasonChoices({ form }: ChoicesProps): ReactNode {
             />
           );
         })}
-        <Chip
+        <Tap
           role="radio"
-          label={t('points.scan.reasons.other')}
-          selected={isTyping}
+          aria-label={t('points.scan.otherReason')}
+          aria-checked={isTyping}
+          className={`items-center justify-center rounded-full border ${isTyping ? 'border-roast-40 bg-roast-40' : 'border-oat-80'}`}
           onPress={() => {
             setTyping(!isTyping);
             form.change({ reason: '' });
           }}
-        />
+        >
+          <Icon name="edit-2" size={16} tone={isTyping ? 'inverse' : 'soft'} />
+        </Tap>
       </ChoiceGroup>
       {isTyping && (
         <TextField

@@ -1,4 +1,4 @@
-import { awardInputSchema, spaceCode, type AwardResult } from '@breakfast/contract';
+import { awardInputSchema, LIMITS, spaceCode, type AwardResult } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';
@@ -45,7 +45,7 @@ export function AwardSheet({ code, venueId, onServed, onClose }: TillSheetProps)
   const frame = { code, read, onClose };
   if (!customer) return <LookupSheet {...frame} />;
 
-  const { points = 0, awardsLeftToday = 0 } = customer;
+  const { points = 0, awardsLeftToday = LIMITS.awardsPerDay } = customer;
   const isBarred = !isInDoubt && !form.isPending && (isOwnCode || awardsLeftToday === 0);
   const amount = awardInputSchema.shape.points.safeParse(typedNumber(form.values.points)).data;
   const body = (

@@ -1,4 +1,5 @@
 import { codeKind } from '@breakfast/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -23,6 +24,7 @@ import { useUser } from '@/stores/session';
 export default function ScanPage(): ReactNode {
   const { t } = useTranslation();
   const clearance = useBottomClearance();
+  const isFocused = useIsFocused();
   const venueId = useUser().venueId ?? '';
   const status = useRead(venueRead(venueId)).data?.status ?? 'approved';
   const [code, setCode] = useState<string | null>(null);
@@ -61,7 +63,7 @@ export default function ScanPage(): ReactNode {
           </ScrollView>
         </View>
       </View>
-      {code && (
+      {code && isFocused && (
         <TillSheet
           key={code}
           code={code}

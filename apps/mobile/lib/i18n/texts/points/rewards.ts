@@ -17,8 +17,8 @@ export const rewardTexts = defineTexts({
       redeemFor_other: 'Redeem for {{count}} points',
       terms:
         'You get a code to show at the counter within {{minutes}} minutes. If you do not use it, the points come back.',
-      repriced_one: 'The price has changed to {{count}} point. Nothing was charged.',
-      repriced_other: 'The price has changed to {{count}} points. Nothing was charged.',
+      repriced_one: 'The price has changed to {{count}} point.',
+      repriced_other: 'The price has changed to {{count}} points.',
       acceptPrice: 'Use the new price',
     },
     redemption: {
@@ -76,8 +76,8 @@ export const rewardTexts = defineTexts({
       redeemFor_other: 'Riscatta per {{count}} punti',
       terms:
         'Ricevi un codice da mostrare alla cassa entro {{minutes}} minuti. Se non lo usi, i punti ti vengono restituiti.',
-      repriced_one: 'Il prezzo ora è di {{count}} punto. Non ti è stato addebitato nulla.',
-      repriced_other: 'Il prezzo ora è di {{count}} punti. Non ti è stato addebitato nulla.',
+      repriced_one: 'Il prezzo ora è di {{count}} punto.',
+      repriced_other: 'Il prezzo ora è di {{count}} punti.',
       acceptPrice: 'Usa il nuovo prezzo',
     },
     redemption: {

@@ -31,7 +31,8 @@ export const tillTexts = defineTexts({
       amountField: 'Amount, {{min}} to {{max}}',
       reason: 'Reason (optional)',
       reasonField: 'Your reason',
-      reasons: { breakfast: 'Breakfast', coffee: 'Coffee', pastries: 'Pastries', other: 'Other' },
+      reasons: { breakfast: 'Breakfast', coffee: 'Coffee', pastries: 'Pastry' },
+      otherReason: 'Another reason',
       give_one: 'Give {{count}} point',
       give_other: 'Give {{count}} points',
       giveSome: 'Give points',
@@ -94,7 +95,7 @@ export const tillTexts = defineTexts({
     },
     scan: {
       title: 'Scansiona',
-      hint: 'Inquadra il codice di un cliente o di un premio',
+      hint: 'Inquadra un codice cliente o premio',
       type: 'Oppure scrivi il codice',
       lookUp: 'Cerca il codice',
       notACode:
@@ -111,7 +112,8 @@ export const tillTexts = defineTexts({
       amountField: 'Quantità, da {{min}} a {{max}}',
       reason: 'Motivo (facoltativo)',
       reasonField: 'Il tuo motivo',
-      reasons: { breakfast: 'Colazione', coffee: 'Caffè', pastries: 'Dolci', other: 'Altro' },
+      reasons: { breakfast: 'Colazione', coffee: 'Caffè', pastries: 'Dolci' },
+      otherReason: 'Altro motivo',
       give_one: 'Assegna {{count}} punto',
       give_other: 'Assegna {{count}} punti',
       giveSome: 'Assegna punti',

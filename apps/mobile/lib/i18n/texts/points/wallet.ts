@@ -6,7 +6,7 @@ export const walletTexts = defineTexts({
       title: 'My Code',
       picture: 'QR code',
       hint: 'Show it at the counter. It works offline.',
-      waiting: 'Your points appear here as they arrive',
+      waiting: 'New points appear here',
       show: 'Show my code',
       share: 'Share with a friend',
       invitation:
@@ -66,8 +66,8 @@ export const walletTexts = defineTexts({
     code: {
       title: 'Il mio codice',
       picture: 'Codice QR',
-      hint: 'Mostralo alla cassa. Funziona anche offline.',
-      waiting: 'I punti compaiono qui appena arrivano',
+      hint: 'Mostralo alla cassa, anche offline.',
+      waiting: 'I nuovi punti compaiono qui',
       show: 'Mostra il mio codice',
       share: 'Condividi con un amico',
       invitation:

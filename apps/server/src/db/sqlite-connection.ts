@@ -3,11 +3,12 @@ import type { QueryResult } from 'kysely';
 import { DatabaseUnavailable } from './database';
 import type { Connection } from './handle';
 
-const PASSING_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM)/;
+// Faults of the file or the machine, and not of the statement.
+const OUTSIDE_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM|CORRUPT)/;
 
 function explained(error: unknown): unknown {
-  const passes = error instanceof Sqlite.SqliteError && PASSING_FAULT.test(error.code);
-  return passes ? new DatabaseUnavailable(error) : error;
+  const isOutside = error instanceof Sqlite.SqliteError && OUTSIDE_FAULT.test(error.code);
+  return isOutside ? new DatabaseUnavailable(error) : error;
 }
 
 export class SqliteConnection implements Connection {

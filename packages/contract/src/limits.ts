@@ -38,6 +38,7 @@ export const LIMITS = {
   productsPerVenue: 100,
   rewardsPerVenue: 50,
   jsonBodyBytes: 64 * 1024,
+  listItems: 200,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,
   photoLongSide: 1600,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from './limits';
 
 /** What can be wrong with one field. The texts use i18next's placeholders, so the app loads them as they are. */
 export const PROBLEM_TEXTS = {
@@ -79,11 +80,26 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
 
 export type Checked<Value> = { ok: true; value: Value } | { ok: false; problems: FieldProblems };
 
+/** Zod reports on every item before it counts them, which for a body full of them takes a noticeable time. */
+function findOverlongList(schema: z.ZodType, input: unknown): string | undefined {
+  if (!(schema instanceof z.ZodObject) || typeof input !== 'object' || !input) return undefined;
+  for (const field in schema.shape) {
+    const value = (input as Record<string, unknown>)[field];
+    if (Array.isArray(value) && value.length > LIMITS.listItems) return field;
+  }
+  return undefined;
+}
+
 /** Checks input for a form or a route, and gives the first problem of each top-level field. */
 export function check<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): Checked<z.output<Schema>> {
+  const overlong = findOverlongList(schema, input);
+  if (overlong) {
+    const problem: Problem = { key: 'too_many', values: { limit: LIMITS.listItems } };
+    return { ok: false, problems: { [overlong]: problem } };
+  }
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return { ok: true, value: result.data };
   const problems: FieldProblems = {};

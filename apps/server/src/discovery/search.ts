@@ -3,32 +3,24 @@ import {
   LIMITS,
   MINUTE_MS,
   NearMisses,
-  Tally,
   type Loosening,
   type Pins,
   type VenueFilters,
   type VenuePage,
   type VenueSearch,
 } from '@breakfast/contract';
+import { BLOCK_SIZE } from './band';
+import { lowestBit } from './bits';
 import { readCursor, writeCursor } from './cursor';
 import { summaryJson } from './indexed-venue';
 import { jsonBytes, jsonMembers } from './json-bytes';
 import { Probe } from './probe';
 import { Shortlist } from './shortlist';
-import type { Stretch, VenueIndex } from './venue-index';
+import { Tally } from './tally';
+import type { VenueIndex } from './venue-index';
 
 function startOfMinute(now: number): number {
   return now - (now % MINUTE_MS);
-}
-
-function gather({ band, start, end }: Stretch, probe: Probe, tally: Tally, best: Shortlist): void {
-  for (let at = start; at < end; at++) {
-    if (!probe.meetsFilters(band, at)) continue;
-    const chordKm = probe.chordKm(band, at);
-    if (!probe.isWithinRadius(band, at, chordKm)) continue;
-    tally.add(band.traits[at] ?? 0);
-    best.offer(band, at, chordKm);
-  }
 }
 
 function findLoosenings(index: VenueIndex, filters: VenueFilters, minute: number): Loosening[] {
@@ -36,7 +28,7 @@ function findLoosenings(index: VenueIndex, filters: VenueFilters, minute: number
   const misses = new NearMisses();
   for (const { band, start, end } of index.around(filters, LIMITS.radiusKm.max, minute)) {
     for (let at = start; at < end; at++) {
-      const chordKm = probe.chordKm(band, at);
+      const chordKm = probe.chordKm(band.points, at);
       if (probe.isWithinRadius(band, at, chordKm)) misses.addUnmet(probe.unmet(band, at));
       else if (chordKm <= misses.reachKm && probe.meetsFilters(band, at)) {
         misses.addFarther(distanceKm(filters, band.venueAt(at)));
@@ -53,9 +45,12 @@ export function findPage(index: VenueIndex, search: VenueSearch, now: number): B
   const probe = new Probe(search);
   const tally = new Tally();
   // One more than the page holds tells whether another follows.
-  const best = new Shortlist(search, limit + 1, cursor ? readCursor(sort, cursor) : null);
+  const best = new Shortlist(search, probe, limit + 1, cursor ? readCursor(sort, cursor) : null);
   for (const stretch of index.around(search, search.radius, minute)) {
-    gather(stretch, probe, tally, best);
+    probe.scan(stretch, (band, block, matches, leastKm) => {
+      tally.add(band, block, matches);
+      best.offer(band, block, matches, leastKm);
+    });
   }
 
   const placed = best.inOrder();
@@ -73,13 +68,13 @@ export function findPage(index: VenueIndex, search: VenueSearch, now: number): B
 export function findPins(index: VenueIndex, filters: VenueFilters, now: number): Pins {
   const probe = new Probe(filters);
   const pins: Pins['pins'] = [];
-  for (const { band, start, end } of index.around(filters, filters.radius, startOfMinute(now))) {
-    for (let at = start; at < end; at++) {
-      if (!probe.meetsFilters(band, at)) continue;
-      if (!probe.isWithinRadius(band, at, probe.chordKm(band, at))) continue;
-      const { id, lat, lon } = band.venueAt(at);
-      pins.push([id, lat, lon]);
-    }
+  for (const stretch of index.around(filters, filters.radius, startOfMinute(now))) {
+    probe.scan(stretch, (band, block, matches) => {
+      for (let bits = matches; bits !== 0; bits &= bits - 1) {
+        const { id, lat, lon } = band.venueAt(block * BLOCK_SIZE + lowestBit(bits));
+        pins.push([id, lat, lon]);
+      }
+    });
   }
   return { pins };
 }

@@ -6,8 +6,10 @@ import {
   type VenueFilters,
 } from '@breakfast/contract';
 import FlatQueue from 'flatqueue';
-import type { Band } from './band';
+import { BLOCK_SIZE, type Band } from './band';
+import { lowestBit } from './bits';
 import type { IndexedVenue } from './indexed-venue';
+import type { Probe } from './probe';
 import { chordOfArc, DOUBT_KM } from './sphere';
 
 export interface Placed extends Placing {
@@ -31,6 +33,7 @@ export class Shortlist {
 
   constructor(
     private readonly filters: VenueFilters,
+    private readonly probe: Probe,
     private readonly size: number,
     private readonly after: Placing | null,
   ) {
@@ -38,10 +41,16 @@ export class Shortlist {
     this.cursorScore = after ? after.tier * this.tierWeight + chordOfArc(after.km) : -Infinity;
   }
 
-  offer(band: Band, at: number, chordKm: number): void {
-    const score = (band.tiers[at] ?? 0) * this.tierWeight + chordKm;
-    if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
-      this.keep(band.venueAt(at), score);
+  offer(band: Band, block: number, matches: number, leastKm: number): void {
+    if (this.tierWeight === 0 && leastKm > this.bar) return;
+    for (let bits = matches; bits !== 0; bits &= bits - 1) {
+      const at = block * BLOCK_SIZE + lowestBit(bits);
+      const tierScore = (band.tiers[at] ?? 0) * this.tierWeight;
+      if (tierScore + leastKm > this.bar) continue;
+      const score = tierScore + this.probe.chordKm(band.points, at);
+      if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
+        this.keep(band.venueAt(at), score);
+    }
   }
 
   inOrder(): Placed[] {

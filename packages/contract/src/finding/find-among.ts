@@ -2,10 +2,10 @@ import { distanceKm } from '../distance';
 import { isOpenNow } from '../hours';
 import type { VenueFilters, VenuePage } from '../schemas/discovery';
 import type { VenueSummary } from '../schemas/venues';
+import { matchCounts } from './counts';
 import { nameKey, nameTest } from './names';
 import { NearMisses } from './near-misses';
 import { comparePlacings, ratingTier, type Placing } from './order';
-import { Tally } from './tally';
 import { NAME_BIT, traitBits, unmetBits } from './traits';
 
 /** The server's answer for a short list that is at hand, such as the results saved on a phone. */
@@ -16,8 +16,7 @@ export function findAmong(
 ): VenuePage {
   const wanted = traitBits(filters);
   const fitsName = filters.q === null ? null : nameTest(filters.q);
-  const matches: (Placing & { venue: VenueSummary })[] = [];
-  const tally = new Tally();
+  const matches: (Placing & { venue: VenueSummary; traits: number })[] = [];
   const misses = new NearMisses();
 
   for (const saved of venues) {
@@ -31,12 +30,12 @@ export function findAmong(
     } else if (unmet !== 0) {
       misses.addUnmet(unmet);
     } else {
-      tally.add(traits);
       matches.push({
         tier: filters.sort === 'best' ? ratingTier(venue) : 0,
         km,
         id: venue.id,
         venue,
+        traits,
       });
     }
   }
@@ -44,7 +43,7 @@ export function findAmong(
   return {
     venues: matches.sort(comparePlacings).map(({ venue }) => venue),
     next: null,
-    ...tally.counts(),
+    ...matchCounts(matches.length, (bit) => matches.filter(({ traits }) => traits & bit).length),
     loosen: matches.length === 0 ? misses.loosenings() : [],
   };
 }

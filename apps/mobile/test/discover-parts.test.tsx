@@ -14,11 +14,11 @@ test.each([
   ['2027-01-10T20:00Z', ['07:00-12:00'], 'Closed · opens tomorrow 07:00'],
   ['2027-01-12T20:00Z', ['07:00-12:00'], 'Closed · opens Mon 07:00'],
   ['2027-01-11T06:30Z', [], 'Hours unknown'],
-])('at %s, Mondays %j in Rome read "%s"', (now, times, text) => {
+])('at %s, Mondays %j in Rome read "%s"', async (now, times, text) => {
   jest.useFakeTimers({ now: new Date(now) });
   const hours = times.map((time) => ({ day: 1, open: time.slice(0, 5), close: time.slice(6) }));
   render(<OpeningLine hours={hours} timeZone="Europe/Rome" />);
-  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 const PREFERRED: Wishes = { ...NO_WISHES, categories: ['gluten-free'] };

@@ -31,7 +31,7 @@ function asSummary(values: VenueValues): VenueSummary {
   };
 }
 
-/** "Mon, Tue, Wed: 07:00–12:00", a line for each set of hours. */
+/** Each set of hours, under the days that share it. */
 function weekLines({ hours }: VenueSummary): string[] {
   const daysByTimes = new Map<string, string[]>();
   for (const day of MONDAY_FIRST) {
@@ -41,7 +41,7 @@ function weekLines({ hours }: VenueSummary): string[] {
     if (times)
       daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), weekdayText(day, 'short')]);
   }
-  return [...daysByTimes].map(([times, days]) => `${days.join(', ')}: ${times}`);
+  return [...daysByTimes].map(([times, days]) => `${days.join(', ')}\n${times}`);
 }
 
 interface DraftPreviewProps {

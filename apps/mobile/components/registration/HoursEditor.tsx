@@ -21,7 +21,12 @@ export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactN
   const { t } = useTranslation();
   const [chosenDay, setChosenDay] = useState<number | null>(readHours(week).length > 0 ? null : 1);
   const dayAtFault = error ? faultyDay(week) : undefined;
-  if (dayAtFault !== undefined && dayAtFault !== chosenDay) setChosenDay(dayAtFault);
+  // A fault opens its day just once, since an overlap may have to be put right on the day before.
+  const [shownFault, setShownFault] = useState<number>();
+  if (dayAtFault !== shownFault) {
+    setShownFault(dayAtFault);
+    setChosenDay(dayAtFault ?? chosenDay);
+  }
   const hours = readHours(week);
   const nothing = t(hours.length > 0 ? 'registration.hours.closed' : 'registration.hours.unset');
 
@@ -62,7 +67,7 @@ export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactN
           );
         })}
       </Card>
-      {dayAtFault === undefined && <FieldError message={error} />}
+      {dayAtFault !== chosenDay && <FieldError message={error} />}
       {hours.length === 0 && (
         <AppText variant="caption" tone="muted">
           {t('registration.hours.optional')}

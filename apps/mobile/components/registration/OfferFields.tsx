@@ -32,7 +32,7 @@ function DedicatedChoices({ form }: { form: VenueForm }): ReactNode {
           return (
             <Chip
               key={category}
-              label={`100% ${t(`tags.${category}`).toLowerCase()}`}
+              label={t('discover.dedicatedTag', { tag: t(`tags.${category}`) })}
               selected={isChosen}
               onPress={() => form.change({ dedicated: isChosen ? others : [...others, category] })}
             />

@@ -12,7 +12,7 @@ import { pinOf, withPlace } from '@/lib/registration/venue-values';
 import { AddressField } from './AddressField';
 import { PinMap, type Sight } from './PinMap';
 
-const ZOOMS: Record<Precision, number> = { address: 17.5, street: 16.5, place: 16, city: 13 };
+const ZOOMS: Record<Precision, number> = { address: 17, street: 16, place: 15, city: 13 };
 
 /** Says what is still wrong with the pin. */
 function PinNotice({ form }: { form: VenueForm }): ReactNode {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, type ScrollView } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -23,6 +23,7 @@ import { OfferFields } from './OfferFields';
 import { PlaceFields } from './PlaceFields';
 import { StepBar } from './StepBar';
 import { firstStepWith, STEPS } from './steps';
+import { useFormScroll } from './use-form-scroll';
 
 function goTo(step: RegistrationStep | undefined): void {
   if (step) useVenueDraft.setState({ step });
@@ -44,7 +45,6 @@ function useAndroidBack(previous: RegistrationStep | undefined): void {
 /** Mount it once the draft has been restored. */
 export function RegistrationSteps({ listingId }: { listingId?: string }): ReactNode {
   const { t } = useTranslation();
-  const scroll = useRef<ScrollView>(null);
   const step = useVenueDraft((draft) => draft.step);
   const form = useVenueForm({
     initial: useVenueDraft.getState().values,
@@ -59,13 +59,12 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
   const title = t(`registration.steps.${step}.title`);
 
   useEffect(() => void useVenueDraft.setState({ values }), [values]);
-  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
+  const scroll = useFormScroll(form, step);
   useAnnouncement(title);
   useAndroidBack(previous);
 
   function goOn(): void {
     if (form.validate(STEPS[step].fields)) goTo(next);
-    else if (step === 'offer' && values.categories.length === 0) scroll.current?.scrollTo({ y: 0 });
   }
 
   function fill(known: VenueValues): void {

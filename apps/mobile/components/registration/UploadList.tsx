@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { FieldError } from '@/components/shared/FieldError';
 import { IconButton } from '@/components/shared/IconButton';
@@ -15,16 +16,18 @@ function FailedUpload({ upload }: { upload: PhotoUpload }): ReactNode {
   return (
     <Card padding="tight" className="flex-row items-center gap-2">
       <Picture uri={upload.uri} className="size-12" />
-      <View className="flex-1">
+      <View className="flex-1 gap-2">
         <FieldError message={photoFailureText(upload.error)} />
+        {canRetry(upload) && (
+          <Button
+            compact
+            variant="tonal"
+            icon="refresh-cw"
+            label={t('common.retry')}
+            onPress={() => sendUpload(upload.key)}
+          />
+        )}
       </View>
-      {canRetry(upload) && (
-        <IconButton
-          icon="refresh-cw"
-          label={t('common.retry')}
-          onPress={() => sendUpload(upload.key)}
-        />
-      )}
       <IconButton
         variant="plain"
         icon="x"

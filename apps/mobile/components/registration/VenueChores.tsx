@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { SectionHeading } from '@/components/shared/SectionHeading';
-import { rewardsRead } from '@/lib/api/registration';
+import { rewardsRead } from '@/lib/api/rewards';
 import { useRead } from '@/lib/read';
 
 /** What is still missing from the venue's page. It goes away once everything is there. */

@@ -1,7 +1,7 @@
 import type { Venue } from '@breakfast/contract';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { DiscardGuard } from '@/components/shared/DiscardGuard';
@@ -20,6 +20,7 @@ import { HoursEditor } from './HoursEditor';
 import { OfferFields } from './OfferFields';
 import { PlaceFields } from './PlaceFields';
 import { firstStepWith } from './steps';
+import { useFormScroll } from './use-form-scroll';
 
 const SECTIONS = ['place', 'hours', 'offer'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -30,13 +31,7 @@ function sectionNamed(name: string | undefined): Section {
 
 export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string }): ReactNode {
   const { t } = useTranslation();
-  const scroll = useRef<ScrollView>(null);
   const [section, setSection] = useState(sectionNamed(opensOn));
-
-  function turnTo(shown: Section): void {
-    setSection(shown);
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }
 
   const form = useVenueForm({
     initial: valuesOf(venue),
@@ -46,9 +41,10 @@ export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string
       goBack('/my-venue');
     },
     onFault: (fields) => {
-      if (fields.length > 0) turnTo(sectionNamed(firstStepWith(fields)));
+      if (fields.length > 0) setSection(sectionNamed(firstStepWith(fields)));
     },
   });
+  const scroll = useFormScroll(form, section);
 
   // The form may have opened on a saved copy, and must not send that back over a newer one.
   const catchUp = useStableCallback((fresh: Venue) => {
@@ -66,7 +62,7 @@ export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string
           <SegmentedControl
             label={t('registration.edit.section')}
             value={section}
-            onChange={turnTo}
+            onChange={setSection}
             options={SECTIONS.map((value) => ({ value, label: t(`registration.edit.${value}`) }))}
           />
         </View>

@@ -6,7 +6,6 @@ import type {
   Place,
   Product,
   ProductInput,
-  Reward,
   Venue,
   VenueInput,
   VenuePage,
@@ -40,10 +39,6 @@ export function placeAtRead(point: LatLon | null): Read<Place> {
 
 export function namesakesRead(q: string, { lat, lon }: LatLon): Read<VenuePage> {
   return { path: '/venues', query: { q, lat, lon, radius: 1 } };
-}
-
-export function rewardsRead(venueId: string): Read<{ rewards: Reward[] }> {
-  return { path: `/venues/${venueId}/rewards` };
 }
 
 export function registerVenue(body: VenueInput): Promise<Venue> {

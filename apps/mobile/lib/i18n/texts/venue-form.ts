@@ -90,7 +90,7 @@ export const venueForm = defineTexts({
         'You can add hours later. Until then, people who look for what is open now will not find you.',
     },
     offer: {
-      dedicated: 'Does one hold for everything you serve?',
+      dedicated: 'Is it true of everything you serve?',
       dedicatedHint: 'Choose it only if there is no exception. People with an allergy rely on it.',
       about: 'What sets you apart',
       descriptionExample: 'Your own pastries, a sunny terrace, the morning papers…',
@@ -103,7 +103,7 @@ export const venueForm = defineTexts({
     },
   },
   it: {
-    title: 'Registra il tuo locale',
+    title: 'Registra il locale',
     stepOf: 'Passo {{number}} di {{total}}',
     name: 'Nome del locale',
     description: 'Descrizione (facoltativa)',
@@ -195,7 +195,7 @@ export const venueForm = defineTexts({
         'Puoi aggiungere gli orari più tardi. Fino ad allora, chi cerca i locali aperti adesso non ti troverà.',
     },
     offer: {
-      dedicated: 'Qualcuno vale per tutto ciò che servi?',
+      dedicated: 'Vale per tutto ciò che servi?',
       dedicatedHint:
         'Sceglilo solo se non ci sono eccezioni. Chi ha un’allergia ci fa affidamento.',
       about: 'Cosa ti distingue',

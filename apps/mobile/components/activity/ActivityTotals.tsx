@@ -13,7 +13,7 @@ export function ActivityTotals({ totals }: Pick<Activity, 'totals'>): ReactNode 
   return (
     <View className="flex-row flex-wrap gap-3">
       {FIGURES.map((figure) => (
-        <Card key={figure} accessible padding="tight" className="grow basis-2/5">
+        <Card key={figure} accessible padding="tight" className="min-w-[8rem] grow basis-2/5">
           <AppText variant="title" tone={figure === 'outstanding' ? 'action' : 'ink'}>
             {numberText(totals[figure])}
           </AppText>

@@ -34,8 +34,8 @@ export function RewardOffer({
         <Icon name="gift" size={22} tone={isCovered ? 'points' : 'muted'} />
       </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="heading" className="min-w-0 shrink grow basis-[7rem]">
             {title}
           </AppText>
           <PointsPill points={cost} />

@@ -49,8 +49,8 @@ export function BalanceRow({
     <Card padding="tight" className="flex-row items-center gap-3" onPress={onPress}>
       <PhotoTile name={balance.venueName} size={48} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="heading" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="heading" numberOfLines={2} className="min-w-0 shrink grow basis-[7rem]">
             {balance.venueName}
           </AppText>
           <PointsPill points={balance.points} />

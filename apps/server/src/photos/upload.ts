@@ -35,9 +35,14 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   // A client that left while it waited would never finish the form, and would keep its turn.
   if (request.raw.destroyed) malformed();
   const part = await request.file().catch(malformed);
-  const bytes = await part?.toBuffer().catch(malformed);
+  // The parser would go on to the file's end, which a body of no stated length need not have.
+  part?.file.once('limit', () => {
+    part.file.destroy();
+    request.raw.unpipe().resume();
+  });
+  const bytes = await part?.toBuffer().catch(() => (part.file.truncated ? null : malformed()));
+  if (part?.file.truncated) throw tooLarge();
   if (!bytes || part?.fieldname !== FIELD) throw invalid({ [FIELD]: { key: 'required' } });
-  if (part.file.truncated) throw tooLarge();
   return bytes;
 }
 

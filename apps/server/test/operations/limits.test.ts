@@ -70,17 +70,14 @@ describe.skipIf(NO_PRLIMIT)('under a cap on memory', () => {
     await expectTooLarge(body, `content-length: ${1024 * MEGABYTE}`);
   });
 
-  test.each(BODIES.slice(0, 1))(
-    '$kind with no stated length is refused before its end',
-    async (body) => {
-      const chunk = body.start + 'x'.repeat(body.limit + 1000);
-      await expectTooLarge(
-        body,
-        'transfer-encoding: chunked',
-        `${chunk.length.toString(16)}\r\n${chunk}\r\n`,
-      );
-    },
-  );
+  test.each(BODIES)('$kind with no stated length is refused before its end', async (body) => {
+    const chunk = body.start + 'x'.repeat(body.limit + 1000);
+    await expectTooLarge(
+      body,
+      'transfer-encoding: chunked',
+      `${chunk.length.toString(16)}\r\n${chunk}\r\n`,
+    );
+  });
 
   test('an address past the limit, and bytes that are not HTTP, get a refusal', async () => {
     expect(await call(`${url}/geocode?q=${'x'.repeat(20_000)}`, owner.token)).toMatchObject(

@@ -5,3 +5,9 @@ export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** Opens a tab from anywhere. `dismissTo` alone does nothing when another tab is showing. */
+export function openTab(tab: Href): void {
+  if (router.canDismiss()) router.dismissTo(tab);
+  else router.navigate(tab);
+}

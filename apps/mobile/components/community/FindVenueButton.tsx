@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
+import { openTab } from '@/lib/go-back';
 
 export function FindVenueButton(): ReactNode {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function FindVenueButton(): ReactNode {
       variant="tonal"
       icon="compass"
       label={t('community.findVenue')}
-      onPress={() => router.dismissTo('/discover')}
+      onPress={() => openTab('/discover')}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { InboxMessage } from '@breakfast/contract';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { inboxRead } from '@/lib/api/broadcasts';
+import { openTab } from '@/lib/go-back';
 import { usePushEvents } from '@/lib/push-channel';
 import { refreshReads } from '@/lib/read';
 import { useSettings } from '@/stores/settings';
@@ -19,7 +20,7 @@ export function inOwnLanguage(message: InboxMessage): InboxMessage {
 
 export function openMessage({ venueId, notice }: InboxMessage): void {
   // A venue whose owner has left is hidden, but the wallet still shows its points.
-  if (notice) router.dismissTo('/wallet');
+  if (notice) openTab('/wallet');
   else router.push(`/venue/${venueId}`);
 }
 

@@ -111,6 +111,26 @@ describe('tokens', () => {
     expect((await service.client(body.token).get('/me')).status).toBe(200);
   });
 
+  test('the push token goes when a sign-in ends, and nobody else loses theirs', async () => {
+    const [leaver, changer, bystander] = [await signUp(), await signUp(), await signUp()];
+    const accounts = [leaver, changer, bystander];
+    for (const account of accounts) await account.put('/me', { pushToken: 'a phone' });
+    await anyone.post('/auth/session', { email: changer.email, password });
+
+    await leaver.delete('/auth/session');
+    await changer.put('/me/password', { oldPassword: password, password: 'a newer password' });
+    const rows = await Promise.all(
+      accounts.map(({ user }) =>
+        service.operator(`select push_token from users where id = '${user.id}'`),
+      ),
+    );
+    expect(rows.flat()).toEqual([
+      { push_token: null },
+      { push_token: null },
+      { push_token: 'a phone' },
+    ]);
+  });
+
   test('a token ends after 90 days unused, and use keeps it alive', async () => {
     const [used, idle] = [await service.person(), await service.person()];
     setClock(Date.now() + 89 * DAY_MS);

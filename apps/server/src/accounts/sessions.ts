@@ -1,7 +1,9 @@
 import { LIMITS, MINUTE_MS } from '@breakfast/contract';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Handle } from '../db/handle';
 import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { digest, newToken } from '../random';
 
 export interface Caller {
@@ -58,21 +60,28 @@ export async function startSession(tx: Handle, userId: string): Promise<string> 
   return token;
 }
 
-export async function endSession(tx: Handle, { tokenHash }: Caller): Promise<void> {
-  await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+/** Ends sign-ins. The push token may name a phone that is now signed out, so it goes with them. */
+async function endWhere(
+  tx: Handle,
+  isEnding: (session: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>,
+): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set({ push_token: null })
+    .where('id', 'in', tx.selectFrom('sessions').select('user_id').where(isEnding))
+    .execute();
+  await tx.deleteFrom('sessions').where(isEnding).execute();
 }
 
-export async function endSessions(tx: Handle, userId: string, exceptTokenHash = ''): Promise<void> {
-  await tx
-    .deleteFrom('sessions')
-    .where('user_id', '=', userId)
-    .where('token_hash', '<>', exceptTokenHash)
-    .execute();
+export function endSession(tx: Handle, { tokenHash }: Caller): Promise<void> {
+  return endWhere(tx, (eb) => eb('token_hash', '=', tokenHash));
 }
 
-export async function forgetIdleSessions(tx: Handle): Promise<void> {
-  await tx
-    .deleteFrom('sessions')
-    .where('last_used_at', '<=', Date.now() - LIMITS.tokenIdleMs)
-    .execute();
+export function endSessions(tx: Handle, userId: string, exceptTokenHash = ''): Promise<void> {
+  return endWhere(tx, (eb) => eb('user_id', '=', userId).and('token_hash', '<>', exceptTokenHash));
+}
+
+export function forgetIdleSessions(tx: Handle): Promise<void> {
+  const idleSince = Date.now() - LIMITS.tokenIdleMs;
+  return endWhere(tx, (eb) => eb('last_used_at', '<=', idleSince));
 }

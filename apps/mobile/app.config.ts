@@ -1,11 +1,34 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 // Expo reads this file alone, without lib/theme.ts. These are its oat 98 and roast 40.
 const PAGE_COLOR = '#FFF8F4';
 const BRAND_COLOR = '#8C4E30';
 
 const APP_ID = 'app.breakfastbarfinder';
-const CAMERA_REASON = 'The camera reads customer and reward codes, and takes photos of your venue.';
+const ANDROID_9 = '28';
+
+/** What iOS shows when it asks for a permission. */
+const REASONS = {
+  en: {
+    NSCameraUsageDescription:
+      'The camera reads customer and reward codes, and takes photos of your venue.',
+    NSPhotoLibraryUsageDescription: 'Choose photos of your venue and its products.',
+    NSLocationWhenInUseUsageDescription: 'Your position finds the breakfast nearest to you.',
+  },
+  it: {
+    NSCameraUsageDescription:
+      'La fotocamera legge i codici di clienti e premi, e scatta le foto del tuo locale.',
+    NSPhotoLibraryUsageDescription: 'Scegli le foto del tuo locale e dei suoi prodotti.',
+    NSLocationWhenInUseUsageDescription:
+      'La tua posizione serve a trovare la colazione più vicina.',
+  },
+};
+
+const givenApiUrl = process.env.API_URL?.trim() || undefined;
+if (givenApiUrl && !/^https?:\/\/[^\s/]/.test(givenApiUrl)) {
+  throw new Error(`API_URL must start with http:// or https://, but it is "${givenApiUrl}".`);
+}
 
 const config: ExpoConfig = {
   name: 'Breakfast Bar Finder',
@@ -14,17 +37,23 @@ const config: ExpoConfig = {
   version: '1.0.0',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  locales: { en: { ios: REASONS.en }, it: { ios: REASONS.it } },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
     // A backup would carry the session token to another phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The template and the libraries declare these, and nothing here uses them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL ?? 'http://localhost:3000' },
+  extra: { apiUrl: givenApiUrl ?? 'http://localhost:3000' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     [
@@ -34,20 +63,24 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     [
       'expo-camera',
-      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+      {
+        cameraPermission: REASONS.en.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose photos of your venue and its products.',
-        cameraPermission: CAMERA_REASON,
+        photosPermission: REASONS.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: REASONS.en.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your position finds the breakfast nearest to you.',
+        locationWhenInUsePermission: REASONS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
       },
@@ -56,4 +89,18 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidManifest(config, (project) => {
+  const { manifest } = project.modResults;
+  // The picker needs this to take a photo, but only up to Android 9.
+  const storage = manifest['uses-permission']?.find(
+    ({ $ }) => $['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE',
+  );
+  if (storage) Object.assign(storage.$, { 'android:maxSdkVersion': ANDROID_9 });
+
+  // A release build blocks plain HTTP, unless it is built for such an address.
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
+  application.$['android:usesCleartextTraffic'] = givenApiUrl?.startsWith('http:')
+    ? 'true'
+    : 'false';
+  return project;
+});

@@ -154,3 +154,8 @@ test('a map that cannot start says so, and can be tried again', async () => {
   await press('Try again');
   expect(await showMap()).toBeOnTheScreen();
 });
+
+test('asks for panning outright, without which Android gives drags to the page around it', async () => {
+  render(map({}));
+  expect((await showMap()).props.dragPan).toBe(true);
+});

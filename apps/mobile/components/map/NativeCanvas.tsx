@@ -69,6 +69,8 @@ export function NativeCanvas({
       mapStyle={mapStyle}
       // A surface view ignores rounded corners and shows through screen transitions.
       androidView="texture"
+      // Unless this is set, a scrolling page on Android takes every drag up or down from the map.
+      dragPan
       attribution={false}
       logo={false}
       compass={false}

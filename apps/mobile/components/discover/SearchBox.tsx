@@ -32,7 +32,7 @@ export function SearchBox({ box, filterCount, onOpenFilters }: SearchBoxProps): 
         enterKeyHint="search"
         autoCorrect={false}
         autoComplete="off"
-        className="min-h-12 min-w-0 flex-1 rounded-md py-2 pl-11 pr-1 font-regular text-lg text-oat-10 web:outline-roast-40"
+        className="min-h-12 min-w-0 flex-1 rounded-md py-2 pl-11 pr-1 font-regular text-[1rem] text-oat-10 web:text-lg web:outline-roast-40"
       />
       {box.text !== '' && (
         <IconButton

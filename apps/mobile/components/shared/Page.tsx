@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SHADOWS } from '@/lib/theme';
 import { useBottomClearance } from './clearance';
+import { AboveKeyboard } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useDocumentTitle } from './use-document-title';
@@ -30,7 +31,7 @@ export function Page({
   useDocumentTitle(headerProps.title);
   return (
     <View role="main" className="flex-1 bg-oat-98">
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         {header === undefined ? <PageHeader {...headerProps} /> : header}
         <OfflineBanner />
         {scroll ? (
@@ -55,7 +56,7 @@ export function Page({
             {footer}
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

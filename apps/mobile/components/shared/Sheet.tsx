@@ -1,8 +1,16 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  KeyboardAvoidingView,
+  Keyboard,
   Modal,
   PanResponder,
   Platform,
@@ -14,6 +22,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/lib/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { AboveKeyboard, useIsKeyboardUp } from './keyboard';
+import { useAnnouncement } from './use-announcement';
 
 const RISE = 80;
 const DRAG_TO_CLOSE = 80;
@@ -32,6 +42,7 @@ interface SheetProps {
 function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const homeBar = useIsKeyboardUp() ? 0 : insets.bottom;
   const [drop] = useState(() => new Animated.Value(RISE));
   const settle = useMemo(
     () =>
@@ -67,7 +78,7 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
       <View
         onAccessibilityEscape={onClose}
         className="shrink rounded-t-xl bg-white"
-        style={{ paddingBottom: insets.bottom + 16 }}
+        style={{ paddingBottom: homeBar + 16 }}
       >
         <View {...drag.panHandlers} className="px-4 pt-2">
           <View className="h-1 w-10 self-center rounded-full bg-oat-80" />
@@ -87,18 +98,14 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   );
 }
 
-/** A bottom sheet. The Modal under it holds the focus, and returns it on closing. */
-export function Sheet({ visible = true, ...panel }: SheetProps): ReactNode {
-  if (!visible) return null;
+function Layer({ isCovered, ...panel }: SheetProps & { isCovered?: boolean }): ReactNode {
+  // A keyboard that is already up sends no event, so the panel would open behind it.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panel.title}
-      onRequestClose={panel.onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <View aria-hidden={isCovered} className="absolute inset-0">
+      <AboveKeyboard>
         <View className="flex-1 items-center justify-end">
           <Panel {...panel} />
           <Pressable
@@ -108,7 +115,51 @@ export function Sheet({ visible = true, ...panel }: SheetProps): ReactNode {
             className="absolute inset-0 bg-oat-10/50"
           />
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+type ShowOnTop = (panel: SheetProps | null) => void;
+
+/** Two Modals that close together freeze iOS, so there a sheet's question shares the sheet's own. */
+const OpenModal = createContext<ShowOnTop | null>(null);
+
+function InOwnModal({ panel }: { panel: SheetProps }): ReactNode {
+  const [top, showOnTop] = useState<SheetProps | null>(null);
+  useAnnouncement(top?.title);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={panel.title}
+      onRequestClose={(top ?? panel).onClose}
+    >
+      <OpenModal value={Platform.OS === 'ios' ? showOnTop : null}>
+        <Layer {...panel} isCovered={top ? true : undefined} />
+      </OpenModal>
+      {top && <Layer {...top} />}
     </Modal>
+  );
+}
+
+function InOpenModal({ panel, showOnTop }: { panel: SheetProps; showOnTop: ShowOnTop }): null {
+  useLayoutEffect(() => {
+    showOnTop(panel);
+    return () => showOnTop(null);
+  }, [panel, showOnTop]);
+  return null;
+}
+
+/** A bottom sheet. The Modal under it holds the focus, and returns it on closing. */
+export function Sheet({ visible = true, ...panel }: SheetProps): ReactNode {
+  const showOnTop = use(OpenModal);
+  if (!visible) return null;
+  return showOnTop ? (
+    <InOpenModal panel={panel} showOnTop={showOnTop} />
+  ) : (
+    <InOwnModal panel={panel} />
   );
 }

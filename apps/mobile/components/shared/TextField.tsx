@@ -50,7 +50,10 @@ export function TextField({
           secureTextEntry={password && !isRevealed}
           {...(password && { autoCapitalize: 'none', autoCorrect: false })}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-lg text-oat-10 ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28' : 'min-h-12'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
+          // The field grows with its text. iOS then scrolls the page to keep the cursor in view.
+          scrollEnabled={!input.multiline}
+          // A line height pushes a single line off centre on iOS.
+          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-oat-10 ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
           {...input}
         />
         <View className="absolute right-0.5">

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { forgetAccount, startSession } from '@/stores/session';
@@ -50,6 +50,7 @@ export async function fillIn(label: string | RegExp, text: string) {
 
 export function setAirplaneMode(isOn: boolean) {
   const [listener] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: !isOn });
   act(() => listener({ isConnected: !isOn }));
 }
 
@@ -60,6 +61,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
   onlineManager.setOnline(true);
   await forgetAccount();
   useSettings.setState(useSettings.getInitialState());

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { check, CODE_ALPHABET, CODE_LENGTHS, codeKind, countCharacters, foldText } from '../src';
 import { LENGTHS, normalizeCode, problemText, queryPoint, spaceCode, trimmedText } from '../src';
+import { productInputSchema, profileChangeSchema, rewardInputSchema } from '../src';
 import { readPhone } from '../src/phone';
 
 function problemWith(schema: z.ZodType, value: unknown) {
@@ -43,6 +44,7 @@ describe('text', () => {
     [LENGTHS.broadcastTitle, 'a'.repeat(61), 'Use at most 60 characters'],
     [LENGTHS.broadcastTitle, `a${'\u0300'.repeat(5000)}`, 'Use at most 60 characters'],
     [LENGTHS.broadcastTitle, ' \n ', 'Fill this in'],
+    [LENGTHS.name, '\u200b \u3164\u2060', 'Fill this in'],
     [LENGTHS.review, '🥐'.repeat(5), 'Use at least 10 characters'],
     [LENGTHS.review, ' '.repeat(10), 'Use at least 10 characters'],
     [LENGTHS.name, 'a\0b', 'This contains characters that cannot be stored'],
@@ -88,6 +90,14 @@ test.each([
   [queryPoint, '45.4, 9.2', null],
 ])('a problem is put in words (%#)', (schema, value, problem) => {
   expect(problemWith(schema, value)).toBe(problem);
+});
+
+test('null in an optional field reads as leaving it out', () => {
+  const product = productInputSchema.parse({ name: 'Cake', description: null });
+  expect(product).toEqual({ name: 'Cake', description: '' });
+  expect(rewardInputSchema.parse({ title: 'Tea', cost: 5, active: null }).active).toBe(true);
+  const change = { preferredCategories: null, preferredFeatures: null };
+  expect(profileChangeSchema.parse(change)).toEqual({});
 });
 
 describe('a phone number', () => {

@@ -4,6 +4,7 @@ import {
   categoriesSchema,
   countedText,
   featuresSchema,
+  orElse,
   storableText,
   timestampSchema,
   trimmedText,
@@ -51,8 +52,8 @@ export type SessionWithRecovery = z.output<typeof sessionWithRecoverySchema>;
 export const profileChangeSchema = z.object({
   /** Null, as in a fetched account without a name, changes nothing. */
   displayName: displayNameSchema.nullish(),
-  preferredCategories: categoriesSchema.optional(),
-  preferredFeatures: featuresSchema.optional(),
+  preferredCategories: orElse(categoriesSchema, undefined).optional(),
+  preferredFeatures: orElse(featuresSchema, undefined).optional(),
   pushToken: storableText.max(500).nullish(),
 });
 export type ProfileChange = z.output<typeof profileChangeSchema>;

@@ -28,8 +28,23 @@ export function countedText({ min, max }: Range, base = storableText): z.ZodStri
     .meta({ description: `${min} to ${max} characters` });
 }
 
+// Besides controls and formatting marks: variation selectors, and the Hangul and Braille blanks.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\ufe00-\ufe0f\u115f\u1160\u2800\u3164\uffa0]/u;
+
+/** Text of which nothing shows, such as zero-width spaces, is blank. */
 export function trimmedText(length: Range): z.ZodString {
-  return countedText(length, storableText.trim());
+  return countedText(
+    length,
+    storableText.overwrite((text) => (VISIBLE.test(text) ? text.trim() : '')),
+  );
+}
+
+/** Absent and null read alike, since many clients send null for what they do not have. */
+export function orElse<Schema extends z.ZodType, const Fallback>(
+  schema: Schema,
+  fallback: Fallback,
+): z.ZodType<NonNullable<z.output<Schema>> | Fallback, z.input<Schema> | null | undefined> {
+  return schema.nullish().transform((value) => value ?? fallback);
 }
 
 /** Absent, null and blank all read as null. */

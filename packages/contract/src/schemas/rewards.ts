@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { LENGTHS, LIMITS } from '../limits';
-import { idSchema, timestampSchema, trimmedText, wholeNumber } from './fields';
+import { idSchema, orElse, timestampSchema, trimmedText, wholeNumber } from './fields';
 
 export const rewardInputSchema = z.object({
   title: trimmedText(LENGTHS.name),
   cost: wholeNumber(LIMITS.rewardCost),
-  active: z.boolean().default(true),
+  active: orElse(z.boolean(), true),
 });
 export type RewardInput = z.output<typeof rewardInputSchema>;
 

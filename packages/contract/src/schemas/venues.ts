@@ -8,6 +8,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   optionalText,
+  orElse,
   trimmedText,
 } from './fields';
 import { hoursSchema, intervalSchema } from './hours';
@@ -23,7 +24,7 @@ export const venueFieldsSchema = z.object({
   lon: longitudeSchema,
   /** Only its presence is checked here: `readPhone` needs the pin's country. */
   phone: optionalText({ min: 0, max: 40 }),
-  description: trimmedText(LENGTHS.description).default(''),
+  description: orElse(trimmedText(LENGTHS.description), ''),
   categories: categoriesSchema.min(1),
   dedicated: categoriesSchema.nullish().transform((categories) => categories ?? []),
   features: featuresSchema,
@@ -73,7 +74,7 @@ export const productParamsSchema = z.object({ id: idSchema, productId: idSchema 
 
 export const productInputSchema = z.object({
   name: trimmedText(LENGTHS.name),
-  description: trimmedText(LENGTHS.description).default(''),
+  description: orElse(trimmedText(LENGTHS.description), ''),
 });
 export type ProductInput = z.output<typeof productInputSchema>;
 

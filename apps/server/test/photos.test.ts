@@ -94,6 +94,12 @@ describe('a stored photo', () => {
     expect(sizes.map((size) => size.height)).toEqual(heights);
   });
 
+  test('may come from a camera that leaves stray bytes in its files', async () => {
+    const scan = JPEG.indexOf('ffda', 0, 'hex');
+    const bytes = Buffer.concat([JPEG.subarray(0, scan), Buffer.alloc(3), JPEG.subarray(scan)]);
+    expect(await served(bytes)).toEqual(await served(JPEG));
+  });
+
   test('needs no token, may be cached for ever, and is gone once deleted', async () => {
     const owner = await merchant();
     const { body } = await upload(owner);

@@ -28,7 +28,8 @@ export async function developPhoto(bytes: Buffer): Promise<PhotoFiles> {
   if (!SIGNATURES.some((signature) => signature.equals(bytes.subarray(0, signature.length)))) {
     throw new Refusal('unsupported_type', { message: 'A photo must be a JPEG or a PNG.' });
   }
-  const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true });
+  // Some cameras leave stray bytes between a JPEG's parts, which is a warning and harms no pixel.
+  const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
   const { width, height } = await photo.metadata().catch(damaged);
   if (width * height > LIMITS.photoPixels) {
     throw new Refusal('too_large', {

@@ -44,7 +44,7 @@ export async function buildRegion({
   const tiles = packArchive(cutTiles(objects, info.bounds), info);
 
   onProgress?.('Indexing streets and house numbers');
-  const addresses = serialize(await buildAddressIndex(objects));
+  const addresses = serialize(await buildAddressIndex(objects, info));
 
   onProgress?.('Joining the walking network');
   const walking = serialize(buildWalkingGraph(objects));

@@ -1,7 +1,8 @@
 import { distanceKm, foldText, type LatLon, type Place } from '@breakfast/contract';
 import type { Addresses } from './addresses/addresses';
+import { withoutUnit } from './addresses/readings';
 import { isNumber } from './addresses/words';
-import type { Cities } from './cities/cities';
+import type { Cities, RankedCity } from './cities/cities';
 import { byCost, MAX_RESULTS, type RankedPlace } from './ranked-place';
 
 /** A street this close to a city's centre may be in that city. */
@@ -16,10 +17,16 @@ export interface PlaceSources {
   cities: () => Promise<Cities>;
 }
 
+interface TownTail {
+  name: string;
+  /** From the street before it, by a comma or a number. */
+  isSetApart: boolean;
+}
+
 /** What may be the town at the end of an address, the longest first. */
-function townTails(text: string): string[] {
+function townTails(text: string): TownTail[] {
   if (!/[\d,]/.test(text)) return [];
-  const tails: string[] = [];
+  const tails: TownTail[] = [];
   const words = text
     .split(',')
     .flatMap((part) => [',', ...foldText(part).split(' ')])
@@ -31,9 +38,17 @@ function townTails(text: string): string[] {
     const before = words.slice(0, index);
     // "12 Via Roma" is not in Rome, but "10 Downing Street London" is in London.
     const followsStreet = before.some(isNumber) && before.filter(isName).length >= 2;
-    if (followsStreet || !isName(before.at(-1) ?? '')) tails.push(tail.join(' '));
+    const followsBreak = !isName(before.at(-1) ?? '');
+    if (!followsStreet && !followsBreak) return;
+    tails.push({ name: tail.join(' '), isSetApart: followsBreak && before.some(isName) });
   });
   return tails;
+}
+
+/** The last word of "12 rue Victor Hugo" is a town too, so one that is not set apart must be well known. */
+function findTowns(cities: Cities, { name, isSetApart }: TownTail, near?: LatLon): RankedPlace[] {
+  if (isSetApart) return cities.search(name, { near, match: 'whole' });
+  return cities.search(name, { near, match: 'exact' }).filter(({ isWellKnown }) => isWellKnown);
 }
 
 async function rankPlaces(
@@ -48,13 +63,18 @@ async function rankPlaces(
   const cities = await loadCities();
   const ranked = [...local, ...cities.search(text, { near })].sort(byCost);
   if ((ranked[0]?.cost ?? Infinity) > DOUBTFUL_COST && best?.place.precision !== 'address') {
-    const searches = townTails(text).map((tail) => cities.search(tail, { near, match: 'whole' }));
+    const searches = townTails(withoutUnit(text)).map((tail) => findTowns(cities, tail, near));
     return [...(searches.find((towns) => towns.length > 0) ?? []), ...ranked];
   }
   if (!best || ranked[0] !== best || best.strays.length === 0) return ranked;
 
   // Every town has a Via Roma. The one in the region is not the answer for another town's.
-  const towns = cities.search(best.strays.join(' '), { near: best.place, match: 'exact' });
+  // One word such as "bajo" or "rear" is some village's name abroad too, and does not mean it.
+  const isMeant = ({ place, isWellKnown }: RankedCity): boolean =>
+    best.strays.length > 1 || place.country === best.place.country || isWellKnown;
+  const towns = cities
+    .search(best.strays.join(' '), { near: best.place, match: 'exact' })
+    .filter(isMeant);
   const isThere = ({ place }: RankedPlace): boolean =>
     distanceKm(place, best.place) < CITY_REACH_KM;
   return towns.some(isThere) ? ranked : [...towns.slice(0, 3), ...ranked];

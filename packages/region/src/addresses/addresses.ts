@@ -10,7 +10,7 @@ import { runsOf } from './align';
 import { numberOf, type AddressIndex, type Site } from './build-index';
 import { findCandidates, type Vocabulary } from './candidates';
 import { matchSite, townWordsOf, type SiteMatch } from './match-site';
-import { readingsOf } from './readings';
+import { readingsOf, withoutUnit } from './readings';
 import { wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
@@ -48,7 +48,13 @@ export class Addresses {
     this.vocabulary = { sites: index.sites, terms: new WordIndex(index.terms), localWords };
   }
 
+  /** What looks like a flat may be the street, as in "Via del Piano 5", so both are tried. */
   search(text: string, near = this.centre): RankedAddress[] {
+    const searches = [...new Set([text, withoutUnit(text)])].map((form) => this.find(form, near));
+    return leastBy(searches, ([best]) => best?.cost ?? Infinity) ?? [];
+  }
+
+  private find(text: string, near: LatLon): RankedAddress[] {
     const words = wordsOf(text.replace(LETTERED_POSTCODE, ' ')).slice(0, MAX_WORDS);
     const { countryWords } = this;
     const query = { words, runs: runsOf(words), readings: readingsOf(words), countryWords };

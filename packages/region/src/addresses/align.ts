@@ -42,11 +42,18 @@ interface Match {
   cost: number;
   /** It names the street, and by more than an initial. */
   isAnchor: boolean;
+  /** A letter or two at the end, which name the street only while the rest fits it too. */
+  isBrief: boolean;
+  /** It is a number, or a word too long to be an article, just as the name has it. */
+  isFirm: boolean;
 }
 
 interface Chain extends Alignment {
   nameEnd: number;
   isAnchored: boolean;
+  isFirm: boolean;
+  /** It has left out only generic words. */
+  isComplete: boolean;
   /** It has left out none of the name's words. */
   isUnbroken: boolean;
 }
@@ -77,13 +84,15 @@ export function findMatches(typed: string[][], { words, isGeneric }: Name): Matc
     const isJoined = typedCount + nameCount > 2;
     const [typedEnd, nameEnd] = [typedStart + typedCount, nameStart + nameCount];
     let cost = wordCost(text, run) + (isJoined ? COSTS.joined : 0);
-    let isAnchor = text === run || text.length > 2 || (typedEnd === typed.length && !isJoined);
+    const isBrief = text !== run && text.length <= 2;
+    let isAnchor = !isBrief || (typedEnd === typed.length && !isJoined);
     if (cost === Infinity) {
       if (isJoined || !spellsOut(text, run)) return;
       [cost, isAnchor] = [COSTS.spelledOut, false];
     }
     isAnchor &&= !/^\d+$/.test(run) && isGeneric.slice(nameStart, nameEnd).includes(false);
-    matches.push({ typedStart, typedEnd, nameStart, nameEnd, cost, isAnchor });
+    const isFirm = text === run && (text.length > 3 || isNumber(text));
+    matches.push({ typedStart, typedEnd, nameStart, nameEnd, cost, isAnchor, isBrief, isFirm });
   };
   for (let typedStart = 0; typedStart < typed.length; typedStart++) {
     for (let nameStart = 0; nameStart < words.length; nameStart++) {
@@ -127,6 +136,8 @@ export function align(
       hasStray: chain.hasStray || hasStray,
       isDoubtful: chain.isDoubtful || (replaces && (skipsName || isEdge)),
       isAnchored: chain.isAnchored,
+      isFirm: chain.isFirm,
+      isComplete: chain.isComplete && !skipsName,
       isUnbroken: chain.isUnbroken && skipped === 0,
       end: chain.end,
       nameEnd: chain.nameEnd,
@@ -139,6 +150,8 @@ export function align(
     hasStray: false,
     isDoubtful: false,
     isAnchored: false,
+    isFirm: false,
+    isComplete: true,
     isUnbroken: true,
     end: start,
     nameEnd: 0,
@@ -156,11 +169,14 @@ export function align(
     if (!chain) continue;
     chain.cost += match.cost;
     chain.looseness += match.cost;
-    chain.isAnchored ||= match.isAnchor;
+    chain.isAnchored ||= match.isAnchor && !(match.isBrief && chain.hasStray);
+    chain.isFirm ||= match.isFirm;
     [chain.end, chain.nameEnd] = [match.typedEnd, match.nameEnd];
     chains.push(chain);
     const whole = bridge(chain, end, words.length, true);
-    const isNamed = whole.isAnchored || (whole.isUnbroken && !whole.hasStray && match.cost === 0);
+    // In "N Main St", the one word that is written out is the one that many streets share.
+    const isSpelled = (whole.isUnbroken && match.cost === 0) || (whole.isComplete && whole.isFirm);
+    const isNamed = whole.isAnchored || (isSpelled && !whole.hasStray);
     if (isNamed && whole.cost < (best?.cost ?? Infinity)) best = whole;
   }
   return best;

@@ -1,10 +1,12 @@
 import { foldText, type LatLon } from '@breakfast/contract';
 import { append, item, mostCommon } from '../arrays';
+import { countryAt, languageOf } from '../country';
 import { anchorOf, roundDegrees, type MapObject, type OsmTags, type Position } from '../map-object';
 import { packSegments, Segments, type PackedSegments } from '../segments';
 import { WordPacker, type PackedWords } from '../word-index';
 import { clusters, mostCentral } from './cluster';
 import { collectSightings, type Sighting } from './collect';
+import { withVariants } from './variants';
 import { partsOf, searchTermsOf, spellingsOf, wordsOf } from './words';
 
 /** A street or a landmark. */
@@ -117,7 +119,11 @@ function countWords(sites: Site[]): Map<string, number> {
   return new Map([...counts].filter(([, count]) => count > 1));
 }
 
-export async function buildAddressIndex(objects: MapObject[]): Promise<AddressIndex> {
+export async function buildAddressIndex(
+  objects: MapObject[],
+  centre: LatLon,
+): Promise<AddressIndex> {
+  const language = languageOf(countryAt(centre) ?? 'US');
   const { ways, doors, landmarks } = collectSightings(objects);
   const townAt = createTownFinder(objects);
   const sites: Site[] = [];
@@ -133,7 +139,10 @@ export async function buildAddressIndex(objects: MapObject[]): Promise<AddressIn
     const mainTown = mostCommon(valuesIn('addr:city')) ?? townAt(point) ?? '';
     const towns = [...new Set([mainTown, ...valuesIn('addr:city')])];
     const names = new Set([...partsOf(name), ...sightings.flatMap(namesOf)]);
-    const spellings = [...new Set([...names].flatMap(spellingsOf))].slice(0, MAX_SPELLINGS);
+    const spellings = withVariants([...names].flatMap(spellingsOf), language).slice(
+      0,
+      MAX_SPELLINGS,
+    );
 
     const id = sites.length;
     const firstDoor = kept.length;

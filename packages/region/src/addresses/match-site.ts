@@ -1,6 +1,7 @@
 import { item, leastBy } from '../arrays';
 import { align, findMatches, STRAY_COST, type Alignment, type Name } from './align';
-import { numberOf, type AddressIndex, type Site } from './build-index';
+import type { AddressIndex, Site } from './build-index';
+import { findDoors } from './door-numbers';
 import { isNumberSuffix, type Reading } from './readings';
 import { wordCost } from './word-match';
 import { isNumber, spellingsOf, wordsOf } from './words';
@@ -32,7 +33,7 @@ const COSTS = {
   noDoor: 0.12,
   splitName: 0.3,
   swallowed: 0.3,
-  partOfRange: 0.03,
+  otherForm: 0.03,
   noNumber: { street: 0.2, place: 0.3 },
 };
 const LOOSE = 0.3;
@@ -65,8 +66,14 @@ export function townWordsOf(town: string): string[] {
 }
 
 /** What each typed word costs when it is not read as part of the street's name or number. */
-function spareCostsOf({ words, countryWords }: AddressQuery, known: string[]): number[] {
+function spareCostsOf(
+  { words, countryWords }: AddressQuery,
+  known: string[],
+  townAt: number,
+): number[] {
   return words.map((word, index) => {
+    const isCode = isNumber(word) || word.length < 3;
+    if (isCode && townAt !== -1 && index > townAt) return COSTS.extra;
     if (NUMBER_MARK.test(word) && isNumber(words[index + 1])) return COSTS.known;
     const followsNumber = isNumber(words[index - 1]);
     if (followsNumber && isNumberSuffix(word)) return STRAY_COST;
@@ -80,17 +87,8 @@ function spareCostsOf({ words, countryWords }: AddressQuery, known: string[]): n
 }
 
 function doorsNumbered(site: Site, number: string[], index: AddressIndex): [number[], number] {
-  const typed = number.join(' ');
-  const [exact, inRange]: [number[], number[]] = [[], []];
-  for (let door = site.firstDoor; door < site.endDoor; door++) {
-    const { key } = numberOf(door, index);
-    if (key === typed) exact.push(door);
-    else if (key.includes(typed) && /^\d+ \d+$/.test(key) && key.split(' ').includes(typed)) {
-      inRange.push(door);
-    }
-  }
-  if (exact.length > 0) return [exact, 0];
-  if (inRange.length > 0) return [inRange, COSTS.partOfRange];
+  const { doors, isExact } = findDoors(site, number.join(' '), index);
+  if (doors.length > 0) return [doors, isExact ? 0 : COSTS.otherForm];
   // An unknown number gains nothing by swallowing the postcode or the words around it.
   const swallowed = number.slice(1).filter((word) => !isNumberSuffix(word)).length;
   return [[], COSTS.noDoor + swallowed * COSTS.swallowed];
@@ -106,8 +104,14 @@ export function matchSite(
   const townWords = site.towns.flatMap(townWordsOf);
   const names = site.spellings.map((spelling) => nameOf(spelling, townWords, index));
   const local = [...townWords, ...site.postcodes.flatMap(wordsOf)];
-  const spareCosts = spareCostsOf(query, [...local, ...names.flatMap((name) => name.words)]);
   const namesTown = words.some((word) => townWords.includes(word));
+  const nameWords = names.flatMap((name) => name.words);
+  // What follows the town at an address's end is its district, state or postcode.
+  const townAt = words.findIndex(
+    (word, at) =>
+      townWords.includes(word) && !nameWords.includes(word) && words.slice(0, at).some(isNumber),
+  );
+  const spareCosts = spareCostsOf(query, [...local, ...nameWords], townAt);
   const isStray = (at: number): boolean => item(spareCosts, at) >= STRAY_COST;
 
   const complete = (
@@ -123,11 +127,17 @@ export function matchSite(
     let cost = alignment.cost + doorCost;
     if (number.length > 0 && site.precision === 'place') cost += COSTS.noNumber.place;
     // A loose match is too little to go on when other words are left over beside it.
-    if (doors.length === 0 && alignment.hasStray && alignment.looseness >= LOOSE) return [];
+    const isBorneOut = doors.length > 0 && (namesTown || alignment.cost < 2 * STRAY_COST);
+    if (!isBorneOut && alignment.hasStray && alignment.looseness >= LOOSE) return [];
+    // The "c" of "Hackenstraße 7c" and the "St" of "12 Elm St" do not begin a street's name.
+    const isBrief = words.slice(...street).join('').length <= 2;
+    if (isBrief && street[0] > 1) return [];
     const strays: string[] = [];
     for (const [at, word] of words.entries()) {
       if (at >= span[0] && at < span[1]) continue;
-      const isCode = at >= span[1] && (isNumber(word) || word.length === 2);
+      // A single letter right after the number is part of it. Further on it is a flat's.
+      const isFlat = word.length === 1 && at > span[1] && number.length > 0;
+      const isCode = isFlat || (at >= span[1] && (isNumber(word) || word.length === 2));
       if (isStray(at) && at >= alignment.end && !isCode && !namesTown) strays.push(word);
       if (at >= street[0] && at < street[1]) continue;
       // In "Via Ignota 5 Roma", what follows the number is no street.

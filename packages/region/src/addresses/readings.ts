@@ -15,6 +15,19 @@ export function isNumberSuffix(word: string): boolean {
   return (word.length === 1 && !isNumber(word)) || LONG_SUFFIX.test(word);
 }
 
+const UNIT_NAMES =
+  'apartment|apt|appt|apto|flat|suite|ste|unit|floor|room|int|interno|scala|piano|[eé]tage|b[aâ]t|local|piso|planta|puerta|depto|top|stock';
+const UNIT = new RegExp(
+  `(?<![\\p{L}\\p{N}])(?:(?:${UNIT_NAMES})[.\\s#]*\\d+[a-z]?|\\d+(?:st|nd|rd|th) floor)(?![\\p{L}\\p{N}])`,
+  'giu',
+);
+
+/** Without "Flat 5" or "int. 2", if a number is left that can be the house's. */
+export function withoutUnit(text: string): string {
+  const rest = text.replace(UNIT, ' ');
+  return /\d/.test(rest) ? rest : text;
+}
+
 /** Any number may be the house's or part of the street's name, so each is tried as both. */
 export function readingsOf(words: string[]): Reading[] {
   const readings: Reading[] = [{ street: [0, words.length], number: [0, 0] }];

@@ -15,6 +15,11 @@ export function isNumber(word: string | undefined): boolean {
   return word !== undefined && /^\d/.test(word);
 }
 
+/** Empty from 40 on, which is past every date and pope. */
+export function romanNumeral(number: number): string {
+  return number < 40 ? 'X'.repeat(Math.floor(number / 10)) + ROMAN_UNITS[number % 10] : '';
+}
+
 /** The names in a bilingual one, such as "Rue Haute - Hoogstraat". */
 export function partsOf(name: string): string[] {
   return name.split(/ [-–] |\s*[/;]\s*/).filter((part) => part !== '');

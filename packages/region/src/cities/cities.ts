@@ -17,7 +17,8 @@ const COSTS = {
   unfinished: 0.3,
   typo: 0.32,
   /** Without a comma, "piazza ve" is more likely a street than Piazza in Veneto. */
-  qualified: { afterComma: 0.05, bare: 0.35 },
+  qualified: { afterComma: 0.05, bare: 0.35, unknown: 0.7 },
+  spelledOut: 0.02,
   /** On top of a typo in several words, or "via cla" would be Viacha before Via Claudia. */
   runTogether: 0.3,
 };
@@ -26,12 +27,34 @@ const MIN_TYPO_LENGTH = 4;
 const MAX_NAME_WORDS = 8;
 const MAX_NAMESAKES = 200;
 const KM_PER_DEGREE = 111;
+const WELL_KNOWN_PEOPLE = 30_000;
+const SHORT_WORDS = new Map([
+  ['s', ['san', 'santa', 'santo', 'sant', 'sao']],
+  ['st', ['saint', 'sankt']],
+  ['ste', ['sainte']],
+  ['sta', ['santa']],
+  ['ft', ['fort']],
+  ['mt', ['mount']],
+]);
 
 interface Candidate {
   id: number;
   cost: number;
   /** The name that was typed, when it is one of the city's other names. */
   otherKey?: string;
+}
+
+function withCost(candidates: Candidate[], added: number): Candidate[] {
+  return candidates.map((candidate) => ({ ...candidate, cost: candidate.cost + added }));
+}
+
+function withoutPostcode(words: string[]): string[] {
+  return words.filter((word) => !/^\d{4,6}$/.test(word));
+}
+
+export interface RankedCity extends RankedPlace {
+  /** It is close by, or large. */
+  isWellKnown: boolean;
 }
 
 export interface CitySearch {
@@ -49,14 +72,18 @@ export class Cities {
     this.names = new WordIndex(table.names);
   }
 
-  static async load(cacheFolder: string): Promise<Cities> {
-    return new Cities(await loadCityTable(cacheFolder));
+  static async load(cacheFolder: string, buildApart?: () => Promise<unknown>): Promise<Cities> {
+    return new Cities(await loadCityTable(cacheFolder, buildApart));
   }
 
   /** By any of its names, with or without its province or country after it. */
-  search(text: string, options: CitySearch = {}): RankedPlace[] {
-    const words = foldText(text).split(' ');
-    const candidates = this.named(words, options);
+  search(text: string, options: CitySearch = {}): RankedCity[] {
+    const words = withoutPostcode(foldText(text).split(' '));
+    const candidates = [
+      ...this.named(words, options),
+      ...this.spelledOut(words, options),
+      ...this.beforeComma(text, options),
+    ];
     const qualified = COSTS.qualified[text.includes(',') ? 'afterComma' : 'bare'];
     for (let length = 1; length < Math.min(words.length, MAX_NAME_WORDS); length++) {
       const namesakes = this.named(words.slice(0, length), { match: 'whole', ...options });
@@ -76,7 +103,9 @@ export class Cities {
     const cities = [...best.values()].map(({ city }) => city);
     return [...best.values()].map(({ city, cost, otherKey }) => {
       const namesakes = cities.filter((other) => other !== city && other.name === city.name);
-      return { place: this.placeOf(city, nameAsSought(city, otherKey, text), namesakes), cost };
+      const place = this.placeOf(city, nameAsSought(city, otherKey, text), namesakes);
+      const isNearby = options.near !== undefined && distanceKm(options.near, city) <= NEARBY_KM;
+      return { place, cost, isWellKnown: isNearby || city.population >= WELL_KNOWN_PEOPLE };
     });
   }
 
@@ -93,6 +122,26 @@ export class Cities {
     }
     const city = this.cityOf(nearest);
     return this.placeOf(city, city.name);
+  }
+
+  private spelledOut([first = '', ...rest]: string[], options: CitySearch): Candidate[] {
+    if (rest.length === 0) return [];
+    return (SHORT_WORDS.get(first) ?? []).flatMap((word) =>
+      withCost(this.named([word, ...rest], options), COSTS.spelledOut),
+    );
+  }
+
+  /** The list has provinces in English only, so "Firenze, Toscana" is taken on its first part. */
+  private beforeComma(text: string, { near, match }: CitySearch): Candidate[] {
+    const [head = [], tail] = text.split(',').map((part) => foldText(part).split(' '));
+    if (match || !tail) return [];
+    // "Chelsea, London" is in London.
+    const [around] = this.named(withoutPostcode(tail), { near, match: 'exact' });
+    const cities = this.named(head, { near, match: 'exact' }).filter(
+      ({ id, cost }) =>
+        item(this.table.populations, id) >= WELL_KNOWN_PEOPLE && cost < (around?.cost ?? Infinity),
+    );
+    return withCost(cities, COSTS.qualified.unknown);
   }
 
   private named(words: string[], { near, match }: CitySearch): Candidate[] {

@@ -66,13 +66,20 @@ async function buildTable(): Promise<CityTable> {
   };
 }
 
-/** The table takes seconds to build, so it is kept in the folder. Losing it costs only that time. */
-export async function loadCityTable(cacheFolder: string): Promise<CityTable> {
+/**
+ * The table takes seconds to build, so it is kept in the folder. Losing it costs only that time.
+ * `buildApart` has another process put it there, since a heap that has grown for it stays large.
+ */
+export async function loadCityTable(
+  cacheFolder: string,
+  buildApart?: () => Promise<unknown>,
+): Promise<CityTable> {
   const { size } = await stat(cityListFile());
   const file = join(cacheFolder, `cities-${FORMAT}-${size}.bin`);
   try {
     return deserialize(await readFile(file)) as CityTable;
   } catch {
+    if (buildApart) return buildApart().then(() => loadCityTable(cacheFolder));
     const table = await buildTable();
     const draft = `${file}.${randomUUID()}`;
     await mkdir(cacheFolder, { recursive: true })

@@ -1,0 +1,35 @@
+import { numberOf, type AddressIndex, type Site } from './build-index';
+
+const RANGE = /^(\d+) ?[-–] ?(\d+)$/;
+/** Two numbers further apart are a house and a flat in it. */
+const MAX_RANGE = 12;
+
+/** "012 bis" is "12 b". */
+function plainForm(key: string): string {
+  return key.replace(/^0+(?=\d)/, '').replace(/ (b)is$| (t)er$/, ' $1$2');
+}
+
+function isInRange(typed: string, { key, label }: { key: string; label: string }): boolean {
+  if (/^\d+ \d+$/.test(key) && key.split(' ').includes(typed)) return true;
+  const [first = NaN, last = NaN] = RANGE.exec(label)?.slice(1).map(Number) ?? [];
+  const number = Number(typed);
+  return last - first <= MAX_RANGE && number > first && number < last && (number - first) % 2 === 0;
+}
+
+/** The site's doors with that number, or else those whose number is written otherwise or spans it. */
+export function findDoors(
+  site: Site,
+  typed: string,
+  index: AddressIndex,
+): { doors: number[]; isExact: boolean } {
+  const all = Array.from({ length: site.endDoor - site.firstDoor }, (_, at) => site.firstDoor + at);
+  const exact = all.filter((door) => numberOf(door, index).key === typed);
+  if (exact.length > 0) return { doors: exact, isExact: true };
+  const plain = plainForm(typed);
+  const doors = all.filter((door) => {
+    const number = numberOf(door, index);
+    if (!number.key.includes(' ')) return number.key === plain;
+    return plainForm(number.key) === plain || isInRange(plain, number);
+  });
+  return { doors, isExact: false };
+}

@@ -24,4 +24,6 @@ if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json'
 process.argv.splice(1, 1);
 const { register } = await import('tsx/esm/api');
 register();
+// A process that it forks runs TypeScript too.
+process.execArgv.push('--import', import.meta.resolve('tsx/esm'));
 await import(pathToFileURL(resolve(process.argv[1] ?? '')).href);

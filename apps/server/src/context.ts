@@ -9,4 +9,6 @@ export interface Context {
   database: Database;
   push: PushChannel;
   log: FastifyBaseLogger;
+  /** Builds the index of cities in another process. Without it, this one does. */
+  indexCitiesApart?: () => Promise<unknown>;
 }

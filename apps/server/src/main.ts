@@ -38,6 +38,11 @@ program
   );
 
 program
+  .command('cities')
+  .description("index the world's cities now, which spares the first search the wait")
+  .action(async () => void (await (await import('./places/atlas')).loadCities(settings())));
+
+program
   .command('listings')
   .description("import the region's cafés as unclaimed listings, or bring them up to date")
   .action(async () => (await import('./commands/listings')).importRegionListings(settings()));

@@ -1,3 +1,4 @@
+import { fork } from 'node:child_process';
 import { buildApp } from '../app';
 import { openForServing } from '../db/open';
 import { createLog } from '../log';
@@ -23,12 +24,24 @@ function cannotListen({ host, port }: Settings, error: NodeJS.ErrnoException): E
     : error;
 }
 
+/** Runs this program's `cities` command. Should that fail, the caller finds no index and builds its own. */
+function indexCitiesApart({ dataDir }: Settings): Promise<unknown> {
+  const env = { ...process.env, DATA_DIR: dataDir };
+  const child = fork(process.argv[1] ?? '', ['cities'], { env, stdio: 'ignore' });
+  return new Promise((resolve) => child.once('exit', resolve).once('error', resolve));
+}
+
 /** Serves until SIGINT or SIGTERM, then finishes the requests under way. */
 export function serve(settings: Settings, onListening?: (address: string) => void): Promise<void> {
   return withDatabase(
     settings,
     async (database) => {
-      const app = await buildApp({ settings, database, log: createLog(settings.logLevel) });
+      const app = await buildApp({
+        settings,
+        database,
+        log: createLog(settings.logLevel),
+        indexCitiesApart: () => indexCitiesApart(settings),
+      });
       try {
         await app.ready();
         const stopped = stopSignal();

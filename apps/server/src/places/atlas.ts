@@ -4,8 +4,11 @@ import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 import type { Settings } from '../settings';
 
-export function loadCities({ dataDir }: Settings): Promise<Cities> {
-  return Cities.load(join(dataDir, 'cache'));
+export function loadCities(
+  { dataDir }: Settings,
+  buildApart?: Context['indexCitiesApart'],
+): Promise<Cities> {
+  return Cities.load(join(dataDir, 'cache'), buildApart);
 }
 
 /** What this node knows of the world. It follows rebuilds of the region without a restart. */
@@ -14,7 +17,7 @@ export class Atlas {
   private loadingCities: Promise<Cities> | undefined;
   private hasWarned = false;
 
-  constructor(private readonly context: Pick<Context, 'settings' | 'log'>) {}
+  constructor(private readonly context: Pick<Context, 'settings' | 'log' | 'indexCitiesApart'>) {}
 
   /** A region that cannot be opened counts as none: the rest of the service does not need it. */
   region(): Region | null {
@@ -36,7 +39,8 @@ export class Atlas {
   }
 
   cities(): Promise<Cities> {
-    return (this.loadingCities ??= loadCities(this.context.settings));
+    const { settings, indexCitiesApart } = this.context;
+    return (this.loadingCities ??= loadCities(settings, indexCitiesApart));
   }
 
   sources(): PlaceSources {

@@ -15,7 +15,7 @@ import { readSettings, type Settings } from '../../src/settings';
 import { addCounter } from '../support/counter';
 import { scratchStorage } from '../support/databases';
 import { withInstallation } from '../support/installation';
-import { runProgram, startCommand } from '../support/program';
+import { call, runProgram, startCommand, startProgram } from '../support/program';
 
 async function storage() {
   const { environment, remove } = await scratchStorage('');
@@ -127,6 +127,15 @@ test('recovery-code lets someone back in', async () => {
     ask('', 'POST /auth/recovery', recovery),
   );
   expect(answer.status).toBe(200);
+});
+
+test('with no region, the first city search leaves an index for the next start', async () => {
+  const { environment, settings, counter } = await storage();
+  const server = await startProgram(environment);
+  onTestFinished(async () => void (await server.stop()));
+  const { body } = await call(`${server.url}/geocode?q=forli`, counter.customer.token);
+  expect(body.label).toBe('Forlì, Emilia-Romagna, Italy');
+  expect(readdirSync(join(settings.dataDir, 'cache'))).toHaveLength(1);
 });
 
 test.skipIf(!existsSync('/dev/full'))('a log on a full disk does not end the service', async () => {

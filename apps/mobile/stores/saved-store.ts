@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const ACCOUNT_PREFIX = 'breakfast.account.';
+export const ACCOUNT_PREFIX = 'breakfast.account.';
 const DEVICE_PREFIX = 'breakfast.device.';
 
 type Store<State> = UseBoundStore<StoreApi<State>>;

@@ -1,11 +1,12 @@
 import type { Session, User } from '@breakfast/contract';
-import { t, type ParseKeys } from 'i18next';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { closeSession, profileRead } from '@/lib/api/accounts';
 import { linkSession } from '@/lib/api/client';
 import { putAnswer } from '@/lib/read';
 import { readCache, savedReads } from '@/lib/read-cache';
-import { clearAccountStores, createSavedStore } from './saved-store';
+import { followOtherTabs } from './other-tabs';
+import { ACCOUNT_PREFIX, clearAccountStores, createSavedStore } from './saved-store';
 import { showToast } from './toast';
 
 export type Mode = 'customer' | 'merchant';
@@ -17,7 +18,6 @@ interface SessionState {
   /** Kept until its owner says that it is saved, since the server never gives it again. */
   recoveryCode: string | null;
   needsPreferences: boolean;
-  signOutWarnings: Record<string, ParseKeys | null>;
 }
 
 export const useSession = createSavedStore<SessionState>({
@@ -29,7 +29,6 @@ export const useSession = createSavedStore<SessionState>({
     mode: 'customer',
     recoveryCode: null,
     needsPreferences: false,
-    signOutWarnings: {},
   },
 });
 
@@ -86,13 +85,6 @@ export function updateUser(changes: Partial<User>): void {
   putAnswer(profileRead, user);
 }
 
-/** Makes the sign-out question carry a text, until it is set to null again. */
-export function setSignOutWarning(topic: string, warning: ParseKeys | null): void {
-  useSession.setState(({ signOutWarnings }) => ({
-    signOutWarnings: { ...signOutWarnings, [topic]: warning },
-  }));
-}
-
 /** Clears the account from this phone, in storage and in memory. */
 export async function forgetAccount(): Promise<void> {
   const cleared = clearAccountStores();
@@ -105,6 +97,8 @@ export async function signOut(): Promise<void> {
   await closeSession().catch(() => undefined);
   await forgetAccount();
 }
+
+followOtherTabs(`${ACCOUNT_PREFIX}session`, () => useSession.getState().token);
 
 linkSession({
   token: () => useSession.getState().token,

@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { profileRead } from '@/lib/api/accounts';
 import { refreshReads } from '@/lib/read';
 import { readCache } from '@/lib/read-cache';
+import { keepWrite } from '@/stores/kept-writes';
 import { createSavedStore } from '@/stores/saved-store';
-import { setSignOutWarning, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 import { backstage, fillIn, openApp, PASSWORD, press, setAirplaneMode } from './support/app';
 
 test('signing up leads through the recovery code and the name to the preferences', async () => {
@@ -75,13 +76,11 @@ test('signing out warns first, and then clears the phone and the token', async (
   await openApp('/account', person);
   await screen.findByText('Test Person');
   await AsyncStorage.setItem('breakfast.account.not-loaded', 'private');
-  act(() => {
-    useDraft.setState({ text: 'private' });
-    setSignOutWarning('test', 'common.discard.message');
-  });
+  act(() => void useDraft.setState({ text: 'private' }));
+  await keepWrite({ key: 'key', topic: 'test', path: '/', summary: 'private', refreshes: [] });
 
   await press('Sign out');
-  expect(screen.getByText('What you entered is not saved yet.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Something you sent is not confirmed yet/)).toBeOnTheScreen();
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
   await screen.findByRole('button', { name: 'Sign in' });
 

@@ -10,8 +10,9 @@ import { useAnnouncement } from '@/components/shared/use-announcement';
 import { isRefusal } from '@/lib/api/api-error';
 import { failureText } from '@/lib/i18n/failure-text';
 import { useWrite } from '@/lib/write';
+import { forgetWrite, type KeptWrite } from '@/stores/kept-writes';
 import { showToast } from '@/stores/toast';
-import { forgetWrite, resend, useUnconfirmed, type KeptWrite } from '@/stores/unconfirmed';
+import { resend, useUnconfirmed } from '@/stores/unconfirmed';
 
 interface UnconfirmedCardProps<Answer> {
   kept: KeptWrite;

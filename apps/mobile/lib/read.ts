@@ -101,6 +101,12 @@ export async function refreshReads(...paths: string[]): Promise<void> {
   );
 }
 
+/** Works a write's outcome into a read's answer, which then holds even if the next load fails. */
+export function changeAnswer<Answer>(read: Read<Answer>, change: (old: Answer) => Answer): void {
+  const old = readCache.getQueryData<Answer>(keyOf(read));
+  if (old !== undefined) putAnswer(read, change(old));
+}
+
 /** Stores what a write answered as the answer of a read without pages. */
 export function putAnswer<Answer>(read: Read<Answer>, answer: Answer): void {
   void readCache.cancelQueries({ queryKey: keyOf(read) });

@@ -1,7 +1,8 @@
 import { ApiError, isRefusal } from '@/lib/api/api-error';
 import { addVenuePhoto } from '@/lib/api/registration';
+import { venueRead } from '@/lib/api/venues';
 import { randomKey } from '@/lib/random-key';
-import { refreshReads } from '@/lib/read';
+import { changeAnswer, refreshReads } from '@/lib/read';
 import { sendPhoto } from '@/lib/registration/send-photo';
 import { createAccountStore } from './saved-store';
 
@@ -36,15 +37,23 @@ async function upload(key: string): Promise<void> {
   const photo = usePhotoUploads.getState().uploads.find((each) => each.key === key);
   if (!photo) return;
   try {
-    await sendPhoto(photo.uri, (body) =>
+    const added = await sendPhoto(photo.uri, (body) =>
       addVenuePhoto(photo.venueId, {
         body,
         idempotencyKey: key,
         onProgress: (share) => changeUpload(key, { share }),
       }),
     );
-    await refreshReads(`/venues/${photo.venueId}`);
+    const read = venueRead(photo.venueId);
+    changeAnswer(read, (venue) => ({
+      ...venue,
+      // A retry can answer with a photo that the venue shows already.
+      photos: venue.photos.some(({ id }) => id === added.id)
+        ? venue.photos
+        : [...venue.photos, added],
+    }));
     dropUpload(key);
+    void refreshReads(read.path);
   } catch (error) {
     changeUpload(key, { error });
   }

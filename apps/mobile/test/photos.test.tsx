@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { ApiError } from '@/lib/api/api-error';
 import { addVenuePhoto, setProductPhoto } from '@/lib/api/registration';
 import { backstage, fillIn, openApp, press } from './support/app';
+import { interceptNext } from './support/network';
 
 const mockDeleted: string[] = [];
 
@@ -34,7 +35,11 @@ const upload = jest.mocked(addVenuePhoto);
 let bitmapsHeld = 0;
 
 beforeEach(() => {
-  upload.mockReset();
+  upload.mockReset().mockImplementation(async (_, { idempotencyKey: id = '' }) => ({
+    id,
+    url: `/photos/${id}`,
+    thumbUrl: `/photos/${id}`,
+  }));
   mockDeleted.length = 0;
   jest.mocked(ImageManipulator.manipulate).mockImplementation((uri) => {
     let size = SIZES[uri as string];
@@ -138,4 +143,22 @@ test('a product whose photo fails is not added twice', async () => {
   await screen.findByRole('button', { name: /Apple strudel/ });
   expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
   await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(2));
+});
+
+test('the Venue tab shows a photo on its way, and counts it though the venue cannot be loaded again', async () => {
+  const owner = await backstage.merchant();
+  await openApp('/my-venue', owner);
+  await press(/^Add photos/);
+  let arrive = () => {};
+  const photo = { id: 'a', url: '/photos/a', thumbUrl: '/photos/a' };
+  upload.mockReturnValueOnce(new Promise((resolve) => (arrive = () => resolve(photo))));
+  await choose('file:///small.png');
+  await press('Back');
+  await screen.findByText('0 of 20');
+  await screen.findByText('Sending 1 photo');
+
+  interceptNext(`/venues/${owner.venueId}`, () => new Promise(() => {}));
+  arrive();
+  await screen.findByText('1 of 20');
+  expect(screen.queryByText('Sending 1 photo')).toBeNull();
 });

@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { VenueFigures } from '@/components/activity/VenueFigures';
+import { UploadList } from '@/components/registration/UploadList';
 import { VenueChores } from '@/components/registration/VenueChores';
 import { VenueMenu } from '@/components/registration/VenueMenu';
 import { VenueStanding } from '@/components/registration/VenueStanding';
@@ -8,6 +11,7 @@ import { Page } from '@/components/shared/Page';
 import { ReadBoundary } from '@/components/shared/ReadBoundary';
 import { venueRead } from '@/lib/api/venues';
 import { useRead } from '@/lib/read';
+import { usePhotoUploads } from '@/stores/photo-uploads';
 import { useUser } from '@/stores/session';
 
 const POLL_MS = 5000;
@@ -16,6 +20,8 @@ export default function MyVenuePage(): ReactNode {
   const { t } = useTranslation();
   const { venueId } = useUser();
   const read = useRead(venueRead(venueId ?? ''), { enabled: venueId !== null });
+  const { uploads } = usePhotoUploads();
+  const isFocused = useIsFocused();
   const { refetch } = read;
   const isWaiting = read.data !== undefined && read.data.status !== 'approved';
 
@@ -35,6 +41,8 @@ export default function MyVenuePage(): ReactNode {
         {(venue) => (
           <>
             <VenueStanding venue={venue} />
+            {isFocused && <UploadList uploads={uploads} />}
+            <VenueFigures venueId={venue.id} />
             <VenueChores venue={venue} />
             <VenueMenu venue={venue} />
           </>

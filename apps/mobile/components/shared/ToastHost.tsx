@@ -11,7 +11,7 @@ import { useAnnouncement } from './use-announcement';
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 
-/** Shows the toast under the header, clear of the keyboard, the footer and the tab bar. */
+/** Shows the toast over the page's title, where it hides no content and no main action. */
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const { top } = useSafeAreaInsets();
@@ -25,16 +25,16 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="status"
-      className="absolute inset-x-4"
-      style={{ top: top + 72, pointerEvents: toast?.action ? 'auto' : 'none' }}
+      className="absolute inset-x-2"
+      style={{ top: top + 6, pointerEvents: toast?.action ? 'auto' : 'none' }}
     >
       {toast && (
         <View
-          className="flex-row items-center gap-2.5 rounded-md bg-oat-20 px-4"
+          className="min-h-14 flex-row items-center gap-2.5 rounded-lg bg-oat-20 px-4"
           style={SHADOWS.float}
         >
           <Icon name={toast.icon ?? 'check-circle'} size={18} tone="glow" />
-          <AppText variant="label" tone="inverse" className="flex-1 py-3.5">
+          <AppText variant="label" tone="inverse" className="flex-1 py-2">
             {toast.message}
           </AppText>
           {toast.action && (

@@ -9,6 +9,9 @@ import { currentLanguage } from './i18n';
 
 const LOCALES = { en: enGB, it };
 
+/** The days of opening hours, where 0 is Sunday, in the order that they are shown. */
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 function inLanguage(time: number | Date, pattern: string): string {
   return format(time, pattern, { locale: LOCALES[currentLanguage()] });
 }
@@ -29,6 +32,16 @@ export function momentText(time: number, now = Date.now()): string {
 /** Day 0 is Sunday, as in opening hours. */
 export function weekdayText(day: number, width: 'long' | 'short' = 'long'): string {
   return inLanguage(setDay(Date.now(), day), width === 'long' ? 'EEEE' : 'EEE');
+}
+
+/** "Mon–Fri, Sun": three or more days in a row are a range. */
+export function weekdaysText(days: number[]): string {
+  const runs: string[][] = [[]];
+  for (const day of MONDAY_FIRST) {
+    if (days.includes(day)) runs.at(-1)?.push(weekdayText(day, 'short'));
+    else runs.push([]);
+  }
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 }
 
 /** Time left, as "29:59". */

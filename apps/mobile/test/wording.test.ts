@@ -1,4 +1,4 @@
-import { countdownText, momentText, weekdayText } from '@/lib/dates';
+import { countdownText, momentText, weekdaysText, weekdayText } from '@/lib/dates';
 import { applyLanguage } from '@/lib/i18n';
 import { distanceText, typedNumber } from '@/lib/numbers';
 
@@ -42,4 +42,12 @@ test.each([
   ['0x10', '0x10'],
 ])('the typed number "%s" is %s', (typed, value) => {
   expect(typedNumber(typed)).toBe(value);
+});
+
+test.each([
+  [[1, 2, 3, 4, 5, 6], 'Mon–Sat'],
+  [[0, 6], 'Sat, Sun'],
+  [[0, 1, 3, 4, 5], 'Mon, Wed–Fri, Sun'],
+])('the days %j read as %s', (days, text) => {
+  expect(weekdaysText(days)).toBe(text);
 });

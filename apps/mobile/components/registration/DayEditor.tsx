@@ -9,11 +9,11 @@ import { FieldError } from '@/components/shared/FieldError';
 import { IconButton } from '@/components/shared/IconButton';
 import { SwitchRow } from '@/components/shared/SwitchRow';
 import { TextField } from '@/components/shared/TextField';
+import { MONDAY_FIRST } from '@/lib/dates';
 import {
   hoursOn,
   isComplete,
   likelyHours,
-  MONDAY_FIRST,
   readHours,
   typedTime,
   withBreak,

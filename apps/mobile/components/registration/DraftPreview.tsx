@@ -5,8 +5,8 @@ import { VenueRow } from '@/components/discover/VenueRow';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
-import { weekdayText } from '@/lib/dates';
-import { hoursOn, isComplete, MONDAY_FIRST, readHours } from '@/lib/registration/typed-hours';
+import { MONDAY_FIRST, weekdaysText } from '@/lib/dates';
+import { hoursOn, isComplete, readHours } from '@/lib/registration/typed-hours';
 import type { VenueForm } from '@/lib/registration/use-venue-form';
 import type { VenueValues } from '@/lib/registration/venue-values';
 import type { RegistrationStep } from '@/stores/venue-draft';
@@ -33,15 +33,14 @@ function asSummary(values: VenueValues): VenueSummary {
 
 /** Each set of hours, under the days that share it. */
 function weekLines({ hours }: VenueSummary): string[] {
-  const daysByTimes = new Map<string, string[]>();
+  const daysByTimes = new Map<string, number[]>();
   for (const day of MONDAY_FIRST) {
     const times = hoursOn(hours, day)
       .map(({ open, close }) => `${open}–${close}`)
       .join(', ');
-    if (times)
-      daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), weekdayText(day, 'short')]);
+    if (times) daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), day]);
   }
-  return [...daysByTimes].map(([times, days]) => `${days.join(', ')}\n${times}`);
+  return [...daysByTimes].map(([times, days]) => `${weekdaysText(days)}\n${times}`);
 }
 
 interface DraftPreviewProps {

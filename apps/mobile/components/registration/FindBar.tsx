@@ -36,6 +36,7 @@ export function FindBar({ form, onFill, onNext }: FindBarProps): ReactNode {
       <TextField
         {...form.field('name')}
         label={t('registration.name')}
+        autoFocus={form.values.name === ''}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
@@ -48,7 +49,6 @@ export function FindBar({ form, onFill, onNext }: FindBarProps): ReactNode {
             {businesses.map((business) => (
               <ListRow
                 key={business.osmId}
-                icon="coffee"
                 title={business.name}
                 subtitle={business.address}
                 onPress={() =>

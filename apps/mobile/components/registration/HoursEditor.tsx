@@ -7,8 +7,8 @@ import { Card } from '@/components/shared/Card';
 import { FieldError } from '@/components/shared/FieldError';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
-import { weekdayText } from '@/lib/dates';
-import { faultyDay, hoursOn, MONDAY_FIRST, readHours } from '@/lib/registration/typed-hours';
+import { MONDAY_FIRST, weekdayText } from '@/lib/dates';
+import { faultyDay, hoursOn, readHours } from '@/lib/registration/typed-hours';
 import { DayEditor } from './DayEditor';
 
 interface HoursEditorProps {

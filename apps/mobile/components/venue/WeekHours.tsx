@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { SectionHeading } from '@/components/shared/SectionHeading';
-import { weekdayText } from '@/lib/dates';
+import { MONDAY_FIRST, weekdayText } from '@/lib/dates';
 import { useNow } from '@/lib/use-now';
-
-const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function WeekHours({ hours, timeZone }: Pick<Venue, 'hours' | 'timeZone'>): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ export function WeekHours({ hours, timeZone }: Pick<Venue, 'hours' | 'timeZone'>
         <AppText tone="muted">{t('venue.hours.unknown')}</AppText>
       ) : (
         <View role="list" className="-mx-2">
-          {FROM_MONDAY.map((day) => (
+          {MONDAY_FIRST.map((day) => (
             <View
               key={day}
               accessible

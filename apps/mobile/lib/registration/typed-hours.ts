@@ -1,7 +1,6 @@
 // The editor's week is a list of intervals whose times are still as they were typed.
 import { clockText, findOverlap, intervalSchema, type Interval } from '@breakfast/contract';
-
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+import { MONDAY_FIRST } from '@/lib/dates';
 
 const LUNCH_BREAK = { from: '12:30', until: '15:30' };
 const TYPED_TIME = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d\d)|\s*[:.,h])?\s*(?:([ap])\.?m?\.?)?$/;

@@ -20,16 +20,25 @@ export function showNewCode({ redemption }: RedemptionWithBalance): void {
 
 interface RedeemSheetProps {
   venueId: string;
+  points: number;
   /** The reward as it was when tapped, and as the list has it now. */
   tapped: Reward;
   current: Reward | undefined;
   onClose: () => void;
 }
 
-export function RedeemSheet({ venueId, tapped, current, onClose }: RedeemSheetProps): ReactNode {
+export function RedeemSheet({
+  venueId,
+  points,
+  tapped,
+  current,
+  onClose,
+}: RedeemSheetProps): ReactNode {
   const { t } = useTranslation();
   // A price that changes under the thumb is not charged: it takes a tap of its own to accept it.
   const [seen, setSeen] = useState(tapped);
+  // Fixed on opening: the wallet can show the charge before the answer closes this sheet.
+  const [held] = useState(points);
   const repriced = current && current.cost !== seen.cost ? current : null;
 
   function finish(redeemed: RedemptionWithBalance): void {
@@ -54,6 +63,11 @@ export function RedeemSheet({ venueId, tapped, current, onClose }: RedeemSheetPr
         />
       }
     >
+      {held >= seen.cost && (
+        <AppText variant="strong">
+          {t('points.rewards.leaves', { count: held - seen.cost })}
+        </AppText>
+      )}
       <AppText tone="soft">
         {t('points.rewards.terms', { minutes: LIMITS.redemptionMs / MINUTE_MS })}
       </AppText>

@@ -34,27 +34,23 @@ export function RewardOffer({
         <Icon name="gift" size={22} tone={isCovered ? 'points' : 'muted'} />
       </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="heading" className="min-w-0 shrink grow basis-[7rem]">
-            {title}
-          </AppText>
-          <PointsPill points={cost} />
-        </View>
-        {isCovered ? (
-          <View className="flex-row items-center gap-1">
-            <AppText variant="label" tone="action" className="shrink">
-              {t('points.rewards.redeemNow')}
-            </AppText>
-            <Icon name="arrow-right" size={15} tone="action" />
-          </View>
-        ) : (
-          <>
-            <ProgressBar share={points / cost} label={title} />
-            <AppText variant="caption" tone="muted">
+        <AppText variant="heading">{title}</AppText>
+        {!isCovered && <ProgressBar share={points / cost} label={title} />}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          {isCovered ? (
+            <View className="shrink flex-row items-center gap-1">
+              <AppText variant="label" tone="action" className="shrink">
+                {t('points.rewards.redeemNow')}
+              </AppText>
+              <Icon name="arrow-right" size={15} tone="action" />
+            </View>
+          ) : (
+            <AppText variant="caption" tone="muted" className="shrink">
               {t('points.rewards.toGo', { count: cost - points })}
             </AppText>
-          </>
-        )}
+          )}
+          <PointsPill points={cost} />
+        </View>
       </View>
     </Card>
   );

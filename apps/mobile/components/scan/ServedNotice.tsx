@@ -5,8 +5,29 @@ import { useUndo } from '@/components/activity/use-undo';
 import { Pop } from '@/components/points/Pop';
 import { FieldError } from '@/components/shared/FieldError';
 import { Notice } from '@/components/shared/Notice';
+import { offeredRewards, rewardsRead } from '@/lib/api/rewards';
+import { useRead } from '@/lib/read';
 import { useServerNow } from '@/stores/server-clock';
 import type { Served } from './served';
+
+const REWARDS_FRESH_MS = 60_000;
+
+/** Names the best reward that this award has brought within reach, for the merchant to say so. */
+function RewardReached({ award: { transaction, balance } }: { award: AwardResult }): ReactNode {
+  const { t } = useTranslation();
+  const { data } = useRead({ ...rewardsRead(transaction.venueId), freshMs: REWARDS_FRESH_MS });
+  const reached = offeredRewards(data)
+    .filter(({ cost }) => cost <= balance && cost > balance - transaction.amount)
+    .at(-1);
+  if (!reached) return null;
+  return (
+    <Notice
+      kind="warning"
+      icon="gift"
+      message={t('points.scan.reached', { title: reached.title })}
+    />
+  );
+}
 
 function AwardNotice({ name, award }: { name: string; award: AwardResult }): ReactNode {
   const { t } = useTranslation();
@@ -22,12 +43,13 @@ function AwardNotice({ name, award }: { name: string; award: AwardResult }): Rea
       <Pop>
         <Notice
           kind="success"
-          title={summary}
+          title={t('points.scan.given', { count: amount })}
           message={t('points.scan.nowHas', { name, count: award.balance })}
           action={canUndo ? { label: t('points.undo'), onPress: () => undo.run(id) } : undefined}
         />
       </Pop>
       <FieldError message={undo.failure} />
+      <RewardReached award={award} />
     </>
   );
 }

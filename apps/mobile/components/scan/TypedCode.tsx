@@ -1,7 +1,7 @@
 import { CODE_LENGTHS, codeKind, type CodeKind } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { CodeField } from '@/components/points/CodeField';
 import { IconButton } from '@/components/shared/IconButton';
 import { useIsOnline } from '@/lib/connectivity';
@@ -26,7 +26,8 @@ export function TypedCode({ value, onChange, onCode }: TypedCodeProps): ReactNod
     const isOurs = TILL_CODES.some((kind) => kind === codeKind(code));
     setRejected(isOurs ? null : value);
     if (!isOurs || !isOnline) return;
-    Keyboard.dismiss();
+    // In a browser the sheet gives the focus back, so that a reader can type the next code.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     onCode(code);
   }
 
@@ -36,6 +37,8 @@ export function TypedCode({ value, onChange, onCode }: TypedCodeProps): ReactNod
       value={value}
       error={rejected === value ? t('points.scan.notACode', CODE_LENGTHS) : undefined}
       enterKeyHint="go"
+      blurOnSubmit={false}
+      selectTextOnFocus
       onChangeText={onChange}
       onSubmitEditing={submit}
       trailing={

@@ -50,7 +50,7 @@ export function BalanceRow({
       <PhotoTile name={balance.venueName} size={48} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="heading" numberOfLines={2} className="min-w-0 shrink grow basis-[7rem]">
+          <AppText variant="heading" numberOfLines={2} className="min-w-0 shrink grow">
             {balance.venueName}
           </AppText>
           <PointsPill points={balance.points} />

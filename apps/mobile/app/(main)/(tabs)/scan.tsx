@@ -29,16 +29,22 @@ export default function ScanPage(): ReactNode {
   const status = useRead(venueRead(venueId)).data?.status ?? 'approved';
   const [code, setCode] = useState<string | null>(null);
   const [typed, setTyped] = useState('');
-  const [served, setServed] = useState<Served | null>(null);
+  const [served, setServed] = useState<(Served & { code: string | null }) | null>(null);
   const open = (next: string): void => setCode((current) => current ?? next);
   const TillSheet = code && codeKind(code) === 'person' ? AwardSheet : HandOverSheet;
 
   // A slow answer can come when the next customer's sheet is already open.
   function finish(result: Served): void {
     feelSuccess();
-    setServed(result);
+    setServed({ ...result, code });
     setCode((current) => (current === code ? null : current));
     setTyped((current) => (codeIn(current) === code ? '' : current));
+  }
+
+  // The last customer's success must not pass for this one's.
+  function close(): void {
+    setCode(null);
+    setServed((last) => (last?.code === code ? last : null));
   }
 
   return (
@@ -57,20 +63,14 @@ export default function ScanPage(): ReactNode {
                 <Notice kind="warning" message={t(`points.scan.${status}`)} />
               )}
               {served && <ServedNotice served={served} />}
-              <TypedCode value={typed} onChange={setTyped} onCode={open} />
               {!code && <UnconfirmedList topics={[TOPICS.till]} />}
+              <TypedCode value={typed} onChange={setTyped} onCode={open} />
             </View>
           </ScrollView>
         </View>
       </View>
       {code && isFocused && (
-        <TillSheet
-          key={code}
-          code={code}
-          venueId={venueId}
-          onServed={finish}
-          onClose={() => setCode(null)}
-        />
+        <TillSheet key={code} code={code} venueId={venueId} onServed={finish} onClose={close} />
       )}
     </Page>
   );

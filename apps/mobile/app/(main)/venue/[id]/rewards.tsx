@@ -81,6 +81,7 @@ export default function VenueRewardsPage(): ReactNode {
       {tapped && (
         <RedeemSheet
           venueId={id}
+          points={balance?.points ?? 0}
           tapped={tapped}
           current={rewards.find((reward) => reward.id === tapped.id)}
           onClose={() => setTapped(null)}

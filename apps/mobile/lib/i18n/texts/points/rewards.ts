@@ -15,6 +15,8 @@ export const rewardTexts = defineTexts({
       priced_other: '{{title}} for {{count}} points',
       redeemFor_one: 'Redeem for {{count}} point',
       redeemFor_other: 'Redeem for {{count}} points',
+      leaves_one: 'That leaves you {{count}} point here.',
+      leaves_other: 'That leaves you {{count}} points here.',
       terms:
         'You get a code to show at the counter within {{minutes}} minutes. If you do not use it, the points come back.',
       repriced_one: 'The price has changed to {{count}} point.',
@@ -74,6 +76,8 @@ export const rewardTexts = defineTexts({
       priced_other: '{{title}} per {{count}} punti',
       redeemFor_one: 'Riscatta per {{count}} punto',
       redeemFor_other: 'Riscatta per {{count}} punti',
+      leaves_one: 'Qui ti resterà {{count}} punto.',
+      leaves_other: 'Qui ti resteranno {{count}} punti.',
       terms:
         'Ricevi un codice da mostrare alla cassa entro {{minutes}} minuti. Se non lo usi, i punti ti vengono restituiti.',
       repriced_one: 'Il prezzo ora è di {{count}} punto.',

@@ -10,7 +10,7 @@ export const walletTexts = defineTexts({
       show: 'Show my code',
       share: 'Share with a friend',
       invitation:
-        'Treat me to breakfast! My Breakfast Bar Finder code is {{code}}.\n{{web}}\nIn the app: {{app}}',
+        'Treat me to breakfast? Send me points on Breakfast Bar Finder: my code is {{code}}.\n\nThis link fills it in: {{web}}\n\nOr, if you have the app: {{app}}',
       copied: 'Link copied. Paste it to a friend.',
       copyFailed: 'The link could not be copied. Give your friend the code.',
     },
@@ -71,7 +71,7 @@ export const walletTexts = defineTexts({
       show: 'Mostra il mio codice',
       share: 'Condividi con un amico',
       invitation:
-        'Offrimi la colazione! Il mio codice Breakfast Bar Finder è {{code}}.\n{{web}}\nNell’app: {{app}}',
+        'Mi offri la colazione? Mandami dei punti su Breakfast Bar Finder: il mio codice è {{code}}.\n\nCon questo link è già inserito: {{web}}\n\nOppure, se hai l’app: {{app}}',
       copied: 'Link copiato. Incollalo a un amico.',
       copyFailed: 'Impossibile copiare il link. Dai il codice al tuo amico.',
     },

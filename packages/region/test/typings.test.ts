@@ -33,6 +33,8 @@ describe('in English', async () => {
     ['12 Lincoln Ave N.E.', '12 Lincoln Avenue Northeast'],
     ['Flat 5, 12 High Street', '12 High Street'],
     ['12 High St Apt 5', '12 High Street'],
+    ['12 High St EC1V9BP', '12 High Street'],
+    ['12-14 High Street', '12 High Street'],
     ['12 Baker Street', '10-14 Baker Street'],
     ['11 Baker Street', 'Baker Street'],
     ['12 Main St', expect.stringMatching(/Main Street$/)],
@@ -89,6 +91,8 @@ describe('in Italian', async () => {
     ['via roma 12 int. 5', 'Via Roma 12'],
     ['Hackenstraße 5r', undefined],
     ['Via Ignota 12 interno 3', undefined],
+    ['via roma, civ. 12', 'Via Roma 12'],
+    ['via roma 12 I-47121 Forlì', 'Via Roma 12'],
     ['via roma 012', 'Via Roma 12'],
     ['via del piano 5, 47121', 'Via del Piano 5'],
   ])('%s', async (typed, label) => expect(await find(typed)).toEqual(label));

@@ -17,8 +17,9 @@ export interface RankedAddress extends RankedPlace {
   strays: string[];
 }
 
-// As in Canada and Britain. Their pieces would read as house numbers.
-const LETTERED_POSTCODE = /\b([a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2})\b/gi;
+// As in Canada and Britain, or after a country's letter. Their pieces would read as house numbers.
+const LETTERED_POSTCODE =
+  /\b([a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}|[a-z]{1,2}-\d{4,5}(?= +[a-z]))\b/gi;
 const MAX_WORDS = 16;
 const MAX_COST = 3.5;
 /** An alternative is at most this much worse than the best. */

@@ -26,9 +26,13 @@ export function findDoors(
   const exact = all.filter((door) => numberOf(door, index).key === typed);
   if (exact.length > 0) return { doors: exact, isExact: true };
   const plain = plainForm(typed);
+  const [first, last] = plain.split(' ').map(Number);
+  const span = Number(last) - Number(first);
+  // Premises that take up 12-14 may be mapped as 12.
+  const single = span > 0 && span <= MAX_RANGE ? String(first) : plain;
   const doors = all.filter((door) => {
     const number = numberOf(door, index);
-    if (!number.key.includes(' ')) return number.key === plain;
+    if (!number.key.includes(' ')) return number.key === single;
     return plainForm(number.key) === plain || isInRange(plain, number);
   });
   return { doors, isExact: false };

@@ -38,7 +38,7 @@ const COSTS = {
 };
 const LOOSE = 0.3;
 const GENERIC_SHARE = 0.002;
-const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civico)$/;
+const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civ|civico)$/;
 const NO_NUMBER = /^(snc|sn|s|n|c)$/;
 
 /** Its town's name tells nothing either: it follows every address there. */

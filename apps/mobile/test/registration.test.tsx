@@ -169,13 +169,15 @@ test('with the keyboard open the last field scrolls, and the button takes the fi
   expect(holderOf(next, KeyboardAvoidingView)!.props.behavior).toBe('padding');
 });
 
-(Platform.OS === 'android' ? test : test.skip)('the back button goes back one step', async () => {
-  const listen = jest.spyOn(BackHandler, 'addEventListener');
-  await openDraft('hours');
-  await screen.findByText('When are you open?');
-  listen.mock.calls.forEach(([, onBack]) => onBack());
-  expect(await screen.findByText('Where is it?')).toBeOnTheScreen();
-});
+if (Platform.OS === 'android') {
+  test('the back button goes back one step', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await openDraft('hours');
+    await screen.findByText('When are you open?');
+    listen.mock.calls.forEach(([, onBack]) => onBack());
+    expect(await screen.findByText('Where is it?')).toBeOnTheScreen();
+  });
+}
 
 test('Edit Venue turns to the faulty section, and drops "100%" with its category', async () => {
   const owner = await backstage.merchant({

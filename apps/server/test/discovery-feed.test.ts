@@ -69,20 +69,22 @@ test('a database put back to an earlier state is loaded anew', async () => {
   expect(await shown(feed)).toEqual(new Set([kept]));
 });
 
-test.runIf(settings.databaseUrl)('a change that began first and commits last is seen', async () => {
-  const feed = new ChangeFeed({ database, log });
-  const slow = await addVenue(database, null, {}, 'pending');
-  const quick = await addVenue(database, null, {}, 'pending');
-  const session = new pg.Client(settings.databaseUrl!);
-  await session.connect();
-  onTestFinished(() => session.end());
+if (settings.databaseUrl) {
+  test('a change that began first and commits last is seen', async () => {
+    const feed = new ChangeFeed({ database, log });
+    const slow = await addVenue(database, null, {}, 'pending');
+    const quick = await addVenue(database, null, {}, 'pending');
+    const session = new pg.Client(settings.databaseUrl!);
+    await session.connect();
+    onTestFinished(() => session.end());
 
-  await session.query(`begin; ${approve(slow)}`);
-  await operator(approve(quick));
-  expect(await shown(feed)).toEqual(new Set([quick]));
-  await session.query('commit');
-  expect(await shown(feed)).toEqual(new Set([quick, slow]));
-});
+    await session.query(`begin; ${approve(slow)}`);
+    await operator(approve(quick));
+    expect(await shown(feed)).toEqual(new Set([quick]));
+    await session.query('commit');
+    expect(await shown(feed)).toEqual(new Set([quick, slow]));
+  });
+}
 
 test('no change is missed among many writers and readers at once', async () => {
   await addMany(200);

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@breakfast/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -173,4 +174,19 @@ test('push misses none of the broadcasts that many venues send at once', async (
   expect((await pushed).map(({ message }) => message.venueId).sort()).toEqual(
     owners.map(({ venueId }) => venueId).sort(),
   );
+});
+
+test('push brings a broadcast to each of a crowd, who take turns to read it', async () => {
+  const owner = await merchant();
+  const crowd = await Promise.all(Array.from({ length: 60 }, () => person()));
+  const cursors: string[] = [];
+  for (const who of crowd) {
+    await follow(who, owner.venueId);
+    cursors.push((await who.get('/push')).body.cursor);
+  }
+  const pushed = crowd.map((who, index) => pushedEvents(who, cursors[index]!, 1));
+  await setTimeout(500);
+  await broadcast(owner);
+  for (const events of await Promise.all(pushed))
+    expect(events).toMatchObject([{ message: OFFER }]);
 });

@@ -1,9 +1,9 @@
 import type { PushChannel } from './push-channel';
 
-type Listener = () => void;
+/** Told whether so many were woken at once that they should take turns. */
+type Listener = (inCrowd: boolean) => void;
 
-// A broadcast may wake thousands, who each read the database. Other requests get in between the slices.
-const WAKE_SLICE = 50;
+const CROWD = 20;
 
 /** The vendorless `PushChannel`: it wakes the requests that wait on this node, and tells the other nodes. */
 export class Switchboard implements PushChannel {
@@ -40,11 +40,6 @@ export class Switchboard implements PushChannel {
     const woken = new Set<Listener>();
     for (const topic of topics)
       this.listeners.get(topic)?.forEach((listener) => woken.add(listener));
-    if (woken.size > 0) callInSlices([...woken]);
+    for (const listener of woken) listener(woken.size > CROWD);
   }
-}
-
-function callInSlices(listeners: Listener[]): void {
-  for (const listener of listeners.splice(-WAKE_SLICE)) listener();
-  if (listeners.length > 0) setImmediate(callInSlices, listeners);
 }

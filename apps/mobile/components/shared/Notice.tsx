@@ -37,7 +37,7 @@ export function Notice({
       role={kind === 'error' ? 'alert' : 'status'}
       className={`flex-row flex-wrap items-center justify-end gap-x-1 rounded-md px-3.5 ${look.fill} ${className}`}
     >
-      <View className="shrink grow basis-48 flex-row items-center gap-2.5 py-3">
+      <View className="shrink grow basis-44 flex-row items-center gap-2.5 py-3">
         <Icon name={icon ?? look.icon} size={18} tone={look.tone} />
         <View className="flex-1">
           {title && (

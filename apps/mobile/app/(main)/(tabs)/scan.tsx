@@ -20,6 +20,7 @@ import { useRead } from '@/lib/read';
 import { codeIn } from '@/lib/treat-link';
 import { TOPICS } from '@/stores/point-writes';
 import { useUser } from '@/stores/session';
+import { useUnconfirmed } from '@/stores/unconfirmed';
 
 export default function ScanPage(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,8 @@ export default function ScanPage(): ReactNode {
   const [code, setCode] = useState<string | null>(null);
   const [typed, setTyped] = useState('');
   const [served, setServed] = useState<(Served & { code: string | null }) | null>(null);
+  const isInDoubt = useUnconfirmed(TOPICS.till).length > 0;
+  const hasNotices = status !== 'approved' || served !== null || isInDoubt;
   const open = (next: string): void => setCode((current) => current ?? next);
   const TillSheet = code && codeKind(code) === 'person' ? AwardSheet : HandOverSheet;
 
@@ -56,17 +59,22 @@ export default function ScanPage(): ReactNode {
           isPaused={code !== null}
           onCode={open}
         />
-        <View className="max-h-[65%] overflow-hidden rounded-t-xl bg-oat-98">
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View className="gap-3 p-4" style={{ marginBottom: clearance }}>
-              {status !== 'approved' && (
-                <Notice kind="warning" message={t(`points.scan.${status}`)} />
-              )}
-              {served && <ServedNotice served={served} />}
-              {!code && <UnconfirmedList topics={[TOPICS.till]} />}
-              <TypedCode value={typed} onChange={setTyped} onCode={open} />
-            </View>
-          </ScrollView>
+        <View className="max-h-[73%] overflow-hidden rounded-t-xl bg-oat-98 pt-1">
+          {/* Only the notices scroll, so that the field stays in reach on a small phone. */}
+          {hasNotices && (
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <View className="gap-2 px-4 pt-3">
+                {status !== 'approved' && (
+                  <Notice kind="warning" message={t(`points.scan.${status}`)} />
+                )}
+                {served && <ServedNotice served={served} />}
+                {!code && <UnconfirmedList topics={[TOPICS.till]} />}
+              </View>
+            </ScrollView>
+          )}
+          <View className="px-4 pb-2 pt-3" style={{ marginBottom: clearance }}>
+            <TypedCode value={typed} onChange={setTyped} onCode={open} />
+          </View>
         </View>
       </View>
       {code && isFocused && (

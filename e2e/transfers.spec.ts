@@ -43,6 +43,11 @@ test('acceptance check 6: 15 of 20 points go to a friend, and both histories sho
   await button(phone, 'Done').click();
   await expectBalance(phone, 5);
   await expect(shown(phone, 'Sent to Bruno')).toBeVisible();
+
+  // The next treat needs no code.
+  await button(phone, 'Treat a friend').click();
+  await button(phone, 'Bruno').click();
+  await expect(field(phone, 'Friend’s code')).toHaveValue(spaceCode(bruno.publicCode));
 });
 
 test('acceptance check 7: 30 of 20 points is blocked with "Not enough points"', async ({

@@ -6,6 +6,7 @@ import { CodeField } from '@/components/points/CodeField';
 import { CodeScanner } from '@/components/scan/CodeScanner';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { Chip } from '@/components/shared/Chip';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { PhotoTile } from '@/components/shared/PhotoTile';
@@ -14,6 +15,7 @@ import { useAnnouncement } from '@/components/shared/use-announcement';
 import { useIsOnline } from '@/lib/connectivity';
 import { feelSuccess } from '@/lib/haptics';
 import { TONES } from '@/lib/theme';
+import { useRecentFriends } from '@/stores/recent-friends';
 import type { Friend } from './use-friend';
 
 interface FriendFieldProps extends Omit<ComponentProps<typeof CodeField>, 'label'> {
@@ -26,6 +28,7 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isScanning, setScanning] = useState(false);
+  const { friends } = useRecentFriends();
   const close = (): void => setScanning(false);
   useAnnouncement(friend.name);
 
@@ -51,6 +54,22 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
           )
         }
       />
+      {field.value === '' && friends.length > 0 && (
+        <View
+          role="group"
+          aria-label={t('points.transfer.recent')}
+          className="flex-row flex-wrap gap-2"
+        >
+          {friends.map(({ code, name }) => (
+            <Chip
+              key={code}
+              icon="user"
+              label={name}
+              onPress={() => field.onChangeText(spaceCode(code))}
+            />
+          ))}
+        </View>
+      )}
       {friend.name && (
         <View
           role="status"

@@ -29,13 +29,16 @@ export function createBackstage(url: string, operator: Operator, send: typeof fe
     return text ? JSON.parse(text) : undefined;
   }
 
-  async function person(profile: ProfileChange = {}) {
+  /** With null, an account that has not chosen its name yet. */
+  async function person(profile: ProfileChange | null = {}) {
     const email = `${randomUUID()}@example.com`;
     const { token, recoveryCode } = await call('', 'POST', '/auth/accounts', {
       email,
       password: PASSWORD,
     });
-    const user: User = await call(token, 'PUT', '/me', { displayName: 'Test Person', ...profile });
+    const user: User = await (profile
+      ? call(token, 'PUT', '/me', { displayName: 'Test Person', ...profile })
+      : call(token, 'GET', '/me'));
     return {
       ...user,
       email,

@@ -2,19 +2,22 @@ import type { ReactNode } from 'react';
 import { NameStep } from '@/components/account/NameForms';
 import { PreferencesForm } from '@/components/account/PreferencesForm';
 import { RecoveryCodeStep } from '@/components/account/RecoveryCodeStep';
+import { StepBar } from '@/components/shared/StepBar';
+import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
 import { useSession, useStage } from '@/stores/session';
 
 /** The steps between signing up and Discover. A restart resumes at the same one. */
 export default function WelcomePage(): ReactNode {
+  usePreloadedScreens();
   switch (useStage()) {
     case 'recovery-code':
       return <RecoveryCodeStep />;
     case 'name':
-      return <NameStep />;
+      return <NameStep progress={<StepBar reached={1} total={2} />} />;
     case 'preferences':
       return (
         <PreferencesForm
-          isFirstTime
+          progress={<StepBar reached={2} total={2} />}
           onSaved={() => useSession.setState({ needsPreferences: false })}
         />
       );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandHeader } from '@/components/account/BrandHeader';
 import { EmailField } from '@/components/account/CredentialFields';
+import { Promises } from '@/components/account/Promises';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Page } from '@/components/shared/Page';
@@ -49,6 +50,7 @@ export default function SignInPage(): ReactNode {
         label={t('account.signIn.create')}
         onPress={() => router.push('/sign-up')}
       />
+      <Promises />
     </Page>
   );
 }

@@ -16,11 +16,13 @@ export function BrandHeader(): ReactNode {
       colors={[COLORS.honey[90], COLORS.roast[95], COLORS.oat[98]]}
       style={{ margin: -16, marginBottom: 0, paddingTop: top }}
     >
-      <View className="gap-2 px-5 pb-3 pt-12">
-        <Image aria-hidden source={logo} style={{ width: 72, height: 72, marginBottom: 12 }} />
-        <AppText variant="display" level={1}>
-          {t('common.appName')}
-        </AppText>
+      <View className="gap-3 px-4 pb-1 pt-8">
+        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+          <Image aria-hidden source={logo} style={{ width: 64, height: 64 }} />
+          <AppText variant="display" level={1} className="grow basis-52 pt-1 web:outline-none">
+            {t('common.appName')}
+          </AppText>
+        </View>
         <AppText tone="soft">{t('account.tagline')}</AppText>
       </View>
     </LinearGradient>

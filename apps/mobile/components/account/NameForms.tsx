@@ -40,13 +40,14 @@ function NameField({ form }: { form: NameForm }): ReactNode {
   );
 }
 
-export function NameStep(): ReactNode {
+export function NameStep({ progress }: { progress: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const form = useNameForm();
   return (
     <Page
       title={t('account.name.title')}
       leading="none"
+      underTitle={progress}
       footer={<SubmitButton write={form} label={t('common.continue')} onPress={form.submit} />}
     >
       <Card>

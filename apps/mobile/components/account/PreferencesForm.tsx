@@ -11,14 +11,15 @@ import { useForm } from '@/lib/form';
 import { updateUser, useUser } from '@/stores/session';
 
 interface PreferencesFormProps {
-  /** At the first sign-in there is no screen to go back to. */
-  isFirstTime?: boolean;
+  /** Given at the first sign-in, when there is no screen to go back to. */
+  progress?: ReactNode;
   onSaved: () => void;
 }
 
-export function PreferencesForm({ isFirstTime = false, onSaved }: PreferencesFormProps): ReactNode {
+export function PreferencesForm({ progress, onSaved }: PreferencesFormProps): ReactNode {
   const { t } = useTranslation();
   const { preferredCategories, preferredFeatures } = useUser();
+  const isFirstTime = progress !== undefined;
   const form = useForm({
     schema: profileChangeSchema,
     initial: { preferredCategories, preferredFeatures },
@@ -34,6 +35,7 @@ export function PreferencesForm({ isFirstTime = false, onSaved }: PreferencesFor
       title={t('account.preferences.title')}
       leading={isFirstTime ? 'none' : 'back'}
       backTo="/account"
+      underTitle={progress}
       footer={
         <SubmitButton write={form} label={t('account.preferences.submit')} onPress={form.submit} />
       }

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { dateText } from '@/lib/dates';
+import { isTextLarge } from '@/lib/text-scale';
 import { setMode, useMode, useUser } from '@/stores/session';
 import { NameSheet } from './NameForms';
 
@@ -18,7 +19,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
-        <PhotoTile name={displayName ?? ''} size={56} />
+        {!isTextLarge() && <PhotoTile name={displayName ?? ''} size={56} />}
         <View className="flex-1">
           <AppText variant="heading">{displayName}</AppText>
           <AppText variant="caption" tone="muted">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankState } from '@/components/shared/BlankState';
 import { ReadFallback } from '@/components/shared/ReadBoundary';
+import { useAnnouncement } from '@/components/shared/use-announcement';
 import { useIsOnline } from '@/lib/connectivity';
 import { RegionOffer } from './Banners';
 import type { Discovery } from './use-discovery';
@@ -13,6 +14,7 @@ export function NoResults(discovery: Discovery): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { results, filters, read, status } = discovery;
+  useAnnouncement(results && t('discover.empty.title'));
   if (results) {
     return (
       <BlankState icon="coffee" title={t('discover.empty.title')}>

@@ -1,10 +1,12 @@
-import { isCategory, TAGS, type Tag } from '@breakfast/contract';
+import { isCategory, TAGS, type Category, type Tag } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
 import { tagsOf, withTag } from '@/lib/discover/wishes';
 import type { Discovery } from './use-discovery';
+
+const DIETS: readonly Category[] = ['vegan', 'gluten-free', 'lactose-free'];
 
 /** Each chip shows how many places a tap on it would leave. */
 export function QuickFilters({ wishes, results, change }: Discovery): ReactNode {
@@ -32,6 +34,14 @@ export function QuickFilters({ wishes, results, change }: Discovery): ReactNode 
     );
   }
 
+  // For those who came with a diet: places where everything suits it.
+  const diets = wishes.categories.filter((tag) => DIETS.includes(tag) && leads(tag));
+  const coversDiets = ({ dedicated }: { dedicated: readonly Category[] }): boolean =>
+    diets.every((diet) => dedicated.includes(diet));
+  const isStrict = coversDiets(wishes);
+  const canCount = results && results.venues.length >= results.total;
+  const others = wishes.dedicated.filter((tag) => !diets.includes(tag));
+
   return (
     <ScrollView
       horizontal
@@ -50,6 +60,14 @@ export function QuickFilters({ wishes, results, change }: Discovery): ReactNode 
           count={wishes.openNow ? undefined : results?.openNowTotal}
           onPress={() => change({ openNow: !wishes.openNow })}
         />
+        {diets.length > 0 && (
+          <Chip
+            label={t('discover.filters.dedicated')}
+            selected={isStrict}
+            count={canCount && !isStrict ? results.venues.filter(coversDiets).length : undefined}
+            onPress={() => change({ dedicated: isStrict ? others : [...others, ...diets] })}
+          />
+        )}
         {TAGS.filter((tag) => !leads(tag)).map(chipFor)}
       </View>
     </ScrollView>

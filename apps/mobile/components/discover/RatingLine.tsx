@@ -2,12 +2,9 @@ import type { VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/shared/AppText';
+import { Star } from '@/components/shared/Star';
 import { numberText } from '@/lib/numbers';
-import { COLORS } from '@/lib/theme';
-
-const STAR = 'M12 2l3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2L5.8 21 7 14.2 2 9.3l6.9-1z';
 
 interface RatingLineProps extends Pick<VenueSummary, 'rating' | 'ratingCount'> {
   /** Follows on the same line, such as the distance. */
@@ -21,9 +18,7 @@ export function RatingLine({ rating, ratingCount, detail }: RatingLineProps): Re
     <View className="flex-row items-center gap-1">
       {rating !== null && (
         <View role="img" aria-label={t('discover.rating')}>
-          <Svg width={14} height={14} viewBox="0 0 24 24">
-            <Path d={STAR} fill={COLORS.honey[80]} stroke={COLORS.honey[60]} strokeWidth={1.5} />
-          </Svg>
+          <Star filled size={14} />
         </View>
       )}
       <AppText variant="caption" tone="muted" className="shrink">

@@ -4,20 +4,23 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
+import { useAnnouncement } from '@/components/shared/use-announcement';
 import { numberText } from '@/lib/numbers';
 import type { Discovery } from './use-discovery';
 
 export function ResultCount({ results, saved }: Discovery): ReactNode {
   const { t } = useTranslation();
-  if (!results) return null;
-  const values = {
-    count: results.total,
-    number: numberText(results.total),
-    radius: results.filters.radius,
-  };
+  const text =
+    results &&
+    t(saved ? 'discover.saved.found' : 'discover.found', {
+      count: results.total,
+      number: numberText(results.total),
+      radius: results.filters.radius,
+    });
+  useAnnouncement(text);
   return (
     <AppText role="status" variant="captionStrong" className="shrink">
-      {t(saved ? 'discover.saved.found' : 'discover.found', values)}
+      {text}
     </AppText>
   );
 }
@@ -28,7 +31,7 @@ export function ResultsHeading(discovery: Discovery): ReactNode {
   const { sort } = discovery.wishes;
   const name = t(`discover.sort.${sort}`);
   return (
-    <View className="-my-2 flex-row items-center justify-between gap-3">
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
       <ResultCount {...discovery} />
       <Tap
         aria-label={t('discover.sort.current', { sort: name })}

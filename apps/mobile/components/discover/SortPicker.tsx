@@ -2,7 +2,7 @@ import { LIMITS, SORTS, type Sort } from '@breakfast/contract';
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { FONTS, TEXT_SIZES, TONES } from '@/lib/theme';
@@ -14,6 +14,9 @@ const FIELD = Platform.select({
   ios: {},
   default: { ...TEXT, minHeight: 48, borderWidth: 0, backgroundColor: 'transparent' },
 });
+
+// A browser scales text only when its size is relative.
+const SCALING = Platform.OS === 'web' && ({ fontSize: '1rem' } as unknown as TextStyle);
 
 interface SortPickerProps {
   sort: Sort;
@@ -32,7 +35,7 @@ export function SortPicker({ sort, onChange }: SortPickerProps): ReactNode {
           mode="dropdown"
           selectedValue={sort}
           onValueChange={(chosen) => onChange(chosen)}
-          style={FIELD}
+          style={[FIELD, SCALING]}
           itemStyle={{ ...TEXT, height: 110 }}
         >
           {SORTS.map((option) => (

@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { PointsPill } from '@/components/shared/PointsPill';
+import { isTextLarge } from '@/lib/text-scale';
 import { OpeningLine } from './OpeningLine';
 import { RatingLine } from './RatingLine';
 
@@ -20,6 +21,37 @@ interface VenueRowProps {
   onPress?: () => void;
 }
 
+function TagLine({ venue, wanted }: { venue: VenueSummary; wanted: readonly Tag[] }): ReactNode {
+  const { t } = useTranslation();
+  const tags = [...venue.categories, ...venue.features];
+  if (tags.length === 0) return null;
+  const namesOf = (some: Tag[]): string =>
+    some
+      .map((tag) =>
+        isCategory(tag) && venue.dedicated.includes(tag)
+          ? t('discover.dedicatedTag', { tag: t(`tags.${tag}`) })
+          : t(`tags.${tag}`),
+      )
+      .join(' · ');
+  const found = namesOf(tags.filter((tag) => wanted.includes(tag)));
+  const others = namesOf(tags.filter((tag) => !wanted.includes(tag)));
+  return (
+    <AppText
+      variant="caption"
+      tone="muted"
+      numberOfLines={wanted.length > 1 || isTextLarge() ? 2 : 1}
+    >
+      {found !== '' && (
+        <AppText variant="captionStrong" tone="action">
+          {found}
+        </AppText>
+      )}
+      {found !== '' && others !== '' && ' · '}
+      {others}
+    </AppText>
+  );
+}
+
 export function VenueRow({
   venue,
   howFar,
@@ -28,30 +60,20 @@ export function VenueRow({
   onPress,
 }: VenueRowProps): ReactNode {
   const { t } = useTranslation();
-  const tags = [...venue.categories, ...venue.features]
-    .sort((a, b) => Number(wanted.includes(b)) - Number(wanted.includes(a)))
-    .map((tag) =>
-      isCategory(tag) && venue.dedicated.includes(tag)
-        ? t('discover.dedicatedTag', { tag: t(`tags.${tag}`) })
-        : t(`tags.${tag}`),
-    );
+  const isLarge = isTextLarge();
   return (
     <Card padding="tight" className="flex-row items-center gap-3" onPress={onPress}>
-      <PhotoTile name={venue.name} photoUrl={venue.photoUrl} />
+      {!isLarge && <PhotoTile name={venue.name} photoUrl={venue.photoUrl} />}
       <View className="flex-1 gap-px">
-        <View className="flex-row items-start gap-2">
-          <AppText variant="heading" numberOfLines={2} className="flex-1">
+        <View className={isLarge ? 'items-start' : 'flex-row items-start gap-2'}>
+          <AppText variant="heading" numberOfLines={2} className="shrink grow">
             {venue.name}
           </AppText>
           {points ? <PointsPill points={points} /> : null}
         </View>
         <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
         <OpeningLine hours={venue.hours} timeZone={venue.timeZone} />
-        {tags.length > 0 && (
-          <AppText variant="caption" tone="muted" numberOfLines={wanted.length > 2 ? 2 : 1}>
-            {tags.join(' · ')}
-          </AppText>
-        )}
+        <TagLine venue={venue} wanted={wanted} />
         {!venue.registered && (
           <AppText variant="tiny" tone="muted">
             {t('discover.fromOsm')}

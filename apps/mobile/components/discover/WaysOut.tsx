@@ -31,7 +31,7 @@ export function WaysOut(discovery: Discovery): ReactNode {
   return (
     <>
       {!isFiltered && !saved && ways.length === 0 && (
-        <AppText tone="muted" className="text-center">
+        <AppText tone="muted" className="-mt-2 mb-2 text-center">
           {t('discover.empty.nothingNear', { radius: LIMITS.radiusKm.max })}
         </AppText>
       )}

@@ -2,6 +2,7 @@ import type { LatLon } from '@breakfast/contract';
 import type { FeatureCollection } from 'geojson';
 import { Marker, type GeoJSONSource, type Map as WebMap } from 'maplibre-gl';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { Spinner } from '@/components/shared/Spinner';
 import type { CanvasProps } from './canvas-props';
 import { DraggableCup } from './DraggableCup';
 import { toLatLon } from './geometry';
@@ -48,6 +49,8 @@ export function WebCanvas({ ref, label, overlays, ...props }: CanvasProps): Reac
   const container = useRef<HTMLDivElement>(null);
   const created = useRef<WebMap>(null);
   const [ready, setReady] = useState<WebMap | null>(null);
+  // Until the land has come the map is all sea, so it stays hidden.
+  const [isDrawn, setDrawn] = useState(false);
   // The map outlives each render, and its listeners call the newest handlers.
   const latest = useRef(props);
   useEffect(() => {
@@ -61,6 +64,7 @@ export function WebCanvas({ ref, label, overlays, ...props }: CanvasProps): Reac
     map.on('moveend', ({ originalEvent }) =>
       latest.current.onViewChange(viewOf(map), originalEvent !== undefined),
     );
+    for (const event of ['load', 'error'] as const) void map.once(event, () => setDrawn(true));
     void map.once('style.load', async () => {
       await addImages(map);
       if (created.current !== map) return;
@@ -91,7 +95,8 @@ export function WebCanvas({ ref, label, overlays, ...props }: CanvasProps): Reac
 
   return (
     <>
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      {!isDrawn && <Spinner />}
+      <div ref={container} style={{ position: 'absolute', inset: 0, opacity: isDrawn ? 1 : 0 }} />
       {ready &&
         OVERLAYS.map((name) => (
           <OverlaySource key={name} map={ready} name={name} data={overlays[name]} />

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
-import { SHADOWS, TEXT_SIZES } from '@/lib/theme';
+import { COLORS, SHADOWS, TEXT_SIZES } from '@/lib/theme';
 import { useMode } from '@/stores/session';
 import { MODE_TABS, TAB_ICONS, type TabName } from './tabs';
 
@@ -67,9 +68,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     <View
       role="navigation"
       aria-label={t('common.tabs.label')}
-      className="absolute inset-x-3"
-      style={{ bottom: insets.bottom + BAR_MARGIN }}
+      className="absolute inset-x-0 bottom-0 px-3"
+      style={{ paddingBottom: insets.bottom + BAR_MARGIN }}
     >
+      {/* A list fades out behind the bar, so that no slice of text shows under it. */}
+      <LinearGradient
+        colors={[`${COLORS.oat[98]}00`, COLORS.oat[98]]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="tablist"
         className="flex-row items-end rounded-xl bg-white px-1"

@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { StepBar } from '@/components/shared/StepBar';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { registerVenue } from '@/lib/api/registration';
@@ -21,7 +22,6 @@ import { ListingPrefill } from './ListingPrefill';
 import { Namesakes } from './Namesakes';
 import { OfferFields } from './OfferFields';
 import { PlaceFields } from './PlaceFields';
-import { StepBar } from './StepBar';
 import { firstStepWith, STEPS } from './steps';
 import { useFormScroll } from './use-form-scroll';
 

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
+import { isTextLarge } from '@/lib/text-scale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** On a lower screen the picture would push the buttons out of sight. */
+const HEIGHT_FOR_PICTURE = 640;
 
 interface BlankStateProps {
   icon: IconName;
@@ -13,19 +17,24 @@ interface BlankStateProps {
 }
 
 export function BlankState({ icon, title, message, children }: BlankStateProps): ReactNode {
+  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_PICTURE && !isTextLarge();
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <View className="mb-2 size-20 items-center justify-center rounded-full bg-roast-95">
-        <Icon name={icon} size={32} tone="action" />
-      </View>
-      <AppText variant="heading" level={2} className="max-w-full text-center">
-        {title}
-      </AppText>
-      {message && (
-        <AppText tone="muted" className="max-w-full text-center">
-          {message}
-        </AppText>
+    <View className={`grow items-center justify-center gap-2 px-4 ${hasRoom ? 'py-8' : 'py-2'}`}>
+      {hasRoom && (
+        <View className="mb-2 size-20 items-center justify-center rounded-full bg-roast-95">
+          <Icon name={icon} size={32} tone="action" />
+        </View>
       )}
+      <View role="status" className="max-w-full gap-2">
+        <AppText variant="heading" level={2} className="max-w-full text-center">
+          {title}
+        </AppText>
+        {message && (
+          <AppText tone="muted" className="max-w-full text-center">
+            {message}
+          </AppText>
+        )}
+      </View>
       {children && <View className="mt-3 w-full max-w-80 gap-2">{children}</View>}
     </View>
   );

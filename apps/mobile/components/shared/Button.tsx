@@ -40,7 +40,7 @@ export function Button({
     <Tap
       aria-busy={loading}
       onPress={loading ? undefined : onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-md ${fill} ${compact ? 'px-3 py-2' : 'px-4 py-[15px]'} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-md ${fill} ${compact ? 'px-3 py-2' : 'px-4 py-[15px]'} ${className}`}
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={TONES[tone]} />}

@@ -48,8 +48,8 @@ export function PageHeader({
           variant="title"
           level={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-          className={`flex-1 pt-0.5 ${button === 'none' ? '' : 'text-center'}`}
+          maxFontSizeMultiplier={1.3}
+          className={`min-w-0 flex-1 pt-0.5 web:outline-none ${button === 'none' ? '' : 'text-center'}`}
         >
           {title}
         </AppText>

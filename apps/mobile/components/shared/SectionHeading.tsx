@@ -13,11 +13,13 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ icon, title, trailing }: SectionHeadingProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-2 pt-1">
-      <Icon name={icon} size={16} tone="action" />
-      <AppText variant="heading" level={2} className="flex-1">
-        {title}
-      </AppText>
+    <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+      <View className="shrink grow flex-row items-center gap-2">
+        <Icon name={icon} size={16} tone="action" />
+        <AppText variant="heading" level={2} className="min-w-0 shrink">
+          {title}
+        </AppText>
+      </View>
       {trailing}
     </View>
   );

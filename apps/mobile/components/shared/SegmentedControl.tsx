@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             className={`grow flex-row items-center justify-center gap-1.5 rounded-xl border ${floating ? 'px-4' : 'px-2'} ${isChosen ? 'border-oat-50 bg-white' : 'border-transparent'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <AppText variant="label" tone={tone}>
+            <AppText variant="label" tone={tone} maxFontSizeMultiplier={floating ? 1.3 : undefined}>
               {option.label}
             </AppText>
           </Tap>

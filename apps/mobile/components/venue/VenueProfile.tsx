@@ -37,8 +37,8 @@ export function VenueProfile({ venue }: { venue: Venue }): ReactNode {
     <>
       {isOwn && <OwnerNotice status={venue.status} />}
       <VenueIntro venue={venue} />
-      {venue.registered && <BalanceHere venue={venue} />}
       <TagSections venue={venue} />
+      {venue.registered && <BalanceHere venue={venue} />}
       {venue.description !== '' && (
         <Card className="gap-2">
           <SectionHeading icon="info" title={t('venue.about')} />

@@ -2,7 +2,12 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const account = defineTexts({
   en: {
-    tagline: 'Find the breakfast that fits you, earn points, and treat a friend.',
+    tagline: 'The breakfast that fits you, wherever you wake up.',
+    promises: {
+      find: { title: 'Your diet, open now', text: 'Gluten-free, vegan and more, nearest first.' },
+      earn: { title: 'Points at the counter', text: 'One code for every bar on the app.' },
+      treat: { title: 'Treat a friend', text: 'Send your points, and breakfast is on you.' },
+    },
     email: 'E-mail',
     password: 'Password',
     newPassword: 'New password',
@@ -92,7 +97,15 @@ export const account = defineTexts({
     },
   },
   it: {
-    tagline: 'Trova la colazione che fa per te, raccogli punti e offrila a un amico.',
+    tagline: 'La colazione che fa per te, ovunque ti svegli.',
+    promises: {
+      find: {
+        title: 'Per la tua dieta, aperto ora',
+        text: 'Senza glutine, vegano e altro, vicino a te.',
+      },
+      earn: { title: 'Punti al banco', text: 'Un solo codice per tutti i bar dell’app.' },
+      treat: { title: 'Offri a un amico', text: 'Invia i tuoi punti e la colazione la offri tu.' },
+    },
     email: 'E-mail',
     password: 'Password',
     newPassword: 'Nuova password',
@@ -134,7 +147,7 @@ export const account = defineTexts({
     preferences: {
       title: 'Preferenze',
       intro:
-        'Scopri parte dai locali che hanno tutto ciò che selezioni. Solo tu vedi queste scelte.',
+        'La ricerca parte dai locali che hanno tutto ciò che selezioni. Solo tu vedi queste scelte.',
       submit: 'Salva e scopri',
       none: 'Va bene tutto',
     },
@@ -172,7 +185,7 @@ export const account = defineTexts({
     },
     deleteAccount: 'Elimina account',
     credits: {
-      title: 'Riconoscimenti',
+      title: 'Crediti',
       data: 'Mappe e luoghi',
       type: 'Caratteri e icone',
       osm: 'Strade, percorsi e schede: © OpenStreetMap contributors, con licenza Open Database License.',

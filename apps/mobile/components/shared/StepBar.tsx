@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Decoration: the step's heading says the same in words. */
+/** Decoration: the step's heading says where one is. */
 export function StepBar({ reached, total }: { reached: number; total: number }): ReactNode {
   return (
     <View aria-hidden className="flex-row gap-1.5 px-4 pb-3">

@@ -19,7 +19,7 @@ export function BrandHeader(): ReactNode {
       <View className="gap-3 px-4 pb-1 pt-8">
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
           <Image aria-hidden source={logo} style={{ width: 64, height: 64 }} />
-          <AppText variant="display" level={1} className="grow basis-52 pt-1 web:outline-none">
+          <AppText variant="display" level={1} className="grow basis-52 pt-1">
             {t('common.appName')}
           </AppText>
         </View>

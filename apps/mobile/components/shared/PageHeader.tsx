@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { use, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { SHADOWS } from '@/lib/theme';
 import { AppText } from './AppText';
 import { TabBarHeight } from './clearance';
 import { IconButton } from './IconButton';
+import { usePageFocus } from './use-page-focus';
 
 export interface PageHeaderProps {
   title: string;
@@ -34,8 +35,10 @@ export function PageHeader({
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const button = leading ?? (use(TabBarHeight) > 0 ? 'none' : 'back');
+  const header = useRef<View>(null);
+  usePageFocus(header);
   return (
-    <View className="z-10 bg-white" style={[SHADOWS.card, { paddingTop: top }]}>
+    <View ref={header} className="z-10 bg-white" style={[SHADOWS.card, { paddingTop: top }]}>
       <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-3">
         {button !== 'none' && (
           <IconButton

@@ -44,6 +44,21 @@ test('chips count ahead, and a dead end offers ways out', async ({ openApp, back
   await expect(names(page)).toHaveText(['Bar Dora']);
 });
 
+test('a diet leads to its 100% places in one tap, also in Italian', async ({
+  openApp,
+  backstage,
+}) => {
+  const as = await backstage.person({ preferredCategories: ['vegan'] });
+  const page = await openApp('/discover', { as, position: TURIN });
+  await chip(page, 'Only 100% places 1').click();
+  await expect(names(page)).toHaveText(['Bar Cielo']);
+  await chip(page, 'Only 100% places').click();
+  await expect(names(page)).toHaveText(['Bar Alba', 'Bar Cielo']);
+
+  const italian = await openApp('/discover', { as, position: TURIN, locale: 'it-IT' });
+  await expect(button(italian, /Bar Cielo/)).toContainText('4,4 (20) · 3,0 km');
+});
+
 test('the sheet sets every filter, and the link keeps them', async ({ openApp, backstage }) => {
   const person = await backstage.person();
   const page = await openApp('/discover', { as: person, position: TURIN });

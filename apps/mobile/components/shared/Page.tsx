@@ -14,6 +14,8 @@ interface PageProps extends PageHeaderProps {
   /** False gives the children the whole body with no padding, for a PagedList, a map or a camera. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Tells how far down the page is scrolled. */
+  onScroll?: (offset: number) => void;
   /** Replaces the standard header. It must hold the heading of level 1 and clear the status bar. */
   header?: ReactNode;
 }
@@ -24,6 +26,7 @@ export function Page({
   footer,
   scroll = true,
   scrollRef,
+  onScroll,
   header,
   ...headerProps
 }: PageProps): ReactNode {
@@ -37,6 +40,8 @@ export function Page({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+            scrollEventThrottle={100}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}

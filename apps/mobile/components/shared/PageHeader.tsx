@@ -12,6 +12,8 @@ import { usePageFocus } from './use-page-focus';
 
 export interface PageHeaderProps {
   title: string;
+  /** 1 keeps the header's height while its title changes. */
+  titleLines?: 1 | 2;
   /** By default none on a tab and `back` elsewhere. */
   leading?: 'back' | 'close' | 'none';
   /** Where the button leads when no screen lies behind this one. */
@@ -26,6 +28,7 @@ export interface PageHeaderProps {
 
 export function PageHeader({
   title,
+  titleLines = 2,
   leading,
   backTo,
   onBack,
@@ -50,7 +53,7 @@ export function PageHeader({
         <AppText
           variant="title"
           level={1}
-          numberOfLines={2}
+          numberOfLines={titleLines}
           maxFontSizeMultiplier={1.3}
           className={`min-w-0 flex-1 pt-0.5 web:outline-none ${button === 'none' ? '' : 'text-center'}`}
         >

@@ -33,12 +33,16 @@ export function VenueProfile({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   const isOwn = useUser().venueId === venue.id;
   const { phone } = venue;
+  // A regular looks for the points first, and a stranger for the diets.
+  const isRegular = venue.myPoints > 0;
+  const balance = venue.registered && <BalanceHere venue={venue} />;
   return (
     <>
       {isOwn && <OwnerNotice status={venue.status} />}
       <VenueIntro venue={venue} />
+      {isRegular && balance}
       <TagSections venue={venue} />
-      {venue.registered && <BalanceHere venue={venue} />}
+      {!isRegular && balance}
       {venue.description !== '' && (
         <Card className="gap-2">
           <SectionHeading icon="info" title={t('venue.about')} />

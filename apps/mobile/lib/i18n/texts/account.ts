@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const account = defineTexts({
   en: {
-    tagline: 'The breakfast that fits you, wherever you wake up.',
+    tagline: 'The right breakfast, wherever you wake up.',
     promises: {
       find: { title: 'Your diet, open now', text: 'Gluten-free, vegan and more, nearest first.' },
       earn: { title: 'Points at the counter', text: 'One code for every bar on the app.' },
@@ -97,7 +97,7 @@ export const account = defineTexts({
     },
   },
   it: {
-    tagline: 'La colazione che fa per te, ovunque ti svegli.',
+    tagline: 'La colazione giusta, ovunque ti svegli.',
     promises: {
       find: {
         title: 'Per la tua dieta, aperto ora',

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -10,15 +10,28 @@ import { VenueProfile } from '@/components/venue/VenueProfile';
 import { venueRead } from '@/lib/api/venues';
 import { useRead } from '@/lib/read';
 
+/** About how far the page scrolls before the venue's name leaves it. */
+const NAME_DEPTHS = { withPhotos: 280, bare: 72 };
+
 export default function VenuePage(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead(venueRead(id));
   const venue = usableData(read);
+  const title = venue?.name ?? t('venue.title');
+  const [isPastName, setPastName] = useState(false);
+  const nameDepth = NAME_DEPTHS[venue?.photos.length ? 'withPhotos' : 'bare'];
   return (
     <Page
-      title={venue?.name ?? t('venue.title')}
-      header={<PageHeader title={t('venue.title')} backTo="/discover" />}
+      title={title}
+      onScroll={(offset) => setPastName(offset > nameDepth)}
+      header={
+        <PageHeader
+          titleLines={1}
+          title={isPastName ? title : t('venue.title')}
+          backTo="/discover"
+        />
+      }
       footer={
         venue && (
           <Button

@@ -66,7 +66,7 @@ export function VenueRow({
       {!isLarge && <PhotoTile name={venue.name} photoUrl={venue.photoUrl} />}
       <View className="flex-1 gap-px">
         <View className={isLarge ? 'items-start' : 'flex-row items-start gap-2'}>
-          <AppText variant="heading" numberOfLines={2} className="shrink grow">
+          <AppText variant="heading" numberOfLines={2} className="min-w-0 shrink grow">
             {venue.name}
           </AppText>
           {points ? <PointsPill points={points} /> : null}

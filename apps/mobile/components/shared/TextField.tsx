@@ -1,7 +1,7 @@
 import { countCharacters } from '@breakfast/contract';
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { TONES } from '@/lib/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -54,6 +54,8 @@ export function TextField({
           scrollEnabled={!input.multiline}
           // A line height pushes a single line off centre on iOS.
           className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-oat-10 ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
+          // A browser would blur the field after the form has focused it to show its error.
+          {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
         />
         <View className="absolute right-0.5">

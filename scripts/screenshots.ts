@@ -1,6 +1,8 @@
 // Starts the demo, uses it in Chromium, and writes the pictures of the README and the manual.
 // With OSM_EXTRACTS set it shows Bolzano, and otherwise the demo's own city.
-import { mkdir } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { RegionInfo, User, Venue } from '@breakfast/contract';
 import { chromium, type Page } from '@playwright/test';
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../apps/server/src/demo/cast';
@@ -8,6 +10,7 @@ import { call } from '../apps/server/test/support/program';
 import { SESSION_KEY } from '../e2e/support/backstage';
 import { findChromium } from '../e2e/support/chromium';
 import { BOLZANO_EXTRACT, startServer } from '../e2e/support/server';
+import { writeStillVideo } from '../e2e/support/still-video';
 import { SCREEN, writeStrip } from './screenshot-strip';
 
 const FOLDER = 'docs/screenshots';
@@ -42,7 +45,12 @@ function press(
   return page.getByRole(role, { name }).first().click();
 }
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const scratch = await mkdtemp(join(tmpdir(), 'breakfast-screenshots-'));
+const video = join(scratch, 'camera.y4m');
+const browser = await chromium.launch({
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`],
+});
 try {
   const [customer, merchant] = await Promise.all([signIn('customer'), signIn('merchant')]);
   const region: RegionInfo = (await call(`${url}/region`, customer.token)).body;
@@ -57,7 +65,7 @@ try {
       locale: 'en-GB',
       timezoneId: venue.timeZone,
       geolocation: { latitude: region.lat, longitude: region.lon },
-      permissions: ['geolocation'],
+      permissions: ['geolocation', 'camera'],
       storageState: { cookies: [], origins: [{ origin: url, localStorage: [saved] }] },
     });
     page.setDefaultTimeout(90_000);
@@ -84,9 +92,8 @@ try {
   await phone.goto(`${url}/app/discover?view=map`);
   const map = await picture(phone, /places within/);
 
+  await writeStillVideo(video, code);
   const till = await open('/scan', merchant);
-  await till.getByRole('textbox').fill(customer.user.publicCode);
-  await till.keyboard.press('Enter');
   await till.getByRole('radio', { name: '20 points' }).click();
   await till.getByRole('radio', { name: 'Breakfast' }).click();
   const award = await picture(till, 'Give 20 points');
@@ -97,4 +104,5 @@ try {
 } finally {
   await browser.close();
   await server.stop();
+  await rm(scratch, { recursive: true });
 }

@@ -10,7 +10,7 @@ export interface Interval {
 /** Minutes since Sunday 00:00, the start included and the end not. The end may lie in the next week. */
 export type WeekSpan = [start: number, end: number];
 
-export function clockMinutes(time: string): number {
+function clockMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -66,7 +66,7 @@ export function withTiesAsSets(loosen: { total: number }[]) {
 }
 
 /** Up to about 30 km away, on a coarse grid half of the time, so that distances tie. */
-export function pointNear({ lat, lon }: LatLon) {
+function pointNear({ lat, lon }: LatLon) {
   const offset = fc.oneof(
     fc.integer({ min: -2, max: 2 }).map((step) => step / 64),
     fc.integer({ min: -250_000, max: 250_000 }).map((step) => step / 1e6),

@@ -23,7 +23,7 @@ const newPasswordSchema = countedText(LENGTHS.password);
 // A password that is being checked is only right or wrong: its length is no separate fault.
 export const typedPasswordSchema = countedText({ min: 1, max: LENGTHS.password.max });
 
-export const displayNameSchema = trimmedText(LENGTHS.displayName);
+const displayNameSchema = trimmedText(LENGTHS.displayName);
 
 export const userSchema = z.object({
   id: z.string(),

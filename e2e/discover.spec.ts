@@ -96,7 +96,10 @@ test('one box finds a name or a city, and tells namesakes apart', async ({
   openApp,
   backstage,
 }) => {
-  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  const person = await backstage.person();
+  // The first lookup loads the world's cities, which on a busy machine outlasts the app's patience.
+  await person.get('/geocode?q=Castro');
+  const page = await openApp('/discover', { as: person, position: TURIN });
   await field(page, 'Name or city').fill('BRÌNA');
   await expect(names(page)).toHaveText(['Bar Brina']);
 

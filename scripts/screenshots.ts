@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { RegionInfo, User, Venue } from '@breakfast/contract';
 import { chromium, type Page } from '@playwright/test';
+import sharp from 'sharp';
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../apps/server/src/demo/cast';
 import { call } from '../apps/server/test/support/program';
 import { SESSION_KEY } from '../e2e/support/backstage';
@@ -92,7 +93,8 @@ try {
   await phone.goto(`${url}/app/discover?view=map`);
   const map = await picture(phone, /places within/);
 
-  await writeStillVideo(video, code);
+  // A webcam's view is shown mirrored.
+  await writeStillVideo(video, await sharp(code).flop().toBuffer());
   const till = await open('/scan', merchant);
   await till.getByRole('radio', { name: '20 points' }).click();
   await till.getByRole('radio', { name: 'Breakfast' }).click();

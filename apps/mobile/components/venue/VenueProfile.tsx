@@ -1,16 +1,14 @@
 import type { Venue } from '@breakfast/contract';
-import { phoneText } from '@breakfast/contract/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { useUser } from '@/stores/session';
 import { BalanceHere } from './BalanceHere';
+import { CallCard } from './CallCard';
 import { ListingNote } from './ListingNote';
-import { callPhone } from './other-apps';
 import { ProductShelf } from './ProductShelf';
 import { TagSections } from './TagSections';
 import { VenueIntro } from './VenueIntro';
@@ -51,15 +49,7 @@ export function VenueProfile({ venue }: { venue: Venue }): ReactNode {
       )}
       <ProductShelf products={venue.products} />
       <WeekHours hours={venue.hours} timeZone={venue.timeZone} />
-      {phone && (
-        <Card padding="rows">
-          <ListRow
-            icon="phone"
-            title={t('venue.call', { phone: phoneText(phone) })}
-            onPress={() => callPhone(phone)}
-          />
-        </Card>
-      )}
+      {phone && <CallCard phone={phone} />}
       {!venue.registered && <ListingNote listingId={venue.id} />}
     </>
   );

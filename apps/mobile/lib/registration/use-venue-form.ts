@@ -14,7 +14,7 @@ import { placeAtRead } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';
 import { useForm, type Form } from '@/lib/form';
 import { putAnswer, useRead } from '@/lib/read';
-import { useLoaded } from '@/lib/use-loaded';
+import { usePhoneRules } from '@/lib/use-phone-rules';
 import { pinOf, toVenueInput, type VenueValues } from './venue-values';
 
 type PhoneReader = typeof readPhone;
@@ -32,11 +32,6 @@ interface VenueFormOptions {
   onFault: (fields: string[]) => void;
 }
 
-/** The numbering plans are large, so they load only with this form. */
-async function loadPhoneReader(): Promise<PhoneReader> {
-  return (await import('@breakfast/contract/phone')).readPhone;
-}
-
 /** Until the reader and the pin's country are there, the number is left to the server. */
 function schemaFor(read: PhoneReader | undefined, country: string | null): z.ZodType<VenueInput> {
   if (!read || !country) return venueInputSchema;
@@ -50,7 +45,7 @@ function schemaFor(read: PhoneReader | undefined, country: string | null): z.Zod
 
 export function useVenueForm({ initial, send, onSuccess, onFault }: VenueFormOptions): VenueForm {
   const [country, setCountry] = useState<string | null>(null);
-  const schema = schemaFor(useLoaded('phone', loadPhoneReader).data, country);
+  const schema = schemaFor(usePhoneRules()?.readPhone, country);
   const form = useForm({
     schema,
     initial,

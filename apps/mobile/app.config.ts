@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   extra: { apiUrl: givenApiUrl ?? 'http://localhost:3000' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE_COLOR },

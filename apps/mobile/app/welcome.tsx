@@ -3,12 +3,10 @@ import { NameStep } from '@/components/account/NameForms';
 import { PreferencesForm } from '@/components/account/PreferencesForm';
 import { RecoveryCodeStep } from '@/components/account/RecoveryCodeStep';
 import { StepBar } from '@/components/shared/StepBar';
-import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
 import { useSession, useStage } from '@/stores/session';
 
 /** The steps between signing up and Discover. A restart resumes at the same one. */
 export default function WelcomePage(): ReactNode {
-  usePreloadedScreens();
   switch (useStage()) {
     case 'recovery-code':
       return <RecoveryCodeStep />;

@@ -5,7 +5,6 @@ import { STACK_OPTIONS } from '@/components/navigation/stack-options';
 import { WalletUpdates } from '@/components/points/WalletUpdates';
 import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
-import { usePreloadedScreens } from '@/lib/use-preloaded-screens';
 import { forgetLink } from '@/lib/wanted-link';
 import { useSession } from '@/stores/session';
 
@@ -18,7 +17,6 @@ export default function SignedInLayout(): ReactNode {
   }, [user]);
   useIncomingMessages();
   useEffect(forgetLink, []);
-  usePreloadedScreens();
 
   return (
     <>

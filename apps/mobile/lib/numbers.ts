@@ -1,11 +1,20 @@
 import { currentLanguage } from './i18n';
 
+// Making a formatter is slow, and each row of a list has several numbers.
+const formats = new Map<string, Intl.NumberFormat>();
+
 /** A number as the user's language writes it: "4.7" or "4,7". */
 export function numberText(value: number, decimals = 0): string {
-  return value.toLocaleString(currentLanguage(), {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
+  const language = currentLanguage();
+  const key = `${language} ${decimals}`;
+  const format =
+    formats.get(key) ??
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+  formats.set(key, format);
+  return format.format(value);
 }
 
 /** "240 m", "1.2 km", "18 km". */

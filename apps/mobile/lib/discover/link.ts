@@ -28,6 +28,8 @@ export interface Search {
 // An absent `tags` means the saved preferences, so having none needs a word.
 const NO_TAGS = 'none';
 
+const pointSchema = venueFiltersSchema.pick({ lat: true, lon: true });
+
 export function ownParams(params: Record<string, unknown>): LinkParams {
   const given = FIELDS.filter((field) => params[field] !== undefined);
   return Object.fromEntries(given.map((field) => [field, String(params[field])]));
@@ -43,7 +45,7 @@ export function readLink(params: LinkParams, usual: Wishes): Search {
       params[field] === undefined ? undefined : shape[field].safeParse(params[field]).data;
     return (given as Wishes[Field] | undefined) ?? base[field];
   };
-  const point = venueFiltersSchema.pick({ lat: true, lon: true }).safeParse(params).data;
+  const point = pointSchema.safeParse(params).data;
   return {
     wishes: {
       ...base,

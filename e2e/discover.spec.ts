@@ -173,6 +173,24 @@ test('offline, the last list stays and the chips narrow it', async ({ openApp, b
   await expect(rows(page)).toHaveCount(3);
 });
 
+test('a returning person sees the saved list before the server answers', async ({
+  openApp,
+  backstage,
+}) => {
+  const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
+  await expect(rows(page)).toHaveCount(3);
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(/\/venues\?/, (route) => released.then(() => route.continue()));
+
+  await page.context().setGeolocation({ latitude: north(1).lat, longitude: TURIN.lon });
+  await page.goto('/app/');
+  await expect(page.getByText('Saved results, updating…')).toBeVisible();
+  await expect(rows(page).first()).toContainText(/Bar Brina.*200 m/);
+  release();
+  await expect(page.getByText('3 places within 5 km')).toBeVisible();
+});
+
 test('a slow answer never overwrites a newer one', async ({ openApp, backstage }) => {
   const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
   let release = () => {};

@@ -62,7 +62,8 @@ export function SavedBanner({
 export function RegionOffer({ filters, results, saved, change }: Discovery): ReactNode {
   const { t } = useTranslation();
   const region = useRead(regionRead).data;
-  if (!region || saved || (filters && kmToRegion(region, filters) <= filters.radius)) return null;
+  const search = filters ?? results?.filters;
+  if (!region || saved || (search && kmToRegion(region, search) <= search.radius)) return null;
   const { lat, lon, name } = region;
   return (
     <Button

@@ -81,7 +81,13 @@ export function ResultList({ discovery, notices, covered }: ResultListProps): Re
         <View className={`gap-3 ${hasVenues ? 'pb-2' : ''}`}>
           {notices}
           {hasVenues && <RegionOffer {...discovery} />}
-          {hasVenues && <ResultsHeading {...discovery} />}
+          {results?.isStandIn ? (
+            <AppText role="status" variant="captionStrong" tone="muted" className="min-h-7 py-1">
+              {t('discover.saved.updating')}
+            </AppText>
+          ) : (
+            hasVenues && <ResultsHeading {...discovery} />
+          )}
         </View>
       }
       ListEmptyComponent={<NoResults {...discovery} />}

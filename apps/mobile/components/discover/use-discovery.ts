@@ -9,7 +9,7 @@ import type { SavedResults } from '@/stores/last-results';
 import { setLookedAt, usePosition, type Whereabouts } from '@/stores/position';
 import { useUser } from '@/stores/session';
 import { useLink } from './use-link';
-import { useLiveResults, useSavedResults, type Results } from './use-results';
+import { useLiveResults, useSavedResults, useStandIn, type Results } from './use-results';
 
 export type SearchChange = Partial<Wishes> & { spot?: Spot | null; layout?: Layout };
 
@@ -46,6 +46,9 @@ export function useDiscovery(): Discovery {
     [saved, params, asked],
   );
   const narrowed = useSavedResults(saved, search.wishes);
+  const isComing = filters ? read.isPending : status === 'locating';
+  const isListBlank = asked.layout === 'list' && !results && !saved;
+  const standIn = useStandIn(asked.wishes, filters, isComing && isListBlank);
 
   const change = useStableCallback(
     ({ spot = search.spot, layout = search.layout, ...wishes }: SearchChange) =>
@@ -74,7 +77,7 @@ export function useDiscovery(): Discovery {
     change,
     filters,
     read,
-    results: narrowed ?? results,
+    results: narrowed ?? results ?? standIn,
     saved,
   };
 }

@@ -13,6 +13,8 @@ import { saveResults, useLastResults, type SavedResults } from '@/stores/last-re
 export interface Results extends VenuePage {
   /** What was asked. While a new answer loads, that is still the search before. */
   filters: VenueFilters;
+  /** From the saved list, until the first answer comes. */
+  isStandIn?: boolean;
 }
 
 interface LiveResults {
@@ -67,6 +69,18 @@ export function useLiveResults({ wishes, spot }: Search, position: LatLon | null
   const saved = useLastResults((last) => (isUnreachable ? last.saved : null));
   const isAwaited = filters !== null && !read.isError && !isUnreachable;
   return { read, filters, saved, results: answered ?? (isAwaited ? previous : null) };
+}
+
+/** What the saved list has for a search whose answer, or whose position, has yet to come. */
+export function useStandIn(
+  wishes: Wishes,
+  filters: VenueFilters | null,
+  isWaiting: boolean,
+): Results | null {
+  const last = useLastResults(({ saved }) => (isWaiting ? saved : null));
+  // Until the position is known, the person is taken to be where they last searched around themselves.
+  const found = useSavedResults(filters || !last?.spot ? last : null, filters ?? wishes);
+  return useMemo(() => (found?.total ? { ...found, isStandIn: true } : null), [found]);
 }
 
 /** Narrows the saved list by the server's own rules. */

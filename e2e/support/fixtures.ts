@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
-import type { LatLon } from '@breakfast/contract';
 import {
   test as base,
   expect,
@@ -8,44 +7,21 @@ import {
   type BrowserContext,
   type Page,
 } from '@playwright/test';
-import { SESSION_KEY, sessionOf, type Backstage, type Person } from './backstage';
+import type { Backstage } from './backstage';
 import { writeCameraVideo } from './camera';
-import { findChromium } from './chromium';
 import { watchForFaults } from './faults';
+import { contextOptions, LAUNCH_OPTIONS, type Phone } from './phone';
 import { startServer, type World } from './server';
 
 export { PASSWORD, ROME, type Merchant, type Person } from './backstage';
 export { BOLZANO_EXTRACT } from './server';
 export { expect };
 
-interface PhoneOptions {
-  /** Who is signed in. */
-  as?: Person;
-  /** Location is denied without one. */
-  position?: LatLon;
-  /** The camera is denied without one: the screenshot that it sees, or the text of a QR code. */
-  cameraSees?: Buffer | string;
-  locale?: string;
-  timeZone?: string;
-  viewport?: { width: number; height: number };
-}
-
-// Whatever the app asks for, no name but our server's resolves.
-const LOCAL_ONLY = [
-  '--no-proxy-server',
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-];
-
-async function storageOf(origin: string, person: Person) {
-  const value = JSON.stringify({ version: 1, state: await sessionOf(person) });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: SESSION_KEY, value }] }] };
-}
-
 export const test = base.extend<
-  { openApp: (path: string, options?: PhoneOptions) => Promise<Page> },
+  { openApp: (path: string, options?: Phone) => Promise<Page> },
   { world: World; backstage: Backstage }
 >({
-  launchOptions: [{ executablePath: findChromium(), args: LOCAL_ONLY }, { scope: 'worker' }],
+  launchOptions: [LAUNCH_OPTIONS, { scope: 'worker' }],
   world: ['empty', { scope: 'worker', option: true }],
 
   backstage: [
@@ -67,7 +43,7 @@ export const test = base.extend<
       const video = testInfo.outputPath(`${randomUUID()}.y4m`);
       await writeCameraVideo(video, subject);
       const args = [
-        ...LOCAL_ONLY,
+        ...LAUNCH_OPTIONS.args,
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${video}`,
       ];
@@ -76,17 +52,9 @@ export const test = base.extend<
       return own;
     }
 
-    await use(async (path, { as, position, cameraSees, locale, timeZone, viewport } = {}) => {
-      const context = await (cameraSees ? await browserSeeing(cameraSees) : browser).newContext({
-        baseURL: backstage.url,
-        viewport: viewport ?? { width: 390, height: 844 },
-        hasTouch: true,
-        locale: locale ?? 'en-GB',
-        timezoneId: timeZone ?? 'Europe/Rome',
-        geolocation: position && { latitude: position.lat, longitude: position.lon },
-        permissions: [...(position ? ['geolocation'] : []), ...(cameraSees ? ['camera'] : [])],
-        storageState: as && (await storageOf(backstage.url, as)),
-      });
+    await use(async (path, phone = {}) => {
+      const chosen = phone.cameraSees ? await browserSeeing(phone.cameraSees) : browser;
+      const context = await chosen.newContext(await contextOptions(backstage.url, phone));
       opened.push(context);
       context.setDefaultTimeout(30_000);
       watchForFaults(context, backstage.url, faults);

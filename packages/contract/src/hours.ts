@@ -1,4 +1,4 @@
-import { DAY_MINUTES, minuteOfWeek, WEEK_MINUTES } from './local-time';
+import { DAY_MINUTES, isKnownTimeZone, minuteOfWeek, WEEK_MINUTES } from './local-time';
 
 /** Day 0 is Sunday. A close at or before the open runs into the next day. */
 export interface Interval {
@@ -85,7 +85,7 @@ export type OpenState =
 
 export function openState(hours: readonly Interval[], timeZone: string, now: number): OpenState {
   const spans = weekSpans(hours);
-  if (spans.length === 0) return { kind: 'unknown' };
+  if (spans.length === 0 || !isKnownTimeZone(timeZone)) return { kind: 'unknown' };
   const minute = minuteOfWeek(timeZone, now);
   const wait = (target: number): number => (target - minute + WEEK_MINUTES) % WEEK_MINUTES;
   const upcoming = (minutesAhead: number): UpcomingTime => ({

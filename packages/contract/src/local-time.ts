@@ -32,6 +32,16 @@ function clockOf(timeZone: string): ZoneClock {
   return clock;
 }
 
+/** An old phone lacks the newer zones, such as Europe/Kyiv, and the functions below throw for those. */
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    clockOf(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** What a wall clock in the zone shows, to the minute, as if it were a UTC time. */
 function wallClockMs(timeZone: string, now: number): number {
   const clock = clockOf(timeZone);

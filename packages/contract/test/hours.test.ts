@@ -11,6 +11,10 @@ const on = (day: number, ...times: string[]) =>
   times.map((time) => ({ day, open: time.slice(0, 5), close: time.slice(6) }));
 
 describe('opening hours', () => {
+  test('are unknown in a time zone that the device lacks', () => {
+    expect(openState(on(0, '00:00-24:00'), 'Europe/Nowhere', SUNDAY)).toEqual({ kind: 'unknown' });
+  });
+
   test.each([5, 6])('18:00 to 02:00 on day %i runs into the next day alone', (day) => {
     const isOpen = (when: number) => isOpenNow(on(day, '18:00-02:00'), 'UTC', when);
     expect(isOpen(at(day, '18:00'))).toBe(true);

@@ -1,4 +1,4 @@
-import { DAY_MINUTES, minuteOfWeek, type Venue } from '@breakfast/contract';
+import { DAY_MINUTES, isKnownTimeZone, minuteOfWeek, type Venue } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,10 @@ import { useNow } from '@/lib/use-now';
 
 export function WeekHours({ hours, timeZone }: Pick<Venue, 'hours' | 'timeZone'>): ReactNode {
   const { t } = useTranslation();
-  const today = Math.floor(minuteOfWeek(timeZone, useNow()) / DAY_MINUTES);
+  const now = useNow();
+  const today = isKnownTimeZone(timeZone)
+    ? Math.floor(minuteOfWeek(timeZone, now) / DAY_MINUTES)
+    : null;
 
   function timesOf(day: number): string {
     const times = hours

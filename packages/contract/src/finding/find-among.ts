@@ -1,5 +1,6 @@
 import { distanceKm } from '../distance';
 import { isOpenNow } from '../hours';
+import { isKnownTimeZone } from '../local-time';
 import type { VenueFilters, VenuePage } from '../schemas/discovery';
 import type { VenueSummary } from '../schemas/venues';
 import { matchCounts } from './counts';
@@ -20,7 +21,9 @@ export function findAmong(
   const misses = new NearMisses();
 
   for (const saved of venues) {
-    const venue = { ...saved, openNow: isOpenNow(saved.hours, saved.timeZone, now) };
+    const { hours, timeZone } = saved;
+    const openNow = isKnownTimeZone(timeZone) ? isOpenNow(hours, timeZone, now) : null;
+    const venue = { ...saved, openNow };
     const traits = traitBits(venue);
     const wrongName = fitsName !== null && !fitsName(nameKey(venue.name));
     const unmet = unmetBits(wanted, traits) | (wrongName ? NAME_BIT : 0);

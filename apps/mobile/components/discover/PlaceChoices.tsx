@@ -24,6 +24,8 @@ export function PlaceChoices({
       <Notice icon="map-pin" message={t('discover.search.noPlace', { text: box.text.trim() })} />
     );
   }
+  if (box.isLookingUp && !hasVenues)
+    return <Notice icon="search" message={t('discover.search.lookingUp')} />;
   const { places, ambiguous } = box;
   if (ambiguous) {
     const name = shortName(ambiguous.label);

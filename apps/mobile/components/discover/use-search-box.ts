@@ -17,6 +17,7 @@ export interface SearchBoxState {
   submit: () => void;
   /** The places that the text may mean. */
   places: Place[];
+  isLookingUp: boolean;
   isUnknownPlace: boolean;
   /** The place that the search key went to, when others have the same name. */
   ambiguous: Place | null;
@@ -94,6 +95,7 @@ export function useSearchBox({
     },
     submit: () => setSubmitted(canBePlace),
     places: best ? [best, ...best.alternatives] : [],
+    isLookingUp: canBePlace && geocode.isFetching && !best,
     isUnknownPlace: canBePlace && isSettled && isRefusal(geocode.error, 'not_found'),
     ambiguous: isAtPicked && hasNamesakes(picked) ? picked : null,
     goTo,

@@ -31,6 +31,7 @@ export const discover = defineTexts({
       places: 'Go to a place',
       showing: 'Showing {{place}}',
       namesakes: 'Another {{name}}',
+      lookingUp: 'Looking for places of that name…',
       noPlace: 'We know no city or street called “{{text}}”. Check the spelling.',
     },
     location: {
@@ -132,6 +133,7 @@ export const discover = defineTexts({
       places: 'Vai a un luogo',
       showing: 'Stai vedendo {{place}}',
       namesakes: 'Un’altra {{name}}',
+      lookingUp: 'Cerchiamo luoghi con questo nome…',
       noPlace: 'Non conosciamo città o vie di nome “{{text}}”. Controlla come è scritto.',
     },
     location: {

@@ -8,6 +8,11 @@ import { useVenueDraft } from '@/stores/venue-draft';
 import { backstage, openApp, press, ROME, setAirplaneMode } from './support/app';
 import { drawn, showMap } from './support/map';
 
+// Jest cannot run a dynamic import.
+jest.mock('@/lib/use-phone-rules', () => ({
+  usePhoneRules: () => jest.requireActual('@breakfast/contract/phone'),
+}));
+
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   requestForegroundPermissionsAsync: jest.fn(),

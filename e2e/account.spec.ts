@@ -117,9 +117,7 @@ test('offline, screens still open and signing out clears the phone', async ({
 }) => {
   const person = await backstage.person();
   const page = await openApp('/account', { as: person });
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('/credits-')),
-  );
+  await expect(button(page, 'Credits')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Credits').click();
   await expect(page.getByText('GeoNames')).toBeVisible();

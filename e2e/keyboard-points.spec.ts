@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { amountsOf, setCounter } from './support/counter';
 import { button, expect, expectAccessible, field, test } from './support/fixtures';
 import { expectBalance, shown } from './support/wallet';
+import { typeKeys } from './support/typing';
 
 const MOST_STOPS = 40;
 
@@ -21,7 +22,7 @@ async function pressByKey(target: Locator, key = 'Enter') {
 
 async function typeInto(target: Locator, text: string) {
   await tabTo(target);
-  await target.page().keyboard.type(text);
+  await typeKeys(target.page(), text);
 }
 
 /** The sheet passes axe, and Tab never leaves it. */

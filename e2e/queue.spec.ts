@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { addReward, amountsOf, setCounter } from './support/counter';
 import { button, expect, field, test } from './support/fixtures';
 import { loseNextReply, openTab, shown } from './support/wallet';
+import { typeKeys } from './support/typing';
 
 /** What a handheld reader does: it types wherever the focus is, and presses Enter. */
 async function readCode(till: Page, code: string) {
-  await till.keyboard.type(`${code}\n`);
+  await typeKeys(till, `${code}\n`);
 }
 
 test('a queue is served with a scan and one tap each', async ({ openApp, backstage }) => {

@@ -45,6 +45,8 @@ test('two tabs of a browser share their unconfirmed awards', async ({ openApp, b
   const second = await first.context().newPage();
   await second.goto('/app/scan');
   async function give(till: Page, code: string) {
+    // Chromium slows a tab in the background to one frame a second.
+    await till.bringToFront();
     await field(till, 'Or type the code').click();
     await readCode(till, code);
     await button(till, 'Give 10 points').click();
@@ -60,6 +62,7 @@ test('two tabs of a browser share their unconfirmed awards', async ({ openApp, b
   await expect(shown(first, '10 points to Alba')).toBeVisible();
   await button(second, 'Try again').click();
   await expect(shown(second, 'Confirmed: 10 points to Alba')).toBeVisible();
+  await first.bringToFront();
   await button(first, 'Try again').click();
   await expect(shown(first, 'Not confirmed yet')).toBeHidden();
   expect([await amountsOf(alba), await amountsOf(bruno)]).toEqual([[10], [10]]);

@@ -1,10 +1,9 @@
 import type { PageQuery, Transaction } from '@breakfast/contract';
 import type { SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Handle } from '../db/handle';
 import type { Tables } from '../db/tables';
 import type { HistoryRow } from '../db/tables/points';
-import { pageOf, readCursor } from '../http/paging';
+import { idBefore, pageOf } from '../http/paging';
 
 export type HistoryQuery = SelectQueryBuilder<Tables, 'point_history', HistoryRow>;
 
@@ -74,8 +73,8 @@ export async function historyPage(
 ): Promise<{ rows: HistoryRow[]; next: string | null }> {
   const leading = cursor ? [] : lateRefunds;
   const room = Math.max(1, limit - leading.length);
-  const older = cursor ? query.where('id', '<', readCursor(cursor, z.int())) : query;
-  const stored = await older
+  const stored = await query
+    .where('id', '<', idBefore(cursor))
     .orderBy('id', 'desc')
     .limit(room + 1)
     .execute();

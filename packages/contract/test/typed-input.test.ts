@@ -100,6 +100,15 @@ test('null in an optional field reads as leaving it out', () => {
   expect(profileChangeSchema.parse(change)).toEqual({});
 });
 
+test.each([
+  [1e18, 'The maximum is 100000'],
+  [-1e18, 'The minimum is 1'],
+  [0.5, 'Enter a whole number'],
+  [100_000, null],
+])('a cost of %d is judged by its own limits', (cost, problem) => {
+  expect(problemWith(rewardInputSchema.shape.cost, cost)).toBe(problem);
+});
+
 describe('a phone number', () => {
   test.each([
     ['0471 123456', 'IT', '+390471123456'],

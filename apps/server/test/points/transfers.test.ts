@@ -27,14 +27,14 @@ describe('a transfer', () => {
     ]);
   });
 
-  test.each([21, Number.MAX_SAFE_INTEGER])('of %d is "Not enough points"', async (amount) => {
+  test.each([21, 2 ** 53, 1e18, 1e300])('of %d is "Not enough points"', async (amount) => {
     const { customer, friend, venueId } = await openCounter(service);
     const { body } = await send(venueId, customer, friend, amount);
     expect(body).toEqual({ error: 'not_enough_points', message: 'Not enough points' });
     expect((await friend.get('/wallet')).body.balances).toEqual([]);
   });
 
-  test.each([0, -1, 1.5, '5', null])('of %j is invalid', async (amount) => {
+  test.each([0, -1, -1e18, 1.5, '5', null])('of %j is invalid', async (amount) => {
     const { customer, friend, venueId } = await openCounter(service);
     expect((await send(venueId, customer, friend, amount)).body.fields).toHaveProperty('amount');
   });

@@ -54,8 +54,10 @@ export function optionalText(length: Range): z.ZodType<string | null, string | n
     .transform((text) => text || null);
 }
 
-export function wholeNumber({ min, max }: Range): z.ZodInt {
-  return z.int().min(min).max(max);
+/** Not `z.int`, which puts a bound of its own, 2^53, ahead of the one that the field has or lacks. */
+export function wholeNumber({ min, max }: { min: number; max?: number }): z.ZodNumber {
+  const whole = z.number().refine(Number.isInteger, failsWith('not_whole')).min(min);
+  return (max === undefined ? whole : whole.max(max)).meta({ type: 'integer' });
 }
 
 export const idSchema = storableText.min(1).max(200);

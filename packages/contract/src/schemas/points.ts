@@ -54,7 +54,8 @@ export type AwardInput = z.output<typeof awardInputSchema>;
 export const transferInputSchema = z.object({
   venueId: idSchema,
   toCode: typedCodeSchema,
-  amount: z.int().min(1),
+  /** Only the balance bounds it. */
+  amount: wholeNumber({ min: 1 }),
   note: optionalText(LENGTHS.note),
 });
 export type TransferInput = z.output<typeof transferInputSchema>;

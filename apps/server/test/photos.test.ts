@@ -132,6 +132,7 @@ describe('an upload', () => {
     ['a camera’s 9 MB', 413, cameraJpeg],
     ['a byte over 5 MB', 413, () => padded(LIMITS.photoBytes + 1)],
     ['over 50 megapixels', 413, () => plainPhoto('tan', 7100, 7100).jpeg().toBuffer()],
+    ['a strip too long to decode', 413, () => plainPhoto('tan', 20_001, 2).png().toBuffer()],
   ])('of %s is refused with %i, and stores nothing', async (_, status, make) => {
     const owner = await merchant();
     expect(await upload(owner, await make())).toMatchObject(

@@ -41,5 +41,7 @@ export const LIMITS = {
   listItems: 200,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,
+  /** Decoding holds many whole rows, so a long strip takes far more memory than its pixels suggest. */
+  photoUploadSide: 20_000,
   photoLongSide: 1600,
 } as const;

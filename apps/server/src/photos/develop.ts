@@ -36,6 +36,11 @@ export async function developPhoto(bytes: Buffer): Promise<PhotoFiles> {
       message: `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`,
     });
   }
+  if (Math.max(width, height) > LIMITS.photoUploadSide) {
+    throw new Refusal('too_large', {
+      message: `A photo can be at most ${LIMITS.photoUploadSide} pixels long.`,
+    });
+  }
   const opaque = photo.flatten({ background: 'white' });
   const image = await asJpeg(opaque, LIMITS.photoLongSide).catch(damaged);
   return { image, thumbnail: await asJpeg(sharp(image), THUMBNAIL_LONG_SIDE) };

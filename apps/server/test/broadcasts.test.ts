@@ -118,6 +118,18 @@ test('the same key sends once', async () => {
   expect(await inboxTitles(anna)).toEqual([OFFER.title]);
 });
 
+test('a repeated key wakes nobody', async () => {
+  const [owner, anna] = [await merchant(), await person()];
+  await follow(anna, owner.venueId);
+  await broadcast(owner, {}, 'k');
+  const waiting = anna.get(`/push?cursor=${(await anna.get('/push')).body.cursor}`);
+  await setTimeout(200);
+  await broadcast(owner, {}, 'k');
+  await setTimeout(200);
+  await broadcast(owner, { title: 'Second' });
+  expect((await waiting).body.events).toMatchObject([{ message: { title: 'Second' } }]);
+});
+
 test('lengths count an emoji as one', async () => {
   const owner = await merchant();
   const title = `${'a'.repeat(59)}👩‍🍳`;

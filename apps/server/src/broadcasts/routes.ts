@@ -49,10 +49,13 @@ export const broadcastRoutes: Routes = (api, { database, push }) => {
     },
     async (request, reply) => {
       const { caller, params, body } = request;
-      const { answer } = await writeOnce(database, request, async (tx) => ({
-        answer: await sendBroadcast(tx, params.id, caller.id, body),
-      }));
-      push.notifyFollowers(params.id);
+      let isNew = false;
+      const { answer } = await writeOnce(database, request, async (tx) => {
+        isNew = true;
+        return { answer: await sendBroadcast(tx, params.id, caller.id, body) };
+      });
+      // Repeats have no daily limit, and must not wake thousands of phones each.
+      if (isNew) push.notifyFollowers(params.id);
       return reply.code(201).send(answer);
     },
   );

@@ -1,10 +1,10 @@
+// Whoever changes rewards holds their venue's lock.
 import { LIMITS, type Reward, type RewardInput } from '@breakfast/contract';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
 import type { Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { newId } from '../random';
-import { ownedVenue, visibleVenue } from '../venues/access';
+import { visibleVenue } from '../venues/access';
 
 function columnsOf({
   title,
@@ -37,14 +37,7 @@ export async function listRewards(
   );
 }
 
-export async function addReward(
-  tx: Handle,
-  venueId: string,
-  callerId: string,
-  input: RewardInput,
-): Promise<Reward> {
-  await ownedVenue(tx, venueId, callerId);
-  await lock(tx, venueId);
+export async function addReward(tx: Handle, venueId: string, input: RewardInput): Promise<Reward> {
   if ((await rewardsAt(tx, venueId)).length >= LIMITS.rewardsPerVenue) {
     const message = `A venue can have ${LIMITS.rewardsPerVenue} rewards. Edit one that you no longer offer.`;
     throw new Refusal('limit_reached', { message });
@@ -60,10 +53,8 @@ export async function addReward(
 export async function replaceReward(
   tx: Handle,
   { id, rewardId }: { id: string; rewardId: string },
-  callerId: string,
   input: RewardInput,
 ): Promise<Reward> {
-  await ownedVenue(tx, id, callerId);
   await tx
     .updateTable('rewards')
     .set(columnsOf(input))

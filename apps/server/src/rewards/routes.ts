@@ -14,6 +14,7 @@ import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { answerAndNotify } from '../points/answer-and-notify';
 import { countingMisses } from '../points/people';
+import { createAsOwner, writeAsOwner } from '../venues/access';
 import { addReward, listRewards, replaceReward } from './catalogue';
 import { cancelRedemption, confirmRedemption, readRedemption, redeem } from './redemptions';
 
@@ -41,13 +42,18 @@ export const rewardRoutes: Routes = (api, context) => {
     {
       schema: {
         summary: 'Add a reward',
+        headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: rewardInputSchema,
         response: { 201: rewardSchema },
       },
     },
-    async ({ caller, params, body }, reply) =>
-      reply.code(201).send(await database.write((tx) => addReward(tx, params.id, caller.id, body))),
+    async (request, reply) => {
+      const reward = await createAsOwner(database, request, (tx) =>
+        addReward(tx, request.params.id, request.body),
+      );
+      return reply.code(201).send(reward);
+    },
   );
 
   api.put(
@@ -60,8 +66,8 @@ export const rewardRoutes: Routes = (api, context) => {
         response: { 200: rewardSchema },
       },
     },
-    ({ caller, params, body }) =>
-      database.write((tx) => replaceReward(tx, params, caller.id, body)),
+    (request) =>
+      writeAsOwner(database, request, (tx) => replaceReward(tx, request.params, request.body)),
   );
 
   api.post(

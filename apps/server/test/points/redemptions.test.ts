@@ -30,6 +30,15 @@ describe('rewards', () => {
     expect(await pointsOf(customer)).toBe(20);
   });
 
+  test('the same key adds one', async () => {
+    const owner = await service.merchant();
+    const list = `/venues/${owner.venueId}/rewards`;
+    const add = () => owner.post(list, { title: 'Espresso', cost: 10 }, key('tap'));
+    const [one, other] = await Promise.all([add(), add()]);
+    expect(other).toMatchObject({ status: 201, body: one.body });
+    expect((await owner.get(list)).body.rewards).toEqual([one.body]);
+  });
+
   test('only the owner writes them, also while pending, and up to the limit', async () => {
     const { merchant, venueId, reward } = await openCounter(service);
     const rival = await service.merchant({}, 'pending');

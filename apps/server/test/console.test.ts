@@ -86,13 +86,15 @@ test('a venue is reviewed, sent back, approved, suspended and reinstated', async
   );
 });
 
-test('a venue is handed on with its balances, and a wrong e-mail changes nothing', async () => {
+test('a venue is handed on with its balances, and a wrong or a reviewer’s e-mail changes nothing', async () => {
   const [owner, heir, customer] = [await merchant(), await person(), await person()];
   const handTo = (email: string) => operator('Hand a venue to a new owner', owner.venueId, email);
   const award = { customerCode: customer.publicCode, points: 20 };
   await owner.post('/awards', award);
 
   await handTo('nobody@example.com');
+  await customer.post(`/venues/${owner.venueId}/reviews`, { stars: 5, text: 'Best bar in town' });
+  await handTo(customer.email);
   await expect(handTo((await merchant()).email)).rejects.toThrow(/unique/i);
   expect((await owner.get('/me')).venueId).toBe(owner.venueId);
 

@@ -14,7 +14,7 @@ const PAUSE_MS = 20;
 // Spelled out, since the index of listings is used only for a literal.
 const IS_LISTING = sql<boolean>`registered = 0`;
 
-export interface ImportCounts {
+interface ImportCounts {
   added: number;
   updated: number;
   unchanged: number;

@@ -10,7 +10,7 @@ import { newId } from '../random';
 type ProductRow = Tables['products'];
 
 /** A product as its path names it. `id` is the venue's. */
-export interface ProductPath {
+interface ProductPath {
   id: string;
   productId: string;
 }

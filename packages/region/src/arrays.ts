@@ -21,6 +21,12 @@ export function append<Key, Item>(groups: Map<Key, Item[]>, key: Key, added: Ite
   else groups.set(key, [added]);
 }
 
+export function remembered<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
+  let value = known.get(key);
+  if (value === undefined) known.set(key, (value = make()));
+  return value;
+}
+
 export function leastBy<Item>(
   items: Iterable<Item>,
   measure: (candidate: Item) => number,

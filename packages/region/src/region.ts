@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { deserialize } from 'node:v8';
 import type { Business, LatLon, RegionInfo, Walk } from '@breakfast/contract';
 import { Addresses } from './addresses/addresses';
 import type { AddressIndex } from './addresses/build-index';
 import { createBusinessSearch } from './businesses/business-search';
-import { readManifest, REGION_FILES, type RegionPart } from './storage';
+import { manifestStamp, readManifest, REGION_FILES, unusable, type RegionPart } from './storage';
 import type { WalkingGraph } from './walking/build-graph';
 import { Router } from './walking/router';
 
-/** A built region. Each part is read from disk when it is first used. */
+/** A built region. Each part is read from disk when it is first used, and throws a `RegionError` if damaged. */
 export class Region {
   #businesses?: Business[];
   #searchBusinesses?: ReturnType<typeof createBusinessSearch>;
@@ -19,6 +19,7 @@ export class Region {
   constructor(
     readonly info: RegionInfo,
     readonly folder: string,
+    readonly stamp: string,
   ) {}
 
   /** The absolute path of the PMTiles archive. */
@@ -27,14 +28,13 @@ export class Region {
   }
 
   get businesses(): Business[] {
-    return (this.#businesses ??= JSON.parse(this.read('businesses').toString()) as Business[]);
+    return (this.#businesses ??= this.read<Business[]>('businesses', (bytes) =>
+      JSON.parse(bytes.toString()),
+    ));
   }
 
   get addresses(): Addresses {
-    this.#addresses ??= new Addresses(
-      deserialize(this.read('addresses')) as AddressIndex,
-      this.info,
-    );
+    this.#addresses ??= new Addresses(this.read<AddressIndex>('addresses', deserialize), this.info);
     return this.#addresses;
   }
 
@@ -44,7 +44,7 @@ export class Region {
   }
 
   walk(from: LatLon, to: LatLon): Walk | null {
-    this.#router ??= new Router(deserialize(this.read('walking')) as WalkingGraph);
+    this.#router ??= new Router(this.read<WalkingGraph>('walking', deserialize));
     return this.#router.walk(from, to);
   }
 
@@ -52,8 +52,12 @@ export class Region {
     return resolve(this.folder, REGION_FILES[part]);
   }
 
-  private read(part: RegionPart): Buffer {
-    return readFileSync(this.fileOf(part));
+  private read<Part>(part: RegionPart, decode: (bytes: Buffer) => Part): Part {
+    try {
+      return decode(readFileSync(this.fileOf(part)));
+    } catch (error) {
+      throw unusable(dirname(this.folder), error);
+    }
   }
 }
 
@@ -62,8 +66,9 @@ export class Region {
  * Gives `previous` back, with all that it has loaded, unless the region was rebuilt since.
  */
 export function openRegion(directory: string, previous?: Region | null): Region | null {
-  const manifest = readManifest(directory);
-  if (!manifest) return null;
-  const folder = resolve(directory, manifest.folder);
-  return previous?.folder === folder ? previous : new Region(manifest.info, folder);
+  const stamp = manifestStamp(directory);
+  if (stamp === undefined) return null;
+  if (previous?.stamp === stamp) return previous;
+  const { info, folder } = readManifest(directory);
+  return new Region(info, resolve(directory, folder), stamp);
 }

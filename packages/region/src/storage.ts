@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { regionSchema, type RegionInfo } from '@breakfast/contract';
@@ -55,14 +55,27 @@ export async function saveRegion(
   }
 }
 
-export function readManifest(directory: string): Manifest | null {
+/** Tells one manifest from the next without reading it, which every request would pay for. */
+export function manifestStamp(directory: string): string | undefined {
+  try {
+    const stats = statSync(join(directory, MANIFEST), { throwIfNoEntry: false });
+    return stats && `${stats.ino} ${stats.ctimeMs} ${stats.size}`;
+  } catch (error) {
+    throw unusable(directory, error);
+  }
+}
+
+export function readManifest(directory: string): Manifest {
   try {
     return manifestSchema.parse(JSON.parse(readFileSync(join(directory, MANIFEST), 'utf8')));
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw new RegionError(
-      `The region in ${directory} is damaged or from another release. Build it again with the "region" command.`,
-      { cause: error },
-    );
+    throw unusable(directory, error);
   }
+}
+
+export function unusable(directory: string, cause: unknown): RegionError {
+  return new RegionError(
+    `The region in ${directory} is damaged or from another release. Build it again with the "region" command.`,
+    { cause },
+  );
 }

@@ -1,118 +1,123 @@
-import { item, lowerBound } from './arrays';
+import type { PackedWords } from './word-packer';
 
-/** Sorted words laid end to end, which takes a fraction of the memory of a Map and loads at once. */
-export interface PackedWords {
-  /** UTF-16 code units, the order in which strings sort. */
-  letters: Uint16Array;
-  /** Where each word begins, and last where the letters end. */
-  starts: Uint32Array;
-  ids: Uint32Array;
+/** The words that begin alike: they lie from `start` up to `end`, and share `depth` letters. */
+interface Branch {
+  start: number;
+  end: number;
+  depth: number;
 }
 
-const AFTER_ALL = '\uffff';
-const SEPARATOR = '\0';
-// A short string costs more in overhead than in letters.
-const WORDS_PER_BUNDLE = 16;
+export interface Correction {
+  /** The ids of the corrected word itself. */
+  exact: Uint32Array;
+  /** And of all that begin with it. */
+  longer: Uint32Array;
+}
+
 // A mistyped letter is from the same alphabet, and so close by in Unicode.
 const ALPHABET_SPAN = 64;
+const NO_IDS = new Uint32Array();
 
-export class WordPacker {
-  private readonly byInitials = new Map<string, { bundles: string[]; loose: string[] }>();
-  private wordCount = 0;
-  private letterCount = 0;
-
-  add(word: string, id: number): void {
-    const initials = word.slice(0, 2);
-    const group = this.byInitials.get(initials) ?? { bundles: [], loose: [] };
-    this.byInitials.set(initials, group);
-    // Joining gives a flat string, where + would keep the whole source text alive.
-    if (group.loose.push([word, id].join(SEPARATOR)) === WORDS_PER_BUNDLE) {
-      group.bundles.push(group.loose.splice(0).join('\n'));
-    }
-    this.wordCount++;
-    this.letterCount += word.length;
-  }
-
-  /** Sorts in small batches and pauses between them, so that a server keeps answering. */
-  async pack(pause?: () => Promise<void>): Promise<PackedWords> {
-    const letters = new Uint16Array(this.letterCount);
-    const starts = new Uint32Array(this.wordCount + 1);
-    const ids = new Uint32Array(this.wordCount);
-    let [index, end] = [0, 0];
-    for (const [, { bundles, loose }] of [...this.byInitials].sort(([a], [b]) =>
-      a < b ? -1 : 1,
-    )) {
-      for (const entry of [...bundles, ...loose].join('\n').split('\n').sort()) {
-        const length = entry.indexOf(SEPARATOR);
-        for (let at = 0; at < length; at++) letters[end++] = entry.charCodeAt(at);
-        ids[index++] = Number(entry.slice(length + 1));
-        starts[index] = end;
-      }
-      await pause?.();
-    }
-    return { letters, starts, ids };
-  }
-}
-
-/** Finds the ids of a word as it is, as a beginning, or with one typo. */
+/** Finds the ids of a word as it is, as a beginning, or with one typo, by reading the list as a tree. */
 export class WordIndex {
-  constructor(private readonly words: PackedWords) {}
+  private readonly root: Branch;
+
+  constructor(private readonly words: PackedWords) {
+    this.root = { start: 0, end: words.ids.length, depth: 0 };
+  }
 
   exact(word: string): Uint32Array {
-    return this.between(word, word + SEPARATOR);
+    const branch = this.follow(this.root, word, 0);
+    return branch ? this.idsEndingAt(branch) : NO_IDS;
   }
 
   startingWith(head: string): Uint32Array {
-    return this.between(head, head + AFTER_ALL);
+    const branch = this.follow(this.root, head, 0);
+    return branch ? this.idsUnder(branch) : NO_IDS;
   }
 
   /** What one dropped, added, wrong or swapped letter could have been, as far as the index has it. */
-  corrections(typed: string): string[] {
-    const found = new Set<string>();
-    for (let cut = 0; cut <= typed.length; cut++) {
-      const head = typed.slice(0, cut);
-      if (!this.begins(this.position(head), head)) break;
-      const [letter, rest] = [typed.charAt(cut), typed.slice(cut + 1)];
-      found.add(head + rest).add(head + rest.charAt(0) + letter + rest.slice(1));
-      for (const next of this.lettersAfter(head, typed.charCodeAt(Math.max(0, cut - 1)))) {
-        found.add(head + next + rest).add(head + next + letter + rest);
+  corrections(typed: string): Correction[] {
+    const found: (Branch | undefined)[] = [];
+    let head: Branch | undefined = this.root;
+    for (let cut = 0; head; cut++) {
+      const isEnd: boolean = cut === typed.length;
+      if (!isEnd) found.push(this.follow(head, typed, cut + 1));
+      const letter = typed.charAt(cut);
+      const after = typed.charAt(cut + 1);
+      if (after !== '' && after !== letter) {
+        found.push(this.follow(this.follow(head, after + letter, 0), typed, cut + 2));
       }
+      for (const next of this.branchesNear(head, typed.charCodeAt(Math.max(0, cut - 1)))) {
+        const isOtherLetter = !isEnd && this.letterAt(next.start, cut) !== letter.charCodeAt(0);
+        if (isOtherLetter) found.push(this.follow(next, typed, cut + 1));
+        found.push(this.follow(next, typed, cut));
+      }
+      head = isEnd ? undefined : this.follow(head, letter, 0);
     }
-    found.delete(typed);
-    return [...found].filter((word) => this.begins(this.position(word), word));
+    const reached = found.filter((branch) => branch !== undefined);
+    // Dropping either of two like letters gives the same word.
+    return reached
+      .filter(
+        (one) =>
+          one === reached.find(({ start, depth }) => start === one.start && depth === one.depth),
+      )
+      .map((branch) => ({ exact: this.idsEndingAt(branch), longer: this.idsUnder(branch) }));
   }
 
-  private *lettersAfter(head: string, near: number): Generator<string> {
-    for (let code = Math.max(1, near - ALPHABET_SPAN); ; code++) {
-      const index = this.position(head + String.fromCharCode(code));
-      if (!this.begins(index, head)) return;
-      code = item(this.words.letters, item(this.words.starts, index) + head.length);
-      if (code > near + ALPHABET_SPAN) return;
-      yield String.fromCharCode(code);
+  private idsUnder({ start, end }: Branch): Uint32Array {
+    return this.words.ids.subarray(start, end);
+  }
+
+  private idsEndingAt({ start, end, depth }: Branch): Uint32Array {
+    return this.words.ids.subarray(start, this.firstWith(start, end, depth, 0));
+  }
+
+  private branchesNear({ start, end, depth }: Branch, near: number): Branch[] {
+    const branches: Branch[] = [];
+    let from = this.firstWith(start, end, depth, Math.max(1, near - ALPHABET_SPAN));
+    while (from < end) {
+      const letter = this.letterAt(from, depth);
+      if (letter > near + ALPHABET_SPAN) break;
+      const to = this.firstWith(from, end, depth, letter + 1);
+      branches.push({ start: from, end: to, depth: depth + 1 });
+      from = to;
     }
+    return branches;
   }
 
-  private between(from: string, to: string): Uint32Array {
-    return this.words.ids.subarray(this.position(from), this.position(to));
+  /** Goes on with the text's letters from `from`, if any word does. */
+  private follow(branch: Branch | undefined, text: string, from: number): Branch | undefined {
+    if (!branch) return undefined;
+    let { start, end, depth } = branch;
+    for (let at = from; at < text.length; at++, depth++) {
+      const letter = text.charCodeAt(at);
+      start = this.firstWith(start, end, depth, letter);
+      if (start === end || this.letterAt(start, depth) !== letter) return undefined;
+      end = this.firstWith(start, end, depth, letter + 1);
+    }
+    return { start, end, depth };
   }
 
-  private begins(index: number, head: string): boolean {
-    return index < this.words.ids.length && this.compare(index, head) === 0;
+  /** The first word whose letter at that depth is the given one or a later one. */
+  private firstWith(start: number, end: number, depth: number, letter: number): number {
+    // Deep in the tree, all of a branch's words mostly go on alike.
+    if (start === end || this.letterAt(start, depth) >= letter) return start;
+    if (this.letterAt(end - 1, depth) < letter) return end;
+    let low = start + 1;
+    let high = end - 1;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.letterAt(middle, depth) < letter) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 
-  /** Where the word is, or would be. */
-  private position(word: string): number {
-    return lowerBound(this.words.ids.length, (index) => this.compare(index, word) < 0);
-  }
-
-  /** Negative when the stored word sorts before `head`, and zero when it begins with it. */
-  private compare(index: number, head: string): number {
+  /** -1 past the word's end. `item` serves every kind of array, which makes it too slow here. */
+  private letterAt(word: number, depth: number): number {
     const { letters, starts } = this.words;
-    const [start, end] = [item(starts, index), item(starts, index + 1)];
-    for (let at = 0; at < head.length; at++) {
-      const gap = start + at < end ? item(letters, start + at) - head.charCodeAt(at) : -1;
-      if (gap !== 0) return gap;
-    }
-    return 0;
+    const at = (starts[word] as number) + depth;
+    return at < (starts[word + 1] as number) ? (letters[at] as number) : -1;
   }
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { WordIndex, WordPacker } from '../src/word-index';
+import { WordIndex } from '../src/word-index';
+import { WordPacker } from '../src/word-packer';
 
 const LETTERS = [...'abc'];
 const word = fc.string({ unit: fc.constantFrom(...LETTERS), minLength: 1, maxLength: 5 });
@@ -27,7 +28,12 @@ test('it finds what brute force finds', () =>
       expect(new Set(index.startingWith(typed))).toEqual(
         idsWhere((other) => other.startsWith(typed)),
       );
-      const corrected = index.corrections(typed).flatMap((other) => [...index.exact(other)]);
-      expect(new Set(corrected)).toEqual(idsWhere((other) => typosOf(typed).has(other)));
+      const corrections = index.corrections(typed);
+      expect(corrections.flatMap(({ exact }) => [...exact]).sort()).toEqual(
+        [...idsWhere((other) => typosOf(typed).has(other))].sort(),
+      );
+      expect(new Set(corrections.flatMap(({ longer }) => [...longer]))).toEqual(
+        idsWhere((other) => [...typosOf(typed)].some((head) => other.startsWith(head))),
+      );
     }),
   ));

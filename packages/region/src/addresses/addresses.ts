@@ -5,13 +5,13 @@ import { countryAt, countryNames } from '../country';
 import { roundDegrees } from '../map-object';
 import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
 import { Segments } from '../segments';
-import { WordIndex } from '../word-index';
-import { runsOf } from './align';
 import { numberOf, type AddressIndex, type Site } from './build-index';
-import { findCandidates, type Vocabulary } from './candidates';
-import { matchSite, townWordsOf, type SiteMatch } from './match-site';
+import { Candidates } from './candidates';
+import { closestDoor } from './door-numbers';
+import { matchSite, type SiteMatch } from './match-site';
 import { readingsOf, withoutUnit } from './readings';
-import { wordsOf } from './words';
+import { Wordbook } from './site-words';
+import { runsOf, wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
   strays: string[];
@@ -31,7 +31,8 @@ const STREET_REACH_METERS = 250;
 
 /** The region's streets, house numbers and landmarks. */
 export class Addresses {
-  private readonly vocabulary: Vocabulary;
+  private readonly wordbook: Wordbook;
+  private readonly candidates: Candidates;
   private readonly doorPoints: Segments;
   private readonly streetLines: Segments;
   private readonly countryWords: string[];
@@ -45,8 +46,9 @@ export class Addresses {
     const country = countryAt(centre);
     this.countryWords = country ? countryNames(country).flatMap(wordsOf) : [];
     const towns = new Set(index.sites.flatMap((site) => site.towns));
-    const localWords = new Set([...this.countryWords, ...[...towns].flatMap(townWordsOf)]);
-    this.vocabulary = { sites: index.sites, terms: new WordIndex(index.terms), localWords };
+    this.wordbook = new Wordbook(index);
+    const townWords = [...towns].flatMap((town) => this.wordbook.ofTown(town));
+    this.candidates = new Candidates(index, new Set([...this.countryWords, ...townWords]));
   }
 
   /** What looks like a flat may be the street, as in "Via del Piano 5", so both are tried. */
@@ -59,12 +61,17 @@ export class Addresses {
     const words = wordsOf(text.replace(LETTERED_POSTCODE, ' ')).slice(0, MAX_WORDS);
     const { countryWords } = this;
     const query = { words, runs: runsOf(words), readings: readingsOf(words), countryWords };
-    const matches = findCandidates(words, near, this.vocabulary)
-      .flatMap((site) => matchSite(query, site, this.index) ?? [])
-      .sort(byCost);
-    const worst = Math.min(MAX_COST, (matches[0]?.cost ?? 0) + MAX_COST_GAP);
+    const matches: SiteMatch[] = [];
+    let limit = MAX_COST;
+    for (const site of this.candidates.find(words, near)) {
+      const match = matchSite(query, site, this.wordbook.ofSite(site), this.index, limit);
+      if (!match) continue;
+      matches.push(match);
+      limit = Math.min(limit, match.cost + MAX_COST_GAP);
+    }
     return matches
-      .filter(({ cost }) => cost <= worst)
+      .filter(({ cost }) => cost <= limit)
+      .sort(byCost)
       .slice(0, 2 * MAX_RESULTS)
       .flatMap((match) => this.resultsOf(match, words, near))
       .sort(byCost);
@@ -89,30 +96,16 @@ export class Addresses {
     const { site, doors, strays } = match;
     const ranked = (place: Place, town: string): RankedAddress => {
       const km = distanceKm(near, place);
-      const isTypedTown = townWordsOf(town).some((word) => words.includes(word));
+      const isTypedTown = this.wordbook.ofTown(town).some((word) => words.includes(word));
       const tie = (isTypedTown ? 0 : TIE_COSTS.otherTown) + (TIE_COSTS.farthest * km) / (km + 5);
       return { place, cost: match.cost + tie, strays };
     };
     if (doors.length > 0) {
       return doors.map((door) => ranked(this.doorPlace(site, door), this.townOf(site, door)));
     }
-    return [ranked(this.sitePlace(site, this.likelyPoint(match)), item(site.towns, 0))];
-  }
-
-  /** An unknown number is probably beside the closest known one, and a street can be miles long. */
-  private likelyPoint({ site, number }: SiteMatch): LatLon {
-    const doors = Array.from(
-      { length: site.endDoor - site.firstDoor },
-      (_, at) => site.firstDoor + at,
-    );
-    const closest = leastBy(doors, (door) => {
-      const gap = Math.abs(
-        Number.parseInt(numberOf(door, this.index).key) - Number.parseInt(number),
-      );
-      const isOtherSide = gap % 2 === 1;
-      return isOtherSide ? gap + 10 : gap;
-    });
-    return closest === undefined ? site : this.doorPoint(closest);
+    const closest = closestDoor(site, match.number, this.index);
+    const point = closest === undefined ? site : this.doorPoint(closest);
+    return [ranked(this.sitePlace(site, point), item(site.towns, 0))];
   }
 
   private doorPoint(door: number): LatLon {

@@ -3,7 +3,7 @@ import { append, item, mostCommon } from '../arrays';
 import { countryAt, languageOf } from '../country';
 import { anchorOf, roundDegrees, type MapObject, type OsmTags, type Position } from '../map-object';
 import { packSegments, Segments, type PackedSegments } from '../segments';
-import { WordPacker, type PackedWords } from '../word-index';
+import { WordPacker, type PackedWords } from '../word-packer';
 import { clusters, mostCentral } from './cluster';
 import { collectSightings, type Sighting } from './collect';
 import { withVariants } from './variants';
@@ -23,13 +23,20 @@ export interface Site extends LatLon {
   endDoor: number;
 }
 
+export interface HouseNumber {
+  /** As written. */
+  label: string;
+  /** Its words, parted by spaces. */
+  key: string;
+}
+
 export interface AddressIndex {
   sites: Site[];
   terms: PackedWords;
   /** In how many street names a word occurs, if in several. */
   wordCounts: Map<string, number>;
-  /** Each house number once: as written, and as its words parted by spaces. */
-  numbers: { label: string; key: string }[];
+  /** Each one once. */
+  numbers: HouseNumber[];
   /** Positions in `numbers`. */
   doorNumbers: Uint32Array;
   /** Positions in the site's `towns`. */
@@ -39,8 +46,8 @@ export interface AddressIndex {
   lineSites: Uint32Array;
 }
 
-export function numberOf(door: number, index: AddressIndex): { label: string; key: string } {
-  return item(index.numbers, item(index.doorNumbers, door));
+export function numberOf(door: number, index: AddressIndex): HouseNumber {
+  return index.numbers[index.doorNumbers[door] as number] as HouseNumber;
 }
 
 const OTHER_NAME = /^(name:[a-z]{2,3}|(alt|official|short|loc|old)_name)$/;

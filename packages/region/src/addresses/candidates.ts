@@ -1,8 +1,7 @@
 import type { LatLon } from '@breakfast/contract';
 import { item } from '../arrays';
-import { byCost } from '../ranked-place';
-import type { WordIndex } from '../word-index';
-import type { Site } from './build-index';
+import { WordIndex } from '../word-index';
+import type { AddressIndex, Site } from './build-index';
 import { isNumber, searchTermsOf } from './words';
 
 const MIN_CANDIDATES = 10;
@@ -11,61 +10,102 @@ const MAX_CANDIDATES = 40;
 const MIN_SHARE = 0.3;
 const WEIGHTS = { exact: 1, loose: 0.7, looser: 0.5, local: 0.3 };
 
-export interface Vocabulary {
-  sites: Site[];
-  terms: WordIndex;
-  /** The names of the region's towns and country, which say little at the end of an address. */
-  localWords: Set<string>;
+interface Leader {
+  site: Site;
+  merit: number;
 }
 
-/** The sites that share the most and the rarest words with the query, however they are mistyped. */
-export function findCandidates(
-  words: string[],
-  near: LatLon,
-  { sites, terms, localWords }: Vocabulary,
-): Site[] {
-  const unknownWords = words.filter((word) => !isNumber(word) && terms.exact(word).length === 0);
-  const mayHaveTypo = (term: string): boolean =>
-    term.length > 2 && (words.includes(term) || unknownWords.some((word) => term.includes(word)));
+/** Finds the sites that share the most and the rarest words with a query, however they are mistyped. */
+export class Candidates {
+  private readonly sites: Site[];
+  private readonly terms: WordIndex;
+  /** Streets with many doors are asked for most. */
+  private readonly popularity: Float64Array;
+  // These three belong to the search under way.
+  private readonly scores: Float64Array;
+  /** The last of the query's terms that each site has scored for, counted from 1. */
+  private readonly lastTerms: Uint8Array;
+  private scored: number[] = [];
 
-  const ending = words.slice(words.findLastIndex((word) => !localWords.has(word)) + 1);
-
-  const scores = new Map<number, number>();
-  for (const term of new Set(searchTermsOf(words))) {
-    const credited = new Set<number>();
-    const credit = (ids: Uint32Array, weight: number): void => {
-      const score =
-        weight *
-        (ending.includes(term) ? WEIGHTS.local : 1) *
-        Math.log(1 + sites.length / ids.length);
-      for (const id of ids) {
-        if (!credited.has(id)) scores.set(id, (scores.get(id) ?? 0) + score);
-        credited.add(id);
-      }
-    };
-    credit(terms.exact(term), WEIGHTS.exact);
-    if (/\d/.test(term)) continue;
-    if (term.length > 2 || term === words.at(-1)) credit(terms.startingWith(term), WEIGHTS.loose);
-    if (!mayHaveTypo(term)) continue;
-    for (const corrected of terms.corrections(term)) {
-      credit(terms.exact(corrected), WEIGHTS.loose);
-      if (term.length > 5) credit(terms.startingWith(corrected), WEIGHTS.looser);
-    }
-    // A long compound is told by its first part, whatever became of its ending.
-    if (term.length > 8) credit(terms.startingWith(term.slice(0, -5)), WEIGHTS.looser);
+  /** `localWords` name the region's towns and country, which say little at the end of an address. */
+  constructor(
+    { sites, terms }: AddressIndex,
+    private readonly localWords: Set<string>,
+  ) {
+    this.sites = sites;
+    this.terms = new WordIndex(terms);
+    this.popularity = Float64Array.from(
+      sites,
+      ({ firstDoor, endDoor }) => 1 + Math.log1p(endDoor - firstDoor) / 8,
+    );
+    this.scores = new Float64Array(sites.length);
+    this.lastTerms = new Uint8Array(sites.length);
   }
 
-  // Streets with many doors are asked for most. Among equals, the nearest comes first.
-  const ranked = [...scores]
-    .map(([id, score]) => {
-      const site = item(sites, id);
-      const offset = Math.abs(site.lat - near.lat) + Math.abs(site.lon - near.lon);
-      const doors = site.endDoor - site.firstDoor;
-      return { site, cost: offset / 100 - score * (1 + Math.log1p(doors) / 8) };
-    })
-    .sort(byCost)
-    .slice(0, MAX_CANDIDATES);
-  return ranked
-    .filter(({ cost }, rank) => rank < MIN_CANDIDATES || cost <= item(ranked, 0).cost * MIN_SHARE)
-    .map(({ site }) => site);
+  find(words: string[], near: LatLon): Site[] {
+    const unknown = words.filter((word) => !isNumber(word) && this.terms.exact(word).length === 0);
+    const ending = words.slice(words.findLastIndex((word) => !this.localWords.has(word)) + 1);
+    this.scores.fill(0);
+    this.lastTerms.fill(0);
+    this.scored = [];
+    [...new Set(searchTermsOf(words))].forEach((term, at) => {
+      const share = ending.includes(term) ? WEIGHTS.local : 1;
+      const { terms } = this;
+      this.credit(terms.exact(term), WEIGHTS.exact * share, at + 1);
+      if (/\d/.test(term)) return;
+      if (term.length > 2 || term === words.at(-1)) {
+        this.credit(terms.startingWith(term), WEIGHTS.loose * share, at + 1);
+      }
+      const mayHaveTypo = words.includes(term) || unknown.some((word) => term.includes(word));
+      if (term.length <= 2 || !mayHaveTypo) return;
+      for (const { exact, longer } of terms.corrections(term)) {
+        this.credit(exact, WEIGHTS.loose * share, at + 1);
+        if (term.length > 5) this.credit(longer, WEIGHTS.looser * share, at + 1);
+      }
+      // A long compound is told by its first part, whatever became of its ending.
+      if (term.length > 8) {
+        this.credit(terms.startingWith(term.slice(0, -5)), WEIGHTS.looser * share, at + 1);
+      }
+    });
+    return this.best(near);
+  }
+
+  /** A site scores once for each term, and the more, the fewer sites share it. */
+  private credit(ids: Uint32Array, weight: number, term: number): void {
+    const { scores, lastTerms, scored } = this;
+    const score = weight * Math.log(1 + scores.length / ids.length);
+    for (let at = 0; at < ids.length; at++) {
+      const id = ids[at] as number;
+      if (lastTerms[id] === term) continue;
+      if (lastTerms[id] === 0) scored.push(id);
+      lastTerms[id] = term;
+      scores[id] = (scores[id] as number) + score;
+    }
+  }
+
+  /** "Via" alone scores for most of a town, so only the leaders are kept in order. */
+  private best(near: LatLon): Site[] {
+    const { sites, scores, popularity } = this;
+    const leaders: Leader[] = [];
+    let least = -Infinity;
+    for (const id of this.scored) {
+      const score = (scores[id] as number) * (popularity[id] as number);
+      if (score <= least) continue;
+      const site = sites[id] as Site;
+      // Among equals, the nearest comes first.
+      const merit = score - (Math.abs(site.lat - near.lat) + Math.abs(site.lon - near.lon)) / 100;
+      if (merit <= least) continue;
+      let rank = Math.min(leaders.length, MAX_CANDIDATES - 1);
+      for (; rank > 0 && (leaders[rank - 1] as Leader).merit < merit; rank--) {
+        leaders[rank] = leaders[rank - 1] as Leader;
+      }
+      leaders[rank] = { site, merit };
+      least = leaders[MAX_CANDIDATES - 1]?.merit ?? least;
+    }
+    return leaders
+      .filter(
+        ({ merit }, rank) => rank < MIN_CANDIDATES || merit >= item(leaders, 0).merit * MIN_SHARE,
+      )
+      .map(({ site }) => site);
+  }
 }

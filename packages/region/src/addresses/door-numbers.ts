@@ -1,4 +1,5 @@
-import { numberOf, type AddressIndex, type Site } from './build-index';
+import { leastBy } from '../arrays';
+import { numberOf, type AddressIndex, type HouseNumber, type Site } from './build-index';
 
 const RANGE = /^(\d+) ?[-–] ?(\d+)$/;
 /** Two numbers further apart are a house and a flat in it. */
@@ -9,11 +10,17 @@ function plainForm(key: string): string {
   return key.replace(/^0+(?=\d)/, '').replace(/ (b)is$| (t)er$/, ' $1$2');
 }
 
-function isInRange(typed: string, { key, label }: { key: string; label: string }): boolean {
+function isInRange(typed: string, { key, label }: HouseNumber): boolean {
   if (/^\d+ \d+$/.test(key) && key.split(' ').includes(typed)) return true;
   const [first = NaN, last = NaN] = RANGE.exec(label)?.slice(1).map(Number) ?? [];
   const number = Number(typed);
   return last - first <= MAX_RANGE && number > first && number < last && (number - first) % 2 === 0;
+}
+
+function doorsOf({ firstDoor, endDoor }: Site): number[] {
+  const doors: number[] = [];
+  for (let door = firstDoor; door < endDoor; door++) doors.push(door);
+  return doors;
 }
 
 /** The site's doors with that number, or else those whose number is written otherwise or spans it. */
@@ -22,7 +29,7 @@ export function findDoors(
   typed: string,
   index: AddressIndex,
 ): { doors: number[]; isExact: boolean } {
-  const all = Array.from({ length: site.endDoor - site.firstDoor }, (_, at) => site.firstDoor + at);
+  const all = doorsOf(site);
   const exact = all.filter((door) => numberOf(door, index).key === typed);
   if (exact.length > 0) return { doors: exact, isExact: true };
   const plain = plainForm(typed);
@@ -36,4 +43,15 @@ export function findDoors(
     return plainForm(number.key) === plain || isInRange(plain, number);
   });
   return { doors, isExact: false };
+}
+
+/** An unknown number is probably beside the closest known one, and a street can be miles long. */
+export function closestDoor(site: Site, typed: string, index: AddressIndex): number | undefined {
+  const number = Number.parseInt(typed);
+  if (Number.isNaN(number)) return undefined;
+  return leastBy(doorsOf(site), (door) => {
+    const gap = Math.abs(Number.parseInt(numberOf(door, index).key) - number);
+    const isOtherSide = gap % 2 === 1;
+    return isOtherSide ? gap + 10 : gap;
+  });
 }

@@ -9,18 +9,36 @@ const COSTS = {
 const MAX_CONTRACTION = 5;
 // One wrong key can be two letters once folded, as ß is.
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
+const DIGIT = /\d/;
 const CONSONANTS = /^[b-df-hj-np-tv-xz]+$/;
 
-/** Whether so many dropped, added, wrong or swapped letters can turn the one word into the other. */
-function isWithinTypos(typed: string, word: string, typos: number): boolean {
-  if (typed === word) return true;
-  if (typos === 0 || Math.abs(typed.length - word.length) > typos) return false;
-  let same = 0;
-  while (typed[same] === word[same]) same++;
-  const fitsAfter = (inTyped: number, inWord: number): boolean =>
-    isWithinTypos(typed.slice(same + inTyped), word.slice(same + inWord), typos - 1);
-  const isSwap = typed[same] === word[same + 1] && typed[same + 1] === word[same];
-  return fitsAfter(1, 1) || fitsAfter(1, 0) || fitsAfter(0, 1) || (isSwap && fitsAfter(2, 2));
+/**
+ * Whether so many dropped, added, wrong or swapped letters can turn the one word into the other.
+ * They are read from `typedAt` and `wordAt` on.
+ */
+function isWithinTypos(
+  typed: string,
+  word: string,
+  typos: number,
+  typedAt = 0,
+  wordAt = 0,
+): boolean {
+  if (Math.abs(typed.length - typedAt - (word.length - wordAt)) > typos) return false;
+  let one = typedAt;
+  let other = wordAt;
+  for (; one < typed.length && other < word.length; one++, other++) {
+    if (typed.charCodeAt(one) !== word.charCodeAt(other)) break;
+  }
+  if (one === typed.length || other === word.length) return true;
+  if (typos === 0) return false;
+  const isSwap =
+    typed.charAt(one) === word.charAt(other + 1) && typed.charAt(one + 1) === word.charAt(other);
+  return (
+    isWithinTypos(typed, word, typos - 1, one + 1, other + 1) ||
+    isWithinTypos(typed, word, typos - 1, one + 1, other) ||
+    isWithinTypos(typed, word, typos - 1, one, other + 1) ||
+    (isSwap && isWithinTypos(typed, word, typos - 1, one + 2, other + 2))
+  );
 }
 
 /**
@@ -46,9 +64,13 @@ function shortensWithTypo(typed: string, word: string): boolean {
 }
 
 /** Rules out most pairs cheaply: one typo leaves one of the first two letters in or near its place. */
-function beginsAlike(typed: string, word: string): boolean {
+export function beginsAlike(typed: string, word: string): boolean {
+  const first = word.charCodeAt(0);
+  const second = word.length > 1 ? word.charCodeAt(1) : first;
+  const typedFirst = typed.charCodeAt(0);
+  const typedSecond = typed.length > 1 ? typed.charCodeAt(1) : typedFirst;
   return (
-    typed[0] === word[0] || typed[1] === word[1] || typed[0] === word[1] || typed[1] === word[0]
+    typedFirst === first || typedSecond === second || typedFirst === second || typedSecond === first
   );
 }
 
@@ -60,7 +82,7 @@ export function spellsOut(typed: string, word: string): boolean {
 /** What it costs to read the typed word as the name's word. Infinity when it cannot be. */
 export function wordCost(typed: string, word: string): number {
   if (typed === word) return 0;
-  if (!beginsAlike(typed, word) || /\d/.test(typed + word)) return Infinity;
+  if (!beginsAlike(typed, word) || DIGIT.test(typed) || DIGIT.test(word)) return Infinity;
   // Only consonants: surely an abbreviation, where "via" for "viale" may be another word.
   if (shortens(typed, word)) return CONSONANTS.test(typed) ? COSTS.abbreviated : COSTS.shortened;
   const length = Math.max(typed.length, word.length);

@@ -169,7 +169,7 @@ export class Cities {
     if (!match) add(this.names.startingWith(key), COSTS.unfinished);
     const forgivesTypo = match !== 'exact' && key.length >= MIN_TYPO_LENGTH;
     for (const corrected of forgivesTypo ? this.names.corrections(key) : []) {
-      add(this.names.exact(corrected), COSTS.typo + (words.length > 1 ? COSTS.runTogether : 0));
+      add(corrected.exact, COSTS.typo + (words.length > 1 ? COSTS.runTogether : 0));
     }
     return candidates.sort(byCost);
   }

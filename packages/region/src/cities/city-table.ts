@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setImmediate } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
-import { WordPacker, type PackedWords } from '../word-index';
+import { WordPacker, type PackedWords } from '../word-packer';
 import { cityKey, cityListFile, readCity, readDivisions } from './geonames';
 
 /** Raise it whenever the table's layout changes. */

@@ -11,13 +11,25 @@ interface ZoneClock {
   localMs: number;
 }
 
-// Making and running a formatter is slow, and nearly every caller asks about the present minute.
-const clocks = new Map<string, ZoneClock>();
+// A renamed zone keeps its rules. Hermes accepts only the names that the phone lists, and an old
+// Android or an iPhone may list the former one alone.
+const FORMER_NAMES: Record<string, string> = {
+  'Africa/Asmara': 'Africa/Asmera',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Atlantic/Faroe': 'Atlantic/Faeroe',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Chuuk': 'Pacific/Truk',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+  'Pacific/Pohnpei': 'Pacific/Ponape',
+};
 
-function clockOf(timeZone: string): ZoneClock {
-  let clock = clocks.get(timeZone);
-  if (!clock) {
-    const format = new Intl.DateTimeFormat('en-US', {
+function formatIn(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -26,25 +38,34 @@ function clockOf(timeZone: string): ZoneClock {
       hour: 'numeric',
       minute: 'numeric',
     });
-    clock = { format, minute: NaN, localMs: 0 };
+  } catch {
+    const formerName = FORMER_NAMES[timeZone];
+    return formerName ? formatIn(formerName) : null;
+  }
+}
+
+// Making and running a formatter is slow, and nearly every caller asks about the present minute.
+const clocks = new Map<string, ZoneClock | null>();
+
+function clockOf(timeZone: string): ZoneClock | null {
+  let clock = clocks.get(timeZone);
+  if (clock === undefined) {
+    const format = formatIn(timeZone);
+    clock = format && { format, minute: NaN, localMs: 0 };
     clocks.set(timeZone, clock);
   }
   return clock;
 }
 
-/** An old phone lacks the newer zones, such as Europe/Kyiv, and the functions below throw for those. */
+/** An old phone lacks the newer zones, such as America/Ciudad_Juarez. The functions below throw for those. */
 export function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    clockOf(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
+  return clockOf(timeZone) !== null;
 }
 
 /** What a wall clock in the zone shows, to the minute, as if it were a UTC time. */
 function wallClockMs(timeZone: string, now: number): number {
   const clock = clockOf(timeZone);
+  if (!clock) throw new RangeError(`Unknown time zone: ${timeZone}`);
   const minute = Math.floor(now / MINUTE_MS);
   if (clock.minute !== minute) {
     // Read from the text, since Hermes on iOS splits formatToParts in its own way.

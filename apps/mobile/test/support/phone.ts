@@ -24,4 +24,19 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 
+// Node has these, and the Hermes of React Native 0.83 does not.
+for (const [holder, names] of [
+  [
+    Intl,
+    'DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf',
+  ],
+  [Array.prototype, 'toSorted'],
+  [Array, 'fromAsync'],
+  [Object, 'groupBy'],
+  [Map, 'groupBy'],
+  [String.prototype, 'isWellFormed toWellFormed'],
+] as const) {
+  names.split(' ').forEach((name) => Reflect.deleteProperty(holder, name));
+}
+
 configure({ asyncUtilTimeout: 30_000 });

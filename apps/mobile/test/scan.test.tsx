@@ -6,7 +6,7 @@ import { backstage, fillIn, openApp, press, setAirplaneMode } from './support/ap
 import { interceptNext, loseNextReply, requestsTo } from './support/network';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
-const mockCamera = { permission: GRANTED };
+const mockCamera = { permission: GRANTED, ask: jest.fn(async () => mockCamera.permission) };
 
 jest.mock('expo-haptics');
 jest.mock('expo-camera', () => {
@@ -15,13 +15,17 @@ jest.mock('expo-camera', () => {
   const answer = async () => mockCamera.permission;
   return {
     PermissionStatus,
-    useCameraPermissions: createPermissionHook({ getMethod: answer, requestMethod: answer }),
+    useCameraPermissions: createPermissionHook({
+      getMethod: answer,
+      requestMethod: () => mockCamera.ask(),
+    }),
     CameraView: (props: object) => createElement('CameraView', { ...props, testID: 'camera' }),
   };
 });
 
 afterEach(() => {
   mockCamera.permission = GRANTED;
+  mockCamera.ask.mockClear();
 });
 
 /** The camera reports the text 30 times in one tick. */
@@ -106,6 +110,27 @@ test('a camera denied for good offers typing and Settings, and starts on return'
 
   mockCamera.permission = GRANTED;
   act(() => watchers.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('an expired "Only this time" is asked for again, and a plain refusal is not', async () => {
+  const owner = await backstage.merchant();
+  mockCamera.permission = { status: 'denied', granted: false, canAskAgain: true };
+  await openApp('/scan', owner);
+  await screen.findByText(/^Allow/);
+  expect(mockCamera.ask).not.toHaveBeenCalled();
+
+  await press('Rewards', 'tab');
+  mockCamera.permission = { status: 'denied', granted: false, canAskAgain: false };
+  mockCamera.ask.mockResolvedValueOnce(GRANTED);
+  await press('Scan', 'tab');
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('a camera that fails to start is started again by a tap', async () => {
+  await openApp('/scan', await backstage.merchant());
+  fireEvent(await screen.findByTestId('camera'), 'mountError');
+  await press('Try again');
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
 

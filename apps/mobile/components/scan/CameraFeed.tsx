@@ -18,13 +18,17 @@ export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode
   const { t } = useTranslation();
   const [permission, ask, check] = useCameraPermissions();
   const [hasFailed, setFailed] = useState(false);
-  const status = permission?.status;
+  // Android reports an expired "Only this time" as denied for good. Asking tells the two apart,
+  // and shows nothing when it really is.
+  const isWorthAsking =
+    permission?.status === PermissionStatus.UNDETERMINED ||
+    (permission?.granted === false && !permission.canAskAgain);
   // On the web the camera keeps the first callback that it was given.
   const report = useStableCallback(({ data }: { data: string }) => onSighting(data));
 
   useEffect(() => {
-    if (status === PermissionStatus.UNDETERMINED) void ask();
-  }, [status, ask]);
+    if (isWorthAsking) void ask();
+  }, [isWorthAsking, ask]);
 
   // The person may come back from Settings, or from the app that held the camera.
   useEffect(() => {
@@ -54,7 +58,7 @@ export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode
       </CameraMessage>
     );
   }
-  if (hasFailed) return <CameraFailure />;
+  if (hasFailed) return <CameraFailure onRetry={() => setFailed(false)} />;
   return (
     <>
       <CameraView

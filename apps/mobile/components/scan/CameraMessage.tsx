@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';
 import type { IconName } from '@/lib/icon-name';
 
@@ -35,7 +36,11 @@ export function CameraMessage({
   );
 }
 
-export function CameraFailure(): ReactNode {
+export function CameraFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
-  return <CameraMessage title={t('points.camera.failed')} message={t('points.camera.typeIt')} />;
+  return (
+    <CameraMessage title={t('points.camera.failed')} message={t('points.camera.typeIt')}>
+      <Button compact variant="tonal" label={t('common.retry')} onPress={onRetry} />
+    </CameraMessage>
+  );
 }

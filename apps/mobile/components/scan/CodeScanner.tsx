@@ -41,7 +41,8 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
       />
     );
   }
-  if (!camera.data) return camera.isError && <CameraFailure />;
+  if (!camera.data)
+    return camera.isError && <CameraFailure onRetry={() => void camera.refetch()} />;
   return (
     <camera.data.CameraFeed onSighting={see}>
       <View className="flex-1 items-center justify-center gap-3 p-4">

@@ -21,64 +21,93 @@ const PATIENCE_MS = 9000;
 // A fix wanders by this much on a table, which is no reason to search again.
 const WANDER_KM = 0.03;
 
-// Browsers read `maximumAge`. Without it, expo-location lets them answer with a fix of any age.
-const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: 30_000 };
+// A phone that shares only an approximate location is off by more than this.
+const ROUGH_METERS = 1000;
 
-const useWhereabouts = createAccountStore<Whereabouts & { hasAsked: boolean }>({
+// How old a fix may be: browsers read `maximumAge` and otherwise take any, Android reads `timeInterval`.
+const FIX_OPTIONS = {
+  accuracy: Location.Accuracy.Balanced,
+  maximumAge: 30_000,
+  timeInterval: 30_000,
+};
+
+// A new fix can take ten seconds indoors, so the list starts from a recent one.
+const RECENT_FIX = { maxAge: 300_000, requiredAccuracy: ROUGH_METERS };
+
+const useWhereabouts = createAccountStore<Whereabouts & { isRough: boolean }>({
   status: 'locating',
   position: null,
   lookedAt: null,
-  hasAsked: false,
+  isRough: false,
 });
+
+const search = createAccountStore({ hasAsked: false, isUnderWay: false });
 
 function found({ coords }: Location.LocationObject): void {
   const fix = { lat: coords.latitude, lon: coords.longitude };
   useWhereabouts.setState(({ position }) => ({
     status: 'found',
+    isRough: (coords.accuracy ?? 0) > ROUGH_METERS,
     position: position && distanceKm(position, fix) < WANDER_KM ? position : fix,
   }));
 }
 
-function stayedSilent(): void {
+function stopWaiting(): void {
+  search.setState({ isUnderWay: false });
   if (useWhereabouts.getState().status === 'locating')
     useWhereabouts.setState({ status: 'silent' });
 }
 
+/** Neither the question nor the fix has a timeout of its own, and a late answer still counts. */
+function patiently<Answer>(answer: Promise<Answer>): Promise<Answer> {
+  search.setState({ isUnderWay: true });
+  const patience = setTimeout(stopWaiting, PATIENCE_MS);
+  return answer.finally(() => clearTimeout(patience));
+}
+
 async function takeFix(mayAsk: boolean): Promise<void> {
-  const { status, canAskAgain } = await (mayAsk
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
-  if (status === Location.PermissionStatus.UNDETERMINED) return;
-  if (status === Location.PermissionStatus.DENIED) {
-    // A browser never asks twice, whatever expo-location reports for it.
-    const isForGood = !canAskAgain || Platform.OS === 'web';
-    useWhereabouts.setState({ status: isForGood ? 'blocked' : 'denied', position: null });
-    return;
+  if (!useWhereabouts.getState().position) {
+    useWhereabouts.setState({ status: 'locating' });
+    const recent = await Location.getLastKnownPositionAsync(RECENT_FIX);
+    if (recent) found(recent);
   }
-  if (!useWhereabouts.getState().position) useWhereabouts.setState({ status: 'locating' });
   // Closing Android's "turn on location" dialog is a return to the app, which must not open it again.
   found(
     await Location.getCurrentPositionAsync({ ...FIX_OPTIONS, mayShowUserSettingsDialog: mayAsk }),
   );
 }
 
+async function findPosition(mayAsk: boolean): Promise<void> {
+  const { status, canAskAgain } = await patiently(
+    mayAsk
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync(),
+  );
+  if (status === Location.PermissionStatus.GRANTED) return patiently(takeFix(mayAsk));
+  if (status === Location.PermissionStatus.DENIED) {
+    // A browser never asks twice, whatever expo-location reports for it.
+    const isForGood = !canAskAgain || Platform.OS === 'web';
+    useWhereabouts.setState({ status: isForGood ? 'blocked' : 'denied', position: null });
+  } else if (useWhereabouts.getState().status === 'blocked') {
+    // The settings now say "Ask next time".
+    useWhereabouts.setState({ status: 'denied' });
+  }
+}
+
 function follow({ mayAsk }: { mayAsk: boolean }): void {
-  const patience = setTimeout(stayedSilent, PATIENCE_MS);
-  void takeFix(mayAsk)
-    .catch(() => undefined)
-    .finally(() => {
-      clearTimeout(patience);
-      stayedSilent();
-    });
+  findPosition(mayAsk).then(stopWaiting, stopWaiting);
 }
 
 /** Asks for the permission where that is still possible, and takes a new fix. */
 export function locate(): void {
-  useWhereabouts.setState(({ status }) => ({
-    hasAsked: true,
-    status: status === 'silent' ? 'locating' : status,
-  }));
+  search.setState({ hasAsked: true });
+  useWhereabouts.setState(({ status }) => ({ status: status === 'silent' ? 'locating' : status }));
   follow({ mayAsk: true });
+}
+
+/** Whether the position is too vague for the distances shown. */
+export function useIsPositionRough(): boolean {
+  return useWhereabouts(({ status, isRough }) => status === 'found' && isRough);
 }
 
 export function setLookedAt(lookedAt: LatLon | null): void {
@@ -88,9 +117,10 @@ export function setLookedAt(lookedAt: LatLon | null): void {
 /** The first screen to use it asks for the permission. A return to the app takes a new fix. */
 export function usePosition(): Whereabouts {
   useEffect(() => {
-    if (!useWhereabouts.getState().hasAsked) locate();
+    if (!search.getState().hasAsked) locate();
     const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') follow({ mayAsk: false });
+      // Every screen with this hook hears the return, and answering the system's question is one too.
+      if (state === 'active' && !search.getState().isUnderWay) follow({ mayAsk: false });
     });
     return () => returns.remove();
   }, []);

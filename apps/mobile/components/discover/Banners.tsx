@@ -9,17 +9,27 @@ import { momentText } from '@/lib/dates';
 import { kmToRegion } from '@/lib/discover/reach';
 import { useRead } from '@/lib/read';
 import type { SavedResults } from '@/stores/last-results';
-import { locate, type PositionStatus } from '@/stores/position';
+import { locate, useIsPositionRough, type PositionStatus } from '@/stores/position';
 import type { Discovery } from './use-discovery';
 
 export function LocationBanner({ status }: { status: PositionStatus }): ReactNode {
   const { t } = useTranslation();
+  const settings = { label: t('common.openSettings'), onPress: () => void Linking.openSettings() };
+  if (useIsPositionRough()) {
+    return (
+      <Notice
+        icon="navigation"
+        message={t('discover.location.rough')}
+        action={Platform.OS === 'web' ? undefined : settings}
+      />
+    );
+  }
   if (status === 'found' || status === 'locating') return null;
   const retry = { label: t('common.retry'), onPress: locate };
   const actions = {
     silent: retry,
     denied: { label: t('discover.location.allow'), onPress: locate },
-    blocked: { label: t('common.openSettings'), onPress: () => void Linking.openSettings() },
+    blocked: settings,
     blockedInBrowser: retry,
   };
   const reason = status === 'blocked' && Platform.OS === 'web' ? 'blockedInBrowser' : status;

@@ -45,6 +45,7 @@ export const discover = defineTexts({
       silentTitle: 'We cannot tell where you are',
       silent: 'Check that location is on, or search for a city.',
       allow: 'Allow location',
+      rough: 'Your position is approximate, and so are the distances.',
     },
     filters: {
       title: 'Filters',
@@ -147,6 +148,7 @@ export const discover = defineTexts({
       silentTitle: 'Non riusciamo a capire dove sei',
       silent: 'Controlla che la posizione sia attiva, o cerca una città.',
       allow: 'Consenti la posizione',
+      rough: 'La tua posizione è approssimativa, e così le distanze.',
     },
     filters: {
       title: 'Filtri',

@@ -1,11 +1,21 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 
-const APP_PREFIX = /^(https?:\/\/[^/]+\/app(\/+|$)|breakfast:\/\/+)/;
+const APP_PREFIX = /^(https?:\/\/[^/]+\/app(\/+|$)|breakfast:\/*)/i;
 const ENTRANCES = /^((sign-in|sign-up|recover|welcome)\/?)?([?#]|$)/;
+
+/** The router decodes a link twice, and throws on a broken escape such as a lone `%`. */
+export function withoutBrokenEscapes(url: string): string {
+  try {
+    decodeURIComponent(decodeURIComponent(url));
+    return url;
+  } catch {
+    return url.replaceAll('%', '');
+  }
+}
 
 function screenOf(url: string | null): string | null {
   if (!url || !APP_PREFIX.test(url)) return null;
-  const path = url.replace(APP_PREFIX, '');
+  const path = withoutBrokenEscapes(url).replace(APP_PREFIX, '');
   return ENTRANCES.test(path) ? null : `/${path}`;
 }
 

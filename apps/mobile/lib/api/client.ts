@@ -3,7 +3,7 @@ import axios from 'axios';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { isOnline } from '@/lib/connectivity';
-import { ApiError } from './api-error';
+import { ApiError, isRefusal } from './api-error';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -66,6 +66,8 @@ export async function request<Answer = void>(
 ): Promise<Answer> {
   if (!isOnline()) throw new ApiError('no_connection');
   const token = session?.token();
+  // An answer to an earlier sign-in must not be stored for the present one, or end it.
+  const isOutdated = (): boolean => Boolean(token) && token !== session?.token();
   const isUpload = body instanceof FormData;
   try {
     const response = await axios.request<Answer>({
@@ -84,12 +86,11 @@ export async function request<Answer = void>(
     });
     const serverTime = Date.parse(response.headers.date);
     if (serverTime) onServerTime?.(serverTime);
+    if (isOutdated()) throw new ApiError('no_answer');
     return response.data;
   } catch (error) {
-    const failure = failureOf(error);
-    const isExpired = failure instanceof ApiError && failure.code === 'not_signed_in';
-    // A late answer to an earlier session must not end the present one.
-    if (isExpired && token && token === session?.token()) session.onExpired();
+    const failure = isOutdated() ? new ApiError('no_answer') : failureOf(error);
+    if (token && isRefusal(failure, 'not_signed_in')) session?.onExpired();
     throw failure;
   }
 }

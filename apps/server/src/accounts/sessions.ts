@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@breakfast/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Context } from '../context';
+import { inBatches } from '../db/batches';
 import type { Handle } from '../db/handle';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
@@ -23,28 +24,32 @@ const findSession = prepared((db, values: { tokenHash: string }) =>
     .where('token_hash', '=', values.tokenHash),
 );
 
-export async function findCaller(
-  { database, log }: Context,
-  token: string,
-): Promise<Caller | null> {
-  const tokenHash = digest(token);
-  const [session] = await findSession(database.read, { tokenHash });
-  const now = Date.now();
-  if (!session || now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
+/** Not awaited: reads go on while the database takes no writes. */
+function noteUse({ database, log }: Context, tokenHash: string, now: number): void {
+  database
+    .write((tx) =>
+      tx
+        .updateTable('sessions')
+        .set({ last_used_at: now })
+        .where('token_hash', '=', tokenHash)
+        .execute(),
+    )
+    .catch((error: unknown) => log.warn({ err: error }, 'Could not note the use of a token'));
+}
 
-  if (now - session.last_used_at >= NOTE_USE_AFTER_MS) {
-    // Not awaited: reads go on while the database takes no writes.
-    database
-      .write((tx) =>
-        tx
-          .updateTable('sessions')
-          .set({ last_used_at: now })
-          .where('token_hash', '=', tokenHash)
-          .execute(),
-      )
-      .catch((error: unknown) => log.warn({ err: error }, 'Could not note the use of a token'));
-  }
-  return { id: session.id, displayName: session.display_name, tokenHash };
+/** Tells whose a token is. Requests that come together share one read. */
+export function callerFinder(context: Context): (token: string) => Promise<Caller | null> {
+  return inBatches(async (tokens: readonly string[]) => {
+    const asked = tokens.map((token) => ({ tokenHash: digest(token) }));
+    const sessions = await findSession.each(context.database.read, asked);
+    const now = Date.now();
+    return asked.map(({ tokenHash }, at) => {
+      const session = sessions[at]?.[0];
+      if (!session || now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
+      if (now - session.last_used_at >= NOTE_USE_AFTER_MS) noteUse(context, tokenHash, now);
+      return { id: session.id, displayName: session.display_name, tokenHash };
+    });
+  });
 }
 
 export async function isSignedIn(db: Handle, { tokenHash }: Caller): Promise<boolean> {

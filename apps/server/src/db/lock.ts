@@ -6,7 +6,7 @@ import type { Handle } from './handle';
  */
 export async function lock(tx: Handle, ...names: string[]): Promise<void> {
   // A write on SQLite is alone already.
-  if (tx.dialect === 'sqlite') return;
+  if (tx.dialect === 'sqlite' || names.length === 0) return;
   await tx.raw.query(
     'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name',
     [names.toSorted()],

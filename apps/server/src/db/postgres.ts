@@ -3,6 +3,7 @@ import type { QueryResult } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailable, LOCK_WAIT_MS, type Database, type Work } from './database';
 import { Handle, type Connection } from './handle';
+import { selectEach } from './postgres-select-each';
 
 const CONNECT_WAIT_MS = 5000;
 const PROBE_IDLE_AFTER_MS = 10_000;
@@ -50,6 +51,7 @@ function handleOn(client: pg.Pool | pg.PoolClient): Handle {
       const result = await client.query({ name, text, values: [...values] }).catch(rethrow);
       return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
     },
+    selectEach: (text, valueLists) => selectEach(connection, text, valueLists),
     async script(text) {
       await client.query(text).catch(rethrow);
     },

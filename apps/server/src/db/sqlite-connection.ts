@@ -24,9 +24,23 @@ export class SqliteConnection implements Connection {
         if (reused) this.statements.set(text, statement);
       }
       if (statement.reader) return { rows: statement.all(values) as Row[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+      const { changes, lastInsertRowid } = statement.run(values);
+      return { rows: [], numAffectedRows: BigInt(changes), insertId: BigInt(lastInsertRowid) };
     } catch (error) {
       throw explained(error);
+    }
+  }
+
+  selectEach<Row>(text: string, valueLists: unknown[][]): Row[][] {
+    // Outside a transaction, each run would take and release the file's lock.
+    const runAll = (): Row[][] =>
+      valueLists.map((values) => this.query<Row>(text, values, true).rows);
+    if (this.native.inTransaction || valueLists.length < 3) return runAll();
+    this.command('begin');
+    try {
+      return runAll();
+    } finally {
+      if (this.native.inTransaction) this.command('commit');
     }
   }
 

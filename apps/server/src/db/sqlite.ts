@@ -30,6 +30,7 @@ export function openSqlite(file: string): Database {
   const idlest = (): SqliteConnection => (writer.native.inTransaction ? reader : writer);
   const read = new Handle('sqlite', {
     query: (text, values, reused) => idlest().query(text, values, reused),
+    selectEach: (text, valueLists) => idlest().selectEach(text, valueLists),
     script: (text) => reader.script(text),
   });
   let openSnapshots = 0;

@@ -1,7 +1,7 @@
 import { check, LIMITS } from '@breakfast/contract';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from './api';
 import { readJsonBodies } from './bodies';
@@ -29,9 +29,12 @@ export async function createApi(context: Context): Promise<Api> {
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const checked = check(schema, input);
-    return checked.ok ? { value: checked.value } : { error: invalid(checked.problems) };
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (input) => {
+      const checked = check((compiled ??= z.compile(schema)), input);
+      return checked.ok ? { value: checked.value } : { error: invalid(checked.problems) };
+    };
   });
   // The types and the tests hold answers to their schemas, so the server need not parse them again.
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));

@@ -34,14 +34,22 @@ const countMisses = prepared((db, values: { key: string; now: number }) =>
 export async function refuseIfGuessing(
   { settings }: Context,
   db: Handle,
-  guesser: Guesser,
+  ...guessers: Guesser[]
 ): Promise<void> {
   if (!settings.rateLimits) return;
   const now = Date.now();
-  const [count] = await countMisses(db, { key: guesser.key, now });
-  if (count && count.misses >= guesser.allowed) {
-    throw new Refusal('slow_down', { retryAfterSeconds: Math.ceil((count.easesAt - now) / 1000) });
-  }
+  const counts = await countMisses.each(
+    db,
+    guessers.map(({ key }) => ({ key, now })),
+  );
+  guessers.forEach(({ allowed }, at) => {
+    const count = counts[at]?.[0];
+    if (count && count.misses >= allowed) {
+      throw new Refusal('slow_down', {
+        retryAfterSeconds: Math.ceil((count.easesAt - now) / 1000),
+      });
+    }
+  });
 }
 
 /** Counts a wrong guess. One past the limit is refused as such, so a burst learns no more than a trickle. */

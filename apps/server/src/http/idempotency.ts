@@ -1,10 +1,12 @@
 import { idSchema } from '@breakfast/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { writingTogether } from '../db/batches';
 import type { Database, Work } from '../db/database';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/lock';
 import { prepared } from '../db/prepared';
+import { preparedInsert } from '../db/prepared-insert';
 import type { Tables } from '../db/tables';
 import { digest } from '../random';
 import { Refusal } from './refusal';
@@ -18,54 +20,104 @@ export interface Outcome<Answer> {
   otherUserId?: string;
 }
 
-const findAnswer = prepared((db, values: { userId: string; key: string }) =>
+type StoredAnswer = Tables['idempotency_keys'];
+
+/** Null for a request without a key. */
+type RequestKey = Pick<StoredAnswer, 'user_id' | 'key' | 'request_hash'> | null;
+
+type WorkOnAll<Job, Answer> = (tx: Handle, jobs: readonly Job[]) => Promise<Outcome<Answer>[]>;
+
+const findAnswer = prepared((db, values: NonNullable<RequestKey>) =>
   db
     .selectFrom('idempotency_keys')
     .select(['request_hash', 'answer'])
-    .where('user_id', '=', values.userId)
+    .where('user_id', '=', values.user_id)
     .where('key', '=', values.key),
 );
 
-const storeAnswer = prepared((db, row: Tables['idempotency_keys']) =>
-  db.insertInto('idempotency_keys').values({
-    user_id: row.user_id,
-    key: row.key,
-    request_hash: row.request_hash,
-    answer: row.answer,
-    other_user_id: row.other_user_id,
-  }),
-);
+const storeAnswers = preparedInsert('idempotency_keys', [
+  'user_id',
+  'key',
+  'request_hash',
+  'answer',
+  'other_user_id',
+]);
+
+function keyOf(request: FastifyRequest): RequestKey {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string') return null;
+  const asked = JSON.stringify([request.routeOptions.url, request.params, request.body ?? {}]);
+  return { user_id: request.caller.id, key, request_hash: digest(asked) };
+}
+
+async function earlierOutcomes<Answer>(
+  tx: Handle,
+  keys: NonNullable<RequestKey>[],
+): Promise<Map<RequestKey, Outcome<Answer>>> {
+  await lock(tx, ...keys.map(({ user_id, key }) => `key ${user_id} ${key}`));
+  const found = await findAnswer.each(tx, keys);
+  const outcomes = new Map<RequestKey, Outcome<Answer>>();
+  keys.forEach((key, at) => {
+    const earlier = found[at]?.[0];
+    if (!earlier) return;
+    if (earlier.request_hash !== key.request_hash) throw new Refusal('key_reused');
+    outcomes.set(key, { answer: JSON.parse(earlier.answer) as Answer });
+  });
+  return outcomes;
+}
+
+/** Does the jobs whose keys are new, and stores those keys. Two jobs with one key fail on its primary key. */
+async function onceEach<Job, Answer>(
+  tx: Handle,
+  requests: readonly [RequestKey, Job][],
+  work: WorkOnAll<Job, Answer>,
+): Promise<Outcome<Answer>[]> {
+  const earlier = await earlierOutcomes<Answer>(
+    tx,
+    requests.flatMap(([key]) => key ?? []),
+  );
+  const jobs = requests.filter(([key]) => !earlier.has(key)).map(([, job]) => job);
+  const done = jobs.length > 0 ? await work(tx, jobs) : [];
+
+  const answers: StoredAnswer[] = [];
+  const outcomes = requests.map(([key]) => {
+    const replayed = earlier.get(key);
+    if (replayed) return replayed;
+    const outcome = done.shift() as Outcome<Answer>;
+    if (key)
+      answers.push({
+        ...key,
+        answer: JSON.stringify(outcome.answer),
+        other_user_id: outcome.otherUserId ?? null,
+      });
+    return outcome;
+  });
+  await storeAnswers(tx, answers);
+  return outcomes;
+}
 
 /** A write that happens once for each `Idempotency-Key`. The key is stored with the effect, or not at all. */
-export function writeOnce<Answer>(
+export async function writeOnce<Answer>(
   database: Database,
   request: FastifyRequest,
   work: Work<Outcome<Answer>>,
 ): Promise<Outcome<Answer>> {
-  const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string') return database.write(work);
-  const userId = request.caller.id;
-  const requestHash = digest(
-    JSON.stringify([request.routeOptions.url, request.params, request.body ?? {}]),
+  const key = keyOf(request);
+  const [outcome] = await database.write((tx) =>
+    onceEach(tx, [[key, null]], async () => [await work(tx)]),
   );
+  return outcome as Outcome<Answer>;
+}
 
-  return database.write(async (tx) => {
-    await lock(tx, `key ${userId} ${key}`);
-    const [earlier] = await findAnswer(tx, { userId, key });
-    if (earlier) {
-      if (earlier.request_hash !== requestHash) throw new Refusal('key_reused');
-      return { answer: JSON.parse(earlier.answer) as Answer };
-    }
-    const outcome = await work(tx);
-    await storeAnswer(tx, {
-      user_id: userId,
-      key,
-      request_hash: requestHash,
-      answer: JSON.stringify(outcome.answer),
-      other_user_id: outcome.otherUserId ?? null,
-    });
-    return outcome;
-  });
+/** As `writeOnce`, for work that can serve the requests that come together in one go. */
+export function writingOnceTogether<Job, Answer>(
+  database: Database,
+  work: WorkOnAll<Job, Answer>,
+): (request: FastifyRequest, job: Job) => Promise<Outcome<Answer>> {
+  const write = writingTogether(database, (tx, requests: readonly [RequestKey, Job][]) =>
+    onceEach(tx, requests, work),
+  );
+  return (request, job) => write([keyOf(request), job]);
 }
 
 /** Rewrites the stored answers that tell of a person, with the given fields set to null. */

@@ -1,4 +1,4 @@
-import { findCaller, type Caller } from '../accounts/sessions';
+import { callerFinder, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Api } from './api';
 import { Refusal } from './refusal';
@@ -19,6 +19,7 @@ export const NAMELESS = { access: 'nameless' } as const;
 
 /** Runs before the body is read, so a stranger's upload costs nothing. */
 export function requireSignIn(api: Api, context: Context): void {
+  const findCaller = callerFinder(context);
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
@@ -26,7 +27,7 @@ export function requireSignIn(api: Api, context: Context): void {
     reply.header('cache-control', 'no-store');
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await findCaller(context, token));
+    const caller = token && (await findCaller(token));
     if (!caller) throw new Refusal('not_signed_in');
     const writes = request.method !== 'GET' && request.method !== 'HEAD';
     if (writes && access !== 'nameless' && caller.displayName === null) {

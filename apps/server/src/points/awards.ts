@@ -18,7 +18,7 @@ import { selectHistory, toTransaction } from './history';
 import { holdWallets } from './hold-wallets';
 import { currentPoints } from './late-refunds';
 import { movePoints } from './move-points';
-import { findPerson, holdRecipient } from './people';
+import { findPerson, holdRecipients } from './people';
 
 // An undoing carries its award's day, and so frees that day's slot.
 const countAwards = prepared((db, values: { userId: string; venueId: string; day: number }) =>
@@ -72,7 +72,7 @@ export async function award(
   requireActive(venue);
   const customer = await findPerson(context, tx, callerId, input.customerCode);
   if (customer.id === callerId) throw new Refusal('own_venue');
-  await holdRecipient(tx, customer, input.customerCode);
+  await holdRecipients(tx, [customer]);
 
   const today = localDay(venue.time_zone, Date.now());
   const left = await awardsLeft(tx, customer.id, venue.id, today);

@@ -8,11 +8,12 @@ import { refund } from './refunds';
  * The lock also keeps each person's history ids in the order of commit, which push relies on.
  */
 export async function holdWallets(tx: Handle, ...userIds: string[]): Promise<void> {
-  await lock(tx, ...userIds);
+  const distinct = [...new Set(userIds)];
+  await lock(tx, ...distinct);
   const now = Date.now();
-  for (const userId of userIds) {
-    for (const redemption of await overdueOfUser(tx, { userId, now })) {
-      await refund(tx, redemption, redemption.expires_at);
-    }
-  }
+  const overdue = await overdueOfUser.each(
+    tx,
+    distinct.map((userId) => ({ userId, now })),
+  );
+  for (const redemption of overdue.flat()) await refund(tx, redemption, redemption.expires_at);
 }

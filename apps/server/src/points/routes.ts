@@ -14,7 +14,7 @@ import {
 } from '@breakfast/contract';
 import { z } from 'zod';
 import type { Routes } from '../http/api';
-import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
+import { idempotencyHeadersSchema, writeOnce, writingOnceTogether } from '../http/idempotency';
 import { repeatWhileServing } from '../http/repeat';
 import { ownedVenue } from '../venues/access';
 import { readActivity } from './activity';
@@ -22,13 +22,16 @@ import { answerAndNotify } from './answer-and-notify';
 import { award, describeCustomer, undoAward } from './awards';
 import { refundOverdueCodes } from './expiry';
 import { countingMisses } from './people';
-import { transfer } from './transfers';
+import { makeTransfers, type Transfer } from './transfers';
 import { readWallet } from './wallet';
 
 const EXPIRY_PAUSE_MS = 500;
 
 export const pointRoutes: Routes = (api, context) => {
   const { database } = context;
+  const transfer = writingOnceTogether(database, (tx, transfers: readonly Transfer[]) =>
+    makeTransfers(context, tx, transfers),
+  );
 
   api.get(
     '/customers/:publicCode',
@@ -93,7 +96,7 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(database, request, (tx) => transfer(context, tx, caller.id, body));
+      const write = transfer(request, { senderId: caller.id, input: body });
       return reply.code(201).send(await answerAndNotify(context, caller.id, write));
     },
   );

@@ -20,11 +20,20 @@ const byOwner = prepared((db, values: { ownerId: string }) =>
   db.selectFrom('venues').select(STANDING).where('owner_id', '=', values.ownerId),
 );
 
-/** Whatever its status. For requests that name the venue in their path, use `visibleVenue`. */
+/** Whatever their status. For requests that name the venue in their path, use `visibleVenue`. */
+export async function anyVenues(db: Handle, ids: string[]): Promise<VenueStanding[]> {
+  const found = await byId.each(
+    db,
+    ids.map((id) => ({ id })),
+  );
+  return found.map(([venue]) => {
+    if (!venue) throw new Refusal('not_found');
+    return venue;
+  });
+}
+
 export async function anyVenue(db: Handle, id: string): Promise<VenueStanding> {
-  const [venue] = await byId(db, { id });
-  if (!venue) throw new Refusal('not_found');
-  return venue;
+  return (await anyVenues(db, [id]))[0] as VenueStanding;
 }
 
 export async function venueOwnedBy(

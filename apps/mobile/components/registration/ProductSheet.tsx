@@ -1,5 +1,5 @@
 import { LENGTHS, productInputSchema, type Product, type ProductInput } from '@breakfast/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
@@ -16,9 +16,9 @@ import {
   setProductPhoto,
 } from '@/lib/api/registration';
 import { useForm } from '@/lib/form';
-import { randomKey } from '@/lib/random-key';
 import { photoFailureText } from '@/lib/registration/photo-errors';
 import { sendPhoto } from '@/lib/registration/send-photo';
+import { useSaveOnce } from '@/lib/use-save-once';
 import { useWrite } from '@/lib/write';
 import { PhotoSources } from './PhotoSources';
 import { Picture } from './Picture';
@@ -32,21 +32,15 @@ interface ProductSheetProps {
 
 export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): ReactNode {
   const { t } = useTranslation();
-  // Known once the texts are saved, so that trying the photo again adds no second product.
-  const [productId, setProductId] = useState(product?.id ?? null);
   const [share, setShare] = useState<number | null>(null);
   const [photoError, setPhotoError] = useState<unknown>(null);
   const [isDeleting, setDeleting] = useState(false);
-  const lastTry = useRef<{ texts: string; key: string }>(null);
   const storedPhoto = product?.thumbUrl ? absoluteUrl(product.thumbUrl) : null;
   const refreshes = [`/venues/${venueId}`];
 
-  /** Saving the same again after a lost answer adds no second product either. */
-  function keyFor(input: ProductInput): string {
-    const texts = JSON.stringify(input);
-    if (lastTry.current?.texts !== texts) lastTry.current = { texts, key: randomKey() };
-    return lastTry.current.key;
-  }
+  const saveTexts = useSaveOnce(product, (id, input: ProductInput, key) =>
+    saveProduct(venueId, id, input, key),
+  );
 
   async function savePhoto(id: string, uri: string | null): Promise<void> {
     if (uri === null) return deleteProductPhoto(venueId, id);
@@ -70,8 +64,7 @@ export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): 
     },
     send: async (input: ProductInput): Promise<void> => {
       setPhotoError(null);
-      const { id } = await saveProduct(venueId, productId, input, keyFor(input));
-      setProductId(id);
+      const { id } = await saveTexts(input);
       if (form.values.photo !== storedPhoto) await savePhoto(id, form.values.photo);
     },
     refreshes,

@@ -1,12 +1,17 @@
+import { getPendingResultAsync } from 'expo-image-picker';
+import { useEffect } from 'react';
 import { ApiError, isRefusal } from '@/lib/api/api-error';
 import { addVenuePhoto } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';
 import { randomKey } from '@/lib/random-key';
 import { changeAnswer, refreshReads } from '@/lib/read';
+import { InterruptedUpload } from '@/lib/registration/photo-errors';
+import { shelvedPhotos, shelvePhoto, unshelvePhoto } from '@/lib/registration/photo-shelf';
 import { sendPhoto } from '@/lib/registration/send-photo';
 import { createAccountStore } from './saved-store';
 
 export interface PhotoUpload {
+  /** Its Idempotency-Key and its name on the shelf. It starts with the venue, and sorts as chosen. */
   key: string;
   venueId: string;
   uri: string;
@@ -15,26 +20,30 @@ export interface PhotoUpload {
   error: unknown;
 }
 
-/** Photos on their way, and those that failed. They carry on when the screen is left. */
-export const usePhotoUploads = createAccountStore<{ uploads: PhotoUpload[] }>({ uploads: [] });
+const useUploads = createAccountStore({ uploads: [] as PhotoUpload[], hasReadShelf: false });
 
 // One at a time keeps the chosen order, and one decoded photo in memory.
 let lastInLine = Promise.resolve();
 
+function findUpload(key: string): PhotoUpload | undefined {
+  return useUploads.getState().uploads.find((upload) => upload.key === key);
+}
+
 function changeUpload(key: string, changes: Partial<PhotoUpload>): void {
-  usePhotoUploads.setState(({ uploads }) => ({
+  useUploads.setState(({ uploads }) => ({
     uploads: uploads.map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)),
   }));
 }
 
-export function dropUpload(key: string): void {
-  usePhotoUploads.setState(({ uploads }) => ({
+export async function dropUpload(key: string): Promise<void> {
+  await unshelvePhoto(key).catch(() => undefined);
+  useUploads.setState(({ uploads }) => ({
     uploads: uploads.filter((upload) => upload.key !== key),
   }));
 }
 
 async function upload(key: string): Promise<void> {
-  const photo = usePhotoUploads.getState().uploads.find((each) => each.key === key);
+  const photo = findUpload(key);
   if (!photo) return;
   try {
     const added = await sendPhoto(photo.uri, (body) =>
@@ -52,7 +61,7 @@ async function upload(key: string): Promise<void> {
         ? venue.photos
         : [...venue.photos, added],
     }));
-    dropUpload(key);
+    await dropUpload(key);
     void refreshReads(read.path);
   } catch (error) {
     changeUpload(key, { error });
@@ -64,17 +73,60 @@ export function sendUpload(key: string): void {
   lastInLine = lastInLine.then(() => upload(key));
 }
 
+type ShelvedPhoto = Pick<PhotoUpload, 'key' | 'uri'>;
+
+function shelve(venueId: string, uris: string[]): ShelvedPhoto[] {
+  const now = Date.now();
+  return uris.map((uri, index) => {
+    const key = `${venueId}.${now + index}.${randomKey()}`;
+    return { key, uri: shelvePhoto(key, uri) };
+  });
+}
+
+function list(venueId: string, photos: ShelvedPhoto[], error: unknown): void {
+  const added = photos
+    .filter(({ key }) => !findUpload(key))
+    .map((photo) => ({ ...photo, venueId, share: 0, error }));
+  if (added.length > 0) useUploads.setState(({ uploads }) => ({ uploads: [...uploads, ...added] }));
+}
+
 export function startUploads(venueId: string, uris: string[]): void {
-  const added = uris.map((uri) => ({ key: randomKey(), venueId, uri, share: 0, error: null }));
-  usePhotoUploads.setState(({ uploads }) => ({ uploads: [...uploads, ...added] }));
-  added.forEach(({ key }) => sendUpload(key));
+  const photos = shelve(venueId, uris);
+  list(venueId, photos, null);
+  photos.forEach(({ key }) => sendUpload(key));
+}
+
+async function readShelf(venueId: string): Promise<void> {
+  if (useUploads.getState().hasReadShelf) return;
+  useUploads.setState({ hasReadShelf: true });
+  const photos = (await shelvedPhotos())
+    .filter(({ name }) => name.startsWith(`${venueId}.`))
+    .map(({ name, uri }) => ({ key: name, uri }))
+    .sort((one, other) => (one.key < other.key ? -1 : 1));
+  list(venueId, photos, new InterruptedUpload());
+}
+
+/** Android may end the app while its camera or gallery is in front, and then holds the result. */
+async function collectFromPicker(venueId: string): Promise<void> {
+  const result = await getPendingResultAsync();
+  if (!result || !('assets' in result) || !result.assets) return;
+  const uris = result.assets.map(({ uri }) => uri);
+  list(venueId, shelve(venueId, uris), new InterruptedUpload());
+}
+
+/**
+ * Photos on their way, and those that failed. They carry on when the screen is left.
+ * After a restart they wait for a tap, as every write does.
+ */
+export function usePhotoUploads(venueId: string | null): PhotoUpload[] {
+  useEffect(() => {
+    if (venueId) void Promise.allSettled([readShelf(venueId), collectFromPicker(venueId)]);
+  }, [venueId]);
+  return useUploads(({ uploads }) => uploads);
 }
 
 /** A file that is itself at fault would only fail again. */
 export function canRetry({ error }: PhotoUpload): boolean {
-  return (
-    error instanceof ApiError &&
-    !isRefusal(error, 'unsupported_type') &&
-    !isRefusal(error, 'too_large')
-  );
+  if (isRefusal(error, 'unsupported_type') || isRefusal(error, 'too_large')) return false;
+  return error instanceof ApiError || error instanceof InterruptedUpload;
 }

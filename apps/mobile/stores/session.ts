@@ -5,6 +5,7 @@ import { closeSession, profileRead } from '@/lib/api/accounts';
 import { linkSession } from '@/lib/api/client';
 import { putAnswer } from '@/lib/read';
 import { readCache, savedReads } from '@/lib/read-cache';
+import { emptyShelf } from '@/lib/registration/photo-shelf';
 import { followOtherTabs } from './other-tabs';
 import { ACCOUNT_PREFIX, clearAccountStores, createSavedStore } from './saved-store';
 import { showToast } from './toast';
@@ -89,7 +90,11 @@ export function updateUser(changes: Partial<User>): void {
 export async function forgetAccount(): Promise<void> {
   const cleared = clearAccountStores();
   readCache.clear();
-  await Promise.all([cleared, savedReads.persister.removeClient()]);
+  await Promise.all([
+    cleared,
+    savedReads.persister.removeClient(),
+    emptyShelf().catch(() => undefined),
+  ]);
 }
 
 export async function signOut(): Promise<void> {

@@ -1,23 +1,22 @@
 // The picker, the decoder and the upload are native, so this checks what the app asks of them.
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
 import { ApiError } from '@/lib/api/api-error';
 import { addVenuePhoto, setProductPhoto } from '@/lib/api/registration';
-import { backstage, fillIn, openApp, press } from './support/app';
-import { interceptNext } from './support/network';
-
-const mockDeleted: string[] = [];
+import { clearAccountStores } from '@/stores/saved-store';
+import { backstage, fillIn, openApp, press, type Person } from './support/app';
+import { files, origins } from './support/files';
+import { interceptNext, loseNextReply } from './support/network';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ uri, exists: true, delete: () => mockDeleted.push(uri) })),
-}));
+jest.mock('expo-file-system', () => jest.requireActual('./support/files'));
 jest.mock('@/lib/api/registration', () => ({
   ...jest.requireActual('@/lib/api/registration'),
   addVenuePhoto: jest.fn(),
@@ -40,9 +39,10 @@ beforeEach(() => {
     url: `/photos/${id}`,
     thumbUrl: `/photos/${id}`,
   }));
-  mockDeleted.length = 0;
+  files.clear();
+  jest.mocked(Picker.launchImageLibraryAsync).mockReset();
   jest.mocked(ImageManipulator.manipulate).mockImplementation((uri) => {
-    let size = SIZES[uri as string];
+    let size = SIZES[origins.get(uri as string) ?? (uri as string)];
     const context = {
       release() {},
       resize: (to: typeof size) => ((size = to), context),
@@ -53,7 +53,10 @@ beforeEach(() => {
         return {
           ...size,
           release: () => bitmapsHeld--,
-          saveAsync: async ({ format }: { format: string }) => ({ uri: `${name}.${format}` }),
+          async saveAsync({ format }: { format: string }) {
+            files.add(`${name}.${format}`);
+            return { uri: `${name}.${format}` };
+          },
         };
       },
     };
@@ -61,11 +64,24 @@ beforeEach(() => {
   });
 });
 
+function picked(...uris: string[]) {
+  uris.forEach((uri) => files.add(uri));
+  return { canceled: false as const, assets: uris.map((uri) => ({ uri, width: 0, height: 0 })) };
+}
+
 async function choose(...uris: string[]) {
-  const assets = uris.map((uri) => ({ uri, width: 0, height: 0 }));
-  jest.mocked(Picker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+  jest.mocked(Picker.launchImageLibraryAsync).mockResolvedValue(picked(...uris));
   await press('Gallery');
 }
+
+/** Loses all that was in memory, and keeps the files. */
+async function restart(path: string, owner: Person) {
+  await screen.unmountAsync();
+  await clearAccountStores();
+  await openApp(path, owner);
+}
+
+const keysSent = () => upload.mock.calls.map(([, { idempotencyKey }]) => idempotencyKey);
 
 const partsSent = () =>
   upload.mock.calls.flatMap(([, { body }]) => (body as { getParts(): object[] }).getParts());
@@ -73,12 +89,15 @@ const partsSent = () =>
 test('HEIC and large photos go out as JPEGs of at most 1,600 px, in the chosen order', async () => {
   await openApp('/photos', await backstage.merchant());
   await choose(...Object.keys(SIZES));
-  await waitFor(() => expect(mockDeleted).toHaveLength(3));
-  const files = ['1200x1600', '1600x1200', '640x480'].map((size) => `file:///cache/${size}.jpeg`);
+  await waitFor(() => expect([upload.mock.calls.length, ...files]).toEqual([3]));
+  const jpegs = ['1200x1600', '1600x1200', '640x480'].map((size) => `file:///cache/${size}.jpeg`);
   expect(partsSent()).toMatchObject(
-    files.map((uri) => ({ uri, fieldName: 'photo', headers: { 'content-type': 'image/jpeg' } })),
+    jpegs.map((uri) => ({ uri, fieldName: 'photo', headers: { 'content-type': 'image/jpeg' } })),
   );
-  expect([mockDeleted, bitmapsHeld]).toEqual([files, 0]);
+  expect(bitmapsHeld).toBe(0);
+  expect(Picker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
 });
 
 test('an upload shows its progress, and after a failure goes again under the same key', async () => {
@@ -93,8 +112,57 @@ test('an upload shows its progress, and after a failure goes again under the sam
   fail();
   await press('Try again');
   await screen.findByText('No photos yet');
-  const [first, second] = upload.mock.calls.map(([, { idempotencyKey }]) => idempotencyKey);
+  const [first, second] = keysSent();
   expect([first, second]).toEqual([expect.any(String), first]);
+});
+
+test('failed photos outlast a restart, and go on a tap in their order under the same keys', async () => {
+  const owner = await backstage.merchant();
+  upload.mockRejectedValueOnce(new ApiError('no_answer'));
+  upload.mockRejectedValueOnce(new ApiError('no_connection'));
+  await openApp('/photos', owner);
+  await choose('file:///cake.heic', 'file:///small.png');
+  await screen.findByRole('button', { name: 'Send them all again' });
+  const keys = keysSent();
+
+  await restart('/my-venue', owner);
+  expect(await screen.findAllByText(/when the app closed/)).toHaveLength(2);
+  expect(upload).toHaveBeenCalledTimes(2);
+  await press('Send them all again');
+  await waitFor(() => expect([keysSent(), ...files]).toEqual([[...keys, ...keys]]));
+});
+
+test('another owner never sees them, and signing out warns and then deletes them', async () => {
+  const owner = await backstage.merchant();
+  upload.mockRejectedValue(new ApiError('no_answer'));
+  await openApp('/photos', owner);
+  await choose('file:///small.png');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await restart('/photos', await backstage.merchant());
+  await screen.findByText('No photos yet');
+
+  await restart('/account', owner);
+  await press(/Sign out/);
+  await screen.findByText(/^Some photos of your venue are not sent yet/);
+  fireEvent.press(screen.getAllByRole('button', { name: /Sign out/ }).at(-1)!);
+  await waitFor(() => expect([...files]).toEqual([]));
+});
+
+test('a photo taken while Android ended the app is offered at the next start', async () => {
+  jest.mocked(Picker.getPendingResultAsync).mockResolvedValueOnce(picked('file:///counter.jpg'));
+  await openApp('/my-venue', await backstage.merchant());
+  await screen.findByText(/when the app closed/);
+  await press('Try again');
+  await waitFor(() => expect(partsSent()).toMatchObject([{ uri: 'file:///cache/1600x1200.jpeg' }]));
+});
+
+test('a double tap opens one picker', async () => {
+  jest.mocked(Picker.launchImageLibraryAsync).mockReturnValue(new Promise(() => {}));
+  await openApp('/photos', await backstage.merchant());
+  await press('Gallery');
+  await press('Gallery');
+  expect(Picker.launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a file that cannot be read says so, and the others still go', async () => {
@@ -114,12 +182,12 @@ test('no more than 20 are sent, even from a picker that ignores the limit', asyn
 });
 
 test('a denied camera offers the settings, and works once allowed', async () => {
-  const ask = jest.mocked(Picker.requestCameraPermissionsAsync);
-  ask
-    .mockResolvedValueOnce({ granted: false } as never)
-    .mockResolvedValue({ granted: true } as never);
-  const assets = [{ uri: 'file:///counter.jpg', width: 0, height: 0 }];
-  jest.mocked(Picker.launchCameraAsync).mockResolvedValue({ canceled: false, assets });
+  const code =
+    Platform.OS === 'ios' ? 'ERR_MISSING_CAMERA_PERMISSION' : 'ERR_USER_REJECTED_PERMISSIONS';
+  jest
+    .mocked(Picker.launchCameraAsync)
+    .mockRejectedValueOnce({ code })
+    .mockResolvedValue(picked('file:///counter.jpg'));
   await openApp('/photos', await backstage.merchant());
   await press('Camera');
   await press('Open Settings');
@@ -143,6 +211,20 @@ test('a product whose photo fails is not added twice', async () => {
   await screen.findByRole('button', { name: /Apple strudel/ });
   expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
   await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(2));
+});
+
+test('a product whose answer is lost is not added twice, even when it is edited meanwhile', async () => {
+  const owner = await backstage.merchant();
+  loseNextReply('/products');
+  await openApp('/products', owner);
+  await press('Add a product');
+  await fillIn('Name', 'Strudl');
+  await press('Save');
+  await screen.findByText(t('common.noAnswer'));
+  await fillIn('Name', 'Strudel');
+  await press('Save');
+  await screen.findByRole('button', { name: /Strudel/ });
+  expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
 });
 
 test('the Venue tab shows a photo on its way, and counts it though the venue cannot be loaded again', async () => {

@@ -61,7 +61,7 @@ function PhotoGrid({ venue }: { venue: Venue }): ReactNode {
 export function PhotoManager({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { uploads } = usePhotoUploads();
+  const uploads = usePhotoUploads(venue.id);
   const room = limit - venue.photos.length - uploads.filter(({ error }) => !error).length;
 
   function add(uris: string[]): void {

@@ -2,9 +2,10 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
@@ -19,27 +20,44 @@ interface PhotoSourcesProps {
   quiet?: boolean;
 }
 
+// Android's code also covers the storage permission, which its camera needs up to Android 9.
+const DENIALS: unknown[] = ['ERR_MISSING_CAMERA_PERMISSION', 'ERR_USER_REJECTED_PERMISSIONS'];
+
+async function openCamera(): Promise<ImagePickerResult> {
+  // Android and a browser ask by themselves.
+  if (Platform.OS === 'ios') await requestCameraPermissionsAsync();
+  return launchCameraAsync();
+}
+
+function openGallery(room: number): Promise<ImagePickerResult> {
+  return launchImageLibraryAsync({
+    // iOS then converts HEIC itself. The resizer fails on a 10-bit HDR original.
+    preferredAssetRepresentationMode: Representation.Compatible,
+    ...(room > 1 && {
+      allowsMultipleSelection: true,
+      selectionLimit: room,
+      orderedSelection: true,
+    }),
+  });
+}
+
 /** The camera and the gallery. The system's own gallery picker needs no permission. */
 export function PhotoSources({ room, onChosen, disabled, quiet }: PhotoSourcesProps): ReactNode {
   const { t } = useTranslation();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'pickerFailed' | null>(null);
+  const isOpen = useRef(false);
 
-  async function take(picking: Promise<ImagePickerResult>): Promise<void> {
+  async function take(pick: () => Promise<ImagePickerResult>): Promise<void> {
+    // On iOS a second launch orphans the open picker, which then cannot be closed.
+    // A browser may never say that its own was cancelled.
+    if (isOpen.current && Platform.OS !== 'web') return;
+    isOpen.current = true;
     setTrouble(null);
-    const result = await picking.catch(() => setTrouble('pickerFailed'));
+    const result = await pick().catch((error: { code?: string }) =>
+      setTrouble(DENIALS.includes(error.code) ? 'cameraDenied' : 'pickerFailed'),
+    );
+    isOpen.current = false;
     if (result?.assets) onChosen(result.assets.map(({ uri }) => uri));
-  }
-
-  async function openCamera(): Promise<void> {
-    // A browser asks by itself, and opens its picker only straight from the tap.
-    const isAllowed = Platform.OS === 'web' || (await requestCameraPermissionsAsync()).granted;
-    if (isAllowed) await take(launchCameraAsync());
-    else setTrouble('cameraDenied');
-  }
-
-  function openGallery(): void {
-    const several = { allowsMultipleSelection: true, selectionLimit: room, orderedSelection: true };
-    void take(launchImageLibraryAsync(room > 1 ? several : {}));
   }
 
   const settings = { label: t('common.openSettings'), onPress: () => void Linking.openSettings() };
@@ -59,14 +77,14 @@ export function PhotoSources({ room, onChosen, disabled, quiet }: PhotoSourcesPr
           variant="tonal"
           icon="camera"
           label={t('registration.photos.camera')}
-          onPress={() => void openCamera()}
+          onPress={() => void take(openCamera)}
         />
         <Button
           {...shared}
           variant={quiet ? 'tonal' : 'primary'}
           icon="image"
           label={t('registration.photos.gallery')}
-          onPress={openGallery}
+          onPress={() => void take(() => openGallery(room))}
         />
       </View>
     </View>

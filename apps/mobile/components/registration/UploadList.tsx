@@ -32,7 +32,7 @@ function FailedUpload({ upload }: { upload: PhotoUpload }): ReactNode {
         variant="plain"
         icon="x"
         label={t('registration.photos.skip')}
-        onPress={() => dropUpload(upload.key)}
+        onPress={() => void dropUpload(upload.key)}
       />
     </Card>
   );
@@ -43,6 +43,7 @@ export function UploadList({ uploads }: { uploads: PhotoUpload[] }): ReactNode {
   const { t } = useTranslation();
   const inLine = uploads.filter(({ error }) => !error);
   const sending = inLine.find(({ share }) => share > 0) ?? inLine[0];
+  const retriable = uploads.filter(canRetry);
   const progress = t('registration.photos.sending', { count: inLine.length });
   return (
     <>
@@ -54,6 +55,14 @@ export function UploadList({ uploads }: { uploads: PhotoUpload[] }): ReactNode {
             <ProgressBar share={sending.share} label={progress} />
           </View>
         </Card>
+      )}
+      {retriable.length > 1 && (
+        <Button
+          compact
+          icon="upload"
+          label={t('registration.photos.retryAll')}
+          onPress={() => retriable.forEach(({ key }) => sendUpload(key))}
+        />
       )}
       {uploads.map((upload) =>
         upload.error ? <FailedUpload key={upload.key} upload={upload} /> : null,

@@ -20,7 +20,7 @@ export default function MyVenuePage(): ReactNode {
   const { t } = useTranslation();
   const { venueId } = useUser();
   const read = useRead(venueRead(venueId ?? ''), { enabled: venueId !== null });
-  const { uploads } = usePhotoUploads();
+  const uploads = usePhotoUploads(venueId);
   const isFocused = useIsFocused();
   const { refetch } = read;
   const isWaiting = read.data !== undefined && read.data.status !== 'approved';

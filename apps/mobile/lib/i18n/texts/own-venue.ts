@@ -69,6 +69,9 @@ export const ownVenue = defineTexts({
       sending_other: 'Sending {{count}} photos',
       unreadable:
         'This file cannot be read here: it is damaged, or in a format such as HEIC. Choose a JPEG or a PNG.',
+      interrupted: 'This photo was still waiting when the app closed.',
+      retryAll: 'Send them all again',
+      signOut: 'Some photos of your venue are not sent yet. Signing out discards them.',
       tooLarge: 'This photo is too large.',
       full: 'A venue can have {{limit}} photos. Delete one to add another.',
       leftOut_one: '{{count}} photo was left out: a venue can have {{limit}}.',
@@ -169,6 +172,9 @@ export const ownVenue = defineTexts({
       sending_other: 'Invio di {{count}} foto',
       unreadable:
         'Questo file non si può leggere qui: è danneggiato, o in un formato come HEIC. Scegli un JPEG o un PNG.',
+      interrupted: 'Questa foto era ancora in attesa quando l’app si è chiusa.',
+      retryAll: 'Inviale tutte di nuovo',
+      signOut: 'Alcune foto del locale non sono ancora inviate. Uscendo le perdi.',
       tooLarge: 'Questa foto è troppo grande.',
       full: 'Un locale può avere {{limit}} foto. Eliminane una per aggiungerne un’altra.',
       leftOut_one: '{{count}} foto è rimasta fuori: un locale può averne {{limit}}.',

@@ -9,7 +9,7 @@ import {
 } from '@breakfast/contract';
 import { BLOCK_SIZE, TRAIT_COUNT, type Band } from './band';
 import { lowestBit } from './bits';
-import { letterPairs } from './indexed-venue';
+import { letterPairs } from './letter-pairs';
 import { chordOfArc, DOUBT_KM, pointInSpace } from './sphere';
 import type { Stretch } from './venue-index';
 
@@ -24,7 +24,7 @@ export class Probe {
   private readonly radiusChord: number;
   private readonly wanted: number;
   private readonly fitsName: ((key: string) => boolean) | null;
-  private readonly wantedPairs: number;
+  private readonly wantedPairs: number[];
 
   constructor(private readonly filters: VenueFilters) {
     [this.x, this.y, this.z] = pointInSpace(filters);
@@ -32,12 +32,8 @@ export class Probe {
     this.wanted = traitBits(filters);
     const { q } = filters;
     this.fitsName = q === null ? null : nameTest(q);
-    this.wantedPairs =
-      q === null
-        ? 0
-        : nameSpellings(q)
-            .map(letterPairs)
-            .reduce((a, b) => a & b);
+    const [pairs = [], ...others] = q === null ? [] : nameSpellings(q).map(letterPairs);
+    this.wantedPairs = pairs.filter((pair) => others.every((other) => other.includes(pair)));
   }
 
   /** Calls `visit` for each block that holds a match. */
@@ -49,6 +45,8 @@ export class Probe {
       for (let bits = this.wanted; bits !== 0; bits &= bits - 1) {
         matches &= band.traitSets[block * TRAIT_COUNT + lowestBit(bits)] ?? 0;
       }
+      if (this.fitsName !== null) matches &= band.withPairs(block, this.wantedPairs);
+      if (matches === 0) continue;
       const toCentre = this.chordKm(band.centres, block);
       const spread = band.spreads[block] ?? 0;
       if (toCentre - spread > this.radiusChord) continue;
@@ -92,7 +90,8 @@ export class Probe {
 
   private hasName(band: Band, at: number): boolean {
     if (this.fitsName === null) return true;
-    const mayFit = unmetBits(this.wantedPairs, band.letterPairs[at] ?? 0) === 0;
-    return mayFit && this.fitsName(band.venueAt(at).nameKey);
+    const mayFit =
+      band.withPairs(Math.floor(at / BLOCK_SIZE), this.wantedPairs) & (1 << (at % BLOCK_SIZE));
+    return mayFit !== 0 && this.fitsName(band.venueAt(at).nameKey);
   }
 }

@@ -12,7 +12,7 @@ import {
 import { BLOCK_SIZE } from './band';
 import { lowestBit } from './bits';
 import { readCursor, writeCursor } from './cursor';
-import { summaryJson } from './indexed-venue';
+import { addSummary } from './indexed-venue';
 import { jsonBytes, jsonMembers } from './json-bytes';
 import { Probe } from './probe';
 import { Shortlist } from './shortlist';
@@ -61,8 +61,13 @@ export function findPage(index: VenueIndex, search: VenueSearch, now: number): B
     next: last ? writeCursor(sort, last) : null,
     loosen: counts.total === 0 ? findLoosenings(index, search, minute) : [],
   };
-  const venues = placed.slice(0, limit).map(({ venue }) => summaryJson(venue, minute));
-  return jsonBytes(`{"venues":[${venues.join()}],${jsonMembers(rest)}}`);
+  const pieces = ['{', jsonMembers(rest), ',"venues":['];
+  placed.slice(0, limit).forEach(({ venue }, at) => {
+    if (at > 0) pieces.push(',');
+    addSummary(pieces, venue, minute);
+  });
+  pieces.push(']}');
+  return jsonBytes(pieces.join(''));
 }
 
 export function findPins(index: VenueIndex, filters: VenueFilters, now: number): Pins {

@@ -16,6 +16,13 @@ export interface Placed extends Placing {
   venue: IndexedVenue;
 }
 
+interface Offer {
+  band: Band;
+  block: number;
+  matches: number;
+  leastKm: number;
+}
+
 // More than any distance, so that one number orders by tier and then by distance.
 const TIER_KM = LIMITS.radiusKm.max + 1;
 
@@ -24,6 +31,7 @@ const TIER_KM = LIMITS.radiusKm.max + 1;
  * rules out nearly every venue, and the shared order decides among those left.
  */
 export class Shortlist {
+  private readonly offers = new FlatQueue<Offer>();
   private readonly worstFirst = new FlatQueue<number>();
   private readonly scores: number[] = [];
   private readonly venues: IndexedVenue[] = [];
@@ -42,7 +50,21 @@ export class Shortlist {
   }
 
   offer(band: Band, block: number, matches: number, leastKm: number): void {
-    if (this.tierWeight === 0 && leastKm > this.bar) return;
+    const bestScore = (band.bestTiers[block] ?? 0) * this.tierWeight + leastKm;
+    this.offers.push({ band, block, matches, leastKm }, bestScore);
+  }
+
+  inOrder(): Placed[] {
+    // The most promising blocks go first, so that the bar soon rules out the others whole.
+    while ((this.offers.peekValue() ?? NaN) <= this.bar) this.consider(this.offers.pop() as Offer);
+    return this.venues
+      .filter((_, index) => (this.scores[index] ?? 0) <= this.bar)
+      .map((venue) => this.place(venue))
+      .sort(comparePlacings)
+      .slice(0, this.size);
+  }
+
+  private consider({ band, block, matches, leastKm }: Offer): void {
     for (let bits = matches; bits !== 0; bits &= bits - 1) {
       const at = block * BLOCK_SIZE + lowestBit(bits);
       const tierScore = (band.tiers[at] ?? 0) * this.tierWeight;
@@ -51,14 +73,6 @@ export class Shortlist {
       if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
         this.keep(band.venueAt(at), score);
     }
-  }
-
-  inOrder(): Placed[] {
-    return this.venues
-      .filter((_, index) => (this.scores[index] ?? 0) <= this.bar)
-      .map((venue) => this.place(venue))
-      .sort(comparePlacings)
-      .slice(0, this.size);
   }
 
   private keep(venue: IndexedVenue, score: number): void {

@@ -54,14 +54,12 @@ export class VenueIndex {
     this.unsettled.clear();
   }
 
-  /** Stretches that hold the whole circle, the nearest bands first. */
+  /** Stretches that hold the whole circle. */
   around(centre: LatLon, radiusKm: number, minute: number): Stretch[] {
     const { south, north, longitudes } = surroundings(centre, radiusKm);
-    const middle = bandNumber(centre.lat);
-    const reach = Math.max(middle - bandNumber(south), bandNumber(north) - middle);
     const stretches: Stretch[] = [];
-    for (let step = 0; step <= 2 * reach; step++) {
-      const band = this.bands.get(middle + (step % 2 === 0 ? step >> 1 : -(step + 1) >> 1));
+    for (let number = bandNumber(south); number <= bandNumber(north); number++) {
+      const band = this.bands.get(number);
       if (!band) continue;
       for (const [west, east] of longitudes) {
         const start = band.countWestOf(west);

@@ -123,3 +123,22 @@ test('no country is smeared across the antimeridian', async () => {
   expect(rings.length).toBeGreaterThan(1000);
   expect(jumps).toEqual([]);
 });
+
+test('the sea beside a coastline is water', async () => {
+  const port = new Town();
+  port.node([0, 300], { place: 'town', name: 'Porto' });
+  port.way(
+    [
+      [-500, 0],
+      [500, 0],
+    ],
+    { natural: 'coastline' },
+  );
+  const region = await port.build();
+  const { lon, lat } = port.at([0, 0]);
+  const tile = await openArchive(readFileSync(region.tilesFile)).getZxy(
+    TILE_ZOOMS.max,
+    ...tileOf(lon, lat, TILE_ZOOMS.max),
+  );
+  expect(new VectorTile(new PbfReader(tile!.data)).layers.water).toHaveLength(1);
+});

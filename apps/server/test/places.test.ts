@@ -36,6 +36,13 @@ describe('with no region', () => {
     expect(await person.get('/geocode?q=zzqqxxjj')).toMatchObject(refusal(404, 'not_found'));
   });
 
+  test('a label names its country in the language that is asked for', async () => {
+    const label = 'Forlì, Emilia-Romagna, Italia';
+    for (const path of ['?q=forli', '?q=forli&only=cities', '/reverse?at=44.22,12.04']) {
+      expect((await person.get(`/geocode${path}&lang=it`)).body.label).toBe(label);
+    }
+  });
+
   test('the world outline is public, plain or gzipped', async () => {
     const plain = await stranger.get(MAP_FILES.world);
     expect(plain.body.features.length).toBeGreaterThan(200);
@@ -58,6 +65,7 @@ test.each([
   [`/geocode?q=${'a'.repeat(201)}`, 'q'],
   ['/geocode?q=Roma&near=north', 'near'],
   ['/geocode?q=Roma&only=streets', 'only'],
+  ['/geocode?q=Roma&lang=xx', 'lang'],
   ['/geocode/reverse?at=91,0', 'at'],
   ['/route?from=44,12', 'to'],
 ])('%s is invalid', async (path, field) => {
@@ -107,6 +115,17 @@ describe('with a region that is built while the service runs', () => {
     rebuilt.street('Via Nuova', [0, 0], ['1']);
     await rebuilt.build(regionDir);
     expect((await person.get('/geocode?q=via nuova 1')).body.precision).toBe('address');
+  });
+
+  test('one with damaged files is logged once, and cities still work', async () => {
+    const { folder } = await town.build(regionDir);
+    writeFileSync(join(folder, 'addresses.bin'), 'damaged');
+    rmSync(join(folder, 'walking.bin'));
+    expect((await person.get('/geocode?q=Cesena')).status).toBe(200);
+    expect(await person.get(walkPath)).toMatchObject(refusal(404, 'no_route'));
+    expect(
+      service.logLines.splice(0).filter((line) => line.includes('Build it again')),
+    ).toHaveLength(1);
   });
 
   test('one from another release is logged once, and cities still work', async () => {

@@ -10,6 +10,7 @@ import { readMontevideo } from './sources/montevideo';
 import { saveRegion } from './storage';
 import { cutTiles } from './tiles/cut-tiles';
 import { packArchive } from './tiles/pmtiles';
+import { seaOf } from './tiles/sea';
 import { buildWalkingGraph } from './walking/build-graph';
 
 /** The city that comes with the npm packages. */
@@ -41,10 +42,10 @@ export async function buildRegion({
   const businesses = JSON.stringify(await findBusinesses(objects));
 
   onProgress?.('Cutting map tiles');
-  const tiles = packArchive(cutTiles(objects, info.bounds), info);
+  const tiles = packArchive(cutTiles([...seaOf(objects, info), ...objects], info.bounds), info);
 
   onProgress?.('Indexing streets and house numbers');
-  const addresses = serialize(await buildAddressIndex(objects, info));
+  const addresses = serialize(buildAddressIndex(objects, info));
 
   onProgress?.('Joining the walking network');
   const walking = serialize(buildWalkingGraph(objects));

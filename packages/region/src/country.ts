@@ -1,25 +1,41 @@
-import type { LatLon } from '@breakfast/contract';
-import { iso1A2Code } from '@rapideditor/country-coder';
+import { LABEL_LANGUAGES, type LatLon } from '@breakfast/contract';
+import { iso1A2Code, iso1A3Code } from '@rapideditor/country-coder';
+import { remembered } from './arrays';
 
-const namesByCountry = new Map<string, string[]>();
+// Intl is too slow to ask for every namesake of a city.
+const languages = new Map<string, string>();
+const names = new Map<string, string>();
 
 /** ISO 3166-1 alpha-2, or null on the high seas. A territory has its own, as its phones do. */
 export function countryAt({ lat, lon }: LatLon): string | null {
   return iso1A2Code([lon, lat], { level: 'territory' });
 }
 
-/** The one that most people there speak. */
-export function languageOf(country: string): string {
-  return new Intl.Locale('und', { region: country }).maximize().language;
+/** IT and ITA. */
+export function countryCodes(country: string): string[] {
+  return [country, iso1A3Code(country) ?? country];
 }
 
-/** In English first, then in the country's own language and in the app's other one. */
-export function countryNames(code: string): string[] {
-  const known = namesByCountry.get(code);
-  if (known) return known;
-  const names = ['en', languageOf(code), 'it'].map(
-    (locale) => new Intl.DisplayNames(locale, { type: 'region' }).of(code) ?? code,
+/** The one that most people there speak. */
+export function languageOf(country: string): string {
+  return remembered(
+    languages,
+    country,
+    () => new Intl.Locale('und', { region: country }).maximize().language,
   );
-  namesByCountry.set(code, names);
-  return names;
+}
+
+export function countryName(country: string, language: string): string {
+  return remembered(
+    names,
+    `${language} ${country}`,
+    () => new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(country) ?? country,
+  );
+}
+
+/** In the app's languages and in the country's own. */
+export function countryNames(country: string): string[] {
+  return [...LABEL_LANGUAGES, languageOf(country)].map((language) =>
+    countryName(country, language),
+  );
 }

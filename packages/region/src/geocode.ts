@@ -1,4 +1,10 @@
-import { distanceKm, foldText, type LatLon, type Place } from '@breakfast/contract';
+import {
+  distanceKm,
+  foldText,
+  type LabelLanguage,
+  type LatLon,
+  type Place,
+} from '@breakfast/contract';
 import type { Addresses } from './addresses/addresses';
 import { withoutUnit } from './addresses/readings';
 import { isNumber } from './addresses/words';
@@ -15,6 +21,13 @@ export interface PlaceSources {
   addresses: Addresses | undefined;
   /** Called only when the addresses do not settle the question. */
   cities: () => Promise<Cities>;
+}
+
+export interface PlaceSearch {
+  /** Chooses between namesakes. */
+  near?: LatLon;
+  /** Of a city's label. English by default. */
+  language?: LabelLanguage;
 }
 
 interface TownTail {
@@ -46,24 +59,30 @@ function townTails(text: string): TownTail[] {
 }
 
 /** The last word of "12 rue Victor Hugo" is a town too, so one that is not set apart must be well known. */
-function findTowns(cities: Cities, { name, isSetApart }: TownTail, near?: LatLon): RankedPlace[] {
-  if (isSetApart) return cities.search(name, { near, match: 'whole' });
-  return cities.search(name, { near, match: 'exact' }).filter(({ isWellKnown }) => isWellKnown);
+function findTowns(
+  cities: Cities,
+  { name, isSetApart }: TownTail,
+  search: PlaceSearch,
+): RankedPlace[] {
+  if (isSetApart) return cities.search(name, { ...search, match: 'whole' });
+  return cities
+    .search(name, { ...search, match: 'exact' })
+    .filter(({ isWellKnown }) => isWellKnown);
 }
 
 async function rankPlaces(
   { addresses, cities: loadCities }: PlaceSources,
   text: string,
-  near: LatLon | undefined,
+  search: PlaceSearch,
 ): Promise<RankedPlace[]> {
-  const local = addresses?.search(text, near) ?? [];
+  const local = addresses?.search(text, search.near) ?? [];
   const [best] = local;
   if (best?.place.precision === 'address' && best.strays.length === 0) return local;
 
   const cities = await loadCities();
-  const ranked = [...local, ...cities.search(text, { near })].sort(byCost);
+  const ranked = [...local, ...cities.search(text, search)].sort(byCost);
   if ((ranked[0]?.cost ?? Infinity) > DOUBTFUL_COST && best?.place.precision !== 'address') {
-    const searches = townTails(withoutUnit(text)).map((tail) => findTowns(cities, tail, near));
+    const searches = townTails(withoutUnit(text)).map((tail) => findTowns(cities, tail, search));
     return [...(searches.find((towns) => towns.length > 0) ?? []), ...ranked];
   }
   if (!best || ranked[0] !== best || best.strays.length === 0) return ranked;
@@ -73,7 +92,7 @@ async function rankPlaces(
   const isMeant = ({ place, isWellKnown }: RankedCity): boolean =>
     best.strays.length > 1 || place.country === best.place.country || isWellKnown;
   const towns = cities
-    .search(best.strays.join(' '), { near: best.place, match: 'exact' })
+    .search(best.strays.join(' '), { ...search, near: best.place, match: 'exact' })
     .filter(isMeant);
   const isThere = ({ place }: RankedPlace): boolean =>
     distanceKm(place, best.place) < CITY_REACH_KM;
@@ -84,15 +103,16 @@ async function rankPlaces(
 export async function geocode(
   sources: PlaceSources,
   text: string,
-  near?: LatLon,
+  search: PlaceSearch = {},
 ): Promise<Place[]> {
-  const ranked = await rankPlaces(sources, text, near);
+  const ranked = await rankPlaces(sources, text, search);
   return ranked.slice(0, MAX_RESULTS).map(({ place }) => place);
 }
 
 export async function reverseGeocode(
   { addresses, cities }: PlaceSources,
   at: LatLon,
+  language?: LabelLanguage,
 ): Promise<Place> {
-  return addresses?.at(at) ?? (await cities()).nearest(at);
+  return addresses?.at(at) ?? (await cities()).nearest(at, language);
 }

@@ -1,5 +1,6 @@
 export { buildRegion, MONTEVIDEO } from './build-region';
 export { Cities } from './cities/cities';
+export { areCitiesIndexed } from './cities/table-cache';
 export { countryAt } from './country';
 export { isWithin } from './extent';
 export { fitText } from './fit-text';

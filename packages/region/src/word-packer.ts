@@ -1,3 +1,5 @@
+import { append } from './arrays';
+
 /** Sorted words laid end to end, which takes a fraction of the memory of a Map and loads at once. */
 export interface PackedWords {
   /** UTF-16 code units, the order in which strings sort. */
@@ -7,44 +9,56 @@ export interface PackedWords {
   ids: Uint32Array;
 }
 
-const SEPARATOR = '\0';
-// A short string costs more in overhead than in letters.
-const WORDS_PER_BUNDLE = 16;
-
+/** Keeps no strings: the world's cities have 700,000 names, and collecting those takes seconds. */
 export class WordPacker {
-  private readonly byInitials = new Map<string, { bundles: string[]; loose: string[] }>();
-  private wordCount = 0;
-  private letterCount = 0;
+  private letters = new Uint16Array();
+  private readonly starts = [0];
+  private readonly ids: number[] = [];
 
   add(word: string, id: number): void {
-    const initials = word.slice(0, 2);
-    const group = this.byInitials.get(initials) ?? { bundles: [], loose: [] };
-    this.byInitials.set(initials, group);
-    // Joining gives a flat string, where + would keep the whole source text alive.
-    if (group.loose.push([word, id].join(SEPARATOR)) === WORDS_PER_BUNDLE) {
-      group.bundles.push(group.loose.splice(0).join('\n'));
+    const start = this.starts.at(-1) as number;
+    if (start + word.length > this.letters.length) {
+      const larger = new Uint16Array(2 * (start + word.length));
+      larger.set(this.letters);
+      this.letters = larger;
     }
-    this.wordCount++;
-    this.letterCount += word.length;
+    for (let at = 0; at < word.length; at++) this.letters[start + at] = word.charCodeAt(at);
+    this.starts.push(start + word.length);
+    this.ids.push(id);
   }
 
-  /** Sorts in small batches and pauses between them, so that a server keeps answering. */
-  async pack(pause?: () => Promise<void>): Promise<PackedWords> {
-    const letters = new Uint16Array(this.letterCount);
-    const starts = new Uint32Array(this.wordCount + 1);
-    const ids = new Uint32Array(this.wordCount);
-    let [index, end] = [0, 0];
-    for (const [, { bundles, loose }] of [...this.byInitials].sort(([a], [b]) =>
-      a < b ? -1 : 1,
-    )) {
-      for (const entry of [...bundles, ...loose].join('\n').split('\n').sort()) {
-        const length = entry.indexOf(SEPARATOR);
-        for (let at = 0; at < length; at++) letters[end++] = entry.charCodeAt(at);
-        ids[index++] = Number(entry.slice(length + 1));
-        starts[index] = end;
+  pack(): PackedWords {
+    const letters = new Uint16Array(this.starts.at(-1) as number);
+    const starts = new Uint32Array(this.starts.length);
+    const ids = new Uint32Array(this.ids.length);
+    let end = 0;
+    this.sorted().forEach((word, rank) => {
+      const wordEnd = this.starts[word + 1] as number;
+      for (let at = this.starts[word] as number; at < wordEnd; at++) {
+        letters[end++] = this.letters[at] as number;
       }
-      await pause?.();
-    }
+      starts[rank + 1] = end;
+      ids[rank] = this.ids[word] as number;
+    });
     return { letters, starts, ids };
+  }
+
+  /** Parts the words by their first letter, each part by the next, and so on. */
+  private sorted(): number[] {
+    const order: number[] = [];
+    const unsorted = [{ words: this.ids.map((_, word) => word), depth: 0 }];
+    for (let part = unsorted.pop(); part; part = unsorted.pop()) {
+      const { words, depth } = part;
+      const byLetter = new Map<number, number[]>();
+      for (const word of words) {
+        const at = (this.starts[word] as number) + depth;
+        if (words.length === 1 || at === this.starts[word + 1]) order.push(word);
+        else append(byLetter, this.letters[at] as number, word);
+      }
+      for (const [, alike] of [...byLetter].sort((a, b) => b[0] - a[0])) {
+        unsorted.push({ words: alike, depth: depth + 1 });
+      }
+    }
+    return order;
   }
 }

@@ -33,6 +33,19 @@ describe('cities', async () => {
     ['Bologan', 'Bologna, Emilia-Romagna, Italy'],
     ['forlimp', 'Forlimpopoli, Emilia-Romagna, Italy'],
     ['Castro, Lecce', 'Castro, Apulia, Italy'],
+    ['Castro Lecce', 'Castro, Apulia, Italy'],
+    ['castro puglia', 'Castro, Apulia, Italy'],
+    ['München Bayern', 'München (Munich), Bavaria, Germany'],
+    ['Frankfurt Brandenburg', 'Frankfurt (Frankfurt (Oder)), Brandenburg, Germany'],
+    ['Braunschweig Niedersachsen', 'Braunschweig, Lower Saxony, Germany'],
+    ['Scandicci Firenze', 'Scandicci, Tuscany, Italy'],
+    ['Bozen Südtirol', 'Bozen (Bolzano), Trentino-Alto Adige, Italy'],
+    ['Springfield IL', 'Springfield, Illinois, United States'],
+    ['Sydney NSW', 'Sydney, New South Wales, Australia'],
+    ['Cairns QLD', 'Cairns, Queensland, Australia'],
+    ['Firenze, Toskana', 'Firenze (Florence), Tuscany, Italy'],
+    ['nyc', 'New York City, New York, United States'],
+    ['350 5th Ave, NYC', 'New York City, New York, United States'],
     ['paris tx', 'Paris, Texas, United States'],
     ['Via Roma 12, 20121 Milano', 'Milano (Milan), Lombardy, Italy'],
     ['10 Downing Street London', 'London, England, United Kingdom'],
@@ -40,12 +53,23 @@ describe('cities', async () => {
     expect(await best(typed)).toMatchObject({ label, precision: 'city' });
   });
 
+  test.each([
+    ['firenze', 'Firenze (Florence), Toscana, Italia'],
+    ['Bari', 'Bari, Puglia, Italia'],
+    ['Bolzano', 'Bolzano, Trentino-Alto Adige, Italia'],
+    ['Monaco di Baviera', 'Monaco di Baviera (Munich), Bavaria, Germania'],
+  ])('in Italian, %s is %s, which finds itself', async (typed, label) => {
+    for (const text of [typed, label]) {
+      expect((await geocode(sources, text, { language: 'it' }))[0]!.label).toBe(label);
+    }
+  });
+
   test('namesakes are several choices with different labels, the nearby one first', async () => {
     const castros = await labels('Castro');
     expect(new Set(castros.filter((label) => label.startsWith('Castro, '))).size).toBeGreaterThan(
       3,
     );
-    const [nearby] = await geocode(sources, 'Castro', { lat: 40.1, lon: 18.4 });
+    const [nearby] = await geocode(sources, 'Castro', { near: { lat: 40.1, lon: 18.4 } });
     expect(nearby!.label).toBe('Castro, Apulia, Italy');
   });
 
@@ -143,7 +167,7 @@ describe('addresses', async () => {
 
   test('a town or a position chooses between streets of one name', async () => {
     expect((await best('Via Roma 12, Borgo Alto'))!.label).toBe('Via Roma 12, Borgo Alto');
-    const [nearest] = await geocode(sources, 'Via Roma 12', town.at([0, 8000]));
+    const [nearest] = await geocode(sources, 'Via Roma 12', { near: town.at([0, 8000]) });
     expect(nearest!.label).toBe('Via Roma 12, Borgo Alto');
   });
 
@@ -154,6 +178,19 @@ describe('addresses', async () => {
         precision: 'city',
       });
     }
+  });
+
+  test('a town with its country or province comes before a street named after it', async () => {
+    const named = new Town();
+    named.node([0, 0], { place: 'city', name: 'Forlì' });
+    named.street('Lungofiume Forlì', [0, 0]);
+    named.street('Viale Piemonte', [0, 200]);
+    const { best } = await geocoderOf(named);
+    for (const typed of ['forli italia', 'Forlì FC', '47121 Forlì FC']) {
+      expect(await best(typed), typed).toMatchObject({ precision: 'city' });
+    }
+    // Viale is a village in Piedmont.
+    expect(await best('Viale Piemonte')).toMatchObject({ precision: 'street' });
   });
 
   test('an unknown street is nothing, or its town', async () => {

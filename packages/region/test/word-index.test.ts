@@ -17,10 +17,10 @@ function typosOf(text: string) {
 
 test('it finds what brute force finds', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(word, { maxLength: 60 }), word, async (words, typed) => {
+    fc.property(fc.array(word, { maxLength: 60 }), word, (words, typed) => {
       const packer = new WordPacker();
       words.forEach((added, id) => packer.add(added, id));
-      const index = new WordIndex(await packer.pack());
+      const index = new WordIndex(packer.pack());
       const idsWhere = (fits: (other: string) => boolean) =>
         new Set(words.flatMap((other, id) => (fits(other) ? [id] : [])));
 

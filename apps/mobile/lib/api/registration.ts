@@ -10,6 +10,7 @@ import type {
   VenueInput,
   VenuePage,
 } from '@breakfast/contract';
+import { currentLanguage } from '@/lib/i18n';
 import type { Read } from '@/lib/read';
 import { request, type RequestOptions } from './client';
 
@@ -27,13 +28,13 @@ export function businessesRead(q: string, near: LatLon | null): Read<BusinessLis
 export function addressRead(q: string, near: LatLon | null): Read<Geocode> {
   return {
     path: '/geocode',
-    query: { q, near: near && pointText(near) },
+    query: { q, near: near && pointText(near), lang: currentLanguage() },
     freshMs: PLACES_FRESH_MS,
   };
 }
 
 export function placeAtRead(point: LatLon | null): Read<Place> {
-  const query = { at: point && pointText(point) };
+  const query = { at: point && pointText(point), lang: currentLanguage() };
   return { path: '/geocode/reverse', query, freshMs: PLACES_FRESH_MS };
 }
 

@@ -18,7 +18,8 @@ import { serveMapFiles } from './map-routes';
 export const placeRoutes: Routes = async (api, context) => {
   const atlas = new Atlas(context);
   // Says at start, not at the first request, when the region has to be built again.
-  atlas.region();
+  atlas.fromRegion(({ info }) => info);
+  api.addHook('onListen', async () => atlas.prepareCities());
   await serveMapFiles(api, atlas);
 
   api.get(
@@ -36,11 +37,11 @@ export const placeRoutes: Routes = async (api, context) => {
         response: { 200: geocodeSchema },
       },
     },
-    async ({ query: { q, near, only } }) => {
+    async ({ query: { q, near, only, lang: language } }) => {
       const [best, ...alternatives] =
         only === 'cities'
-          ? (await atlas.cities()).search(q, { near }).map(({ place }) => place)
-          : await geocode(atlas.sources(), q, near);
+          ? (await atlas.cities()).search(q, { near, language }).map(({ place }) => place)
+          : await geocode(atlas.sources(), q, { near, language });
       if (!best) throw new Refusal('not_found', { message: 'We found no place of that name.' });
       return { ...best, alternatives };
     },
@@ -55,7 +56,7 @@ export const placeRoutes: Routes = async (api, context) => {
         response: { 200: placeSchema },
       },
     },
-    ({ query }) => reverseGeocode(atlas.sources(), query.at),
+    ({ query }) => reverseGeocode(atlas.sources(), query.at, query.lang),
   );
 
   api.get(
@@ -67,7 +68,9 @@ export const placeRoutes: Routes = async (api, context) => {
         response: { 200: businessListSchema },
       },
     },
-    ({ query }) => ({ businesses: atlas.region()?.searchBusinesses(query.q, query.near) ?? [] }),
+    ({ query: { q, near } }) => ({
+      businesses: atlas.fromRegion((region) => region.searchBusinesses(q, near)) ?? [],
+    }),
   );
 
   api.get(
@@ -80,7 +83,7 @@ export const placeRoutes: Routes = async (api, context) => {
       },
     },
     ({ query }) => {
-      const walk = atlas.region()?.walk(query.from, query.to);
+      const walk = atlas.fromRegion((region) => region.walk(query.from, query.to));
       if (!walk) throw new Refusal('no_route');
       return walk;
     },

@@ -6,6 +6,12 @@ import { intervalSchema } from './hours';
 export const PRECISIONS = ['address', 'street', 'place', 'city'] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
+/** In which a city's label can name its country. */
+export const LABEL_LANGUAGES = ['en', 'it'] as const;
+export type LabelLanguage = (typeof LABEL_LANGUAGES)[number];
+
+const labelLanguage = z.enum(LABEL_LANGUAGES).optional();
+
 export const placeQuerySchema = z.object({
   q: trimmedText(LENGTHS.search),
   near: queryPoint.optional(),
@@ -14,9 +20,10 @@ export const placeQuerySchema = z.object({
 export const geocodeQuerySchema = placeQuerySchema.extend({
   /** For a search box in which a street must not come before the city of its name. */
   only: z.literal('cities').optional(),
+  lang: labelLanguage,
 });
 
-export const reverseQuerySchema = z.object({ at: queryPoint });
+export const reverseQuerySchema = z.object({ at: queryPoint, lang: labelLanguage });
 
 export const placeSchema = z.object({
   lat: z.number(),

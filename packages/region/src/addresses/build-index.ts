@@ -126,10 +126,7 @@ function countWords(sites: Site[]): Map<string, number> {
   return new Map([...counts].filter(([, count]) => count > 1));
 }
 
-export async function buildAddressIndex(
-  objects: MapObject[],
-  centre: LatLon,
-): Promise<AddressIndex> {
+export function buildAddressIndex(objects: MapObject[], centre: LatLon): AddressIndex {
   const language = languageOf(countryAt(centre) ?? 'US');
   const { ways, doors, landmarks } = collectSightings(objects);
   const townAt = createTownFinder(objects);
@@ -190,7 +187,7 @@ export async function buildAddressIndex(
   const numberIds = new Map([...numbers.keys()].map((label, id) => [label, id]));
   return {
     sites,
-    terms: await terms.pack(),
+    terms: terms.pack(),
     wordCounts: countWords(sites),
     numbers: [...numbers].map(([label, key]) => ({ label, key })),
     doorNumbers: new Uint32Array(kept.map(({ door }) => numberIds.get(door.number ?? '') ?? 0)),

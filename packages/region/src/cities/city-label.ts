@@ -1,32 +1,6 @@
-import { foldText } from '@breakfast/contract';
-import { countryNames } from '../country';
+import { countryName, languageOf } from '../country';
+import { divisionCodesOf, type Divisions } from './divisions';
 import { cityKey, type City } from './geonames';
-
-type Divisions = ReadonlyMap<string, string>;
-
-function divisionsOf(city: City, divisions: Divisions): [province?: string, state?: string] {
-  const state = `${city.country}.${city.stateCode}`;
-  return [divisions.get(`${state}.${city.provinceCode}`), divisions.get(state)];
-}
-
-/** Whether words typed after the name, such as "Lecce", "TX" or "Italia", describe the city. */
-export function liesIn(city: City, words: string[], divisions: Divisions): boolean {
-  const initials = (name: string): string => name.replace(/[^A-Z]/g, '');
-  const countries = countryNames(city.country);
-  const descriptions = [
-    ...divisionsOf(city, divisions),
-    ...countries,
-    ...countries.map(initials),
-    ...city.names,
-    city.country === 'US' ? 'USA' : city.country,
-    city.stateCode,
-    city.provinceCode,
-  ];
-  const known = foldText(descriptions.join(' ')).split(' ');
-  return words.every((word, index) =>
-    known.some((other) => (index === words.length - 1 ? other.startsWith(word) : other === word)),
-  );
-}
 
 /** The name that the person meant, with the list's own after it: "Firenze (Florence)". */
 export function nameAsSought(city: City, otherKey: string | undefined, typed: string): string {
@@ -37,16 +11,22 @@ export function nameAsSought(city: City, otherKey: string | undefined, typed: st
   return `${asTyped ?? spellings[0]} (${city.name})`;
 }
 
-export function cityLabel(
-  name: string,
+/** Its state and country, and its province too if one of the `namesakes` is in that state. */
+export function surroundingsOf(
   city: City,
-  divisions: Divisions,
-  namesakes: City[] = [],
-): string {
-  const [province, state] = divisionsOf(city, divisions);
+  namesakes: City[],
+  { names, localNames }: Divisions,
+  language: string,
+): string[] {
+  // GeoNames' are in English, and ISO's in the country's language.
+  const isLocal = language !== 'en' && language === languageOf(city.country);
+  const [province, state] = divisionCodesOf(city).map(
+    (code) => (isLocal ? localNames.get(code)?.[0] : undefined) ?? names.get(code),
+  );
   const sharesState = namesakes.some(
     (other) => other.country === city.country && other.stateCode === city.stateCode,
   );
-  const around = [sharesState ? province : undefined, state, countryNames(city.country)[0]];
-  return [name, ...around.filter((part) => part && part !== city.name)].join(', ');
+  return [sharesState ? province : undefined, state, countryName(city.country, language)].filter(
+    (part): part is string => part !== undefined && part !== city.name,
+  );
 }

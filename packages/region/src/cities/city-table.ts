@@ -1,93 +1,70 @@
-import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { setImmediate } from 'node:timers/promises';
-import { deserialize, serialize } from 'node:v8';
+import type { LatLon } from '@breakfast/contract';
 import { WordPacker, type PackedWords } from '../word-packer';
-import { cityKey, cityListFile, readCity, readDivisions } from './geonames';
+import { readDivisions, type Divisions } from './divisions';
+import { cityKey, cityListFile, readCity } from './geonames';
 
-/** Raise it whenever the table's layout changes. */
-const FORMAT = 2;
-const LONGEST_STRETCH_MS = 5;
+/** Raise it whenever the table's layout or contents change. */
+export const TABLE_FORMAT = 3;
+
+/** Only those of large cities are known by anyone, and the rest would be read into short words. */
+const MIN_PEOPLE_FOR_CODE = 150_000;
+
+export const NAME_KINDS = { main: 0, other: 1, code: 2 };
+export const KIND_BITS = 2;
 
 /** Only what ranking needs. The rest of a city is read from the list, at `lineStarts`. */
 export interface CityTable {
-  /** A name's id is twice its city's, plus one unless it is the main name. */
+  /** A name's id is its city's, followed by its kind in the last `KIND_BITS`. */
   names: PackedWords;
   lineStarts: Uint32Array;
   lats: Float32Array;
   lons: Float32Array;
   populations: Uint32Array;
   settlements: Uint8Array;
-  divisions: Map<string, string>;
+  divisions: Divisions;
 }
 
-function createPause(): () => Promise<void> {
-  let resumedAt = performance.now();
-  return async () => {
-    if (performance.now() - resumedAt < LONGEST_STRETCH_MS) return;
-    await setImmediate();
-    resumedAt = performance.now();
-  };
+export function pointOf({ lats, lons }: CityTable, id: number): LatLon {
+  return { lat: lats[id] as number, lon: lons[id] as number };
 }
 
-async function buildTable(): Promise<CityTable> {
+export async function buildCityTable(): Promise<CityTable> {
   const packer = new WordPacker();
   const lineStarts = [0];
-  const [lats, lons, populations, settlements]: [number[], number[], number[], number[]] = [
-    [],
-    [],
-    [],
-    [],
-  ];
+  const lats: number[] = [];
+  const lons: number[] = [];
+  const populations: number[] = [];
+  const settlements: number[] = [];
   let bytesRead = 0;
-  for await (const line of createInterface(createReadStream(cityListFile()))) {
+  const lines = createInterface(createReadStream(cityListFile())).on('line', (line) => {
     const city = readCity(line);
-    [...new Set(city.names.map(cityKey))].forEach((key, index) => {
-      if (key !== '') packer.add(key, 2 * lats.length + Math.min(index, 1));
-    });
+    const id = lats.length << KIND_BITS;
+    let kind = NAME_KINDS.main;
+    for (const key of new Set(city.names.map(cityKey))) {
+      if (key !== '') packer.add(key, id + kind);
+      kind = NAME_KINDS.other;
+    }
+    if (city.population >= MIN_PEOPLE_FOR_CODE) {
+      for (const code of city.codes) packer.add(cityKey(code), id + NAME_KINDS.code);
+    }
     lats.push(city.lat);
     lons.push(city.lon);
     populations.push(city.population);
     settlements.push(Number(city.isSettlement));
     bytesRead += Buffer.byteLength(line) + 1;
     lineStarts.push(bytesRead);
-  }
+  });
+  await once(lines, 'close');
   return {
-    names: await packer.pack(createPause()),
+    names: packer.pack(),
     lineStarts: new Uint32Array(lineStarts),
     lats: new Float32Array(lats),
     lons: new Float32Array(lons),
     populations: new Uint32Array(populations),
     settlements: new Uint8Array(settlements),
-    divisions: readDivisions(),
+    divisions: await readDivisions(),
   };
-}
-
-/**
- * The table takes seconds to build, so it is kept in the folder. Losing it costs only that time.
- * `buildApart` has another process put it there, since a heap that has grown for it stays large.
- */
-export async function loadCityTable(
-  cacheFolder: string,
-  buildApart?: () => Promise<unknown>,
-): Promise<CityTable> {
-  const { size } = await stat(cityListFile());
-  const file = join(cacheFolder, `cities-${FORMAT}-${size}.bin`);
-  try {
-    return deserialize(await readFile(file)) as CityTable;
-  } catch {
-    if (buildApart) return buildApart().then(() => loadCityTable(cacheFolder));
-    const table = await buildTable();
-    const draft = `${file}.${randomUUID()}`;
-    await mkdir(cacheFolder, { recursive: true })
-      .then(() => writeFile(draft, serialize(table), { flush: true }))
-      .then(() => rename(draft, file))
-      .catch((error: Error) =>
-        process.emitWarning(`The city index was not kept: ${error.message}`),
-      );
-    return table;
-  }
 }

@@ -25,9 +25,9 @@ function cannotListen({ host, port }: Settings, error: NodeJS.ErrnoException): E
 }
 
 /** Runs this program's `cities` command. Should that fail, the caller finds no index and builds its own. */
-function indexCitiesApart({ dataDir }: Settings): Promise<unknown> {
+function indexCitiesApart({ dataDir }: Settings, signal: AbortSignal): Promise<unknown> {
   const env = { ...process.env, DATA_DIR: dataDir };
-  const child = fork(process.argv[1] ?? '', ['cities'], { env, stdio: 'ignore' });
+  const child = fork(process.argv[1] ?? '', ['cities'], { env, signal, stdio: 'ignore' });
   return new Promise((resolve) => child.once('exit', resolve).once('error', resolve));
 }
 
@@ -36,11 +36,12 @@ export function serve(settings: Settings, onListening?: (address: string) => voi
   return withDatabase(
     settings,
     async (database) => {
+      const closed = new AbortController();
       const app = await buildApp({
         settings,
         database,
         log: createLog(settings.logLevel),
-        indexCitiesApart: () => indexCitiesApart(settings),
+        indexCitiesApart: () => indexCitiesApart(settings, closed.signal),
       });
       try {
         await app.ready();
@@ -55,7 +56,7 @@ export function serve(settings: Settings, onListening?: (address: string) => voi
         app.log.info('Stopping after the requests under way');
         setTimeout(() => process.exit(1), EXIT_WITHIN_MS).unref();
       } finally {
-        await app.close();
+        await app.close().finally(() => closed.abort());
       }
     },
     openForServing,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -129,13 +129,18 @@ test('recovery-code lets someone back in', async () => {
   expect(answer.status).toBe(200);
 });
 
-test('with no region, the first city search leaves an index for the next start', async () => {
+test('with no region, the cities are indexed before anyone searches', async () => {
   const { environment, settings, counter } = await storage();
+  const cache = join(settings.dataDir, 'cache');
+  mkdirSync(cache);
+  writeFileSync(join(cache, 'cities-2-32405572.bin'), "an earlier release's");
   const server = await startProgram(environment);
   onTestFinished(async () => void (await server.stop()));
+  await expect
+    .poll(() => readdirSync(cache), { timeout: 60_000 })
+    .toEqual([expect.stringMatching(/^cities-(?!2-).*\.bin$/)]);
   const { body } = await call(`${server.url}/geocode?q=forli`, counter.customer.token);
   expect(body.label).toBe('Forlì, Emilia-Romagna, Italy');
-  expect(readdirSync(join(settings.dataDir, 'cache'))).toHaveLength(1);
 });
 
 test.skipIf(!existsSync('/dev/full'))('a log on a full disk does not end the service', async () => {

@@ -1,5 +1,7 @@
 import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync, mkdirSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
@@ -34,8 +36,17 @@ export function runProgram(args: string[], environment: Environment) {
   return launch(...fromSources([PROGRAM, ...args], environment)).exited;
 }
 
+/** A server indexes the world's cities as it starts, unless it finds them indexed. Once is enough. */
+function shareCityIndex(dataDir: string | undefined) {
+  if (!dataDir || !existsSync(dataDir) || existsSync(join(dataDir, 'cache'))) return;
+  const shared = join(root, 'node_modules/.cache/cities');
+  mkdirSync(shared, { recursive: true });
+  symlinkSync(shared, join(dataDir, 'cache'), 'junction');
+}
+
 /** Starts `serve` or `demo` in a process of its own, and waits for its address. */
 export function startProgram(environment: Environment, args = ['serve']) {
+  if (args[0] === 'serve') shareCityIndex(environment.DATA_DIR);
   return startScript([PROGRAM, ...args], environment);
 }
 

@@ -50,7 +50,8 @@ function startPolling(deliver: Listener): () => void {
       if (!hasSavedToken) void saveToken();
       cursor = batch.cursor;
       batch.events.forEach(deliver);
-      void poll(signal, 0);
+      if (batch.pauseMs > 0) retry = setTimeout(() => void poll(signal, 0), batch.pauseMs);
+      else void poll(signal, 0);
     } catch (error) {
       if (signal.aborted) return;
       if (isRefusal(error, 'invalid')) cursor = null;

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@breakfast/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { sendBroadcast } from '../src/broadcasts/outbox';
 import { addVenue } from './support/fixtures';
 import { refusal, setClock, startService, type Merchant, type Person } from './support/service';
 
@@ -188,17 +189,44 @@ test('push misses none of the broadcasts that many venues send at once', async (
   );
 });
 
-test('push brings a broadcast to each of a crowd, who take turns to read it', async () => {
-  const owner = await merchant();
-  const crowd = await Promise.all(Array.from({ length: 60 }, () => person()));
-  const cursors: string[] = [];
-  for (const who of crowd) {
-    await follow(who, owner.venueId);
-    cursors.push((await who.get('/push')).body.cursor);
-  }
-  const pushed = crowd.map((who, index) => pushedEvents(who, cursors[index]!, 1));
-  await setTimeout(500);
+test('a crowd shares its reads, yet each gets their own news, and a signed-out token none', async () => {
+  const [owner, other] = [await merchant(), await merchant()];
+  const crowd = await Promise.all(Array.from({ length: 130 }, () => person()));
+  const [leaver, unfollower, ...stayers] = crowd as [Person, Person, ...Person[]];
+  await Promise.all(crowd.map((who) => follow(who, owner.venueId)));
+  await Promise.all(stayers.slice(0, 5).map((who) => follow(who, other.venueId)));
+  const { cursor } = (await leaver.get('/push')).body;
+  const poll = (who: Person) => who.get(`/push?cursor=${cursor}`);
+  const waiting = crowd.map(poll);
+  await setTimeout(1500);
+  await leaver.delete('/auth/session');
+  await unfollow(unfollower, owner.venueId);
   await broadcast(owner);
-  for (const events of await Promise.all(pushed))
-    expect(events).toMatchObject([{ message: OFFER }]);
+
+  const [toLeaver, toUnfollower, ...toStayers] = await Promise.all(waiting);
+  expect(toLeaver).toMatchObject(refusal(401, 'not_signed_in'));
+  expect(toUnfollower!.body.events).toEqual([]);
+  for (const { body } of toStayers) expect(body.events).toMatchObject([{ message: OFFER }]);
+  expect(toStayers.some(({ body }) => body.pauseMs > 0)).toBe(true);
+
+  await broadcast(other, { title: 'Next door' });
+  const caughtUp = await Promise.all(stayers.map(poll));
+  expect(caughtUp.map(({ body }) => body.events.length)).toEqual(
+    stayers.map((_, index) => (index < 5 ? 2 : 1)),
+  );
+});
+
+test('push brings a long absence’s messages in order, over several answers', async () => {
+  const [owner, anna] = [await merchant(), await person()];
+  await follow(anna, owner.venueId);
+  const { cursor } = (await anna.get('/push')).body;
+  const titles = Array.from({ length: 105 }, (_, day) => `Day ${day}`);
+  await database.write(async (tx) => {
+    for (const [day, title] of titles.entries()) {
+      const message = { kind: 'news', title, body: 'Good morning' } as const;
+      await sendBroadcast(tx, owner.venueId, owner.id, message, day * DAY_MS);
+    }
+  });
+  const events = await pushedEvents(anna, cursor, titles.length);
+  expect(events.map(({ message }) => message.title)).toEqual(titles);
 });

@@ -1,6 +1,7 @@
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/lock';
+import { prepared } from '../db/prepared';
 import { anyVenue, requireActive, visibleVenue } from '../venues/access';
 import { latestBroadcasts } from './rows';
 
@@ -53,4 +54,20 @@ export async function countFollowers(db: Handle, venueId: string): Promise<numbe
     .where('until_broadcast', 'is', null)
     .executeTakeFirstOrThrow();
   return followers;
+}
+
+const followsOf = prepared((db, values: { id: string }) =>
+  db
+    .selectFrom('follows')
+    .select('venue_id')
+    .where('user_id', '=', values.id)
+    .where('until_broadcast', 'is', null),
+);
+
+/** The ids of the venues that each person follows. */
+export async function followedVenues(
+  db: Handle,
+  people: readonly { id: string }[],
+): Promise<string[][]> {
+  return (await followsOf.each(db, people)).map((rows) => rows.map((row) => row.venue_id));
 }

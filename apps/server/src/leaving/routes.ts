@@ -5,6 +5,9 @@ import { NAMELESS } from '../http/sign-in-check';
 import { readForfeit } from '../points/leaving';
 import { deleteAccount } from './delete-account';
 
+// Together, so that they take turns as a crowd, but within what a call can take as arguments.
+const USERS_PER_SIGNAL = 10_000;
+
 export const leavingRoutes: Routes = (api, context) => {
   const { database, push } = context;
 
@@ -35,7 +38,8 @@ export const leavingRoutes: Routes = (api, context) => {
         deleteAccount(tx, account, body.forfeitPoints === true),
       );
       // The leaver's other phones wake too, and find themselves signed out.
-      for (const userId of [caller.id, ...customerIds]) push.notifyUsers(userId);
+      const userIds = [caller.id, ...customerIds];
+      while (userIds.length > 0) push.notifyUsers(...userIds.splice(-USERS_PER_SIGNAL));
       return reply.code(204).send();
     },
   );

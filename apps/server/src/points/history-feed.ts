@@ -2,10 +2,6 @@ import { prepared } from '../db/prepared';
 import { FEED_BATCH, type Feed } from '../push/feed';
 import { selectHistory, withNames } from './history';
 
-const lastRow = prepared((db, values: { userId: string }) =>
-  selectHistory(db).where('user_id', '=', values.userId).orderBy('id', 'desc').limit(1),
-);
-
 const rowsAfter = prepared((db, values: { userId: string; position: number }) =>
   selectHistory(db)
     .where('user_id', '=', values.userId)
@@ -15,15 +11,19 @@ const rowsAfter = prepared((db, values: { userId: string; position: number }) =>
 );
 
 export const historyFeed: Feed = {
-  head: async (db, userId) => (await lastRow(db, { userId }))[0]?.id ?? 0,
-  async after(db, userId, position) {
-    const rows = await rowsAfter(db, { userId, position });
-    return {
-      events: (await withNames(db, rows)).map((transaction) => ({
-        type: 'transaction',
-        transaction,
-      })),
-      position: rows.at(-1)?.id ?? position,
-    };
+  head: (db, userId) =>
+    db
+      .selectFrom('point_history')
+      .select(({ fn }) => fn.max('id').as('head'))
+      .where('user_id', '=', userId),
+  async after(db, readers) {
+    const found = await rowsAfter.each(db, readers);
+    const transactions = await withNames(db, found.flat());
+    return found.map((rows) => ({
+      events: transactions
+        .splice(0, rows.length)
+        .map((transaction) => ({ type: 'transaction', transaction })),
+      last: rows.at(-1)?.id,
+    }));
   },
 };

@@ -1,31 +1,72 @@
-import type { PushBatch, PushEvent } from '@breakfast/contract';
-import { z } from 'zod';
+import type { PushEvent } from '@breakfast/contract';
+import type { Caller } from '../accounts/sessions';
 import { inboxFeed } from '../broadcasts/inbox';
 import type { Handle } from '../db/handle';
-import { readCursor, writeCursor } from '../http/paging';
+import { prepared } from '../db/prepared';
 import { historyFeed } from '../points/history-feed';
 import { usedCodeFeed } from '../rewards/used-feed';
-import type { Feed } from './feed';
+import type { Feed, Reader } from './feed';
 
 /** A cursor holds one position for each, in this order. Add a feed at the end. */
 const FEEDS: Feed[] = [historyFeed, usedCodeFeed, inboxFeed];
 
-const positionsSchema = z.array(z.int().min(0));
-
-/** A feed that the cursor does not know starts from the present. */
-export async function readNews(db: Handle, userId: string, cursor?: string): Promise<PushBatch> {
-  const known = cursor === undefined ? [] : readCursor(cursor, positionsSchema);
-  const events: PushEvent[] = [];
-  const positions: number[] = [];
-  for (const [index, feed] of FEEDS.entries()) {
-    const news = await feed.after(db, userId, known[index] ?? (await feed.head(db, userId)));
-    events.push(...news.events);
-    positions.push(news.position);
-  }
-  return { events, cursor: writeCursor(positions) };
+export interface Poll {
+  caller: Caller;
+  positions: number[];
 }
 
-export async function extraTopics(db: Handle, userId: string): Promise<string[]> {
-  const topics = await Promise.all(FEEDS.map((feed) => feed.topics?.(db, userId) ?? []));
-  return topics.flat();
+export interface Update {
+  events: PushEvent[];
+  positions: number[];
+}
+
+/** A column for each feed. A token that was signed out gives no row. */
+const headsOfSession = prepared((db, values: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .select((session) =>
+      FEEDS.map((feed, index) =>
+        session.parens(feed.head(db, session.ref('sessions.user_id'))).as(`head${index}`),
+      ),
+    )
+    .where('token_hash', '=', values.tokenHash),
+);
+
+/**
+ * What is new for each poll, or null when its token was signed out. One query tells who is behind
+ * on which feed, and a feed is read only for them.
+ */
+export async function readUpdates(db: Handle, polls: readonly Poll[]): Promise<(Update | null)[]> {
+  const sessions = await headsOfSession.each(
+    db,
+    polls.map(({ caller }) => caller),
+  );
+  const behind = FEEDS.map((): (Reader & { update: Update })[] => []);
+
+  const updates = polls.map(({ caller, positions }, place) => {
+    const heads = sessions[place]?.[0];
+    if (!heads) return null;
+    const update: Update = { events: [], positions: [] };
+    for (const [index, readers] of behind.entries()) {
+      const head = Number(heads[`head${index}`] ?? 0);
+      // A feed that the cursor does not know starts from the present. So does one that the cursor
+      // is ahead of, as after a backup is restored.
+      const position = positions[index] ?? head;
+      update.positions.push(head);
+      if (position < head) readers.push({ userId: caller.id, position, update });
+    }
+    return update;
+  });
+
+  for (const [index, feed] of FEEDS.entries()) {
+    const readers = behind[index];
+    if (!readers?.length) continue;
+    for (const [place, { events, last }] of (await feed.after(db, readers)).entries()) {
+      const { update } = readers[place] as { update: Update };
+      update.events.push(...events);
+      // With no items, what lay before the head was for other people.
+      if (last) update.positions[index] = last;
+    }
+  }
+  return updates;
 }

@@ -1,9 +1,7 @@
 import type { PushChannel } from './push-channel';
 
-/** Told whether so many were woken at once that they should take turns. */
-type Listener = (inCrowd: boolean) => void;
-
-const CROWD = 20;
+/** Told how many were woken by the same signal, itself included. */
+type Listener = (wokenTogether: number) => void;
 
 /** The vendorless `PushChannel`: it wakes the requests that wait on this node, and tells the other nodes. */
 export class Switchboard implements PushChannel {
@@ -40,6 +38,6 @@ export class Switchboard implements PushChannel {
     const woken = new Set<Listener>();
     for (const topic of topics)
       this.listeners.get(topic)?.forEach((listener) => woken.add(listener));
-    for (const listener of woken) listener(woken.size > CROWD);
+    for (const listener of woken) listener(woken.size);
   }
 }

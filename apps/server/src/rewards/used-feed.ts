@@ -1,5 +1,7 @@
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Handle } from '../db/handle';
 import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { FEED_BATCH, type Feed } from '../push/feed';
 import { toRedemption } from './redemption-rows';
 
@@ -15,27 +17,30 @@ const usedAfter = prepared((db, values: { userId: string; position: number }) =>
     .limit(FEED_BATCH),
 );
 
-export async function lastUseNumber(db: Handle, userId: string): Promise<number> {
-  const { last } = await db
+function selectLastUse(
+  db: Handle,
+  userId: string | Expression<string>,
+): SelectQueryBuilder<Tables, 'redemptions', { last: number | null }> {
+  return db
     .selectFrom('redemptions')
     .select(({ fn }) => fn.max('use_number').as('last'))
     .where('user_id', '=', userId)
-    .where('use_number', 'is not', null)
-    .executeTakeFirstOrThrow();
-  return last ?? 0;
+    .where('use_number', 'is not', null);
+}
+
+export async function lastUseNumber(db: Handle, userId: string): Promise<number> {
+  return (await selectLastUse(db, userId).executeTakeFirstOrThrow()).last ?? 0;
 }
 
 /** A confirmation moves no points, so the history does not tell of it. */
 export const usedCodeFeed: Feed = {
-  head: lastUseNumber,
-  async after(db, userId, position) {
-    const rows = await usedAfter(db, { userId, position });
-    return {
+  head: selectLastUse,
+  after: async (db, readers) =>
+    (await usedAfter.each(db, readers)).map((rows) => ({
       events: rows.map((row) => ({
         type: 'redemption',
         redemption: toRedemption(row, row.venue_name, Date.now()),
       })),
-      position: rows.at(-1)?.use_number ?? position,
-    };
-  },
+      last: rows.at(-1)?.use_number,
+    })),
 };

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { writeCursor } from '../../src/http/paging';
 import { refusal, startService, type Person } from '../support/service';
 import { award, openCounter, send } from './counter';
 
@@ -29,6 +30,34 @@ test('a phone that was away catches up once, in order, confirmations included', 
     { redemption: { code, status: 'used' } },
   ]);
   expect(caughtUp.cursor).toBe(await cursorOf(customer));
+});
+
+test('phones that catch up together each get their own rows', async () => {
+  const { merchant, customer, friend, venueId } = await openCounter(service);
+  const cursors = [await cursorOf(customer), await cursorOf(friend)];
+  await send(venueId, customer, friend, 2);
+  await award(merchant, friend, 7);
+  const answers = await Promise.all(
+    [customer, friend].map((who, index) => who.get(`/push?cursor=${cursors[index]}`)),
+  );
+  expect(answers.map(({ body }) => body.events)).toMatchObject([
+    [{ transaction: { amount: -2, counterpartName: 'Test Friend' } }],
+    [
+      { transaction: { amount: 2, counterpartName: 'Test Customer' } },
+      { transaction: { amount: 7 } },
+    ],
+  ]);
+});
+
+test('a cursor from beyond a restored backup goes on from the present', async () => {
+  const { friend, venueId } = await openCounter(service);
+  let cursor: string | undefined;
+  void friend
+    .get(`/push?cursor=${writeCursor([1e9, 1e9, 1e9])}`)
+    .then(({ body }) => (cursor = body.cursor));
+  // Following ends a wait without any news.
+  while (!cursor) await friend.put(`/venues/${venueId}/follow`).then(() => setTimeout(20));
+  expect(cursor).toBe(await cursorOf(friend));
 });
 
 test('a token that is signed out while it waits hears nothing more', async () => {

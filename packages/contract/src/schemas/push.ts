@@ -20,5 +20,10 @@ export const pushEventSchema = z.discriminatedUnion('type', [
 ]);
 export type PushEvent = z.output<typeof pushEventSchema>;
 
-export const pushBatchSchema = z.object({ events: z.array(pushEventSchema), cursor: z.string() });
+export const pushBatchSchema = z.object({
+  events: z.array(pushEventSchema),
+  cursor: z.string(),
+  /** How long to wait before asking again. It spreads out a crowd that one broadcast woke. */
+  pauseMs: z.int(),
+});
 export type PushBatch = z.output<typeof pushBatchSchema>;

@@ -10,6 +10,7 @@ const root = path.dirname(require.resolve('../../../../package.json'));
 module.exports = class StandInEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    this.watchTimers();
     this.server = spawn(
       process.execPath,
       ['--import', 'tsx', 'apps/server/test/support/stand-in.ts'],
@@ -18,6 +19,7 @@ module.exports = class StandInEnvironment extends ReactNativeEnvironment {
         stdio: ['pipe', 'pipe', 'inherit'],
       },
     );
+    this.serverEnd = once(this.server, 'close');
     const lines = createInterface(this.server.stdout);
     const [url] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
     if (!url) throw new Error('The stand-in server did not start.');
@@ -25,8 +27,22 @@ module.exports = class StandInEnvironment extends ReactNativeEnvironment {
     this.global.process.env.no_proxy = '*';
   }
 
+  /** The tests run in real time, so the app's timers are Node's own and would outlive the file. */
+  watchTimers() {
+    this.timers = [];
+    const start = this.global.setTimeout;
+    this.global.setTimeout = (...args) => {
+      const timer = start(...args);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  // Jest gives a worker half a second to end, so nothing of this file may be left by then.
   async teardown() {
     this.server?.stdin.end();
+    await this.serverEnd;
+    this.timers.forEach((timer) => clearTimeout(timer));
     await super.teardown();
   }
 };

@@ -29,12 +29,19 @@ function largestPlace(objects: MapObject[], kind: string, bounds: Bounds): MapOb
   return leastBy(places, ({ tags }) => -(Number.parseInt(tags.population ?? '') || 0));
 }
 
+/** A border, coast or river that touches the town may come whole, with hundreds of ways and nodes. */
+function isLocal({ tags, shape }: MapObject): boolean {
+  if (shape.type === 'MultiLineString') return tags.highway !== undefined;
+  return shape.type === 'MultiPolygon' || (tags.name ?? tags['addr:housenumber']) !== undefined;
+}
+
 /** Extracts carry stray objects from far away, so all of this goes by where most of the data is. */
 export function describeExtent(
   objects: MapObject[],
   fallbackName: string,
 ): Omit<RegionInfo, 'builtAt'> {
-  const samples = objects.flatMap(({ shape }) =>
+  const local = objects.filter(isLocal);
+  const samples = (local.length > 0 ? local : objects).flatMap(({ shape }) =>
     shape.type === 'Point'
       ? [shape.coordinates]
       : linesOf(shape).flatMap((line) => [item(line, 0), item(line, line.length - 1)]),

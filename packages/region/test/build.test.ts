@@ -91,6 +91,21 @@ test('a stray metropolis far away changes neither name, centre nor bounds', asyn
   expect(info.bounds[2]).toBeCloseTo(town.at([400, 0]).lon, 6);
 });
 
+test('nor does a border that came whole with the town', async () => {
+  const town = gridTown();
+  for (let km = 0; km < 40; km++) {
+    town.node([1000 * km, 0], { source: 'survey' });
+    town.way(
+      [
+        [1000 * km, 0],
+        [1000 * (km + 1), 0],
+      ],
+      { boundary: 'administrative' },
+    );
+  }
+  expect((await town.build()).info.bounds[2]).toBeCloseTo(town.at([400, 0]).lon, 6);
+});
+
 test('without a town on the map, the addresses name the region, or else the file', async () => {
   const town = gridTown();
   expect((await town.build()).info.name).toBe('town');

@@ -12,7 +12,7 @@ const COAST = { natural: 'coastline' };
 async function seaAround(coasts: (string | Spot[])[]) {
   const town = new Town();
   town.node([0, 0], { place: 'town', name: 'Porto' });
-  for (const corner of [-2000, 2000]) town.node([corner, corner], { natural: 'rock' });
+  for (const corner of [-2000, 2000]) town.node([corner, corner], { name: 'Scoglio' });
   for (const coast of coasts) {
     const spots =
       typeof coast === 'string'

@@ -106,8 +106,9 @@ export function seaOf(objects: MapObject[], { bounds, lat, lon }: RegionInfo): M
   const ways = objects
     .filter(({ tags, shape }) => tags.natural === 'coastline' && shape.type === 'MultiLineString')
     .flatMap(({ shape }) => linesOf(shape));
+  const nearby = frameAround(bounds, []);
   const coasts = joinCoasts(ways).filter((coast) =>
-    coast.some((position) => isWithin(bounds, toLatLon(position))),
+    coast.some((position) => isWithin(nearby, toLatLon(position))),
   );
   if (coasts.length === 0) return [];
   const islands = coasts.filter(isClosed);

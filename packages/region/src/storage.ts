@@ -24,7 +24,7 @@ const manifestSchema = z.object({
   folder: z.string().regex(BUILD_FOLDER),
   info: regionSchema,
 });
-export type Manifest = z.output<typeof manifestSchema>;
+type Manifest = z.output<typeof manifestSchema>;
 
 /** Each build has a folder of its own, and one rename of the manifest makes it the current one. */
 export async function saveRegion(

@@ -165,6 +165,15 @@ describe('addresses', async () => {
     expect(await best(typed)).toMatchObject({ label: `${street}, Forlì`, precision: 'street' });
   });
 
+  test('a slip that spells another street still offers the door', async () => {
+    const alike = new Town();
+    alike.street('Via Rosa', [0, 0], ['1']);
+    alike.street('Via Roma', [0, 200], ['1', '7']);
+    const { labels } = await geocoderOf(alike);
+    expect(await labels('via rosa 7')).toEqual(['Via Rosa', 'Via Roma 7']);
+    expect((await labels('via rosa 1'))[0]).toBe('Via Rosa 1');
+  });
+
   test('a town or a position chooses between streets of one name', async () => {
     expect((await best('Via Roma 12, Borgo Alto'))!.label).toBe('Via Roma 12, Borgo Alto');
     const [nearest] = await geocode(sources, 'Via Roma 12', { near: town.at([0, 8000]) });

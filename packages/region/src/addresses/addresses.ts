@@ -8,10 +8,11 @@ import { Segments } from '../segments';
 import { numberOf, type AddressIndex, type Site } from './build-index';
 import { Candidates } from './candidates';
 import { closestDoor } from './door-numbers';
-import { matchSite, type SiteMatch } from './match-site';
+import { matchSite, type AddressQuery, type SiteMatch } from './match-site';
 import { readingsOf, withoutUnit } from './readings';
 import { Wordbook } from './site-words';
-import { runsOf, wordsOf } from './words';
+import { TYPO_COST } from './word-match';
+import { isNumber, runsOf, wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
   strays: string[];
@@ -28,6 +29,10 @@ const MAX_COST_GAP = 0.9;
 const TIE_COSTS = { otherTown: 0.015, farthest: 0.01 };
 const DOOR_REACH_METERS = 40;
 const STREET_REACH_METERS = 250;
+
+function hasDoorBelow(cost: number, [best]: SiteMatch[]): boolean {
+  return best !== undefined && best.doors.length > 0 && best.cost < cost;
+}
 
 /** The region's streets, house numbers and landmarks. */
 export class Addresses {
@@ -61,20 +66,37 @@ export class Addresses {
     const words = wordsOf(text.replace(LETTERED_POSTCODE, ' ')).slice(0, MAX_WORDS);
     const { countryWords } = this;
     const query = { words, runs: runsOf(words), readings: readingsOf(words), countryWords };
-    const matches: SiteMatch[] = [];
-    let limit = MAX_COST;
-    for (const site of this.candidates.find(words, near)) {
+    return this.bestMatches(query, near)
+      .slice(0, 2 * MAX_RESULTS)
+      .flatMap((match) => this.resultsOf(match, words, near))
+      .sort(byCost);
+  }
+
+  /** Looks further only while no door fits: at names a typo away, and then at unlikely ones. */
+  private bestMatches(query: AddressQuery, near: LatLon): SiteMatch[] {
+    const { words } = query;
+    if (words.some(isNumber) && this.candidates.knowsAll(words)) {
+      const asTyped = this.matchesAmong(this.candidates.find(words, near, false).likely, query);
+      if (hasDoorBelow(TYPO_COST, asTyped)) return asTyped;
+    }
+    const { likely, unlikely } = this.candidates.find(words, near, true);
+    const matches = this.matchesAmong(likely, query);
+    return hasDoorBelow(2 * TYPO_COST, matches)
+      ? matches
+      : this.matchesAmong(unlikely, query, matches);
+  }
+
+  /** The best and its alternatives, from the sites and from what was found before. */
+  private matchesAmong(sites: Site[], query: AddressQuery, found: SiteMatch[] = []): SiteMatch[] {
+    const matches = [...found];
+    let limit = Math.min(MAX_COST, (found[0]?.cost ?? Infinity) + MAX_COST_GAP);
+    for (const site of sites) {
       const match = matchSite(query, site, this.wordbook.ofSite(site), this.index, limit);
       if (!match) continue;
       matches.push(match);
       limit = Math.min(limit, match.cost + MAX_COST_GAP);
     }
-    return matches
-      .filter(({ cost }) => cost <= limit)
-      .sort(byCost)
-      .slice(0, 2 * MAX_RESULTS)
-      .flatMap((match) => this.resultsOf(match, words, near))
-      .sort(byCost);
+    return matches.filter(({ cost }) => cost <= limit).sort(byCost);
   }
 
   /** The nearest house number, or else the nearest street. */

@@ -1,18 +1,24 @@
 import type { LatLon } from '@breakfast/contract';
-import { item } from '../arrays';
 import { WordIndex } from '../word-index';
 import type { AddressIndex, Site } from './build-index';
 import { isNumber, searchTermsOf } from './words';
 
 const MIN_CANDIDATES = 10;
 const MAX_CANDIDATES = 40;
-/** A site with less than this share of the best score is not worth aligning. */
+/** A site with less than this share of the best score is unlikely. */
 const MIN_SHARE = 0.3;
 const WEIGHTS = { exact: 1, loose: 0.7, looser: 0.5, local: 0.3 };
 
 interface Leader {
   site: Site;
   merit: number;
+}
+
+/** Each the best first. */
+export interface Shortlist {
+  likely: Site[];
+  /** They fill a short list up to `MIN_CANDIDATES`. */
+  unlikely: Site[];
 }
 
 /** Finds the sites that share the most and the rarest words with a query, however they are mistyped. */
@@ -42,7 +48,18 @@ export class Candidates {
     this.lastTerms = new Uint8Array(sites.length);
   }
 
-  find(words: string[], near: LatLon): Site[] {
+  /** Whether each word could be one of the map's, or its beginning. */
+  knowsAll(words: string[]): boolean {
+    return words.every(
+      (word) =>
+        word.length <= 3 ||
+        isNumber(word) ||
+        this.localWords.has(word) ||
+        this.terms.startingWith(word).length > 0,
+    );
+  }
+
+  find(words: string[], near: LatLon, forgivesTypos: boolean): Shortlist {
     const unknown = words.filter((word) => !isNumber(word) && this.terms.exact(word).length === 0);
     const ending = words.slice(words.findLastIndex((word) => !this.localWords.has(word)) + 1);
     this.scores.fill(0);
@@ -57,7 +74,7 @@ export class Candidates {
         this.credit(terms.startingWith(term), WEIGHTS.loose * share, at + 1);
       }
       const mayHaveTypo = words.includes(term) || unknown.some((word) => term.includes(word));
-      if (term.length <= 2 || !mayHaveTypo) return;
+      if (!forgivesTypos || term.length <= 2 || !mayHaveTypo || ending.includes(term)) return;
       for (const { exact, longer } of terms.corrections(term)) {
         this.credit(exact, WEIGHTS.loose * share, at + 1);
         if (term.length > 5) this.credit(longer, WEIGHTS.looser * share, at + 1);
@@ -84,7 +101,7 @@ export class Candidates {
   }
 
   /** "Via" alone scores for most of a town, so only the leaders are kept in order. */
-  private best(near: LatLon): Site[] {
+  private best(near: LatLon): Shortlist {
     const { sites, scores, popularity } = this;
     const leaders: Leader[] = [];
     let least = -Infinity;
@@ -102,10 +119,12 @@ export class Candidates {
       leaders[rank] = { site, merit };
       least = leaders[MAX_CANDIDATES - 1]?.merit ?? least;
     }
-    return leaders
-      .filter(
-        ({ merit }, rank) => rank < MIN_CANDIDATES || merit >= item(leaders, 0).merit * MIN_SHARE,
-      )
-      .map(({ site }) => site);
+    const enough = (leaders[0]?.merit ?? 0) * MIN_SHARE;
+    const likelyCount = leaders.findLastIndex(({ merit }) => merit >= enough) + 1;
+    const ranked = leaders.map(({ site }) => site);
+    return {
+      likely: ranked.slice(0, likelyCount),
+      unlikely: ranked.slice(likelyCount, MIN_CANDIDATES),
+    };
   }
 }

@@ -1,7 +1,9 @@
+export const TYPO_COST = 0.4;
+
 const COSTS = {
   abbreviated: 0.1,
   shortened: 0.25,
-  typo: 0.4,
+  typo: TYPO_COST,
   shortenedWithTypo: 0.65,
   twoTypos: 0.75,
 };

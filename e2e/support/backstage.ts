@@ -1,9 +1,11 @@
 // Sets the stage through the real API, for the component tests and the browser flows alike.
 import { randomUUID } from 'node:crypto';
 import type { ProfileChange, User, VenueStatus } from '@breakfast/contract';
+import { VENUE_INPUT } from '../../apps/server/test/support/sample-venue';
+
+export { ROME } from '../../apps/server/test/support/sample-venue';
 
 export const PASSWORD = 'warm cornetto';
-export const ROME = { lat: 41.9028, lon: 12.4964 };
 
 /** The session store's entry on the phone. */
 export const SESSION_KEY = 'breakfast.account.session';
@@ -54,16 +56,7 @@ export function createBackstage(url: string, operator: Operator, send: typeof fe
   /** An owner with a venue, in Rome unless the input says otherwise. */
   async function merchant(venueInput: object = {}, status: VenueStatus = 'approved') {
     const owner = await person({ displayName: 'Test Owner' });
-    const venue = await owner.post('/venues', {
-      name: 'Bar Esempio',
-      address: 'Via dei Tigli 8',
-      ...ROME,
-      description: '',
-      categories: ['traditional'],
-      features: [],
-      hours: [],
-      ...venueInput,
-    });
+    const venue = await owner.post('/venues', { ...VENUE_INPUT, ...venueInput });
     await operator(`UPDATE venues SET status = '${status}' WHERE id = '${venue.id}'`);
     return { ...owner, venueId: venue.id as string };
   }

@@ -4,18 +4,9 @@ import { insertUser, readUser } from '../../src/accounts/users';
 import type { Database } from '../../src/db/database';
 import { newId } from '../../src/random';
 import { insertVenue } from '../../src/venues/rows';
+import { VENUE_INPUT } from './sample-venue';
 
-export const ROME = { lat: 41.9028, lon: 12.4964 };
-
-export const VENUE_INPUT = {
-  name: 'Bar Esempio',
-  address: 'Via dei Tigli 8',
-  ...ROME,
-  description: '',
-  categories: ['traditional'],
-  features: [],
-  hours: [],
-};
+export { ROME, VENUE_INPUT } from './sample-venue';
 
 /** A signed-in account that skips the slow password hash, and so cannot sign in again. */
 export function addAccount(database: Database, displayName = 'Test Person') {

@@ -10,7 +10,9 @@ import type {
 } from '@breakfast/contract';
 import { t } from 'i18next';
 import { activityRead } from '@/lib/api/points';
-import { sendOnce } from './unconfirmed';
+import type { KeptWrite } from './kept-writes';
+import { rememberFriend } from './recent-friends';
+import { resend, sendOnce } from './unconfirmed';
 
 /** An award is in doubt for one customer only, so the merchant can serve the next. */
 export const TOPICS = {
@@ -54,14 +56,24 @@ export function confirmRedemption(
   });
 }
 
-export function transferPoints(body: TransferInput, name: string): Promise<Movement> {
-  return sendOnce({
+export async function transferPoints(body: TransferInput, name: string): Promise<Movement> {
+  const sent = await sendOnce<Movement>({
     topic: TOPICS.transfer,
     path: '/transfers',
     body,
     summary: t('points.pointsTo', { count: body.amount, name }),
     refreshes: walletPaths(body.venueId),
   });
+  rememberFriend(body, sent);
+  return sent;
+}
+
+/** Sends an unconfirmed write again, and finishes it as its first try would have. */
+export async function retryWrite<Answer>(kept: KeptWrite): Promise<Answer> {
+  const answer = await resend<Answer>(kept);
+  if (kept.topic === TOPICS.transfer)
+    rememberFriend(kept.body as TransferInput, answer as Movement);
+  return answer;
 }
 
 /** Sends the cost that the customer saw, so that the server refuses a changed one. */

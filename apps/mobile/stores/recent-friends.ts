@@ -1,3 +1,4 @@
+import { spaceCode, type Movement, type TransferInput } from '@breakfast/contract';
 import { createSavedStore } from './saved-store';
 
 const MOST_FRIENDS = 4;
@@ -14,7 +15,8 @@ export const useRecentFriends = createSavedStore<{ friends: RecentFriend[] }>({
   initial: { friends: [] },
 });
 
-export function rememberFriend(friend: RecentFriend): void {
+export function rememberFriend({ toCode }: TransferInput, { transaction }: Movement): void {
+  const friend = { code: toCode, name: transaction.counterpartName ?? spaceCode(toCode) };
   useRecentFriends.setState(({ friends }) => ({
     friends: [friend, ...friends.filter(({ code }) => code !== friend.code)].slice(0, MOST_FRIENDS),
   }));

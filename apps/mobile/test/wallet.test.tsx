@@ -165,6 +165,21 @@ describe('a transfer', () => {
     expect(await amountsOf(bruno)).toEqual([15]);
   });
 
+  test('that is confirmed from the Wallet adds its friend to the recent ones', async () => {
+    const { alba, bruno } = await setCounter(backstage, 40);
+    loseNextReply('/transfers');
+    await reviewTransfer(alba, bruno, 15);
+    await press('Send');
+    await screen.findByText('Not confirmed yet');
+
+    await screen.unmountAsync();
+    await openApp('/wallet');
+    await press('Try again');
+    await screen.findByText('Confirmed: 15 points to Bruno');
+    await press('Treat a friend');
+    expect(await screen.findByRole('button', { name: 'Bruno' })).toBeOnTheScreen();
+  });
+
   test('that never arrived is cleared by a refusal', async () => {
     const { alba, bruno, cornetto } = await setCounter(backstage, 20);
     stopNextRequest('/transfers');

@@ -11,8 +11,9 @@ import { isRefusal } from '@/lib/api/api-error';
 import { failureText } from '@/lib/i18n/failure-text';
 import { useWrite } from '@/lib/write';
 import { forgetWrite, type KeptWrite } from '@/stores/kept-writes';
+import { retryWrite } from '@/stores/point-writes';
 import { showToast } from '@/stores/toast';
-import { resend, useUnconfirmed } from '@/stores/unconfirmed';
+import { useUnconfirmed } from '@/stores/unconfirmed';
 
 interface UnconfirmedCardProps<Answer> {
   kept: KeptWrite;
@@ -32,7 +33,7 @@ export function UnconfirmedCard<Answer>({
   const [isAsking, setAsking] = useState(false);
   useAnnouncement(t('points.unconfirmed.title'));
   const retry = useWrite({
-    send: () => resend<Answer>(kept),
+    send: () => retryWrite<Answer>(kept),
     onSuccess: (answer) => {
       if (onConfirmed) onConfirmed(answer);
       else showToast({ message: t('points.unconfirmed.confirmed', { summary }) });

@@ -5,7 +5,6 @@ import { useForm, type Form } from '@/lib/form';
 import { typedNumber } from '@/lib/numbers';
 import { codeIn } from '@/lib/treat-link';
 import { transferPoints } from '@/stores/point-writes';
-import { rememberFriend } from '@/stores/recent-friends';
 import { useFriend, type Friend } from './use-friend';
 
 export interface TransferStart {
@@ -58,10 +57,7 @@ export function useTransfer(
     }),
     send: (input) => transferPoints(input, review?.name ?? input.toCode),
     refusalFields: { unknown_code: 'toCode', self_transfer: 'toCode', not_enough_points: 'amount' },
-    onSuccess: (sent, { toCode: code }) => {
-      rememberFriend({ code, name: sent.transaction.counterpartName ?? spaceCode(code) });
-      onSent(sent);
-    },
+    onSuccess: onSent,
     onError: () => setReview(null),
   });
 

@@ -35,6 +35,9 @@ test('acceptance check 8: a reward is redeemed and confirmed, and a second scan 
   await openTab(till, 'Scan');
   await expect(sheet.getByRole('alert')).toContainText(/already used on \d+ \w+ at \d\d:\d\d/);
   await expect(button(till, 'Confirm')).toBeHidden();
+  await button(phone, /Review the venue/).click();
+  await expect(button(phone, 'Write a review')).toBeVisible();
+  await button(phone, 'Back').click();
   await button(phone, 'Done').click();
   await expectBalance(phone, 15);
 });
@@ -46,6 +49,8 @@ test('the merchant edits rewards, and a changed price is never charged unseen', 
   const { owner, alba } = await setCounter(backstage, 40);
   const till = await openApp('/my-rewards', { as: owner });
   await button(till, 'Add a reward').click();
+  await button(till, 'Espresso 50').click();
+  await expect(field(till, 'Cost in points')).toHaveValue('50');
   await field(till, 'What the customer gets').fill('Cappuccino');
   await field(till, 'Cost in points').fill('15');
   await expectAccessible(till);

@@ -31,6 +31,7 @@ test('acceptance check 6: 15 of 20 points go to a friend, and both histories sho
   await expectAccessible(phone);
   await button(phone, 'Transfer 15 points').click();
   await expect(phone.getByRole('dialog', { name: 'Send 15 points to Bruno?' })).toBeVisible();
+  await expect(phone.getByRole('dialog')).toContainText(/20 points.*−15 points.*5 points/);
   await button(phone, 'Send').click();
 
   await expect(shown(friend, '+15 points at Bar Esempio from Alba')).toBeVisible();
@@ -116,6 +117,10 @@ test('a lost reply followed by a restart gives one transfer', async ({ openApp, 
   await expect(shown(phone, 'Not confirmed yet')).toBeHidden();
   expect(keys).toEqual([expect.stringMatching(/^\w{32}$/), keys[0]]);
   expect([await amountsOf(alba), await amountsOf(bruno)]).toEqual([[40, -15], [15]]);
+
+  await button(phone, 'Treat a friend').click();
+  await button(phone, 'Bruno').click();
+  await expect(field(phone, 'Friend’s code')).toHaveValue(spaceCode(bruno.publicCode));
 });
 
 test('a shared link opens Transfer filled in, through sign-in, and can be pasted whole', async ({

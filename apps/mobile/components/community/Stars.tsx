@@ -7,6 +7,7 @@ import { FieldError } from '@/components/shared/FieldError';
 import { Star } from '@/components/shared/Star';
 import { Tap } from '@/components/shared/Tap';
 
+const VERDICTS = ['bad', 'poor', 'fair', 'good', 'excellent'] as const;
 const COUNTS = Array.from({ length: LIMITS.stars.max }, (_, index) => index + 1);
 
 export function GivenStars({ stars }: { stars: number }): ReactNode {
@@ -35,10 +36,11 @@ interface StarChoiceProps {
 export function StarChoice({ stars, onChange, error }: StarChoiceProps): ReactNode {
   const { t } = useTranslation();
   const label = t('community.reviews.rating');
+  const verdict = VERDICTS[stars - 1];
   return (
     <View className="gap-1">
       <AppText variant="captionStrong" tone="soft" aria-hidden>
-        {label}
+        {verdict ? `${label}: ${t(`community.reviews.verdicts.${verdict}`)}` : label}
       </AppText>
       <View role="radiogroup" aria-label={label} className="-ml-1 flex-row gap-1">
         {COUNTS.map((count) => (

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';
+import { Reckoning } from '@/components/points/Reckoning';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/Sheet';
@@ -64,11 +65,9 @@ export function RedeemSheet({
       }
     >
       {held >= seen.cost && (
-        <AppText variant="strong">
-          {t('points.rewards.leaves', { count: held - seen.cost })}
-        </AppText>
+        <Reckoning held={held} spent={seen.cost} label={t('points.reckoning.reward')} />
       )}
-      <AppText tone="soft">
+      <AppText variant="caption" tone="soft">
         {t('points.rewards.terms', { minutes: LIMITS.redemptionMs / MINUTE_MS })}
       </AppText>
       {repriced && (

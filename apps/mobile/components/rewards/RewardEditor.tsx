@@ -1,6 +1,8 @@
 import { LENGTHS, LIMITS, rewardInputSchema, type Reward } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/shared/Chip';
+import { ChoiceGroup } from '@/components/shared/ChoiceGroup';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { SwitchRow } from '@/components/shared/SwitchRow';
 import { TextField } from '@/components/shared/TextField';
@@ -8,6 +10,12 @@ import { rewardsRead, saveReward } from '@/lib/api/rewards';
 import { useForm } from '@/lib/form';
 import { typedNumber } from '@/lib/numbers';
 import { useLastAward } from '@/stores/last-award';
+
+const IDEAS = [
+  { name: 'coffee', visits: 5 },
+  { name: 'pastry', visits: 6 },
+  { name: 'breakfast', visits: 12 },
+] as const;
 
 interface RewardEditorProps {
   venueId: string;
@@ -59,6 +67,21 @@ export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): R
         inputMode="numeric"
         onSubmitEditing={form.submit}
       />
+      {!reward && (
+        <ChoiceGroup role="group" label={t('points.editor.ideas.label')}>
+          {IDEAS.map(({ name, visits }) => {
+            const title = t(`points.editor.ideas.${name}`);
+            return (
+              <Chip
+                key={name}
+                label={title}
+                count={visits * perVisit}
+                onPress={() => form.change({ title, cost: String(visits * perVisit) })}
+              />
+            );
+          })}
+        </ChoiceGroup>
+      )}
       {reward && (
         <SwitchRow
           title={t('points.editor.active')}

@@ -95,6 +95,7 @@ export function ReasonChoices({ form }: ChoicesProps): ReactNode {
           return (
             <Chip
               key={preset}
+              tight
               role="radio"
               label={preset}
               selected={isChosen}

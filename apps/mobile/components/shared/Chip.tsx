@@ -10,6 +10,8 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   selected?: boolean;
   count?: number;
   icon?: IconName;
+  /** Gives up side room, to share one line with its neighbours on a small phone. */
+  tight?: boolean;
 }
 
 export function Chip({
@@ -17,6 +19,7 @@ export function Chip({
   selected,
   count,
   icon,
+  tight = false,
   className = '',
   ...props
 }: ChipProps): ReactNode {
@@ -26,7 +29,7 @@ export function Chip({
     <Tap
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1.5 ${selected ? 'border-roast-40 bg-roast-40' : 'border-oat-80 bg-white'} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1.5 ${tight ? 'grow px-2' : 'px-4'} ${selected ? 'border-roast-40 bg-roast-40' : 'border-oat-80 bg-white'} ${className}`}
       {...props}
     >
       {shownIcon && <Icon name={shownIcon} size={15} tone={tone} />}

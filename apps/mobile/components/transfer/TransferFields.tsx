@@ -1,6 +1,8 @@
 import { LENGTHS, type Balance } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Reckoning } from '@/components/points/Reckoning';
+import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { DiscardGuard } from '@/components/shared/DiscardGuard';
@@ -53,16 +55,20 @@ export function TransferFields({ transfer, balances, balance }: TransferFieldsPr
       {review && (
         <ConfirmSheet
           title={t('points.transfer.question', { count: review.amount, name: review.name })}
-          message={t('points.transfer.consequence', {
-            venue: balance.venueName,
-            count: balance.points - review.amount,
-          })}
           confirmLabel={t('points.transfer.send')}
           write={form}
           onConfirm={form.submit}
           onClose={transfer.closeReview}
         >
+          <Reckoning
+            held={balance.points}
+            spent={review.amount}
+            label={t('points.reckoning.treat')}
+          />
           {note !== '' && <Notice icon="message-circle" message={note} />}
+          <AppText variant="caption" tone="soft">
+            {t('points.transfer.consequence', { venue: balance.venueName })}
+          </AppText>
         </ConfirmSheet>
       )}
       <DiscardGuard when={form.isDirty && !form.isPending} />

@@ -10,6 +10,7 @@ import { ReadFallback, StaleNotice, usableData } from '@/components/shared/ReadB
 import { redemptionRead } from '@/lib/api/rewards';
 import { balancesRead } from '@/lib/api/wallet';
 import { useRead } from '@/lib/read';
+import { useUser } from '@/stores/session';
 
 export default function RedemptionPage(): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export default function RedemptionPage(): ReactNode {
   const saved = useRead(balancesRead).data?.openRedemptions.find((open) => open.code === code);
   const redemption = usableData(read)?.redemption ?? saved;
   const isOpen = redemption?.status === 'open';
+  const isOwnVenue = useUser().venueId === redemption?.venueId;
 
   return (
     <Page
@@ -32,6 +34,14 @@ export default function RedemptionPage(): ReactNode {
       <StaleNotice read={read} />
       {redemption ? <RewardTicket redemption={redemption} /> : <ReadFallback read={read} />}
       {isOpen && <CancelCode redemption={redemption} />}
+      {redemption?.status === 'used' && !isOwnVenue && (
+        <Button
+          variant="tonal"
+          icon="star"
+          label={t('points.redemption.review')}
+          onPress={() => router.push(`/venue/${redemption.venueId}/reviews`)}
+        />
+      )}
     </Page>
   );
 }

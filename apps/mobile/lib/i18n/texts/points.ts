@@ -15,6 +15,7 @@ export const points = defineTexts({
     pointsTo_other: '{{count}} points to {{name}}',
     undo: 'Undo',
     aFriend: 'a friend',
+    reckoning: { held: 'You have', left: 'You keep', reward: 'Reward', treat: 'Your treat' },
     arrival: {
       award_one: '+{{count}} point at {{venue}}',
       award_other: '+{{count}} points at {{venue}}',
@@ -48,6 +49,7 @@ export const points = defineTexts({
     pointsTo_other: '{{count}} punti a {{name}}',
     undo: 'Annulla',
     aFriend: 'un amico',
+    reckoning: { held: 'Hai', left: 'Ti restano', reward: 'Premio', treat: 'Offri' },
     arrival: {
       award_one: '+{{count}} punto da {{venue}}',
       award_other: '+{{count}} punti da {{venue}}',

@@ -53,8 +53,7 @@ export const walletTexts = defineTexts({
       action_other: 'Transfer {{count}} points',
       question_one: 'Send {{count}} point to {{name}}?',
       question_other: 'Send {{count}} points to {{name}}?',
-      consequence:
-        'They count at {{venue}} only, and you will have {{count}} left there. A transfer cannot be undone.',
+      consequence: 'They count at {{venue}} only. A transfer cannot be undone.',
       send: 'Send',
       sent_one: '{{count}} point sent to {{name}}',
       sent_other: '{{count}} points sent to {{name}}',
@@ -115,8 +114,7 @@ export const walletTexts = defineTexts({
       action_other: 'Trasferisci {{count}} punti',
       question_one: 'Inviare {{count}} punto a {{name}}?',
       question_other: 'Inviare {{count}} punti a {{name}}?',
-      consequence:
-        'Valgono solo da {{venue}}, dove il tuo saldo sarà di {{count}}. Un trasferimento non si può annullare.',
+      consequence: 'Valgono solo da {{venue}}. Un trasferimento non si può annullare.',
       send: 'Invia',
       sent_one: '{{count}} punto inviato a {{name}}',
       sent_other: '{{count}} punti inviati a {{name}}',

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** On a lower screen the picture would push the buttons out of sight. */
-const HEIGHT_FOR_PICTURE = 640;
+const HEIGHT_FOR_PICTURE = 700;
 
 interface BlankStateProps {
   icon: IconName;

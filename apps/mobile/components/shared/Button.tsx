@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
+import { isTextLarge } from '@/lib/text-scale';
 import { TONES } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -44,7 +45,7 @@ export function Button({
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={TONES[tone]} />}
-      {!loading && icon && <Icon name={icon} size={18} tone={tone} />}
+      {!loading && icon && !isTextLarge() && <Icon name={icon} size={18} tone={tone} />}
       <AppText variant={compact ? 'label' : 'strong'} tone={tone} className="shrink text-center">
         {label}
       </AppText>

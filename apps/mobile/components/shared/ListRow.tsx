@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
+import { isTextLarge } from '@/lib/text-scale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
@@ -11,7 +12,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** Drawn in a round grey disc. */
+  /** Drawn in a round grey disc, unless large text needs the room. */
   icon?: IconName;
   /** In place of the icon, such as a PhotoTile. */
   leading?: ReactNode;
@@ -34,7 +35,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !isTextLarge() && (
         <View
           className={`size-10 items-center justify-center rounded-full ${danger ? 'bg-jam-95' : 'bg-oat-95'}`}
         >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
+import { isTextLarge } from '@/lib/text-scale';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -31,13 +32,16 @@ export function Notice({
   className = '',
 }: NoticeProps): ReactNode {
   const look = KINDS[kind];
+  const isStacked = action !== undefined && isTextLarge();
   useAnnouncement(kind === 'error' || kind === 'success' ? message : null);
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
       className={`flex-row flex-wrap items-center justify-end gap-x-1 rounded-md px-3.5 ${look.fill} ${className}`}
     >
-      <View className="shrink grow basis-44 flex-row items-center gap-2.5 py-3">
+      <View
+        className={`shrink grow flex-row items-center gap-2.5 pt-3 ${isStacked ? 'basis-full' : 'basis-44 pb-3'}`}
+      >
         <Icon name={icon ?? look.icon} size={18} tone={look.tone} />
         <View className="flex-1">
           {title && (

@@ -8,6 +8,7 @@ import { Icon } from '@/components/shared/Icon';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { PointsPill } from '@/components/shared/PointsPill';
 import { ProgressBar } from '@/components/shared/ProgressBar';
+import { isTextLarge } from '@/lib/text-scale';
 import { nextGoalText, reachedGoalText } from './goal';
 
 function Standing({ balance }: { balance: Balance }): ReactNode {
@@ -47,9 +48,9 @@ export function BalanceRow({
 }): ReactNode {
   return (
     <Card padding="tight" className="flex-row items-center gap-3" onPress={onPress}>
-      <PhotoTile name={balance.venueName} size={48} />
+      {!isTextLarge() && <PhotoTile name={balance.venueName} size={48} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row items-start gap-2">
           <AppText variant="heading" numberOfLines={2} className="min-w-0 shrink grow">
             {balance.venueName}
           </AppText>

@@ -74,7 +74,7 @@ export const common = defineTexts({
     openSettings: 'Apri Impostazioni',
     loading: 'Caricamento',
     offline: 'Sei offline',
-    offlineBanner: 'Offline. I dati potrebbero non essere aggiornati.',
+    offlineBanner: 'Offline. I dati possono essere vecchi.',
     offlineHint: 'Si caricherà da solo quando torna la connessione.',
     unreachable: 'Il server non è raggiungibile. I dati potrebbero non essere aggiornati.',
     noAnswer: 'Il server non ha risposto. Controlla la connessione e riprova.',

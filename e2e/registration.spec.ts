@@ -68,6 +68,10 @@ test('acceptance check 3: a registered venue is hidden while pending, and appear
   await expectAccessible(page);
   await page.getByRole('button', { name: TOWN.label }).first().click();
   await expect(field(page, 'Address')).toHaveValue(TOWN.label);
+  const hiddenPixels = await field(page, 'Address').evaluate(
+    (box) => box.scrollWidth - box.clientWidth + box.scrollHeight - box.clientHeight,
+  );
+  expect(hiddenPixels, 'the whole address shows').toBe(0);
   await page.waitForTimeout(1500); // The map flies there.
   await dragPin(page, 50, 0);
   await field(page, 'Phone (optional)').fill('21');
@@ -93,6 +97,7 @@ test('acceptance check 3: a registered venue is hidden while pending, and appear
   await page.getByRole('checkbox', { name: 'Wi-Fi' }).click();
   await field(page, 'Description (optional)').fill('Buckwheat cake every morning.');
   await button(page, 'Next: preview').click();
+  await expect(button(page, /^What you serve/)).toContainText('100% Gluten-free');
   await expectAccessible(page);
   await button(page, 'Send for approval').dblclick();
 

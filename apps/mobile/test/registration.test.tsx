@@ -37,7 +37,7 @@ test('an owner registers by city and pin, and sees the approval without a restar
   await fillIn('Name of the venue', 'Bar Nuovo');
   await press('Next: address');
 
-  await fillIn('Address', 'Corso Fantasia 3, Forlì');
+  await fillIn('Address', 'Corso Fantasia 3,\nForlì');
   await press(/^Forlì/);
   await press('Next: opening hours');
   expect(await screen.findByText(/We found only the town/)).toBeOnTheScreen();
@@ -52,6 +52,7 @@ test('an owner registers by city and pin, and sees the approval without a restar
   await screen.findByText(/^Enter a time/);
   await fillIn('Closes', '13');
   await press('Mon–Fri');
+  await screen.findByText('Hours copied: Mon–Fri');
   await press('Next: what you serve');
 
   await press('Next: preview');

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 
-const PROMISES = [
-  { name: 'find', icon: 'compass' },
-  { name: 'earn', icon: 'gift' },
-  { name: 'treat', icon: 'send' },
-] as const;
+const PROMISES = {
+  customers: [
+    { name: 'find', icon: 'compass' },
+    { name: 'earn', icon: 'gift' },
+    { name: 'treat', icon: 'send' },
+  ],
+  owners: [
+    { name: 'found', icon: 'map-pin' },
+    { name: 'regulars', icon: 'gift' },
+    { name: 'news', icon: 'bell' },
+  ],
+} as const;
 
-/** What an account is good for. */
-export function Promises(): ReactNode {
+/** What an account, or registering a venue, is good for. */
+export function Promises({ to = 'customers' }: { to?: keyof typeof PROMISES }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="px-1">
-      {PROMISES.map(({ name, icon }) => (
+      {PROMISES[to].map(({ name, icon }) => (
         <ListRow
           key={name}
           icon={icon}

@@ -55,6 +55,7 @@ export function AddressField({
     <>
       <TextField
         {...field}
+        wraps
         label={t('registration.place.address')}
         placeholder={t('registration.place.addressExample')}
         hint={hint()}

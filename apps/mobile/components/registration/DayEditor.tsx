@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
+import { ChoiceGroup } from '@/components/shared/ChoiceGroup';
 import { FieldError } from '@/components/shared/FieldError';
 import { IconButton } from '@/components/shared/IconButton';
 import { SwitchRow } from '@/components/shared/SwitchRow';
@@ -19,6 +20,7 @@ import {
   withBreak,
   withHours,
 } from '@/lib/registration/typed-hours';
+import { showToast } from '@/stores/toast';
 
 const COPY_TARGETS = [
   { name: 'weekdays', days: MONDAY_FIRST.slice(0, 5) },
@@ -88,6 +90,12 @@ export function DayEditor({ day, week, onChange, error }: DayEditorProps): React
   const intervals = hoursOn(week, day);
   const setDay = (changed: Interval[]): void => onChange(withHours(week, [day], changed));
   const isOpen = intervals.length > 0;
+  const timesOn = (each: number): string =>
+    hoursOn(readHours(week), each)
+      .map(({ open, close }) => open + close)
+      .join();
+  const isLikeThisDay = (other: number): boolean =>
+    timesOn(day) !== '' && timesOn(other) === timesOn(day);
 
   return (
     <View className="gap-2 pb-3">
@@ -123,20 +131,23 @@ export function DayEditor({ day, week, onChange, error }: DayEditorProps): React
         />
       )}
       {isOpen && (
-        <View role="group" aria-label={t('registration.hours.copyTo')} className="gap-1.5">
-          <AppText variant="captionStrong" tone="soft" aria-hidden>
-            {t('registration.hours.copyTo')}
-          </AppText>
-          <View className="flex-row flex-wrap gap-2">
-            {COPY_TARGETS.map(({ name, days }) => (
-              <Chip
-                key={name}
-                label={t(`registration.hours.${name}`)}
-                onPress={() => onChange(withHours(week, days, intervals))}
-              />
-            ))}
-          </View>
-        </View>
+        <ChoiceGroup role="group" label={t('registration.hours.copyTo')}>
+          {COPY_TARGETS.map(({ name, days }) => (
+            <Chip
+              key={name}
+              icon={days.every(isLikeThisDay) ? 'check' : undefined}
+              label={t(`registration.hours.${name}`)}
+              onPress={() => {
+                onChange(withHours(week, days, intervals));
+                showToast({
+                  message: t('registration.hours.copied', {
+                    days: t(`registration.hours.${name}`),
+                  }),
+                });
+              }}
+            />
+          ))}
+        </ChoiceGroup>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { MONDAY_FIRST, weekdaysText } from '@/lib/dates';
 import { hoursOn, isComplete, readHours } from '@/lib/registration/typed-hours';
 import type { VenueForm } from '@/lib/registration/use-venue-form';
 import type { VenueValues } from '@/lib/registration/venue-values';
+import { tagText } from '@/lib/tag-text';
 import type { RegistrationStep } from '@/stores/venue-draft';
 import { ClaimNotice } from './ClaimNotice';
 import { STEPS } from './steps';
@@ -52,8 +53,11 @@ export function DraftPreview({ form, onEdit }: DraftPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { values } = form;
   const venue = asSummary(values);
-  const tags = [...values.categories, ...values.features].map((tag) => t(`tags.${tag}`));
+  const tags = [...values.categories, ...values.features].map((tag) =>
+    tagText(tag, values.dedicated),
+  );
   const parts = [
+    { step: 'find', lines: [venue.name] },
     { step: 'place', lines: [values.address, values.phone] },
     { step: 'hours', lines: weekLines(venue) },
     { step: 'offer', lines: [tags.join(' · '), values.description] },

@@ -43,16 +43,18 @@ export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactN
                 onPress={() => setChosenDay(isChosen ? null : day)}
                 className="flex-row items-center gap-2 py-3"
               >
-                <AppText variant="label" className="flex-1 capitalize">
-                  {weekdayText(day)}
-                </AppText>
-                <AppText
-                  variant="caption"
-                  tone={times.length > 0 ? 'ink' : 'muted'}
-                  className="shrink text-right"
-                >
-                  {times.join('\n') || nothing}
-                </AppText>
+                <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+                  <AppText variant="label" className="capitalize">
+                    {weekdayText(day)}
+                  </AppText>
+                  <AppText
+                    variant="caption"
+                    tone={times.length > 0 ? 'ink' : 'muted'}
+                    className="shrink grow text-right"
+                  >
+                    {times.join('\n') || nothing}
+                  </AppText>
+                </View>
                 <Icon name={isChosen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
               </Tap>
               {isChosen && (

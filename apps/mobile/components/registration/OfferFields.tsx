@@ -10,6 +10,7 @@ import { SectionHeading } from '@/components/shared/SectionHeading';
 import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { TextField } from '@/components/shared/TextField';
 import type { VenueForm } from '@/lib/registration/use-venue-form';
+import { tagText } from '@/lib/tag-text';
 
 function DedicatedChoices({ form }: { form: VenueForm }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ function DedicatedChoices({ form }: { form: VenueForm }): ReactNode {
           return (
             <Chip
               key={category}
-              label={t('discover.dedicatedTag', { tag: t(`tags.${category}`) })}
+              label={tagText(category, offered)}
               selected={isChosen}
               onPress={() => form.change({ dedicated: isChosen ? others : [...others, category] })}
             />

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
+import { Promises } from '@/components/account/Promises';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -104,6 +105,7 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
       {listingId && <ListingPrefill listingId={listingId} draft={values} onFill={fill} />}
       {pin && (step === 'place' || step === 'preview') && <Namesakes form={form} pin={pin} />}
       {step === 'find' && <FindBar form={form} onFill={fill} onNext={goOn} />}
+      {step === 'find' && <Promises to="owners" />}
       {step === 'place' && <PlaceFields form={form} />}
       {step === 'hours' && (
         <HoursEditor

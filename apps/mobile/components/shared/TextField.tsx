@@ -15,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows a counter. Longer text stays in the field, for the schema to refuse. */
   maxCharacters?: number;
   password?: boolean;
+  /** One line of text that wraps when it is long. Enter still submits it. */
+  wraps?: boolean;
   /** A control inside the field's right end. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -26,6 +28,7 @@ export function TextField({
   hint,
   maxCharacters,
   password = false,
+  wraps = false,
   trailing,
   className = '',
   ...input
@@ -51,12 +54,18 @@ export function TextField({
           {...(password && { autoCapitalize: 'none', autoCorrect: false })}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // The field grows with its text. iOS then scrolls the page to keep the cursor in view.
-          scrollEnabled={!input.multiline}
+          scrollEnabled={!input.multiline && !wraps}
           // A line height pushes a single line off centre on iOS.
-          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-oat-10 ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
+          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-oat-10 ${input.multiline || wraps ? 'web:[field-sizing:content]' : ''} ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
           // A browser would blur the field after the form has focused it to show its error.
           {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
+          {...(wraps && {
+            multiline: true,
+            // Only with this does a browser submit a field of several lines.
+            blurOnSubmit: true,
+            onChangeText: (text) => input.onChangeText?.(text.replace(/\s*[\r\n]\s*/g, ' ')),
+          })}
         />
         <View className="absolute right-0.5">
           {password ? (

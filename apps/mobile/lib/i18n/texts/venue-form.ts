@@ -83,6 +83,7 @@ export const venueForm = defineTexts({
       addBreak: 'Add a break',
       remove: 'Remove these hours',
       copyTo: 'Copy these hours to',
+      copied: 'Hours copied: {{days}}',
       weekdays: 'Mon–Fri',
       sixDays: 'Mon–Sat',
       everyDay: 'Every day',
@@ -96,6 +97,7 @@ export const venueForm = defineTexts({
       descriptionExample: 'Your own pastries, a sunny terrace, the morning papers…',
     },
     preview: {
+      find: 'Name',
       place: 'Address and phone',
       hours: 'Opening hours',
       offer: 'What you serve',
@@ -188,6 +190,7 @@ export const venueForm = defineTexts({
       addBreak: 'Aggiungi una pausa',
       remove: 'Togli questo orario',
       copyTo: 'Copia questi orari su',
+      copied: 'Orari copiati: {{days}}',
       weekdays: 'Lun–Ven',
       sixDays: 'Lun–Sab',
       everyDay: 'Tutti i giorni',
@@ -202,6 +205,7 @@ export const venueForm = defineTexts({
       descriptionExample: 'Pasticceria propria, una terrazza al sole, i giornali del mattino…',
     },
     preview: {
+      find: 'Nome',
       place: 'Indirizzo e telefono',
       hours: 'Orari',
       offer: 'Cosa offri',

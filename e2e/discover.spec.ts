@@ -39,6 +39,7 @@ test('chips count ahead, and a dead end offers ways out', async ({ openApp, back
     '1 place not marked Vegan',
     'Clear filters',
   ]);
+  await expect(page.getByText('Vegan + Wi-Fi')).toBeVisible();
   await expectAccessible(page);
   await button(page, '1 place within 8 km').click();
   await expect(names(page)).toHaveText(['Bar Dora']);
@@ -133,10 +134,17 @@ test('the map loads when asked for, previews a pin and searches where it was mov
 
   await page.getByRole('radio', { name: 'Map' }).click();
   const map = (await page.locator('canvas').boundingBox())!;
-  const capsule = (await page.getByRole('radiogroup').boundingBox())!;
-  // The map centres the only match in the space above the capsule.
+  const pill = (await page.getByText('1 place within 1 km').boundingBox())!;
+  // The first match has its card from the start, and a tap beside the pins puts it away.
+  await expect(names(page)).toHaveText(['Bar Cielo']);
+  const card = (await rows(page).boundingBox())!;
   await expect(async () => {
-    await page.mouse.click(map.x + map.width / 2, (map.y + capsule.y) / 2);
+    await page.mouse.click(map.x + 40, map.y + 120);
+    await expect(rows(page)).toHaveCount(0, { timeout: 2000 });
+  }).toPass();
+  // The map centres the only match between the count and the card.
+  await expect(async () => {
+    await page.mouse.click(map.x + map.width / 2, (pill.y + pill.height + card.y) / 2);
     await expect(names(page)).toHaveText(['Bar Cielo'], { timeout: 2000 });
   }).toPass();
   await expectAccessible(page);
@@ -156,7 +164,7 @@ test('offline, the last list stays and the chips narrow it', async ({ openApp, b
   await expect(rows(page)).toHaveCount(3);
   await page.context().setOffline(true);
   await expect(page.getByText('Saved results: near you')).toBeVisible();
-  await expect(page.getByText(/Last updated today/)).toBeVisible();
+  await expect(page.getByText(/^You are offline. Last updated today/)).toBeVisible();
   await chip(page, 'Vegan 2').click();
   await expect(page.getByText('2 places in saved results')).toBeVisible();
   await expectAccessible(page);
@@ -187,6 +195,7 @@ test('a returning person sees the saved list before the server answers', async (
   await page.goto('/app/');
   await expect(page.getByText('Saved results, updating…')).toBeVisible();
   await expect(rows(page).first()).toContainText(/Bar Brina.*200 m/);
+  await expect(chip(page, 'Vegan'), 'no count from a part of the list').toBeVisible();
   release();
   await expect(page.getByText('3 places within 5 km')).toBeVisible();
 });
@@ -257,5 +266,9 @@ test('a position that never comes gives the banner, and a small Italian screen h
   await expectAccessible(page);
   await field(page, 'Nome o città').fill('torino');
   await page.keyboard.press('Enter');
+  await expect(page.getByText('3 locali entro 5 km')).toBeVisible();
+
+  await page.goto('/app/discover');
+  await button(page, /^Torna a T/).click();
   await expect(page.getByText('3 locali entro 5 km')).toBeVisible();
 });

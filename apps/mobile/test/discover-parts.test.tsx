@@ -1,5 +1,7 @@
+import { distanceKm, type VenueSummary } from '@breakfast/contract';
 import { render, screen } from '@testing-library/react-native';
 import { OpeningLine } from '@/components/discover/OpeningLine';
+import { focusOn } from '@/components/discover/use-map-focus';
 import { readLink, writeLink, type Search } from '@/lib/discover/link';
 import { gentlestFirst, NO_WISHES, type Wishes } from '@/lib/discover/wishes';
 import '@/lib/i18n';
@@ -57,6 +59,15 @@ test('a mistyped link keeps its good parts', () => {
     layout: 'list',
   });
   expect(readLink({}, PREFERRED).wishes).toEqual(PREFERRED);
+});
+
+test('the map centres on matches that all lie to one side of the search', () => {
+  const filters = { ...NO_WISHES, lat: 46, lon: 11 };
+  const venues = [46.01, 46.02].map((lat) => ({ lat, lon: 11 }) as VenueSummary);
+  expect(focusOn({ filters, venues })).toEqual({
+    center: { lat: expect.closeTo(46.01, 5), lon: expect.closeTo(11, 5) },
+    radiusKm: expect.closeTo(distanceKm(filters, venues[0]!) * 1.1, 3),
+  });
 });
 
 test('a wider radius is offered before a diet is dropped, whatever each finds', () => {

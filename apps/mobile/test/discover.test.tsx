@@ -59,6 +59,17 @@ test('chips start from the preferences and never overwrite them', async () => {
   expect(await person.get('/me')).toMatchObject({ preferredFeatures: [] });
 });
 
+test('far from every venue, the filters are blamed only while one is on', async () => {
+  await openApp('/discover?lat=60&lon=10', await backstage.person());
+  await screen.findByText('No places around here');
+  expect(screen.queryByRole('button', { name: 'Clear filters' })).toBeNull();
+
+  await press(/Vegan/, 'checkbox');
+  await screen.findByText('No venues match these filters');
+  await press('Clear filters');
+  await screen.findByText('No places around here');
+});
+
 test('the sheet changes the radius and the order, and clears the filters', async () => {
   await backstage.operator(
     "UPDATE venues SET rating_sum = 14, rating_count = 3 WHERE name = 'Bar Cielo'",
@@ -97,6 +108,8 @@ test('denied once, the banner asks again and a city can be searched', async () =
   await openApp('/discover', await backstage.person());
   await screen.findByRole('button', { name: 'Allow location' });
   await fillIn('Name or city', 'roma');
+  await screen.findByText('Go to a place');
+  expect(screen.queryByText(/^(Location is off|Type a city)/)).toBeNull();
   fireEvent(screen.getByLabelText('Name or city'), 'submitEditing');
   await screen.findByText(/^Breakfast in Rom/);
   await expectNames('Bar Alba', 'Bar Brina');

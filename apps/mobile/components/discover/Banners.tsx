@@ -62,7 +62,7 @@ export function SavedBanner({
       kind="warning"
       icon="cloud-off"
       title={t('discover.saved.title', { place })}
-      message={isOnline ? `${t('discover.saved.unreachable')} ${age}` : age}
+      message={`${t(isOnline ? 'discover.saved.unreachable' : 'discover.saved.offline')} ${age}`}
       action={isOnline ? { label: t('common.retry'), onPress: onRetry } : undefined}
     />
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
 import { CheckRow } from '@/components/shared/CheckRow';
 import { Notice } from '@/components/shared/Notice';
 import { SectionHeading } from '@/components/shared/SectionHeading';
@@ -14,6 +13,7 @@ import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { changeProfile } from '@/lib/api/accounts';
 import { NO_FILTERS, tagsOf } from '@/lib/discover/wishes';
 import { numberText } from '@/lib/numbers';
+import { tagText } from '@/lib/tag-text';
 import { useWrite } from '@/lib/write';
 import { updateUser, useUser } from '@/stores/session';
 import { RadiusSlider } from './RadiusSlider';
@@ -29,22 +29,21 @@ function DedicatedChoices({ wishes: { categories, dedicated }, change }: Discove
       <AppText variant="caption" tone="muted">
         {t('discover.filters.dedicatedHint')}
       </AppText>
-      <Card padding="rows">
-        {categories.map((category) => (
-          <CheckRow
-            key={category}
-            label={t('discover.dedicatedTag', { tag: t(`tags.${category}`) })}
-            checked={dedicated.includes(category)}
-            onChange={(checked) =>
-              change({
-                dedicated: checked
-                  ? [...dedicated, category]
-                  : dedicated.filter((each) => each !== category),
-              })
-            }
-          />
-        ))}
-      </Card>
+
+      {categories.map((category) => (
+        <CheckRow
+          key={category}
+          label={tagText(category, categories)}
+          checked={dedicated.includes(category)}
+          onChange={(checked) =>
+            change({
+              dedicated: checked
+                ? [...dedicated, category]
+                : dedicated.filter((each) => each !== category),
+            })
+          }
+        />
+      ))}
     </View>
   );
 }
@@ -104,14 +103,13 @@ export function FiltersSheet({
         </View>
       }
     >
-      <Card padding="rows">
-        <CheckRow
-          label={t('discover.filters.openNow')}
-          note={results?.openNowTotal}
-          checked={wishes.openNow}
-          onChange={(openNow) => change({ openNow })}
-        />
-      </Card>
+      <CheckRow
+        label={t('discover.filters.openNow')}
+        note={results?.openNowTotal}
+        checked={wishes.openNow}
+        onChange={(openNow) => change({ openNow })}
+      />
+
       <RadiusSlider radius={wishes.radius} onChange={(radius) => change({ radius })} />
       <CategoryChoices
         chosen={wishes.categories}

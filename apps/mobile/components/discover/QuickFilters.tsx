@@ -1,16 +1,19 @@
-import { isCategory, TAGS, type Category, type Tag } from '@breakfast/contract';
+import { TAGS, type Category, type Tag } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
 import { tagsOf, withTag } from '@/lib/discover/wishes';
+import { tagText } from '@/lib/tag-text';
 import type { Discovery } from './use-discovery';
 
 const DIETS: readonly Category[] = ['vegan', 'gluten-free', 'lactose-free'];
 
 /** Each chip shows how many places a tap on it would leave. */
-export function QuickFilters({ wishes, results, change }: Discovery): ReactNode {
+export function QuickFilters({ wishes, change, ...found }: Discovery): ReactNode {
   const { t } = useTranslation();
+  // The saved list is only a first page, so its counts would promise too little.
+  const results = found.results?.isStandIn ? null : found.results;
   const chosen = tagsOf(wishes);
   // Chosen tags come first, but a chip never moves away from under the finger that tapped it.
   const [ledWhenTapped, setLedWhenTapped] = useState<Partial<Record<Tag, boolean>>>({});
@@ -18,12 +21,10 @@ export function QuickFilters({ wishes, results, change }: Discovery): ReactNode 
 
   function chipFor(tag: Tag): ReactNode {
     const isChosen = chosen.includes(tag);
-    const name = t(`tags.${tag}`);
-    const isDedicated = isCategory(tag) && wishes.dedicated.includes(tag);
     return (
       <Chip
         key={tag}
-        label={isDedicated ? t('discover.dedicatedTag', { tag: name }) : name}
+        label={tagText(tag, wishes.dedicated)}
         selected={isChosen}
         count={isChosen ? undefined : results?.facets[tag]}
         onPress={() => {

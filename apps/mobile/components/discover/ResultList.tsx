@@ -47,9 +47,16 @@ interface ResultListProps {
   notices: ReactNode;
   /** The height at the bottom that other things cover. */
   covered: number;
+  /** The notices offer places, so there is no need to ask for one. */
+  isChoosingPlace: boolean;
 }
 
-export function ResultList({ discovery, notices, covered }: ResultListProps): ReactNode {
+export function ResultList({
+  discovery,
+  notices,
+  covered,
+  isChoosingPlace,
+}: ResultListProps): ReactNode {
   const { t } = useTranslation();
   const { results, saved, read } = discovery;
   const balances = useBalances();
@@ -90,7 +97,7 @@ export function ResultList({ discovery, notices, covered }: ResultListProps): Re
           )}
         </View>
       }
-      ListEmptyComponent={<NoResults {...discovery} />}
+      ListEmptyComponent={isChoosingPlace && !results ? null : <NoResults {...discovery} />}
       ListFooterComponent={
         hasMore ? (
           <ListEnd read={read} />

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Pin } from '@/components/map/map-props';
 import { StreetMap } from '@/components/map/StreetMap';
 import { AppText } from '@/components/shared/AppText';
@@ -9,6 +9,7 @@ import { Chip } from '@/components/shared/Chip';
 import { Spinner } from '@/components/shared/Spinner';
 import { pinsRead } from '@/lib/api/discovery';
 import { useRead } from '@/lib/read';
+import { isTextLarge } from '@/lib/text-scale';
 import { SHADOWS } from '@/lib/theme';
 import { RegionOffer } from './Banners';
 import { Match } from './ResultList';
@@ -18,7 +19,14 @@ import type { Discovery } from './use-discovery';
 import { useMapFocus } from './use-map-focus';
 import { usePreview } from './use-preview';
 import type { Results } from './use-results';
-import { WaysOut } from './WaysOut';
+import { emptyTitle, WaysOut } from './WaysOut';
+
+/** On a lower screen, a card that nobody asked for would cover too much of the map. */
+const HEIGHT_FOR_CARD = 700;
+/** Until it is measured, for the camera's first frame. */
+const USUAL_CARD_HEIGHT = 116;
+/** The map's credit and the count. */
+const TOP_COVERED = 68;
 
 /** Every match of the search that the list shows: a list that is whole needs no request. */
 function usePins({ venues, total, filters }: Results): readonly Pin[] {
@@ -49,12 +57,15 @@ export function ResultMap({
   const { t } = useTranslation();
   const { position, saved, change } = discovery;
   const pins = usePins(results);
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_CARD && !isTextLarge();
+  // Until a tap says otherwise, the card shows the first of the list.
+  const [tapped, setTapped] = useState<{ id: string | null } | null>(null);
+  const chosenId = tapped ? tapped.id : hasRoom && results.venues[0]?.id;
   const chosen = useMemo(() => pins.find(([id]) => id === chosenId) ?? null, [pins, chosenId]);
   const { venue, way } = usePreview(chosen, results, position);
   const { focus, onMoved, searchArea } = useMapFocus(results, change, focusKey);
   const balances = useBalances();
-  const [cardHeight, setCardHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(chosen ? USUAL_CARD_HEIGHT : 0);
 
   function card(): ReactNode {
     if (results.total === 0) {
@@ -62,10 +73,10 @@ export function ResultMap({
         <Card padding="none" className="shrink">
           <ScrollView tabIndex={0}>
             <View className="gap-2 p-4">
-              <AppText variant="heading" level={2} className="text-center">
-                {t('discover.empty.title')}
+              <AppText variant="heading" level={2} className="pb-1 text-center">
+                {emptyTitle(results)}
               </AppText>
-              <WaysOut {...discovery} />
+              <WaysOut {...discovery} results={results} />
             </View>
           </ScrollView>
         </Card>
@@ -96,11 +107,11 @@ export function ResultMap({
         label={t('discover.view.mapLabel')}
         focus={focus}
         focusKey={focusKey}
-        insets={{ bottom: covered + cardHeight }}
+        insets={{ top: TOP_COVERED, bottom: covered + cardHeight }}
         pins={pins}
         selectedPin={chosen}
-        onPinPress={([id]) => setChosenId(id)}
-        onPress={() => setChosenId(null)}
+        onPinPress={([id]) => setTapped({ id })}
+        onPress={() => setTapped({ id: null })}
         onMoved={onMoved}
         position={position}
         route={way?.points}

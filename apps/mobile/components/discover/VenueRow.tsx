@@ -1,4 +1,4 @@
-import { isCategory, type Tag, type VenueSummary } from '@breakfast/contract';
+import { type Tag, type VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { PointsPill } from '@/components/shared/PointsPill';
+import { tagText } from '@/lib/tag-text';
 import { isTextLarge } from '@/lib/text-scale';
 import { OpeningLine } from './OpeningLine';
 import { RatingLine } from './RatingLine';
@@ -22,17 +23,11 @@ interface VenueRowProps {
 }
 
 function TagLine({ venue, wanted }: { venue: VenueSummary; wanted: readonly Tag[] }): ReactNode {
-  const { t } = useTranslation();
+  useTranslation();
   const tags = [...venue.categories, ...venue.features];
   if (tags.length === 0) return null;
   const namesOf = (some: Tag[]): string =>
-    some
-      .map((tag) =>
-        isCategory(tag) && venue.dedicated.includes(tag)
-          ? t('discover.dedicatedTag', { tag: t(`tags.${tag}`) })
-          : t(`tags.${tag}`),
-      )
-      .join(' · ');
+    some.map((tag) => tagText(tag, venue.dedicated)).join(' · ');
   const found = namesOf(tags.filter((tag) => wanted.includes(tag)));
   const others = namesOf(tags.filter((tag) => !wanted.includes(tag)));
   return (

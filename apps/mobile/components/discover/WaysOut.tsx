@@ -4,10 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { countFilters, gentlestFirst, loosened, NO_FILTERS } from '@/lib/discover/wishes';
+import {
+  gentlestFirst,
+  isNarrowed,
+  loosened,
+  NO_FILTERS,
+  tagsOf,
+  type Wishes,
+} from '@/lib/discover/wishes';
 import { numberText } from '@/lib/numbers';
+import { tagText } from '@/lib/tag-text';
 import { RegionOffer } from './Banners';
 import type { Discovery } from './use-discovery';
+import type { Results } from './use-results';
 
 function wayText(way: Loosening): string {
   const places = t('discover.empty.places', { count: way.total, number: numberText(way.total) });
@@ -22,17 +31,36 @@ function wayText(way: Loosening): string {
   });
 }
 
+/** Blames the filters only when there are some. */
+export function emptyTitle({ filters }: Results): string {
+  return t(isNarrowed(filters) ? 'discover.empty.title' : 'discover.empty.unfiltered');
+}
+
+/** Names what is on, since most of the chips are scrolled out of sight. */
+function filtersText(wishes: Wishes): string {
+  return [
+    wishes.q && `“${wishes.q}”`,
+    ...tagsOf(wishes).map((tag) => tagText(tag, wishes.dedicated)),
+    wishes.openNow && t('discover.filters.openNow'),
+  ]
+    .filter(Boolean)
+    .join(' + ');
+}
+
 /** What an empty result offers: each single change that finds something, and clearing the filters. */
-export function WaysOut(discovery: Discovery): ReactNode {
+export function WaysOut(discovery: Discovery & { results: Results }): ReactNode {
   useTranslation();
   const { results, wishes, saved, change } = discovery;
-  const ways = gentlestFirst(results?.loosen ?? []);
-  const isFiltered = countFilters(wishes) > 0 || wishes.q !== null;
+  const ways = gentlestFirst(results.loosen ?? []);
+  const isFiltered = isNarrowed(results.filters);
+  const isDeserted = !saved && ways.length === 0;
   return (
     <>
-      {!isFiltered && !saved && ways.length === 0 && (
+      {(isFiltered || isDeserted) && (
         <AppText tone="muted" className="-mt-2 mb-2 text-center">
-          {t('discover.empty.nothingNear', { radius: LIMITS.radiusKm.max })}
+          {isFiltered
+            ? filtersText(results.filters)
+            : t('discover.empty.nothingNear', { radius: LIMITS.radiusKm.max })}
         </AppText>
       )}
       {ways.map((way) => (
@@ -46,7 +74,7 @@ export function WaysOut(discovery: Discovery): ReactNode {
       <RegionOffer {...discovery} />
       {isFiltered && (
         <Button
-          variant="plain"
+          variant={ways.length > 0 ? 'plain' : 'tonal'}
           label={t('discover.filters.clear')}
           onPress={() => change(NO_FILTERS)}
         />

@@ -1,5 +1,6 @@
 import { distanceKm, LIMITS, type LatLon } from '@breakfast/contract';
 import { useState } from 'react';
+import { centerOf, targetOf } from '@/components/map/geometry';
 import type { MapFocus, VisibleArea } from '@/components/map/map-props';
 import type { Discovery } from './use-discovery';
 import type { Results } from './use-results';
@@ -7,14 +8,13 @@ import type { Results } from './use-results';
 const VENUES_IN_VIEW = 10;
 const CLOSEST_VIEW_KM = 0.4;
 
-/** Close enough to tell the nearest matches apart, however wide the search is. */
-function focusOn({ filters, venues }: Results): MapFocus {
-  const distances = venues.map((venue) => distanceKm(filters, venue)).sort((a, b) => a - b);
-  const reachKm = distances.slice(0, VENUES_IN_VIEW).pop() ?? filters.radius;
-  return {
-    center: { lat: filters.lat, lon: filters.lon },
-    radiusKm: Math.max(CLOSEST_VIEW_KM, reachKm * 1.1),
-  };
+/** Frames the top of the list and where it is measured from, however wide the search is. */
+export function focusOn({ filters, venues }: Pick<Results, 'filters' | 'venues'>): MapFocus {
+  const points = [filters, ...venues.slice(0, VENUES_IN_VIEW)];
+  const center = centerOf(targetOf({ points }));
+  if (venues.length === 0) return { center, radiusKm: filters.radius };
+  const reachKm = Math.max(...points.map((point) => distanceKm(center, point)));
+  return { center, radiusKm: Math.max(CLOSEST_VIEW_KM, reachKm * 1.1) };
 }
 
 interface MapFocusState {

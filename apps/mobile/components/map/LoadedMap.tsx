@@ -95,7 +95,6 @@ export function LoadedMap({ Canvas, files, onFail, ...props }: LoadedMapProps): 
         onFail={onFail}
       />
       <MapControls
-        top={top}
         bottom={bottom}
         hasDetail={files.region !== null && isWithin(files.region.bounds, center)}
         onZoom={zoom}

@@ -7,20 +7,16 @@ import { IconButton } from '@/components/shared/IconButton';
 import { SHADOWS } from '@/lib/theme';
 
 interface MapControlsProps {
-  top: number;
   bottom: number;
   hasDetail: boolean;
   onZoom: (steps: number) => void;
 }
 
-export function MapControls({ top, bottom, hasDetail, onZoom }: MapControlsProps): ReactNode {
+export function MapControls({ bottom, hasDetail, onZoom }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <View
-        className="pointer-events-none absolute right-1.5 rounded-sm bg-white/90 px-1.5 py-0.5"
-        style={{ top: top + 6 }}
-      >
+      <View className="pointer-events-none absolute right-1.5 top-1.5 rounded-sm bg-white/90 px-1.5 py-0.5">
         <AppText variant="tiny" tone="soft" maxFontSizeMultiplier={1.3}>
           {t('map.credit')}
         </AppText>

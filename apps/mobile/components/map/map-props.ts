@@ -30,7 +30,7 @@ export interface StreetMapProps {
   focus: MapFocus;
   /** Changing it returns the camera to an unchanged focus. */
   focusKey?: string | number;
-  /** Pixels that other things cover. The focus, the credit and the zoom buttons keep clear of them. */
+  /** Pixels that other things cover. The focus and the zoom buttons keep clear of them. */
   insets?: MapInsets;
   /** Clustered. Keep the same array between renders. */
   pins?: readonly Pin[];

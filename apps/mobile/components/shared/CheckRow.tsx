@@ -12,38 +12,45 @@ interface CheckRowProps {
   onChange: (checked: boolean) => void;
   /** A short note at the end of the row, such as a count. */
   note?: string | number;
+  /** Shares a line with another. */
+  half?: boolean;
 }
 
-export function CheckRow({ label, checked, onChange, note }: CheckRowProps): ReactNode {
+export function CheckRow({ label, checked, onChange, note, half }: CheckRowProps): ReactNode {
   return (
-    <BouncyCheckbox
-      TouchableComponent={Tap}
-      role="checkbox"
-      aria-checked={checked}
-      useBuiltInState={false}
-      isChecked={checked}
-      onPress={() => onChange(!checked)}
-      size={24}
-      fillColor={COLORS.roast[40]}
-      iconStyle={{ borderRadius: RADII.sm }}
-      innerIconStyle={{
-        borderRadius: RADII.sm,
-        borderWidth: 1.5,
-        borderColor: checked ? COLORS.roast[40] : COLORS.oat[50],
-      }}
-      iconComponent={<View>{checked && <Icon name="check" size={16} tone="inverse" />}</View>}
-      textComponent={
-        <View className="flex-1 flex-row items-center gap-3 py-2 pl-3">
-          <AppText variant={checked ? 'strong' : 'body'} className="flex-1">
-            {label}
-          </AppText>
-          {note !== undefined && (
-            <AppText variant="caption" tone="muted">
-              {note}
+    <View
+      className={`rounded-md border ${half ? 'w-[49%]' : 'w-full'} ${checked ? 'border-roast-40 bg-roast-95' : 'border-oat-90 bg-white'}`}
+    >
+      <BouncyCheckbox
+        TouchableComponent={Tap}
+        role="checkbox"
+        aria-checked={checked}
+        useBuiltInState={false}
+        isChecked={checked}
+        onPress={() => onChange(!checked)}
+        size={22}
+        style={{ flexGrow: 1, paddingHorizontal: 9, borderRadius: RADII.md }}
+        fillColor={COLORS.roast[40]}
+        iconStyle={{ borderRadius: RADII.sm }}
+        innerIconStyle={{
+          borderRadius: RADII.sm,
+          borderWidth: 1.5,
+          borderColor: checked ? COLORS.roast[40] : COLORS.oat[50],
+        }}
+        iconComponent={<View>{checked && <Icon name="check" size={15} tone="inverse" />}</View>}
+        textComponent={
+          <View className="min-h-12 flex-1 flex-row items-center gap-1 py-1 pl-2">
+            <AppText variant="label" tone={checked ? 'ink' : 'soft'} className="flex-1">
+              {label}
             </AppText>
-          )}
-        </View>
-      }
-    />
+            {note !== undefined && (
+              <AppText variant="tinyStrong" tone="muted">
+                {note}
+              </AppText>
+            )}
+          </View>
+        }
+      />
+    </View>
   );
 }

@@ -18,6 +18,8 @@ interface PageProps extends PageHeaderProps {
   onScroll?: (offset: number) => void;
   /** Replaces the standard header. It must hold the heading of level 1 and clear the status bar. */
   header?: ReactNode;
+  /** The body has its own offline banner, which replaces the standard one. */
+  tellsOffline?: boolean;
 }
 
 /** The frame of every screen. */
@@ -28,6 +30,7 @@ export function Page({
   scrollRef,
   onScroll,
   header,
+  tellsOffline = false,
   ...headerProps
 }: PageProps): ReactNode {
   const clearance = useBottomClearance();
@@ -36,7 +39,7 @@ export function Page({
     <View role="main" className="flex-1 bg-oat-98">
       <AboveKeyboard>
         {header === undefined ? <PageHeader {...headerProps} /> : header}
-        <OfflineBanner />
+        {!tellsOffline && <OfflineBanner />}
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -1,8 +1,8 @@
 import { CATEGORIES, FEATURES, type Category, type Feature, type Tag } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from './Card';
+import { useWindowDimensions, View } from 'react-native';
+import { isTextLarge } from '@/lib/text-scale';
 import { CheckRow } from './CheckRow';
 import { FieldError } from './FieldError';
 import { SectionHeading } from './SectionHeading';
@@ -15,6 +15,9 @@ interface PickerProps<Name extends Tag> {
   error?: string;
 }
 
+/** Half of a narrower screen cannot hold both a long word and its count. */
+const WIDTH_FOR_COUNTS = 375;
+
 const GROUP_ICONS = { categories: 'coffee', features: 'sun' } as const;
 
 function TagGroup<Name extends Tag>({
@@ -26,15 +29,18 @@ function TagGroup<Name extends Tag>({
   error,
 }: PickerProps<Name> & { group: keyof typeof GROUP_ICONS; tags: readonly Name[] }): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isPaired = !isTextLarge() && (!counts || width >= WIDTH_FOR_COUNTS);
   const title = t(`common.${group}`);
   return (
     <View role="group" aria-label={title} className="gap-2">
       <SectionHeading icon={GROUP_ICONS[group]} title={title} />
       <FieldError message={error} />
-      <Card padding="rows">
+      <View className="flex-row flex-wrap justify-between gap-y-2">
         {tags.map((tag) => (
           <CheckRow
             key={tag}
+            half={isPaired}
             label={t(`tags.${tag as Tag}`)}
             note={counts?.[tag]}
             checked={chosen.includes(tag)}
@@ -43,7 +49,7 @@ function TagGroup<Name extends Tag>({
             }
           />
         ))}
-      </Card>
+      </View>
     </View>
   );
 }

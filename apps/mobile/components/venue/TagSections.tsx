@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { tagText } from '@/lib/tag-text';
 
 const PILLS = {
   dedicated: { fill: 'bg-pistachio-95', tone: 'good' },
@@ -37,12 +38,10 @@ function Pills({ pills }: { pills: TagPill[] }): ReactNode {
 
 export function TagSections({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
-  const styles = venue.categories.map((category): TagPill => {
-    const text = t(`tags.${category}`);
-    return venue.dedicated.includes(category)
-      ? { kind: 'dedicated', text: t('discover.dedicatedTag', { tag: text }) }
-      : { kind: 'category', text };
-  });
+  const styles = venue.categories.map((category): TagPill => ({
+    kind: venue.dedicated.includes(category) ? 'dedicated' : 'category',
+    text: tagText(category, venue.dedicated),
+  }));
   const features = venue.features.map((feature): TagPill => ({
     kind: 'feature',
     text: t(`tags.${feature}`),

@@ -83,19 +83,19 @@ export function WayThere({ venue }: { venue: Venue }): ReactNode {
               subtitle={venue.address}
               leading={<PhotoTile name={venue.name} photoUrl={venue.photoUrl} size={44} />}
             />
-            <Button
-              variant={route ? 'tonal' : 'primary'}
-              icon="external-link"
-              label={t('venue.directions.openMaps')}
-              onPress={() => openInMapsApp(venue)}
-            />
             {couldStartAtSearch && (
               <Button
-                variant="tonal"
+                icon="map-pin"
                 label={t('venue.directions.startAtSearch')}
                 onPress={() => setStartsAtSearch(true)}
               />
             )}
+            <Button
+              variant={route || couldStartAtSearch ? 'tonal' : 'primary'}
+              icon="external-link"
+              label={t('venue.directions.openMaps')}
+              onPress={() => openInMapsApp(venue)}
+            />
           </View>
         </ScrollView>
       </View>

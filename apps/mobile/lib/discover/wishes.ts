@@ -54,6 +54,11 @@ export function countFilters(wishes: Wishes): number {
   return tagsOf(wishes).length + wishes.dedicated.length + Number(wishes.openNow);
 }
 
+/** Whether "Clear filters" has anything to clear. */
+export function isNarrowed(wishes: Wishes): boolean {
+  return countFilters(wishes) > 0 || wishes.q !== null;
+}
+
 export function loosened(wishes: Wishes, way: Loosening): Partial<Wishes> {
   if ('radius' in way) return { radius: way.radius };
   const { drop } = way;

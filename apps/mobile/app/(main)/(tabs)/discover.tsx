@@ -40,11 +40,12 @@ export default function DiscoverTab(): ReactNode {
     setNearMeTaps(nearMeTaps + 1);
   }
 
+  const isChoosingPlace = !results?.total && (box.isLookingUp || box.places.length > 0);
   const notices = (
     <>
       <PlaceChoices box={box} hasVenues={Boolean(results?.total)} />
       {saved && <SavedBanner saved={saved} onRetry={() => void read.refetch()} />}
-      {!saved && !spot && <LocationBanner status={status} />}
+      {!saved && !spot && !isChoosingPlace && <LocationBanner status={status} />}
     </>
   );
   const body = { discovery, notices, covered: clearance + CAPSULE_ROOM };
@@ -53,6 +54,7 @@ export default function DiscoverTab(): ReactNode {
     <Page
       title={title()}
       scroll={false}
+      tellsOffline={saved !== null}
       actions={
         <IconButton icon="navigation" label={t('discover.useLocation')} onPress={searchNearMe} />
       }
@@ -70,9 +72,9 @@ export default function DiscoverTab(): ReactNode {
       {layout === 'map' && results ? (
         <ResultMap {...body} results={results} focusKey={nearMeTaps} />
       ) : (
-        <ResultList {...body} />
+        <ResultList {...body} isChoosingPlace={isChoosingPlace} />
       )}
-      {results && (
+      {results && !isChoosingPlace && (
         <View className="absolute self-center" style={{ bottom: clearance + 4 }}>
           <SegmentedControl
             floating

@@ -55,7 +55,7 @@ test('the merchant edits rewards, and a changed price is never charged unseen', 
   await field(till, 'Cost in points').fill('15');
   await expectAccessible(till);
   await button(till, 'Save').click();
-  await button(till, /^Cornetto/).click();
+  await button(till, 'Cornetto 10 points').click();
   await till.getByRole('switch', { name: /On offer/ }).click();
   await button(till, 'Save').click();
   await expect(shown(till, 'Not offered')).toBeVisible();

@@ -1,27 +1,80 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { readCache } from '@/lib/read-cache';
+import { BLANK_VENUE } from '@/lib/registration/venue-values';
 import { useRecentFriends } from '@/stores/recent-friends';
 import { forgetAccount } from '@/stores/session';
+import { useVenueDraft } from '@/stores/venue-draft';
 import { amountsOf, setCounter } from '../../../e2e/support/counter';
-import { backstage, fillIn, openApp, press, signInAs } from './support/app';
+import { backstage, fillIn, openApp, press, ROME, signInAs } from './support/app';
 import { interceptNext } from './support/network';
+
+jest.mock('@/components/map/StreetMap', () => ({ StreetMap: () => null }));
+jest.mock('expo-location');
+
+const pendingWrite = () => readCache.getMutationCache().find({ status: 'pending' })!;
+
+/** The server carries out the next request to the path. Its answer waits for the returned function. */
+function holdAnswer(path: string) {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  interceptNext(path, async (send) => (await Promise.all([send(), held]))[0]);
+  return async (write = pendingWrite()) => {
+    release();
+    await waitFor(() => expect(write.state.status).not.toBe('pending'));
+  };
+}
 
 test('an answer that arrives after a sign-out leaves nothing for the next account', async () => {
   const { owner, alba, bruno } = await setCounter(backstage, 20);
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  interceptNext('/transfers', async (send) => (await Promise.all([send(), held]))[0]);
+  const answer = holdAnswer('/transfers');
   await openApp(`/transfer?to=${bruno.publicCode}`, alba);
   await screen.findByText('Bruno');
   await fillIn('Points', '5');
   await press('Transfer 5 points');
   await press('Send');
   await waitFor(async () => expect(await amountsOf(bruno)).toEqual([5]));
-  const [transfer] = readCache.getMutationCache().getAll();
+  const transfer = pendingWrite();
 
   await forgetAccount();
   await signInAs(owner);
-  release();
-  await waitFor(() => expect(transfer!.state.status).not.toBe('pending'));
+  await answer(transfer);
   expect(useRecentFriends.getState().friends).toEqual([]);
+});
+
+test.each([
+  ['/products', '/products', 'Add a product', ['Name']],
+  ['/my-rewards', '/rewards', 'Add a reward', ['What the customer gets', 'Cost in points']],
+])('a slow save in %s leaves the next sheet open', async (route, path, add, fields) => {
+  await openApp(route, await backstage.merchant());
+  await screen.findByText(/^(No products yet|Give your regulars)/);
+  await press(add);
+  for (const field of fields) await fillIn(field, '10');
+  const answer = holdAnswer(path);
+  await press('Save');
+  await press('Close');
+  await press('Discard');
+  await press(add);
+  await fillIn(fields[0]!, 'Half typed');
+  await answer();
+  await screen.findAllByText('10', { includeHiddenElements: true });
+  expect(screen.getByLabelText(fields[0]!)).toHaveDisplayValue('Half typed');
+});
+
+test('a slow position does not move a pin that was placed meanwhile', async () => {
+  let arrive = () => {};
+  const fix = { coords: { latitude: 10, longitude: 10, accuracy: 5 } } as never;
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValue({ granted: true } as never);
+  jest
+    .mocked(Location.getCurrentPositionAsync)
+    .mockReturnValue(new Promise((resolve) => (arrive = () => resolve(fix))));
+  await useVenueDraft.restored;
+  useVenueDraft.setState({ step: 'place', values: { ...BLANK_VENUE, ...ROME, name: 'Bar Prova' } });
+  await openApp('/register-venue', await backstage.person());
+  await press('Use my position');
+  await press('Move the pin west');
+  await act(async () => arrive());
+  expect(useVenueDraft.getState().values.lat).toBe(ROME.lat);
 });

@@ -1,5 +1,5 @@
 import { foldText, type LatLon, type Place, type Precision } from '@breakfast/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
@@ -65,6 +65,10 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
   const [isSuggesting, setSuggesting] = useState(pin === null);
   const [locating, setLocating] = useState<'no' | 'now' | 'failed'>('no');
 
+  // A position can take seconds. It must not move a pin that was placed, or left behind, meanwhile.
+  const turn = useRef(0);
+  useEffect(() => () => void turn.current++, [pin?.lat, pin?.lon]);
+
   function look({ lat, lon }: LatLon, precision: Precision): void {
     setSight((last) => ({
       center: { lat, lon },
@@ -85,9 +89,11 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
 
   async function pinMyPosition(): Promise<void> {
     setLocating('now');
+    const askedIn = turn.current;
     const fix = await doorPosition();
-    setLocating(fix ? 'no' : 'failed');
-    if (!fix) return;
+    const isWanted = askedIn === turn.current;
+    setLocating(isWanted && !fix ? 'failed' : 'no');
+    if (!isWanted || !fix) return;
     setSuggesting(false);
     form.change({ ...fix.point, roughPin: fix.isExact ? null : 'place' });
     look(fix.point, fix.isExact ? 'address' : 'place');

@@ -18,6 +18,8 @@ export function ProductManager({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ product: Product | null } | null>(null);
   const isFull = venue.products.length >= limit;
+  // A slow save can end when another product's sheet is already open.
+  const close = (): void => setEditing((open) => (open === editing ? null : open));
   return (
     <Page
       title={t('registration.products.title')}
@@ -60,7 +62,7 @@ export function ProductManager({ venue }: { venue: Venue }): ReactNode {
           message={t('registration.products.noneHint')}
         />
       )}
-      {editing && <ProductSheet venueId={venue.id} {...editing} onClose={() => setEditing(null)} />}
+      {editing && <ProductSheet venueId={venue.id} {...editing} onClose={close} />}
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import type { FieldProblems, RefusalBody, RefusalCode } from '@breakfast/contrac
  * - `no_connection`: the phone is offline, so nothing was sent.
  * - `no_answer`: it was sent, and may or may not have been carried out.
  */
-export type FailureKind = 'refusal' | 'no_connection' | 'no_answer';
+type FailureKind = 'refusal' | 'no_connection' | 'no_answer';
 
 export class ApiError extends Error {
   readonly kind: FailureKind;

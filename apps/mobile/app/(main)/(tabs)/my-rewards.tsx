@@ -79,7 +79,14 @@ export default function MyRewardsPage(): ReactNode {
           </>
         )}
       </ReadBoundary>
-      {editor && <RewardEditor venueId={venueId} {...editor} onClose={() => setEditor(null)} />}
+      {/* A slow save can end when another reward's sheet is already open. */}
+      {editor && (
+        <RewardEditor
+          venueId={venueId}
+          {...editor}
+          onClose={() => setEditor((open) => (open === editor ? null : open))}
+        />
+      )}
     </Page>
   );
 }

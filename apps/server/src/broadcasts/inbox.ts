@@ -1,5 +1,5 @@
 import type { Inbox, InboxMessage, PageQuery } from '@breakfast/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Handle } from '../db/handle';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
@@ -16,27 +16,32 @@ interface InboxRange {
 
 type InboxRow = BroadcastRow & { venue_name: string };
 
-/** The ids are picked from the indexes alone, and each bound is one value, since SQLite seeks by only one. */
+/** The range, narrowed to a stretch of following. Each bound is one value, since SQLite seeks by only one. */
+function boundsOfStretch({
+  after,
+  before,
+}: InboxRange): Record<'from' | 'until', RawBuilder<number>> {
+  return {
+    from: sql`case when after_broadcast > ${after} then after_broadcast else ${after} end`,
+    until: sql`case when until_broadcast < ${before} then until_broadcast + 1 else ${before} end`,
+  };
+}
+
+/** The ids are picked from the indexes alone. */
 function receivedIds(
   db: Handle,
-  { userId, after, before }: InboxRange,
+  range: InboxRange,
 ): SelectQueryBuilder<Tables, 'follows' | 'broadcasts', { id: number }> {
+  const { userId, after, before } = range;
+  const { from, until } = boundsOfStretch(range);
   const followed = db
     .selectFrom('follows')
     .innerJoin('broadcasts', 'broadcasts.venue_id', 'follows.venue_id')
     .select('broadcasts.id as id')
     .where('user_id', '=', userId)
     .where('notice', 'is', null)
-    .where(
-      'broadcasts.id',
-      '>',
-      sql<number>`case when after_broadcast > ${after} then after_broadcast else ${after} end`,
-    )
-    .where(
-      'broadcasts.id',
-      '<',
-      sql<number>`case when until_broadcast < ${before} then until_broadcast + 1 else ${before} end`,
-    );
+    .where('broadcasts.id', '>', from)
+    .where('broadcasts.id', '<', until);
   const notices = db
     .selectFrom('notice_recipients')
     .select('broadcast_id as id')
@@ -54,15 +59,35 @@ function selectMessages(db: Handle): SelectQueryBuilder<Tables, 'broadcasts' | '
     .select('venues.name as venue_name');
 }
 
-const newestFirst = prepared(
-  (db, { userId, before, limit }: { userId: string; before: number; limit: number }) =>
-    selectMessages(db)
-      .where(
-        'broadcasts.id',
-        'in',
-        receivedIds(db, { userId, after: 0, before }).orderBy('id', 'desc').limit(limit),
-      )
-      .orderBy('broadcasts.id', 'desc'),
+type InboxPage = InboxRange & { size: number };
+
+/**
+ * An id above which one stretch alone fills the page. Without it PostgreSQL sorts years of older messages.
+ * The bounds are whole keys, since given an equal venue it may walk every venue's ids instead.
+ */
+const pageFloor = prepared((db, page: InboxPage) => {
+  const { from, until } = boundsOfStretch(page);
+  const key = sql`(broadcasts.venue_id, id)`;
+  const firstLeftOut = db
+    .selectFrom('broadcasts')
+    .select('id')
+    .where('notice', 'is', null)
+    .where(key, '>', sql`(follows.venue_id, ${from})`)
+    .where(key, '<', sql`(follows.venue_id, ${until})`)
+    .orderBy('venue_id', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(1))
+    .offset(page.size);
+  return db
+    .selectFrom('follows')
+    .select(sql<number | null>`max(${firstLeftOut})`.as('id'))
+    .where('user_id', '=', page.userId);
+});
+
+const newestFirst = prepared((db, page: InboxPage) =>
+  selectMessages(db)
+    .where('broadcasts.id', 'in', receivedIds(db, page).orderBy('id', 'desc').limit(page.size))
+    .orderBy('broadcasts.id', 'desc'),
 );
 
 const idsAfter = prepared((db, { userId, position }: Reader) =>
@@ -89,8 +114,10 @@ export async function readInbox(
   userId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Inbox> {
-  const range = { userId, before: idBefore(cursor), limit: limit + 1 };
-  const { rows, next } = pageOf(await newestFirst(db, range), limit, (row) => row.id);
+  const page = { userId, after: 0, before: idBefore(cursor), size: limit + 1 };
+  const [floor] = db.dialect === 'postgres' ? await pageFloor(db, page) : [];
+  const found = await newestFirst(db, { ...page, after: floor?.id ?? 0 });
+  const { rows, next } = pageOf(found, limit, (row) => row.id);
   return { messages: rows.map(toMessage), next };
 }
 

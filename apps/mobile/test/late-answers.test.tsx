@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { t } from 'i18next';
 import { readCache } from '@/lib/read-cache';
 import { BLANK_VENUE } from '@/lib/registration/venue-values';
 import { useRecentFriends } from '@/stores/recent-friends';
@@ -7,7 +8,7 @@ import { forgetAccount } from '@/stores/session';
 import { useVenueDraft } from '@/stores/venue-draft';
 import { amountsOf, setCounter } from '../../../e2e/support/counter';
 import { backstage, fillIn, openApp, press, ROME, signInAs } from './support/app';
-import { interceptNext } from './support/network';
+import { interceptNext, loseNextReply } from './support/network';
 
 jest.mock('@/components/map/StreetMap', () => ({ StreetMap: () => null }));
 jest.mock('expo-location');
@@ -59,6 +60,23 @@ test.each([
   await answer();
   await screen.findAllByText('10', { includeHiddenElements: true });
   expect(screen.getByLabelText(fields[0]!)).toHaveDisplayValue('Half typed');
+});
+
+test('a reward whose answer is lost is added once, with its latest cost', async () => {
+  const owner = await backstage.merchant();
+  await openApp('/my-rewards', owner);
+  await screen.findByText(/^Give your regulars/);
+  await press('Add a reward');
+  await fillIn('What the customer gets', 'Cornetto');
+  await fillIn('Cost in points', '10');
+  loseNextReply('/rewards');
+  await press('Save');
+  await screen.findByText(t('common.noAnswer'));
+  await fillIn('Cost in points', '15');
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Cost in points')).toBeNull());
+  const { rewards } = await owner.get(`/venues/${owner.venueId}/rewards`);
+  expect(rewards).toMatchObject([{ title: 'Cornetto', cost: 15 }]);
 });
 
 test('a slow position does not move a pin that was placed meanwhile', async () => {

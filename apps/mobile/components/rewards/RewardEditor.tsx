@@ -1,4 +1,10 @@
-import { LENGTHS, LIMITS, rewardInputSchema, type Reward } from '@breakfast/contract';
+import {
+  LENGTHS,
+  LIMITS,
+  rewardInputSchema,
+  type Reward,
+  type RewardInput,
+} from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/shared/Chip';
@@ -9,6 +15,7 @@ import { TextField } from '@/components/shared/TextField';
 import { rewardsRead, saveReward } from '@/lib/api/rewards';
 import { useForm } from '@/lib/form';
 import { typedNumber } from '@/lib/numbers';
+import { useSaveOnce } from '@/lib/use-save-once';
 import { useLastAward } from '@/stores/last-award';
 
 const IDEAS = [
@@ -27,6 +34,9 @@ interface RewardEditorProps {
 export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): ReactNode {
   const { t } = useTranslation();
   const perVisit = useLastAward((last) => last.points);
+  const save = useSaveOnce(reward, (id, input: RewardInput, key) =>
+    saveReward(venueId, id, input, key),
+  );
   const form = useForm({
     schema: rewardInputSchema,
     initial: {
@@ -35,7 +45,7 @@ export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): R
       active: reward?.active ?? true,
     },
     toInput: (values) => ({ ...values, cost: typedNumber(values.cost) }),
-    send: (input) => saveReward(venueId, input, reward?.id),
+    send: save,
     refreshes: [rewardsRead(venueId).path],
     refusalTexts: { limit_reached: t('points.editor.full', { limit: LIMITS.rewardsPerVenue }) },
     onSuccess: onClose,

@@ -13,9 +13,16 @@ export function rewardsRead(venueId: string): Read<RewardList> {
 }
 
 /** Creates the reward, or with an id replaces it. */
-export function saveReward(venueId: string, body: RewardInput, id?: string): Promise<Reward> {
+export function saveReward(
+  venueId: string,
+  id: string | null,
+  body: RewardInput,
+  idempotencyKey: string,
+): Promise<Reward> {
   const { path } = rewardsRead(venueId);
-  return id ? request('PUT', `${path}/${id}`, { body }) : request('POST', path, { body });
+  return id
+    ? request('PUT', `${path}/${id}`, { body })
+    : request('POST', path, { body, idempotencyKey });
 }
 
 export function redemptionRead(code: string): Read<RedemptionWithHolder> {

@@ -8,6 +8,7 @@ import { points } from './migrations/003-points';
 import { community } from './migrations/004-community';
 import { listings } from './migrations/005-listings';
 import { venueChanges } from './migrations/006-venue-changes';
+import { holders } from './migrations/007-holders';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -18,6 +19,7 @@ const MIGRATIONS: readonly Migration[] = [
   community,
   listings,
   venueChanges,
+  holders,
 ];
 
 async function storedVersion(db: Handle): Promise<number> {

@@ -77,6 +77,17 @@ describe('signing up and in', () => {
 describe('guessing', () => {
   const from = (address: string) => ({ 'x-forwarded-for': address });
 
+  test.each([
+    [(count) => `2001:db8:0:1::${count}`, '2001:db8:0:1:ffff::1', '2001:db8:0:2::1'],
+    [() => '::ffff:192.0.2.7', '192.0.2.7', '::ffff:192.0.2.8'],
+  ])('the addresses of one subscriber count as one (%#)', async (addressOf, same, other) => {
+    const { email } = await signUp();
+    for (let count = 0; count < 10; count++)
+      await anyone.post('/auth/session', { email, password: 'wrong' }, from(addressOf(count)));
+    expect((await anyone.post('/auth/session', { email, password }, from(same))).status).toBe(429);
+    expect((await anyone.post('/auth/session', { email, password }, from(other))).status).toBe(200);
+  });
+
   test('ten misses slow one e-mail from one address for 15 minutes, and nobody else', async () => {
     const { email } = await signUp();
     const neighbour = await signUp();

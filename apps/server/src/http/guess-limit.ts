@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@breakfast/contract';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Handle } from '../db/handle';
@@ -14,9 +15,20 @@ export interface Guesser {
   windowMs: number;
 }
 
+/** One IPv6 subscriber has a whole /64 of addresses to choose from. */
+function subscriberAt(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.toByteArray().slice(0, 8).join('.');
+}
+
 /** Keyed by both, so that a stranger cannot lock an account, nor one guest a whole bar's Wi-Fi. */
 export function passwordGuesser(email: string, address: string): Guesser {
-  return { key: digest(`${email} ${address}`), allowed: 10, windowMs: 15 * MINUTE_MS };
+  return {
+    key: digest(`${email} ${subscriberAt(address)}`),
+    allowed: 10,
+    windowMs: 15 * MINUTE_MS,
+  };
 }
 
 export function codeGuesser(userId: string): Guesser {

@@ -1,6 +1,7 @@
 import { SERVICE_NOTICES } from '@breakfast/contract';
 import { expect, test } from 'vitest';
 import { hashPassword } from '../src/accounts/passwords';
+import { writeOnce } from '../src/http/idempotency';
 import { auditLedger } from '../src/points/audit';
 import { newId } from '../src/random';
 import { refusal, startService, type Merchant, type Person } from './support/service';
@@ -200,6 +201,17 @@ test('writes that race with leaving leave nothing behind', async () => {
     ),
   ).toEqual([]);
   expect(await auditLedger(database)).toEqual([]);
+});
+
+test('a keyed write whose account went after its token was checked is not signed in', async () => {
+  const request = {
+    headers: { 'idempotency-key': 'late' },
+    routeOptions: {},
+    caller: { id: 'gone' },
+  };
+  await expect(writeOnce(database, request, async () => ({ answer: 1 }))).rejects.toMatchObject({
+    code: 'not_signed_in',
+  });
 });
 
 test('an owner and their customers can leave at the same moment', async () => {

@@ -52,10 +52,6 @@ export function callerFinder(context: Context): (token: string) => Promise<Calle
   });
 }
 
-export async function isSignedIn(db: Handle, { tokenHash }: Caller): Promise<boolean> {
-  return (await findSession(db, { tokenHash })).length > 0;
-}
-
 export async function startSession(tx: Handle, userId: string): Promise<string> {
   const token = newToken();
   await tx

@@ -25,6 +25,12 @@ export function reasonOf(error: Error): string {
   return error.message || ((error as NodeJS.ErrnoException).code ?? error.name);
 }
 
+/** Whether a foreign key refused the statement. */
+export function lacksParentRow(error: unknown): boolean {
+  const { code } = error as { code?: string };
+  return code === 'SQLITE_CONSTRAINT_FOREIGNKEY' || code === '23503';
+}
+
 /** The database is locked, full or out of reach. Trying again later is the cure. */
 export class DatabaseUnavailable extends Error {
   constructor(cause: Error) {

@@ -2,7 +2,7 @@ import { idSchema } from '@breakfast/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { writingTogether } from '../db/batches';
-import type { Database, Work } from '../db/database';
+import { lacksParentRow, type Database, type Work } from '../db/database';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/lock';
 import { prepared } from '../db/prepared';
@@ -92,7 +92,10 @@ async function onceEach<Job, Answer>(
       });
     return outcome;
   });
-  await storeAnswers(tx, answers);
+  await storeAnswers(tx, answers).catch((error: unknown) => {
+    // The caller's account was deleted after its token was checked.
+    throw lacksParentRow(error) ? new Refusal('not_signed_in') : error;
+  });
   return outcomes;
 }
 

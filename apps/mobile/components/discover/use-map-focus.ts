@@ -5,7 +5,7 @@ import type { MapFocus, VisibleArea } from '@/components/map/map-props';
 import type { Discovery } from './use-discovery';
 import type { Results } from './use-results';
 
-const VENUES_IN_VIEW = 10;
+const VENUES_IN_VIEW = 5;
 const CLOSEST_VIEW_KM = 0.4;
 
 /** Frames the top of the list and where it is measured from, however wide the search is. */

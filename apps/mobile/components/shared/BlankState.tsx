@@ -19,7 +19,7 @@ interface BlankStateProps {
 export function BlankState({ icon, title, message, children }: BlankStateProps): ReactNode {
   const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_PICTURE && !isTextLarge();
   return (
-    <View className={`grow items-center justify-center gap-2 px-4 ${hasRoom ? 'py-8' : 'py-2'}`}>
+    <View className={`grow items-center justify-center gap-2 px-4 ${hasRoom ? 'py-8' : 'py-4'}`}>
       {hasRoom && (
         <View className="mb-2 size-20 items-center justify-center rounded-full bg-roast-95">
           <Icon name={icon} size={32} tone="action" />

@@ -110,7 +110,7 @@ export const discover = defineTexts({
   it: {
     nearYou: 'Colazione vicino a te',
     nearPlace: 'Colazione a {{place}}',
-    inArea: 'Colazione in questa zona',
+    inArea: 'Colazione in zona',
     anywhere: 'Trova la colazione',
     useLocation: 'Cerca vicino a me',
     lookAround: 'Esplora {{region}}',

@@ -6,6 +6,10 @@ const ReactNativeEnvironment = require('react-native/jest/react-native-env');
 
 const root = path.dirname(require.resolve('../../../../package.json'));
 
+// Freeing a worker's heap piece by piece can outlast Jest's wait, which it reports as a leak.
+// This runs only once nothing is open, so a real leak is still reported.
+if (process.send) process.once('beforeExit', () => process.exit());
+
 /** Gives each test file the real routes on an empty in-memory database. */
 module.exports = class StandInEnvironment extends ReactNativeEnvironment {
   async setup() {

@@ -38,9 +38,17 @@ test('photos that failed outlast a reload, and one whose answer was lost is adde
   await button(page, 'Send them all again').click();
   await expect(button(page, 'Photo 2 of 2')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-
-  await page.reload();
-  await expect(button(page, 'Photo 2 of 2')).toBeVisible();
-  await expect(page.getByText(/when the app closed/)).toHaveCount(0);
+  await expect(button(page, 'Try again')).toHaveCount(0);
+  const shelved = await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('breakfast.unsent-photos.v1');
+        opening.onsuccess = () => {
+          const count = opening.result.transaction('photos').objectStore('photos').count();
+          count.onsuccess = () => resolve(count.result);
+        };
+      }),
+  );
+  expect(shelved).toBe(0);
   expect((await owner.get(`/venues/${owner.venueId}`)).photos).toHaveLength(2);
 });

@@ -45,6 +45,7 @@ export async function dropUpload(key: string): Promise<void> {
 async function upload(key: string): Promise<void> {
   const photo = findUpload(key);
   if (!photo) return;
+  const read = venueRead(photo.venueId);
   try {
     const added = await sendPhoto(photo.uri, (body) =>
       addVenuePhoto(photo.venueId, {
@@ -53,7 +54,6 @@ async function upload(key: string): Promise<void> {
         onProgress: (share) => changeUpload(key, { share }),
       }),
     );
-    const read = venueRead(photo.venueId);
     changeAnswer(read, (venue) => ({
       ...venue,
       // A retry can answer with a photo that the venue shows already.
@@ -61,11 +61,12 @@ async function upload(key: string): Promise<void> {
         ? venue.photos
         : [...venue.photos, added],
     }));
-    await dropUpload(key);
-    void refreshReads(read.path);
   } catch (error) {
-    changeUpload(key, { error });
+    // A used key means that an earlier try arrived, and that this one's JPEG came out differently.
+    if (!isRefusal(error, 'key_reused')) return changeUpload(key, { error });
   }
+  await dropUpload(key);
+  void refreshReads(read.path);
 }
 
 export function sendUpload(key: string): void {

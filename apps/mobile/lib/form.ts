@@ -37,6 +37,7 @@ export interface Form<Values> extends WriteStatus {
   errors: Partial<Record<Name<Values>, string>>;
   /** Whether anything differs from what was last saved. */
   isDirty: boolean;
+  /** Does nothing during a save, which would leave the change out and then count it as saved. */
   change: (changes: Partial<Values>) => void;
   /** Props for a TextField. */
   field: (name: TextName<Values>) => FieldProps;
@@ -58,6 +59,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Answer>
   const [savedValues, setSavedValues] = useState(initial);
   const [errors, setErrors] = useState<FieldErrors>({});
   const inputs = useRef(new Map<string, TextInput | null>());
+  const isSaving = useRef(false);
 
   function focus(name: string): void {
     inputs.current.get(name)?.focus();
@@ -79,6 +81,14 @@ export function useForm<Values extends object, Schema extends z.ZodType, Answer>
 
   const write = useWrite<z.output<Schema>, Answer>({
     ...options,
+    send: async (input) => {
+      isSaving.current = true;
+      try {
+        return await options.send(input);
+      } finally {
+        isSaving.current = false;
+      }
+    },
     onSuccess: (answer, input) => {
       setSavedValues(values);
       options.onSuccess?.(answer, input);
@@ -90,6 +100,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Answer>
   });
 
   function change(changes: Partial<Values>): void {
+    if (isSaving.current) return;
     setValues((current) => ({ ...current, ...changes }));
     setErrors((current) =>
       Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))),

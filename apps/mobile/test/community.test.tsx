@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { backstage, fillIn, openApp, PASSWORD, press, setAirplaneMode } from './support/app';
+import { interceptNext, requestsTo } from './support/network';
 
 const REVIEW_FIELD = 'How was your breakfast?';
 const TEXT = 'Warm cornetti and a kind word.';
@@ -48,6 +49,22 @@ test('a review that was posted meanwhile is edited by the next try', async () =>
   await press('Save');
   await screen.findByText('Your review is posted');
   expect((await anna.get('/me/reviews')).reviews).toMatchObject([{ stars: 4, text: TEXT }]);
+});
+
+test('a form holds still while it is saved, and takes changes again after a failure', async () => {
+  await startReview();
+  await press('5 stars', 'radio');
+  await fillIn(REVIEW_FIELD, TEXT);
+  let fail;
+  interceptNext('/reviews', () => new Promise((_, reject) => (fail = reject)));
+  await press('Post review');
+  await waitFor(() => expect(requestsTo('/reviews').at(-1)?.method).toBe('post'));
+  await fillIn(REVIEW_FIELD, `${TEXT} Too late.`);
+  expect(screen.getByLabelText(REVIEW_FIELD).props.value).toBe(TEXT);
+
+  await act(async () => fail(new Error('Lost')));
+  await fillIn(REVIEW_FIELD, `${TEXT} In time.`);
+  expect(screen.getByLabelText(REVIEW_FIELD).props.value).toBe(`${TEXT} In time.`);
 });
 
 test('My reviews edits and deletes', async () => {

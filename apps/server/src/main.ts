@@ -39,7 +39,7 @@ program
 
 program
   .command('cities')
-  .description("index the world's cities now, which spares the first search the wait")
+  .description("index the world's cities now, which serve otherwise does as it starts")
   .action(async () => void (await (await import('./places/atlas')).loadCities(settings())));
 
 program

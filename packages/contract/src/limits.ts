@@ -45,3 +45,6 @@ export const LIMITS = {
   photoUploadSide: 20_000,
   photoLongSide: 1600,
 } as const;
+
+/** How long the server holds `GET /push` open when it has nothing to say. */
+export const PUSH_WAIT_MS = 25_000;

@@ -4,7 +4,8 @@ import {
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
 } from 'libphonenumber-js';
-import type { Checked, ProblemKey } from './problems';
+import type { ProblemKey } from './problems';
+import type { Checked } from './schemas/check';
 
 const LENGTH_PROBLEMS: Record<string, ProblemKey> = {
   TOO_SHORT: 'phone_short',

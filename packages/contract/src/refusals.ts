@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import { LIMITS } from './limits';
-import { problemSchema } from './problems';
 
 /** Every way the API says no: its HTTP status and its default English sentence. */
 export const REFUSALS = {
@@ -37,12 +35,3 @@ export const REFUSALS = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;
-
-export const refusalSchema = z.object({
-  error: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-  /** The same faults as `fields`, as keys that a client can translate. */
-  problems: z.record(z.string(), problemSchema).optional(),
-});
-export type RefusalBody = z.infer<typeof refusalSchema>;

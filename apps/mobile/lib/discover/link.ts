@@ -1,4 +1,4 @@
-import { venueFiltersSchema } from '@breakfast/contract';
+import { venueFiltersSchema, type VenueFilters } from '@breakfast/contract';
 import { NO_WISHES, splitTags, tagsOf, type Spot, type Wishes } from './wishes';
 
 const FIELDS = [
@@ -28,34 +28,37 @@ export interface Search {
 // An absent `tags` means the saved preferences, so having none needs a word.
 const NO_TAGS = 'none';
 
-const pointSchema = venueFiltersSchema.pick({ lat: true, lon: true });
-
 export function ownParams(params: Record<string, unknown>): LinkParams {
   const given = FIELDS.filter((field) => params[field] !== undefined);
   return Object.fromEntries(given.map((field) => [field, String(params[field])]));
 }
 
+/** A bare link touches no schema, so an ordinary start shows its list before zod has loaded. */
+function readField<Field extends keyof VenueFilters & keyof LinkParams>(
+  params: LinkParams,
+  field: Field,
+): VenueFilters[Field] | undefined {
+  if (params[field] === undefined) return undefined;
+  const { data } = venueFiltersSchema.shape[field].safeParse(params[field]);
+  return data as VenueFilters[Field] | undefined;
+}
+
 /** Reads what it can of a link. One that names no tags starts from `usual`. */
 export function readLink(params: LinkParams, usual: Wishes): Search {
-  const { shape } = venueFiltersSchema;
   const base =
     params.tags === undefined ? usual : { ...NO_WISHES, ...splitTags(params.tags.split(',')) };
-  const read = <Field extends keyof Wishes & keyof LinkParams>(field: Field): Wishes[Field] => {
-    const given =
-      params[field] === undefined ? undefined : shape[field].safeParse(params[field]).data;
-    return (given as Wishes[Field] | undefined) ?? base[field];
-  };
-  const point = pointSchema.safeParse(params).data;
+  const dedicated = readField(params, 'dedicated') ?? base.dedicated;
+  const [lat, lon] = [readField(params, 'lat'), readField(params, 'lon')];
   return {
     wishes: {
       ...base,
-      dedicated: base.categories.filter((category) => read('dedicated').includes(category)),
-      openNow: read('openNow'),
-      radius: read('radius'),
-      sort: read('sort'),
-      q: read('q'),
+      dedicated: base.categories.filter((category) => dedicated.includes(category)),
+      openNow: readField(params, 'openNow') ?? base.openNow,
+      radius: readField(params, 'radius') ?? base.radius,
+      sort: readField(params, 'sort') ?? base.sort,
+      q: readField(params, 'q') ?? base.q,
     },
-    spot: point ? { ...point, name: params.place || null } : null,
+    spot: lat === undefined || lon === undefined ? null : { lat, lon, name: params.place || null },
     layout: params.view === 'map' ? 'map' : 'list',
   };
 }

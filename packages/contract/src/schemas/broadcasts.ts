@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LENGTHS } from '../limits';
+import { SERVICE_NOTICES, type ServiceNotice } from '../notices';
 import { nextCursorSchema, timestampSchema, trimmedText } from './fields';
 
 export const BROADCAST_KINDS = ['news', 'offer', 'event'] as const;
@@ -30,15 +31,6 @@ export const outboxSchema = z.object({
   broadcastsLeftToday: z.int(),
 });
 export type Outbox = z.output<typeof outboxSchema>;
-
-/** What the service itself writes to an inbox about a venue, in English. */
-export const SERVICE_NOTICES = {
-  owner_left: {
-    title: 'Your points here are paused',
-    body: 'The owner of this venue has left the app. Your points stay in your wallet, and you can use them again if a new owner takes over.',
-  },
-} as const;
-export type ServiceNotice = keyof typeof SERVICE_NOTICES;
 
 export const inboxMessageSchema = sentMessageSchema.extend({
   venueId: z.string(),

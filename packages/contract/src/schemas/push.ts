@@ -4,9 +4,6 @@ import { idSchema } from './fields';
 import { transactionSchema } from './points';
 import { redemptionSchema } from './rewards';
 
-/** How long the server holds `GET /push` open when it has nothing to say. */
-export const PUSH_WAIT_MS = 25_000;
-
 export const pushQuerySchema = z.object({
   /** Without one, the answer comes at once with no events and the cursor to start from. */
   cursor: idSchema.optional(),

@@ -1,5 +1,5 @@
 import { TAGS, type Category, type Tag } from '@breakfast/contract';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
@@ -8,6 +8,9 @@ import { tagText } from '@/lib/tag-text';
 import type { Discovery } from './use-discovery';
 
 const DIETS: readonly Category[] = ['vegan', 'gluten-free', 'lactose-free'];
+
+// With "Open now", these fill the widest column. The rest follow once the screen is painted.
+const CHIPS_IN_SIGHT = 5;
 
 /** Each chip shows how many places a tap on it would leave. */
 export function QuickFilters({ wishes, change, ...found }: Discovery): ReactNode {
@@ -18,6 +21,7 @@ export function QuickFilters({ wishes, change, ...found }: Discovery): ReactNode
   // Chosen tags come first, but a chip never moves away from under the finger that tapped it.
   const [ledWhenTapped, setLedWhenTapped] = useState<Partial<Record<Tag, boolean>>>({});
   const leads = (tag: Tag): boolean => ledWhenTapped[tag] ?? chosen.includes(tag);
+  const drawn = useDeferredValue<number>(TAGS.length, CHIPS_IN_SIGHT);
 
   function chipFor(tag: Tag): ReactNode {
     const isChosen = chosen.includes(tag);
@@ -69,7 +73,9 @@ export function QuickFilters({ wishes, change, ...found }: Discovery): ReactNode
             onPress={() => change({ dedicated: isStrict ? others : [...others, ...diets] })}
           />
         )}
-        {TAGS.filter((tag) => !leads(tag)).map(chipFor)}
+        {TAGS.filter((tag) => !leads(tag))
+          .slice(0, drawn)
+          .map(chipFor)}
       </View>
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { distanceKm, type VenueSummary } from '@breakfast/contract';
 import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { Dimensions, FlatList, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ListEnd, usePaging } from '@/components/shared/PagedList';
 import { tagsOf } from '@/lib/discover/wishes';
@@ -40,6 +40,15 @@ export const Match = memo(function Match({
     />
   );
 });
+
+const ROW_HEIGHT = 114;
+const HEADER_AND_TAB_BAR = 300;
+
+/** The first paint waits for these rows. The list adds any others once it has measured itself. */
+function rowsInSight(): number {
+  const room = Dimensions.get('window').height - HEADER_AND_TAB_BAR;
+  return Math.max(1, Math.ceil(room / ROW_HEIGHT));
+}
 
 interface ResultListProps {
   discovery: Discovery;
@@ -82,7 +91,7 @@ export function ResultList({
           </View>
         )
       }
-      initialNumToRender={7}
+      initialNumToRender={rowsInSight()}
       windowSize={3}
       ListHeaderComponent={
         <View className={`gap-3 ${hasVenues ? 'pb-2' : ''}`}>

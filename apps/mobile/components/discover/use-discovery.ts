@@ -1,5 +1,6 @@
 import type { VenueFilters, VenuePage } from '@breakfast/contract';
-import { useFocusEffect } from 'expo-router';
+// The router's own hook renders the whole screen a second time after mounting.
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { readLink, writeLink, type Layout, type Search } from '@/lib/discover/link';
 import { NO_WISHES, splitTags, type Spot, type Wishes } from '@/lib/discover/wishes';
@@ -65,10 +66,11 @@ export function useDiscovery(): Discovery {
   }, [preferences, change]);
 
   const [lat, lon] = [search.spot?.lat, search.spot?.lon];
-  useEffect(
-    () => setLookedAt(lat === undefined || lon === undefined ? null : { lat, lon }),
-    [lat, lon],
-  );
+  useEffect(() => {
+    if (lat === undefined || lon === undefined) return;
+    setLookedAt({ lat, lon });
+    return () => setLookedAt(null);
+  }, [lat, lon]);
 
   return {
     ...search,

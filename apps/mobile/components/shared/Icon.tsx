@@ -1,7 +1,15 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
+import { Text, type TextStyle } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
 import { TONES, type Tone } from '@/lib/theme';
+
+// Feather's own component looks its font up anew for each icon. The app has loaded it at the start.
+const GLYPH: TextStyle = {
+  fontFamily: Feather.getFontFamily(),
+  fontWeight: 'normal',
+  fontStyle: 'normal',
+};
 
 interface IconProps {
   name: IconName;
@@ -11,5 +19,14 @@ interface IconProps {
 
 /** Always decorative: the control or text beside it carries the name. */
 export function Icon({ name, size = 20, tone = 'soft' }: IconProps): ReactNode {
-  return <Feather name={name} size={size} color={TONES[tone]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[GLYPH, { fontSize: size, color: TONES[tone] }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }

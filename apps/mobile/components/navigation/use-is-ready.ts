@@ -1,22 +1,23 @@
-import { BeVietnamPro_400Regular } from '@expo-google-fonts/be-vietnam-pro/400Regular';
-import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600SemiBold';
-import { Epilogue_700Bold } from '@expo-google-fonts/epilogue/700Bold';
-import Feather from '@expo/vector-icons/Feather';
-import { useFonts } from 'expo-font';
-import { FONTS } from '@/lib/theme';
-import { useIsRestored } from '@/stores/saved-store';
+import { useEffect, useState } from 'react';
+import { fontsLoaded } from '@/lib/fonts';
+import { useLastResults } from '@/stores/last-results';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
-/** Whether the fonts and what is saved on the phone have loaded. None of it needs the API. */
+let hasLoaded = false;
+
+/** Settles once the fonts and what is saved on the phone have loaded. None of it needs the API. */
+export const whenReady = Promise.all([
+  fontsLoaded,
+  useSession.restored,
+  useSettings.restored,
+  useLastResults.restored,
+]).then(() => {
+  hasLoaded = true;
+});
+
 export function useIsReady(): boolean {
-  const [hasFonts, fontError] = useFonts({
-    [FONTS.heading]: Epilogue_700Bold,
-    [FONTS.regular]: BeVietnamPro_400Regular,
-    [FONTS.strong]: BeVietnamPro_600SemiBold,
-    ...Feather.font,
-  });
-  const hasSession = useIsRestored(useSession);
-  const hasSettings = useIsRestored(useSettings);
-  return (hasFonts || fontError !== null) && hasSession && hasSettings;
+  const [isReady, setReady] = useState(hasLoaded);
+  useEffect(() => void whenReady.then(() => setReady(true)), []);
+  return isReady;
 }

@@ -42,9 +42,12 @@ function textsIn(language: Language): Record<string, object> {
 
 /** The first of the phone's languages that the app speaks. */
 function phoneLanguage(): Language {
-  const spoken = getLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
+  // In a browser, getLocales also works out each language's separators, and waits for Intl to do so.
+  const codes =
+    Platform.OS === 'web'
+      ? navigator.languages.map((tag) => tag.toLowerCase().split('-')[0])
+      : getLocales().map(({ languageCode }) => languageCode);
+  const spoken = codes.flatMap((code) => LANGUAGES.filter((language) => language === code));
   return spoken[0] ?? 'en';
 }
 

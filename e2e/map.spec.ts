@@ -2,11 +2,13 @@ import type { Page } from '@playwright/test';
 import { button, expect, ROME, test } from './support/fixtures';
 import { PAINTS, pixelsOf } from './support/map';
 
-/** Where Discover centres its matches: between the map's top and the capsule. */
+const TOP_COVERED = 68;
+
+/** Where Discover centres its matches: between the count and the first one's card. */
 async function tapTheMiddle(page: Page) {
   const map = (await page.locator('canvas').boundingBox())!;
-  const capsule = (await page.getByRole('radio', { name: 'Map' }).boundingBox())!;
-  await page.mouse.click(map.x + map.width / 2, (map.y + capsule.y) / 2);
+  const card = (await button(page, /Bar So/).boundingBox())!;
+  await page.mouse.click(map.x + map.width / 2, (map.y + TOP_COVERED + card.y) / 2);
 }
 
 test('with no region the map asks for no tiles, and bars on one spot come in turn', async ({

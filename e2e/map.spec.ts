@@ -35,3 +35,19 @@ test('with no region the map asks for no tiles, and bars on one spot come in tur
   }
   expect(mapFiles.sort()).toEqual(['200 /map/glyphs/NotoSans/0-255.pbf', '200 /map/world.json']);
 });
+
+test('on a small phone, a tall card never pushes the zoom buttons over the credit', async ({
+  openApp,
+  backstage,
+}) => {
+  await backstage.merchant({ name: 'Bar Piccolo', lat: 10, lon: 10 });
+  const phone = { as: await backstage.person(), viewport: { width: 320, height: 640 } };
+  const map = '/discover?view=map&lat=10&lon=10&tags=';
+  const page = await openApp(`${map}none`, phone);
+  await expect(button(page, 'Zoom in')).toBeVisible();
+
+  await page.goto(`/app${map}vegan,organic,regional,gluten-free,wifi,takeaway,pet-friendly`);
+  await expect(page.getByText('No venues match these filters')).toBeVisible();
+  await expect(page.getByText(/OpenStreetMap/)).toBeVisible();
+  await expect(button(page, 'Zoom in')).toBeHidden();
+});

@@ -17,7 +17,6 @@ export * from './text';
 export type * from './schemas/accounts';
 export {
   emailSchema,
-  typedPasswordSchema,
   userSchema,
   signUpSchema,
   signInSchema,
@@ -33,7 +32,6 @@ export {
   broadcastInputSchema,
   broadcastSchema,
   outboxSchema,
-  inboxMessageSchema,
   inboxSchema,
 } from './schemas/broadcasts';
 export type * from './schemas/check';
@@ -43,32 +41,18 @@ export {
   SORTS,
   venueFiltersSchema,
   venueSearchSchema,
-  looseningSchema,
   venuePageSchema,
   pinsSchema,
 } from './schemas/discovery';
 export type * from './schemas/failures';
-export { problemSchema, refusalSchema } from './schemas/failures';
+export { refusalSchema } from './schemas/failures';
 export type * from './schemas/fields';
 export {
-  storableText,
-  countedText,
   trimmedText,
-  orElse,
-  optionalText,
-  wholeNumber,
   idSchema,
-  timestampSchema,
-  latitudeSchema,
-  longitudeSchema,
   typedCodeSchema,
-  categoriesSchema,
-  featuresSchema,
-  queryNumber,
-  queryList,
   queryPoint,
   pageQuerySchema,
-  nextCursorSchema,
   idParamsSchema,
   noContentSchema,
 } from './schemas/fields';
@@ -76,10 +60,9 @@ export { intervalSchema, hoursSchema } from './schemas/hours';
 export type * from './schemas/leaving';
 export { accountDeletionSchema, forfeitSchema, affectsPoints } from './schemas/leaving';
 export type * from './schemas/offers';
-export { partnerOfferSchema, partnerOfferListSchema } from './schemas/offers';
+export { partnerOfferListSchema } from './schemas/offers';
 export type * from './schemas/places';
 export {
-  PRECISIONS,
   LABEL_LANGUAGES,
   placeQuerySchema,
   geocodeQuerySchema,
@@ -94,21 +77,17 @@ export {
 } from './schemas/places';
 export type * from './schemas/points';
 export {
-  TRANSACTION_TYPES,
-  transactionSchema,
   customerSchema,
   awardInputSchema,
   transferInputSchema,
   movementSchema,
   awardResultSchema,
-  balanceSchema,
   walletQuerySchema,
   walletSchema,
-  activityRowSchema,
   activitySchema,
 } from './schemas/points';
 export type * from './schemas/push';
-export { pushQuerySchema, pushEventSchema, pushBatchSchema } from './schemas/push';
+export { pushQuerySchema, pushBatchSchema } from './schemas/push';
 export type * from './schemas/reviews';
 export {
   reviewInputSchema,
@@ -122,20 +101,16 @@ export {
   rewardInputSchema,
   rewardSchema,
   rewardListSchema,
-  REDEMPTION_STATUSES,
-  redemptionSchema,
   redemptionInputSchema,
   redemptionWithBalanceSchema,
   redemptionWithHolderSchema,
 } from './schemas/rewards';
 export type * from './schemas/venues';
 export {
-  VENUE_STATUSES,
   venueFieldsSchema,
   venueInputSchema,
   photoOrderSchema,
   venueUpdateSchema,
-  venueSummarySchema,
   photoSchema,
   photoParamsSchema,
   productParamsSchema,

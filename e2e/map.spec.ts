@@ -1,15 +1,5 @@
-import type { Page } from '@playwright/test';
 import { button, expect, ROME, test } from './support/fixtures';
-import { PAINTS, pixelsOf } from './support/map';
-
-const TOP_COVERED = 68;
-
-/** Where Discover centres its matches: between the count and the first one's card. */
-async function tapTheMiddle(page: Page) {
-  const map = (await page.locator('canvas').boundingBox())!;
-  const card = (await button(page, /Bar So/).boundingBox())!;
-  await page.mouse.click(map.x + map.width / 2, (map.y + TOP_COVERED + card.y) / 2);
-}
+import { PAINTS, pixelsOf, tapDrawn } from './support/map';
 
 test('with no region the map asks for no tiles, and bars on one spot come in turn', async ({
   openApp,
@@ -29,7 +19,7 @@ test('with no region the map asks for no tiles, and bars on one spot come in tur
 
   for (const name of names) {
     await expect(async () => {
-      await tapTheMiddle(page);
+      await tapDrawn(page.locator('canvas'), PAINTS.selectedPin);
       await expect(button(page, new RegExp(name))).toBeVisible({ timeout: 4000 });
     }).toPass();
   }

@@ -10,15 +10,31 @@ export const PAINTS = {
   selectedPin: '#8C4E30',
 };
 
-/** How many of the map's own pixels have a colour, without the buttons that lie over it. */
-export async function pixelsOf(map: Locator, color: string) {
+/** Where the map's own pixels have a colour, without the buttons that lie over it. */
+async function findPixels(map: Locator, color: string) {
   const style = '* { visibility: hidden !important } canvas { visibility: visible !important }';
-  const data = await sharp(await map.screenshot({ style }))
+  const { data, info } = await sharp(await map.screenshot({ style }))
     .removeAlpha()
     .raw()
-    .toBuffer();
+    .toBuffer({ resolveWithObject: true });
   const wanted = parseInt(color.slice(1), 16);
-  let count = 0;
-  for (let at = 0; at < data.length; at += 3) if (data.readUIntBE(at, 3) === wanted) count++;
-  return count;
+  const found: { x: number; y: number }[] = [];
+  for (let at = 0; at < data.length / 3; at++) {
+    if (data.readUIntBE(at * 3, 3) === wanted)
+      found.push({ x: at % info.width, y: Math.floor(at / info.width) });
+  }
+  return found;
+}
+
+export async function pixelsOf(map: Locator, color: string) {
+  return (await findPixels(map, color)).length;
+}
+
+/** Taps the middle of the one thing drawn in a colour, wherever the camera has put it. */
+export async function tapDrawn(map: Locator, color: string) {
+  const pixels = await findPixels(map, color);
+  if (pixels.length === 0) throw new Error(`Nothing is drawn in ${color}.`);
+  const middle = (axis: 'x' | 'y') =>
+    pixels.reduce((sum, pixel) => sum + pixel[axis], 0) / pixels.length;
+  await map.click({ position: { x: middle('x'), y: middle('y') } });
 }

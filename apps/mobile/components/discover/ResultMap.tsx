@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Pin } from '@/components/map/map-props';
 import { StreetMap } from '@/components/map/StreetMap';
 import { AppText } from '@/components/shared/AppText';
@@ -9,7 +9,7 @@ import { Chip } from '@/components/shared/Chip';
 import { Spinner } from '@/components/shared/Spinner';
 import { pinsRead } from '@/lib/api/discovery';
 import { useRead } from '@/lib/read';
-import { isTextLarge } from '@/lib/text-scale';
+import { useHasRoom } from '@/lib/use-has-room';
 import { SHADOWS } from '@/lib/theme';
 import { RegionOffer } from './Banners';
 import { Match } from './ResultList';
@@ -21,8 +21,6 @@ import { usePreview } from './use-preview';
 import type { Results } from './use-results';
 import { emptyTitle, WaysOut } from './WaysOut';
 
-/** On a lower screen, a card that nobody asked for would cover too much of the map. */
-const HEIGHT_FOR_CARD = 700;
 /** Until it is measured, for the camera's first frame. */
 const USUAL_CARD_HEIGHT = 116;
 /** The map's credit and the count. */
@@ -57,7 +55,7 @@ export function ResultMap({
   const { t } = useTranslation();
   const { position, saved, change } = discovery;
   const pins = usePins(results);
-  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_CARD && !isTextLarge();
+  const hasRoom = useHasRoom();
   // Until a tap says otherwise, the card shows the first of the list.
   const [tapped, setTapped] = useState<{ id: string | null } | null>(null);
   const chosenId = tapped ? tapped.id : hasRoom && results.venues[0]?.id;

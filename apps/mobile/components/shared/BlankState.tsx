@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { isTextLarge } from '@/lib/text-scale';
+import { useHasRoom } from '@/lib/use-has-room';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-/** On a lower screen the picture would push the buttons out of sight. */
-const HEIGHT_FOR_PICTURE = 700;
 
 interface BlankStateProps {
   icon: IconName;
@@ -17,7 +14,7 @@ interface BlankStateProps {
 }
 
 export function BlankState({ icon, title, message, children }: BlankStateProps): ReactNode {
-  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_PICTURE && !isTextLarge();
+  const hasRoom = useHasRoom();
   return (
     <View className={`grow items-center justify-center gap-2 px-4 ${hasRoom ? 'py-8' : 'py-4'}`}>
       {hasRoom && (

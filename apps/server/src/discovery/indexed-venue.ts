@@ -41,12 +41,5 @@ export function addSummary(
   { json, schedule }: IndexedVenue,
   minute: number,
 ): void {
-  const isOpen = schedule.isOpen(minute);
-  pieces.push(
-    '{',
-    json,
-    ',',
-    schedule.json,
-    isOpen === null ? ',"openNow":null}' : isOpen ? ',"openNow":true}' : ',"openNow":false}',
-  );
+  pieces.push('{', json, ',', schedule.json, ',"openNow":', String(schedule.isOpen(minute)), '}');
 }

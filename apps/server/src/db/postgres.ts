@@ -17,7 +17,11 @@ const DEADLINES: pg.ClientConfig = {
 };
 
 const DEADLOCK = '40P01';
-const DEADLOCK_TRIES = 3;
+
+// Writes share one lock, so whoever takes it whole runs alone. Its two-part key is apart from `lock`'s.
+const BEGIN = 'begin isolation level read committed';
+const BEGIN_AMONG_OTHERS = `${BEGIN}; select pg_advisory_xact_lock_shared(0, 0)`;
+const BEGIN_ALONE = `${BEGIN}; select pg_advisory_xact_lock(0, 0)`;
 
 // SQLSTATE: connection lost, out of disk or connections, lock wait over, shutting down, I/O, read-only.
 const PASSING_FAULT = /^(08|53|55P03|57|58|25006|25P03|40P01)/;
@@ -119,12 +123,12 @@ export function openPostgres(url: string, { withDeadlines = false } = {}): Datab
     snapshot: (work) =>
       transaction(readers, 'begin isolation level repeatable read read only', work),
     async write(work) {
-      for (let tries = 1; ; tries++) {
-        try {
-          return await transaction(writers, 'begin isolation level read committed', work);
-        } catch (error) {
-          if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
-        }
+      try {
+        return await transaction(writers, BEGIN_AMONG_OTHERS, work);
+      } catch (error) {
+        if (!isDeadlock(error)) throw error;
+        // Among the others again, it could lose again.
+        return transaction(writers, BEGIN_ALONE, work);
       }
     },
     async close() {

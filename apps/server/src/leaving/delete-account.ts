@@ -3,6 +3,7 @@ import { lockIfUnchanged } from '../accounts/credentials';
 import type { Secrets } from '../accounts/users';
 import { sendNotice } from '../broadcasts/outbox';
 import type { Handle } from '../db/handle';
+import { lock } from '../db/lock';
 import { Refusal } from '../http/refusal';
 import { closeWallet, holdersAt, readForfeit } from '../points/leaving';
 import { withdrawReviews } from '../reviews/service';
@@ -28,6 +29,8 @@ export async function deleteAccount(
   account: Secrets,
   mayForfeit: boolean,
 ): Promise<string[]> {
+  // Leavers change each other's answers, reviews and venues, in no order that all of them could keep.
+  await lock(tx, 'leaving');
   await lockIfUnchanged(tx, account);
   if (!mayForfeit && affectsPoints(await readForfeit(tx, account.id))) {
     throw new Refusal('confirm_forfeit');

@@ -47,13 +47,12 @@ export async function unfollow(tx: Handle, venueId: string, userId: string): Pro
 }
 
 export async function countFollowers(db: Handle, venueId: string): Promise<number> {
-  const { followers } = await db
-    .selectFrom('follows')
-    .select((rows) => rows.fn.countAll<number>().as('followers'))
+  const count = await db
+    .selectFrom('follower_counts')
+    .select('followers')
     .where('venue_id', '=', venueId)
-    .where('until_broadcast', 'is', null)
-    .executeTakeFirstOrThrow();
-  return followers;
+    .executeTakeFirst();
+  return count?.followers ?? 0;
 }
 
 const followsOf = prepared((db, values: { id: string }) =>

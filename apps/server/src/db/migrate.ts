@@ -9,6 +9,7 @@ import { community } from './migrations/004-community';
 import { listings } from './migrations/005-listings';
 import { venueChanges } from './migrations/006-venue-changes';
 import { holders } from './migrations/007-holders';
+import { followerCounts } from './migrations/008-follower-counts';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -20,6 +21,7 @@ const MIGRATIONS: readonly Migration[] = [
   listings,
   venueChanges,
   holders,
+  followerCounts,
 ];
 
 async function storedVersion(db: Handle): Promise<number> {

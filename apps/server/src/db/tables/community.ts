@@ -36,6 +36,8 @@ export interface CommunityTables {
     /** Null while the person still follows. */
     until_broadcast: number | null;
   };
+  /** Kept by triggers on `follows`. */
+  follower_counts: { venue_id: string; followers: number };
   partner_offers: {
     id: string;
     supplier_name: string;

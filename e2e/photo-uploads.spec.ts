@@ -52,3 +52,27 @@ test('photos that failed outlast a reload, and one whose answer was lost is adde
   expect(shelved).toBe(0);
   expect((await owner.get(`/venues/${owner.venueId}`)).photos).toHaveLength(2);
 });
+
+test('a product outlasts a page that is ended behind the gallery', async ({
+  openApp,
+  backstage,
+}) => {
+  const owner = await backstage.merchant();
+  const page = await openApp('/products', { as: owner, viewport: { width: 320, height: 640 } });
+  await button(page, 'Add a product').click();
+  await page.getByLabel('Name').fill('Strudel');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').click();
+  await chooser;
+
+  await page.goto('/app/my-venue');
+  await expect(page.getByText('The app closed before your product was saved.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Finish it').click();
+  await expect(page.getByLabel('Name')).toHaveValue('Strudel');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goto('/app/my-venue');
+  await expect(page.getByText('1 product')).toBeVisible();
+  await expect(button(page, 'Finish it')).toHaveCount(0);
+});

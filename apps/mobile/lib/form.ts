@@ -19,6 +19,8 @@ interface FormOptions<Values, Schema extends z.ZodType, Answer> extends WriteOpt
   /** The contract's schema for the request, whose field names the values share. */
   schema: Schema;
   initial: Values;
+  /** What was typed earlier, and is not saved yet. */
+  resumed?: Values;
   /** Turns what was typed into the schema's input, where the two differ. */
   toInput?: (values: Values) => unknown;
   /** Refusals that belong under one field. */
@@ -51,11 +53,12 @@ export interface Form<Values> extends WriteStatus {
 export function useForm<Values extends object, Schema extends z.ZodType, Answer>({
   schema,
   initial,
+  resumed = initial,
   toInput = (values) => values,
   refusalFields = {},
   ...options
 }: FormOptions<Values, Schema, Answer>): Form<Values> {
-  const [values, setValues] = useState(initial);
+  const [values, setValues] = useState(resumed);
   const [savedValues, setSavedValues] = useState(initial);
   const [errors, setErrors] = useState<FieldErrors>({});
   const inputs = useRef(new Map<string, TextInput | null>());

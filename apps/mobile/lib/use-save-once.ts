@@ -5,28 +5,43 @@ import { randomKey } from './random-key';
 /** Replaces the item with that id, or without one adds it under the key. */
 type Save<Input, Saved> = (id: string | null, input: Input, key: string) => Promise<Saved>;
 
+export interface SaveProgress<Input> {
+  /** Null until the item is known to exist. */
+  id: string | null;
+  /** Sent, and perhaps added. */
+  addition?: { input: Input; key: string };
+}
+
+interface SaveOnce<Input, Saved> {
+  save: (input: Input) => Promise<Saved>;
+  /** What a later form must start from, to carry on for this one. */
+  progress: () => SaveProgress<Input>;
+}
+
 /**
  * Saves the one item that a form edits. An addition whose answer was lost is repeated under its key,
  * and then replaced with what the form says now, so that saving again never adds a second.
  */
 export function useSaveOnce<Input, Saved extends { id: string }>(
-  item: Saved | null | undefined,
-  save: Save<Input, Saved>,
-): (input: Input) => Promise<Saved> {
-  const id = useRef(item?.id ?? null);
-  const addition = useRef<{ input: Input; key: string }>(null);
-  return async (input) => {
-    if (id.current === null) {
-      const first = addition.current ?? { input, key: randomKey() };
-      addition.current = first;
-      const added = await save(null, first.input, first.key).catch((error: unknown) => {
+  start: SaveProgress<Input>,
+  send: Save<Input, Saved>,
+): SaveOnce<Input, Saved> {
+  const progress = useRef(start);
+
+  async function save(input: Input): Promise<Saved> {
+    if (progress.current.id === null) {
+      const addition = progress.current.addition ?? { input, key: randomKey() };
+      progress.current = { id: null, addition };
+      const added = await send(null, addition.input, addition.key).catch((error: unknown) => {
         // A rate limit turns a request away without looking up its key.
-        if (isRefusal(error) && !isRefusal(error, 'slow_down')) addition.current = null;
+        if (isRefusal(error) && !isRefusal(error, 'slow_down')) progress.current = { id: null };
         throw error;
       });
-      id.current = added.id;
-      if (first.input === input) return added;
+      progress.current = { id: added.id };
+      if (addition.input === input) return added;
     }
-    return save(id.current, input, randomKey());
-  };
+    return send(progress.current.id, input, randomKey());
+  }
+
+  return { save, progress: () => progress.current };
 }

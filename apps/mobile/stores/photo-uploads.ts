@@ -1,13 +1,14 @@
-import { getPendingResultAsync } from 'expo-image-picker';
 import { useEffect } from 'react';
 import { ApiError, isRefusal } from '@/lib/api/api-error';
 import { addVenuePhoto } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';
 import { randomKey } from '@/lib/random-key';
 import { changeAnswer, refreshReads } from '@/lib/read';
+import { takePendingPhotos } from '@/lib/registration/pending-photos';
 import { InterruptedUpload } from '@/lib/registration/photo-errors';
 import { shelvedPhotos, shelvePhoto, unshelvePhoto } from '@/lib/registration/photo-shelf';
 import { sendPhoto } from '@/lib/registration/send-photo';
+import { readProductDraft } from './product-draft';
 import { createAccountStore } from './saved-store';
 
 export interface PhotoUpload {
@@ -107,12 +108,10 @@ async function readShelf(venueId: string): Promise<void> {
   list(venueId, photos, new InterruptedUpload());
 }
 
-/** Android may end the app while its camera or gallery is in front, and then holds the result. */
 async function collectFromPicker(venueId: string): Promise<void> {
-  const result = await getPendingResultAsync();
-  if (!result || !('assets' in result) || !result.assets) return;
-  const uris = result.assets.map(({ uri }) => uri);
-  list(venueId, shelve(venueId, uris), new InterruptedUpload());
+  // Then the photo is that product's.
+  if (await readProductDraft()) return;
+  list(venueId, shelve(venueId, await takePendingPhotos()), new InterruptedUpload());
 }
 
 /**

@@ -1,4 +1,5 @@
 // The picker, the decoder and the upload are native, so this checks what the app asks of them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
@@ -6,6 +7,7 @@ import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import { ApiError } from '@/lib/api/api-error';
 import { addVenuePhoto, setProductPhoto } from '@/lib/api/registration';
+import { keepProductDraft } from '@/stores/product-draft';
 import { clearAccountStores } from '@/stores/saved-store';
 import { backstage, fillIn, openApp, press, type Person } from './support/app';
 import { files, origins } from './support/files';
@@ -225,6 +227,38 @@ test('a product whose answer is lost is not added twice, even when it is edited 
   await press('Save');
   await screen.findByRole('button', { name: /Strudel/ });
   expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
+});
+
+test('a product outlasts the app ending behind the camera, gets the photo and is added once', async () => {
+  const owner = await backstage.merchant();
+  loseNextReply('/products');
+  await openApp('/products', owner);
+  await press('Add a product');
+  await fillIn('Name', 'Strudl');
+  await press('Save');
+  await screen.findByText(t('common.noAnswer'));
+  await fillIn('Name', 'Strudel');
+  jest.mocked(Picker.launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
+  await press('Camera');
+
+  const onDisk = await AsyncStorage.getItem('breakfast.account.product-draft');
+  await screen.unmountAsync();
+  keepProductDraft(JSON.parse(onDisk!).state.draft);
+  jest.mocked(Picker.getPendingResultAsync).mockResolvedValueOnce(picked('file:///counter.jpg'));
+  jest
+    .mocked(setProductPhoto)
+    .mockReset()
+    .mockResolvedValue({} as never);
+  await openApp('/my-venue', owner);
+  await press('Finish it');
+  await screen.findByText('Remove photo');
+  await press('Save');
+  await screen.findByRole('button', { name: /Strudel/ });
+  await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(1));
+  expect((await owner.get(`/venues/${owner.venueId}`)).products).toMatchObject([
+    { name: 'Strudel' },
+  ]);
+  expect(upload).not.toHaveBeenCalled();
 });
 
 test('the Venue tab shows a photo on its way, and counts it though the venue cannot be loaded again', async () => {

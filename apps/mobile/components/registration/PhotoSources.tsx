@@ -15,6 +15,8 @@ interface PhotoSourcesProps {
   /** How many may be chosen at once. A browser and some Android pickers give more. */
   room: number;
   onChosen: (uris: string[]) => void;
+  /** Told when the camera or the gallery comes in front of the app, and when it has gone. */
+  onPicking?: (isPicking: boolean) => void;
   disabled?: boolean;
   /** For use inside a form, where saving is the main action. */
   quiet?: boolean;
@@ -42,7 +44,13 @@ function openGallery(room: number): Promise<ImagePickerResult> {
 }
 
 /** The camera and the gallery. The system's own gallery picker needs no permission. */
-export function PhotoSources({ room, onChosen, disabled, quiet }: PhotoSourcesProps): ReactNode {
+export function PhotoSources({
+  room,
+  onChosen,
+  onPicking,
+  disabled,
+  quiet,
+}: PhotoSourcesProps): ReactNode {
   const { t } = useTranslation();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'pickerFailed' | null>(null);
   const isOpen = useRef(false);
@@ -53,10 +61,12 @@ export function PhotoSources({ room, onChosen, disabled, quiet }: PhotoSourcesPr
     if (isOpen.current && Platform.OS !== 'web') return;
     isOpen.current = true;
     setTrouble(null);
+    onPicking?.(true);
     const result = await pick().catch((error: { code?: string }) =>
       setTrouble(DENIALS.includes(error.code) ? 'cameraDenied' : 'pickerFailed'),
     );
     isOpen.current = false;
+    onPicking?.(false);
     if (result?.assets) onChosen(result.assets.map(({ uri }) => uri));
   }
 

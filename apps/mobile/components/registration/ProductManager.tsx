@@ -1,5 +1,5 @@
 import { LIMITS, type Product, type Venue } from '@breakfast/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
@@ -10,13 +10,26 @@ import { Icon } from '@/components/shared/Icon';
 import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { PhotoTile } from '@/components/shared/PhotoTile';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { takeProductDraft, type ResumedProduct } from '@/stores/product-draft';
 import { ProductSheet } from './ProductSheet';
 
 const limit = LIMITS.productsPerVenue;
 
+interface Editing {
+  product: Product | null;
+  resumed?: ResumedProduct;
+}
+
 export function ProductManager({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
-  const [editing, setEditing] = useState<{ product: Product | null } | null>(null);
+  const [editing, setEditing] = useState<Editing | null>(null);
+  const resume = useStableCallback((resumed: ResumedProduct | null) => {
+    if (!resumed) return;
+    const product = venue.products.find(({ id }) => id === resumed.progress.id) ?? null;
+    setEditing({ product, resumed });
+  });
+  useEffect(() => void takeProductDraft().then(resume), [resume]);
   const isFull = venue.products.length >= limit;
   // A slow save can end when another product's sheet is already open.
   const close = (): void => setEditing((open) => (open === editing ? null : open));

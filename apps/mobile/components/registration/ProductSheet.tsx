@@ -1,5 +1,5 @@
 import { LENGTHS, productInputSchema, type Product, type ProductInput } from '@breakfast/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
@@ -20,6 +20,7 @@ import { photoFailureText } from '@/lib/registration/photo-errors';
 import { sendPhoto } from '@/lib/registration/send-photo';
 import { useSaveOnce } from '@/lib/use-save-once';
 import { useWrite } from '@/lib/write';
+import { keepProductDraft, type ResumedProduct } from '@/stores/product-draft';
 import { PhotoSources } from './PhotoSources';
 import { Picture } from './Picture';
 
@@ -27,10 +28,11 @@ interface ProductSheetProps {
   venueId: string;
   /** Null adds one. */
   product: Product | null;
+  resumed?: ResumedProduct;
   onClose: () => void;
 }
 
-export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): ReactNode {
+export function ProductSheet({ venueId, product, resumed, onClose }: ProductSheetProps): ReactNode {
   const { t } = useTranslation();
   const [share, setShare] = useState<number | null>(null);
   const [photoError, setPhotoError] = useState<unknown>(null);
@@ -38,8 +40,9 @@ export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): 
   const storedPhoto = product?.thumbUrl ? absoluteUrl(product.thumbUrl) : null;
   const refreshes = [`/venues/${venueId}`];
 
-  const saveTexts = useSaveOnce(product, (id, input: ProductInput, key) =>
-    saveProduct(venueId, id, input, key),
+  const texts = useSaveOnce(
+    resumed?.progress ?? { id: product?.id ?? null },
+    (id, input: ProductInput, key) => saveProduct(venueId, id, input, key),
   );
 
   async function savePhoto(id: string, uri: string | null): Promise<void> {
@@ -62,9 +65,14 @@ export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): 
       description: product?.description ?? '',
       photo: storedPhoto,
     },
+    resumed: resumed && {
+      name: resumed.name,
+      description: resumed.description,
+      photo: resumed.photo ?? storedPhoto,
+    },
     send: async (input: ProductInput): Promise<void> => {
       setPhotoError(null);
-      const { id } = await saveTexts(input);
+      const { id } = await texts.save(input);
       if (form.values.photo !== storedPhoto) await savePhoto(id, form.values.photo);
     },
     refreshes,
@@ -76,7 +84,10 @@ export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): 
     onSuccess: onClose,
   });
 
-  const { photo } = form.values;
+  // A browser may never say that its picker was cancelled.
+  useEffect(() => () => keepProductDraft(null), []);
+
+  const { name, description, photo } = form.values;
   const failure =
     form.failure && photoError
       ? t('registration.products.savedWithoutPhoto', { reason: photoFailureText(photoError) })
@@ -120,7 +131,14 @@ export function ProductSheet({ venueId, product, onClose }: ProductSheetProps): 
       {share !== null && (
         <ProgressBar share={share} label={t('registration.photos.sending', { count: 1 })} />
       )}
-      <PhotoSources quiet room={1} onChosen={([uri]) => form.change({ photo: uri ?? photo })} />
+      <PhotoSources
+        quiet
+        room={1}
+        onPicking={(isPicking) =>
+          keepProductDraft(isPicking ? { name, description, progress: texts.progress() } : null)
+        }
+        onChosen={([uri]) => form.change({ photo: uri ?? photo })}
+      />
       {product && (
         <>
           <Button

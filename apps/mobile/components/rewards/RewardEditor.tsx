@@ -34,7 +34,7 @@ interface RewardEditorProps {
 export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): ReactNode {
   const { t } = useTranslation();
   const perVisit = useLastAward((last) => last.points);
-  const save = useSaveOnce(reward, (id, input: RewardInput, key) =>
+  const { save } = useSaveOnce({ id: reward?.id ?? null }, (id, input: RewardInput, key) =>
     saveReward(venueId, id, input, key),
   );
   const form = useForm({

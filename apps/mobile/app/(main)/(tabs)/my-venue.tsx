@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VenueFigures } from '@/components/activity/VenueFigures';
+import { UnsavedProduct } from '@/components/registration/UnsavedProduct';
 import { UploadList } from '@/components/registration/UploadList';
 import { VenueChores } from '@/components/registration/VenueChores';
 import { VenueMenu } from '@/components/registration/VenueMenu';
@@ -41,6 +42,7 @@ export default function MyVenuePage(): ReactNode {
         {(venue) => (
           <>
             <VenueStanding venue={venue} />
+            {isFocused && <UnsavedProduct />}
             {isFocused && <UploadList uploads={uploads} />}
             <VenueFigures venueId={venue.id} />
             <VenueChores venue={venue} />

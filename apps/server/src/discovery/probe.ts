@@ -81,9 +81,8 @@ export class Probe {
     let matches = 0;
     for (let bits = candidates; bits !== 0; bits &= bits - 1) {
       const at = first + lowestBit(bits);
-      if (this.hasName(band, at) && this.isWithinRadius(band, at, this.chordKm(band.points, at))) {
-        matches |= bits & -bits;
-      }
+      if (!this.isWithinRadius(band, at, this.chordKm(band.points, at))) continue;
+      if (this.fitsName?.(band.venueAt(at).nameKey) ?? true) matches |= bits & -bits;
     }
     return matches;
   }

@@ -65,6 +65,19 @@ test('acceptance check 7: 30 of 20 points is blocked with "Not enough points"', 
   expect([await amountsOf(alba), await amountsOf(bruno)]).toEqual([[20], []]);
 });
 
+test('an error under the last visible field is scrolled into view', async ({
+  openApp,
+  backstage,
+}) => {
+  const { alba, bruno } = await setCounter(backstage, 20);
+  const phone = await openApp('/transfer', { as: alba, viewport: { width: 320, height: 540 } });
+  await enter(phone, bruno.publicCode, 5);
+  await field(phone, 'Points').evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await field(phone, 'Points').pressSequentially('0');
+  await expect(phone.getByText('Not enough points')).toBeInViewport({ ratio: 1 });
+  await expect(field(phone, 'Points')).toBeInViewport({ ratio: 1 });
+});
+
 test('acceptance check 12: in airplane mode Transfer is disabled with "You are offline"', async ({
   openApp,
   backstage,

@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { SHADOWS } from '@/lib/theme';
 import { useBottomClearance } from './clearance';
+import { FieldScroll } from './FieldScroll';
 import { AboveKeyboard } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -41,18 +42,16 @@ export function Page({
         {header === undefined ? <PageHeader {...headerProps} /> : header}
         {!tellsOffline && <OfflineBanner />}
         {scroll ? (
-          <ScrollView
+          <FieldScroll
+            className="grow gap-3 p-4"
+            covered={footer ? 0 : clearance}
             ref={scrollRef}
             onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
             scrollEventThrottle={100}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
           >
-            <View className="grow gap-3 p-4" style={{ marginBottom: footer ? 0 : clearance }}>
-              {children}
-            </View>
-          </ScrollView>
+            {children}
+          </FieldScroll>
         ) : (
           <View className="flex-1">{children}</View>
         )}

@@ -8,19 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Keyboard,
-  Modal,
-  PanResponder,
-  Platform,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { Animated, Keyboard, Modal, PanResponder, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/lib/theme';
 import { AppText } from './AppText';
+import { FieldScroll } from './FieldScroll';
 import { IconButton } from './IconButton';
 import { AboveKeyboard, useIsKeyboardUp } from './keyboard';
 import { useAnnouncement } from './use-announcement';
@@ -89,9 +81,7 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-4 py-2">{children}</View>
-        </ScrollView>
+        <FieldScroll className="gap-3 px-4 py-2">{children}</FieldScroll>
         {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
       </View>
     </Animated.View>

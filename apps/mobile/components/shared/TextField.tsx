@@ -5,6 +5,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { TONES } from '@/lib/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { useRevealed } from './FieldScroll';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends TextInputProps {
@@ -36,6 +37,8 @@ export function TextField({
   const { t } = useTranslation();
   const noteId = useId();
   const [isRevealed, setRevealed] = useState(false);
+  const [isFocused, setFocused] = useState(false);
+  const note = useRevealed(isFocused ? error : undefined);
   const count = maxCharacters ? countCharacters(input.value.trim()) : 0;
 
   return (
@@ -60,6 +63,14 @@ export function TextField({
           // A browser would blur the field after the form has focused it to show its error.
           {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
           {...(wraps && {
             multiline: true,
             // Only with this does a browser submit a field of several lines.
@@ -82,7 +93,7 @@ export function TextField({
       </View>
       {Boolean(error || hint || maxCharacters) && (
         <View className="flex-row gap-3">
-          <View id={noteId} className="flex-1">
+          <View ref={note} id={noteId} className="flex-1">
             <FieldError message={error} />
             {!error && hint && (
               <AppText variant="caption" tone="muted">

@@ -79,7 +79,7 @@ try {
   const list = await picture(phone, venue.name);
   await press(phone, /^Filters/);
   const filters = await picture(phone, 'Distance');
-  await press(phone, 'Close');
+  await press(phone, /^Close$/);
   await press(phone, venue.name);
   const profile = await picture(phone, 'Breakfast styles');
   await press(phone, 'Directions');

@@ -163,55 +163,57 @@ CREATE TABLE listing_origins (
     region text not null
   );
 CREATE TABLE venue_changes (version integer primary key, venue_id text not null unique);
-INSERT INTO schema_version VALUES (6);
-INSERT INTO users VALUES ('wc05seg1yh0wzes1', 'private-customer@example.com', '$argon2id$v=19$m=19456,t=2,p=1$W24ldUjhKzawoD8LYlpPRw$Q5pMwF3anwz3GBWoDv+pM/6DblXs1Jr97ggg5DoATlI', 's8FdsSTOZTJJ89KcZhzyLsRlpQTQ-YK-JKsaSHEICCg', 'Sample Customer', 'S1Z49AK3', '["gluten-free"]', '[]', 'private push', 1799217705719);
-INSERT INTO users VALUES ('b0qtesgc8sjrdmqq', 'private-friend@example.com', '$argon2id$v=19$m=19456,t=2,p=1$y3I3Kbv4ImI/1ZVXRcmX8w$rf4WFaxllS5ro0zHJtOxNxHiojtonoCa9ITSHe3GMkI', 'nCCVtrOlSdB8rcRfjaFDfIG1voAOjSD615LPUvMIymM', 'Sample Friend 🥐', 'X7P5G61R', '["gluten-free"]', '[]', 'private push', 1799217706274);
-INSERT INTO users VALUES ('ccdwt7nh6jffd1hw', 'private-owner@example.com', '$argon2id$v=19$m=19456,t=2,p=1$y08BQLx3ry9KOOm3pd8/bg$3oVa86XBTimiWoiyR4INmW+6uAEgHFrfWJnstgKbxr0', 'SmW2xq6NAuaKmnTnCuuNG2zE_mMLlZQnmcEq5BqAvXU', 'Sample Owner', '40KG93J6', '["gluten-free"]', '[]', 'private push', 1799217706515);
-INSERT INTO users VALUES ('nm1s5hb3ydvxjh26', 'private-applicant@example.com', '$argon2id$v=19$m=19456,t=2,p=1$St9YUQx3gmNr/21i8UFQCQ$5xy/xMIqL7YQaofxKEmCZNj8m1vA2BOmqVXThLn3tsk', 'wier_9e5gJLJh-WG50f-azIUnCozTxERcU1Z7IzCls4', 'Sample Applicant', 'F9AAZDRR', '["gluten-free"]', '[]', 'private push', 1799217706710);
-INSERT INTO sessions VALUES ('IlAoFecrt0NtBT3GuMA-zP0bIPt2Wazn_yyivirvVYE', 'nm1s5hb3ydvxjh26', 1799217706711);
-INSERT INTO sessions VALUES ('UyWjpvoc3lMiubM1h8UZ1yVvbZKLOFFKCfi6oZxXxmk', 'b0qtesgc8sjrdmqq', 1799217706274);
-INSERT INTO sessions VALUES ('bJvx2CKagA_hlKnh92NoqD5QSw05qfGaKfvWWbdybQ4', 'ccdwt7nh6jffd1hw', 1799217706516);
-INSERT INTO sessions VALUES ('olA68WMyfxcVqYU5dlJP55BhwKSnudk901_fsz5b9As', 'wc05seg1yh0wzes1', 1799217705720);
-INSERT INTO failed_guesses VALUES ('K-1LT-HRsnd9JKeoG2R-SuKX1qLuUWTF6guH_pFm7so', 1799218607161);
-INSERT INTO idempotency_keys VALUES ('wc05seg1yh0wzes1', 'sample', 'QMD1_ny3K7otz8eEpWyL5cqotkoNH9Nm5UtH9Kjaa1o', '{"transaction":{"id":"4","venueId":"w93mgf61m6rmka34","venueName":"Caffè dell’Esempio","type":"transfer_out","amount":-15,"balanceAfter":92,"counterpartName":"Sample Friend 🥐","note":"A private note","createdAt":1799217707933},"balance":92}', 'b0qtesgc8sjrdmqq');
-INSERT INTO venues VALUES ('w93mgf61m6rmka34', 'ccdwt7nh6jffd1hw', 1, 'approved', 0, 'A private remark', 'Caffè dell’Esempio', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, 'szpvdmc80ejcamk7', 4, 1, 1799217707283);
-INSERT INTO venues VALUES ('eqbwgjq6cs8pb69v', NULL, 1, 'suspended', 0, 'A private remark', 'Bar Chiuso', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, NULL, 0, 0, 1799217707407);
-INSERT INTO venues VALUES ('62jzn694v2wb9f1j', 'nm1s5hb3ydvxjh26', 1, 'pending', 0, 'A private remark', 'A private plan', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, NULL, 0, 0, 1799217707462);
-INSERT INTO venues VALUES ('px1cwpwjfxrevh92', NULL, 0, 'approved', 0, NULL, 'Bar Elencato', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', NULL, '', '["traditional"]', '[]', '[]', '[]', 'node/1', NULL, 0, 0, 1799217707470);
-INSERT INTO photos VALUES ('szpvdmc80ejcamk7', 'w93mgf61m6rmka34', 0, X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9', X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9');
-INSERT INTO photos VALUES ('kpdca53hrcccya4g', 'w93mgf61m6rmka34', NULL, X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9', X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9');
-INSERT INTO products VALUES ('7cyx0p49p8x8dx0c', 'w93mgf61m6rmka34', 1, 'Cornetto', 'Warm,
-flaky', 'kpdca53hrcccya4g');
-INSERT INTO balances VALUES ('b0qtesgc8sjrdmqq', 'w93mgf61m6rmka34', 15);
-INSERT INTO balances VALUES ('wc05seg1yh0wzes1', 'eqbwgjq6cs8pb69v', 100);
-INSERT INTO balances VALUES ('wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 72);
-INSERT INTO point_history VALUES (1, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'award', 100, 100, 'ccdwt7nh6jffd1hw', NULL, 20824, 'A private reason', 1799217707853);
-INSERT INTO point_history VALUES (2, 'wc05seg1yh0wzes1', 'eqbwgjq6cs8pb69v', 'award', 100, 100, '3xgbkps57v2m085t', NULL, 20824, 'A private reason', 1799217707900);
-INSERT INTO point_history VALUES (3, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'award', 7, 107, 'ccdwt7nh6jffd1hw', NULL, 20824, 'A private reason', 1799217707912);
-INSERT INTO point_history VALUES (4, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'transfer_out', -15, 92, 'b0qtesgc8sjrdmqq', NULL, NULL, 'A private note', 1799217707933);
-INSERT INTO point_history VALUES (5, 'b0qtesgc8sjrdmqq', 'w93mgf61m6rmka34', 'transfer_in', 15, 15, 'wc05seg1yh0wzes1', NULL, NULL, 'A private note', 1799217707933);
-INSERT INTO point_history VALUES (6, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'redeem', -10, 82, NULL, 'nge0efg0x9x8d977', NULL, 'Espresso', 1799217707960);
-INSERT INTO point_history VALUES (7, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'redeem', -10, 72, NULL, 'cy10hcmv7wn5wq5g', NULL, 'Espresso', 1799217708005);
-INSERT INTO point_history VALUES (8, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'refund', 10, 82, NULL, 'cy10hcmv7wn5wq5g', NULL, 'Espresso', 1799217708046);
-INSERT INTO point_history VALUES (9, 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 'redeem', -10, 72, NULL, '19vjbs8fk38029yj', NULL, 'Espresso', 1799217708062);
-INSERT INTO venue_totals VALUES ('w93mgf61m6rmka34', 107, 20, 0, 2);
-INSERT INTO venue_totals VALUES ('eqbwgjq6cs8pb69v', 100, 0, 0, 1);
-INSERT INTO rewards VALUES ('9j8ka0qwfv7z5n9v', 'w93mgf61m6rmka34', 'Espresso', 10, 1);
-INSERT INTO rewards VALUES ('424w1qk0xhf2r4gr', 'w93mgf61m6rmka34', 'A private draft', 5, 0);
-INSERT INTO redemptions VALUES ('nge0efg0x9x8d977', 'XNTMBQFNYA', 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', '9j8ka0qwfv7z5n9v', 'Espresso', 10, 'used', 1799217707960, 1799219507960, 1799217707980, 1);
-INSERT INTO redemptions VALUES ('cy10hcmv7wn5wq5g', '5APC6P43TG', 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', '9j8ka0qwfv7z5n9v', 'Espresso', 10, 'expired', 1799217708005, 1799219508005, 1799217708046, NULL);
-INSERT INTO redemptions VALUES ('19vjbs8fk38029yj', 'R3ASAG0BN1', 'wc05seg1yh0wzes1', 'w93mgf61m6rmka34', '9j8ka0qwfv7z5n9v', 'Espresso', 10, 'open', 1799217708062, 1799219508062, NULL, NULL);
-INSERT INTO reviews VALUES (1, '7zvf6xw1ecy9bw4k', 'w93mgf61m6rmka34', 'wc05seg1yh0wzes1', 4, 'A fine cornetto.', 'Grazie!', 'ccdwt7nh6jffd1hw', 1799217708088, 1799217708088);
-INSERT INTO broadcasts VALUES (1, 'w93mgf61m6rmka34', 'offer', 'Two for one', 'A private offer', 1799217708179, 1, NULL);
-INSERT INTO broadcasts VALUES (2, 'eqbwgjq6cs8pb69v', 'news', 'Your points here are paused', 'The owner of this venue has left the app. Your points stay in your wallet, and you can use them again if a new owner takes over.', 1799217708385, 1, 'owner_left');
-INSERT INTO notice_recipients VALUES ('wc05seg1yh0wzes1', 2);
-INSERT INTO follows VALUES ('wc05seg1yh0wzes1', 'w93mgf61m6rmka34', 0, NULL);
+CREATE TABLE follower_counts (venue_id text primary key, followers bigint not null) without rowid;
+INSERT INTO schema_version VALUES (8);
+INSERT INTO users VALUES ('8xna9x2qgj3ftxg0', 'private-customer@example.com', '$argon2id$v=19$m=19456,t=2,p=1$dNZNo/UI9E1hJZg9rl5jrw$b+QGJC7i+464AE9N8oa2y4zoZrwlukg/ApzefJI63jk', 'LB7QWDnSb5BozSH6CgzKOswc97e3eui6CGpTPGow1Os', 'Sample Customer', 'PRF2W3ET', '["gluten-free"]', '[]', 'private push', 1799239244921);
+INSERT INTO users VALUES ('na1qq44qgegmc3n4', 'private-friend@example.com', '$argon2id$v=19$m=19456,t=2,p=1$8vQ5Ficm8JnUWCLZnRoiOg$jQwSkm0OQUaQZYpRVwUd2fJE0X2cX39vwlW/mdDsECQ', '-giQGPdtpgNltnRH-XtttHvP5aAUslYnB5krIuAlYLY', 'Sample Friend 🥐', '74YH444N', '["gluten-free"]', '[]', 'private push', 1799239244991);
+INSERT INTO users VALUES ('yj9bb841h2pws8vg', 'private-owner@example.com', '$argon2id$v=19$m=19456,t=2,p=1$pBG/yFpeW1qZzSV7MTTdAA$FTsoVkzjxXY3DwUCjERX+87ARtyNPOFu/m4alhU77YY', 'QlSSj4pRmntOrBhvYIfsmVTmL-efMYmI47o4yac5vr8', 'Sample Owner', '19M744YV', '["gluten-free"]', '[]', 'private push', 1799239245051);
+INSERT INTO users VALUES ('pkeekkmr0zd4zpcy', 'private-applicant@example.com', '$argon2id$v=19$m=19456,t=2,p=1$Q3GOjFFqvoA1pwsX0KME4w$Nuk+HeHK9aXIQA76pllhAVMUsMkTtoM6iXZ9VxoRflU', 'a_indrVPI7gsFyw19l2U3VKZDYT7jOiQDgHeiuxiSkQ', 'Sample Applicant', 'CPVXH08Y', '["gluten-free"]', '[]', 'private push', 1799239245094);
+INSERT INTO sessions VALUES ('7gZZ0WAnn-kPskgdbpzl4Pb1htEd3FtxTjHPa--cFc4', '8xna9x2qgj3ftxg0', 1799239244923);
+INSERT INTO sessions VALUES ('NKlVgCOHbNZX5v0kDklqbGGuaPZ5jX8C3_a3GFnx0lA', 'pkeekkmr0zd4zpcy', 1799239245094);
+INSERT INTO sessions VALUES ('arFHfMHdUQ9LEiF99CdbRN4yDG_aE83tGMCmp_oKEJU', 'yj9bb841h2pws8vg', 1799239245052);
+INSERT INTO sessions VALUES ('dGY9okS0oFv4j_gNjYcWyqlknREou-qx0JiMAFeEvWE', 'na1qq44qgegmc3n4', 1799239244992);
+INSERT INTO failed_guesses VALUES ('K-1LT-HRsnd9JKeoG2R-SuKX1qLuUWTF6guH_pFm7so', 1799240145204);
+INSERT INTO idempotency_keys VALUES ('8xna9x2qgj3ftxg0', 'sample', 'K9nIDUZdXheXHO2lkY1LK3dkl4SWmjofSkZ45N3WnpM', '{"transaction":{"id":"4","venueId":"xvy2zsw8fa9v6fm1","venueName":"Caffè dell’Esempio","type":"transfer_out","amount":-15,"balanceAfter":92,"counterpartName":"Sample Friend 🥐","note":"A private note","createdAt":1799239245366},"balance":92}', 'na1qq44qgegmc3n4');
+INSERT INTO venues VALUES ('xvy2zsw8fa9v6fm1', 'yj9bb841h2pws8vg', 1, 'approved', 0, 'A private remark', 'Caffè dell’Esempio', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, '2a1157exfajs3862', 4, 1, 1799239245222);
+INSERT INTO venues VALUES ('g7vqzrzar1zsrdp1', NULL, 1, 'suspended', 0, 'A private remark', 'Bar Chiuso', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, NULL, 0, 0, 1799239245260);
+INSERT INTO venues VALUES ('3nwrj2hqpq2gkg9c', 'pkeekkmr0zd4zpcy', 1, 'pending', 0, 'A private remark', 'A private plan', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', '+390669880000', '', '["traditional"]', '[]', '[]', '[{"day":1,"open":"06:30","close":"12:30"}]', NULL, NULL, 0, 0, 1799239245266);
+INSERT INTO venues VALUES ('m8kp6j24nc6whxgs', NULL, 0, 'approved', 0, NULL, 'Bar Elencato', 'Via dei Tigli 8', 41.9028, 12.4964, 'Europe/Rome', NULL, '', '["traditional"]', '[]', '[]', '[]', 'node/1', NULL, 0, 0, 1799239245272);
+INSERT INTO photos VALUES ('2a1157exfajs3862', 'xvy2zsw8fa9v6fm1', 0, X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9', X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9');
+INSERT INTO photos VALUES ('xgk3h3gwteewsmtx', 'xvy2zsw8fa9v6fm1', NULL, X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9', X'FFD8FFDB0043000604040504040605050506060607090E0909080809120D0D0A0E1512161615121414171A211C17181F1914141D271D1F2223252525161C292C28242B21242524FFDB00430106060609080911090911241814182424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424242424FFC00011080008000803012200021101031101FFC4001500010100000000000000000000000000000007FFC40014100100000000000000000000000000000000FFC4001501010100000000000000000000000000000506FFC40014110100000000000000000000000000000000FFDA000C03010002110311003F00A5809E30FFD9');
+INSERT INTO products VALUES ('wyqk1gaqxr65fse9', 'xvy2zsw8fa9v6fm1', 1, 'Cornetto', 'Warm,
+flaky', 'xgk3h3gwteewsmtx');
+INSERT INTO balances VALUES ('8xna9x2qgj3ftxg0', 'g7vqzrzar1zsrdp1', 100);
+INSERT INTO balances VALUES ('8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 72);
+INSERT INTO balances VALUES ('na1qq44qgegmc3n4', 'xvy2zsw8fa9v6fm1', 15);
+INSERT INTO point_history VALUES (1, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'award', 100, 100, 'yj9bb841h2pws8vg', NULL, 20824, 'A private reason', 1799239245354);
+INSERT INTO point_history VALUES (2, '8xna9x2qgj3ftxg0', 'g7vqzrzar1zsrdp1', 'award', 100, 100, '1vhcmgch6nn8f97k', NULL, 20824, 'A private reason', 1799239245358);
+INSERT INTO point_history VALUES (3, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'award', 7, 107, 'yj9bb841h2pws8vg', NULL, 20824, 'A private reason', 1799239245361);
+INSERT INTO point_history VALUES (4, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'transfer_out', -15, 92, 'na1qq44qgegmc3n4', NULL, NULL, 'A private note', 1799239245366);
+INSERT INTO point_history VALUES (5, 'na1qq44qgegmc3n4', 'xvy2zsw8fa9v6fm1', 'transfer_in', 15, 15, '8xna9x2qgj3ftxg0', NULL, NULL, 'A private note', 1799239245366);
+INSERT INTO point_history VALUES (6, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'redeem', -10, 82, NULL, 'p01qbj15va4ayrgn', NULL, 'Espresso', 1799239245371);
+INSERT INTO point_history VALUES (7, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'redeem', -10, 72, NULL, 'fszsz0a02j1m5qyq', NULL, 'Espresso', 1799239245381);
+INSERT INTO point_history VALUES (8, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'refund', 10, 82, NULL, 'fszsz0a02j1m5qyq', NULL, 'Espresso', 1799239245385);
+INSERT INTO point_history VALUES (9, '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'redeem', -10, 72, NULL, 'fh4v8xn23mbep9zz', NULL, 'Espresso', 1799239245389);
+INSERT INTO venue_totals VALUES ('xvy2zsw8fa9v6fm1', 107, 20, 0, 2);
+INSERT INTO venue_totals VALUES ('g7vqzrzar1zsrdp1', 100, 0, 0, 1);
+INSERT INTO rewards VALUES ('j0htqck9v7y8q48y', 'xvy2zsw8fa9v6fm1', 'Espresso', 10, 1);
+INSERT INTO rewards VALUES ('3xbhg46ypgws01gz', 'xvy2zsw8fa9v6fm1', 'A private draft', 5, 0);
+INSERT INTO redemptions VALUES ('p01qbj15va4ayrgn', '886GF7YZCR', '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'j0htqck9v7y8q48y', 'Espresso', 10, 'used', 1799239245371, 1799241045371, 1799239245377, 1);
+INSERT INTO redemptions VALUES ('fszsz0a02j1m5qyq', 'X3V3AA27HA', '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'j0htqck9v7y8q48y', 'Espresso', 10, 'expired', 1799239245381, 1799241045381, 1799239245385, NULL);
+INSERT INTO redemptions VALUES ('fh4v8xn23mbep9zz', 'E7XT63331Q', '8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 'j0htqck9v7y8q48y', 'Espresso', 10, 'open', 1799239245389, 1799241045389, NULL, NULL);
+INSERT INTO reviews VALUES (1, 'gxamentd67ggfnja', 'xvy2zsw8fa9v6fm1', '8xna9x2qgj3ftxg0', 4, 'A fine cornetto.', 'Grazie!', 'yj9bb841h2pws8vg', 1799239245399, 1799239245399);
+INSERT INTO broadcasts VALUES (1, 'xvy2zsw8fa9v6fm1', 'offer', 'Two for one', 'A private offer', 1799239245414, 1, NULL);
+INSERT INTO broadcasts VALUES (2, 'g7vqzrzar1zsrdp1', 'news', 'Your points here are paused', 'The owner of this venue has left the app. Your points stay in your wallet, and you can use them again if a new owner takes over.', 1799239245462, 1, 'owner_left');
+INSERT INTO notice_recipients VALUES ('8xna9x2qgj3ftxg0', 2);
+INSERT INTO follows VALUES ('8xna9x2qgj3ftxg0', 'xvy2zsw8fa9v6fm1', 0, NULL);
 INSERT INTO partner_offers VALUES ('o1', 'Mill', 'The miller''s 10% off', 'FLOUR10', 8000000000000);
 INSERT INTO listing_origins VALUES ('node/1', 'Roma');
-INSERT INTO venue_changes VALUES (6, 'px1cwpwjfxrevh92');
-INSERT INTO venue_changes VALUES (9, '62jzn694v2wb9f1j');
-INSERT INTO venue_changes VALUES (11, 'w93mgf61m6rmka34');
-INSERT INTO venue_changes VALUES (12, 'eqbwgjq6cs8pb69v');
+INSERT INTO venue_changes VALUES (6, 'm8kp6j24nc6whxgs');
+INSERT INTO venue_changes VALUES (9, '3nwrj2hqpq2gkg9c');
+INSERT INTO venue_changes VALUES (11, 'xvy2zsw8fa9v6fm1');
+INSERT INTO venue_changes VALUES (12, 'g7vqzrzar1zsrdp1');
+INSERT INTO follower_counts VALUES ('xvy2zsw8fa9v6fm1', 1);
 CREATE INDEX sessions_by_user on sessions (user_id);
 CREATE INDEX failed_guesses_by_guesser on failed_guesses (guesser, counts_until);
 CREATE INDEX answers_by_other_user on idempotency_keys (other_user_id) where other_user_id is not null;
@@ -248,7 +250,6 @@ CREATE INDEX reviews_by_venue on reviews (venue_id, position);
 CREATE INDEX reviews_by_user on reviews (user_id, position);
 CREATE INDEX replies_by_user on reviews (replied_by) where replied_by is not null;
 CREATE INDEX broadcasts_by_venue on broadcasts (venue_id, id) where notice is null;
-CREATE INDEX followers on follows (venue_id) where until_broadcast is null;
 CREATE TRIGGER venue_added after insert on venues begin 
     insert into venue_changes (version, venue_id) values ((select coalesce(max(version), 0) + 1 from venue_changes), new.id) on conflict (venue_id) do update set version = excluded.version;
     insert into venue_changes (version, venue_id) select (select coalesce(max(version), 0) + 1 from venue_changes), id from venues
@@ -270,4 +271,17 @@ CREATE TRIGGER venue_renumbered after update of id, osm_id, registered on venues
     insert into venue_changes (version, venue_id) select (select coalesce(max(version), 0) + 1 from venue_changes), id from venues
       where old.registered = 1 and registered = 0 and osm_id = old.osm_id on conflict (venue_id) do update set version = excluded.version;
    end;
+CREATE INDEX balances_by_venue on balances (venue_id);
+CREATE TRIGGER count_new_follows_on_insert after insert on follows
+      when new.until_broadcast is null
+      begin insert into follower_counts values (new.venue_id, 1) on conflict (venue_id) do update set followers = follower_counts.followers + excluded.followers; end;
+CREATE TRIGGER count_old_follows_on_update after update on follows
+      when old.until_broadcast is null
+      begin insert into follower_counts values (old.venue_id, -1) on conflict (venue_id) do update set followers = follower_counts.followers + excluded.followers; end;
+CREATE TRIGGER count_new_follows_on_update after update on follows
+      when new.until_broadcast is null
+      begin insert into follower_counts values (new.venue_id, 1) on conflict (venue_id) do update set followers = follower_counts.followers + excluded.followers; end;
+CREATE TRIGGER count_old_follows_on_delete after delete on follows
+      when old.until_broadcast is null
+      begin insert into follower_counts values (old.venue_id, -1) on conflict (venue_id) do update set followers = follower_counts.followers + excluded.followers; end;
 COMMIT;

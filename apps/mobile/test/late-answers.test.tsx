@@ -1,13 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { t } from 'i18next';
+import { request } from '@/lib/api/client';
 import { readCache } from '@/lib/read-cache';
 import { BLANK_VENUE } from '@/lib/registration/venue-values';
 import { useRecentFriends } from '@/stores/recent-friends';
 import { forgetAccount } from '@/stores/session';
+import { useToast } from '@/stores/toast';
 import { useVenueDraft } from '@/stores/venue-draft';
 import { amountsOf, setCounter } from '../../../e2e/support/counter';
-import { backstage, fillIn, openApp, press, ROME, signInAs } from './support/app';
+import { backstage, fillIn, openApp, PASSWORD, press, ROME, signInAs } from './support/app';
 import { interceptNext, loseNextReply } from './support/network';
 
 jest.mock('@/components/map/StreetMap', () => ({ StreetMap: () => null }));
@@ -41,6 +43,38 @@ test('an answer that arrives after a sign-out leaves nothing for the next accoun
   await signInAs(owner);
   await answer(transfer);
   expect(useRecentFriends.getState().friends).toEqual([]);
+});
+
+/** Another request learns that the token has ended, before the answer to the one that ended it arrives. */
+function refuseAnotherFirst(path: string) {
+  interceptNext(path, async (send, { method }) => {
+    if (method !== 'delete') refuseAnotherFirst(path);
+    const answer = await send();
+    if (method === 'delete') await request('GET', '/wallet').catch(() => {});
+    return answer;
+  });
+}
+
+test('deleting the account says so, although another request was refused first', async () => {
+  await openApp('/delete-account', await backstage.person());
+  await press('Delete my account');
+  await fillIn('Your password', PASSWORD);
+  refuseAnotherFirst('/me');
+  await press('Delete for good');
+  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  expect(useToast.getState().toast?.message).toBe('Your account is deleted');
+});
+
+test('signing out is not told as an expiry, although another request was refused first', async () => {
+  await openApp('/account', await backstage.person());
+  const toasts: string[] = [];
+  const stop = useToast.subscribe(({ toast }) => toast && toasts.push(toast.message));
+  await press(/Sign out/);
+  refuseAnotherFirst('/auth/session');
+  fireEvent.press(screen.getAllByRole('button', { name: /Sign out/ }).at(-1)!);
+  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  stop();
+  expect(toasts).toEqual([]);
 });
 
 test.each([

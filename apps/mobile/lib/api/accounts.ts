@@ -21,7 +21,7 @@ export function openSession(body: Credentials): Promise<Session> {
 }
 
 export function closeSession(): Promise<void> {
-  return request('DELETE', '/auth/session', { timeoutMs: 3000 });
+  return request('DELETE', '/auth/session', { timeoutMs: 3000, endsSession: true });
 }
 
 export function recoverAccount(body: Recovery): Promise<SessionWithRecovery> {

@@ -21,6 +21,8 @@ export interface RequestOptions {
   signal?: AbortSignal;
   idempotencyKey?: string;
   timeoutMs?: number;
+  /** Its success ends the sign-in, and the caller then forgets the account. */
+  endsSession?: boolean;
   /** Gets the share of the body that has been sent, from 0 to 1. */
   onProgress?: (share: number) => void;
 }
@@ -58,17 +60,21 @@ function failureOf(error: unknown): unknown {
   return new ApiError(isRefused ? 'refusal' : 'no_answer', body);
 }
 
+// Another request can hear of the end before this one's answer comes, and must not take it for an expiry.
+let isEndingSession = false;
+
 /** Calls the API. Fails with an ApiError, unless it was cancelled. */
 export async function request<Answer = void>(
   method: 'GET' | 'POST' | 'PUT' | 'DELETE',
   path: string,
-  { query, body, signal, idempotencyKey, timeoutMs, onProgress }: RequestOptions = {},
+  { query, body, signal, idempotencyKey, timeoutMs, endsSession, onProgress }: RequestOptions = {},
 ): Promise<Answer> {
   if (!isOnline()) throw new ApiError('no_connection');
   const token = session?.token();
   // An answer to an earlier sign-in must not be stored for the present one, or end it.
   const isOutdated = (): boolean => Boolean(token) && token !== session?.token();
   const isUpload = body instanceof FormData;
+  if (endsSession) isEndingSession = true;
   try {
     const response = await axios.request<Answer>({
       method,
@@ -90,7 +96,10 @@ export async function request<Answer = void>(
     return response.data;
   } catch (error) {
     const failure = isOutdated() ? new ApiError('no_answer') : failureOf(error);
-    if (token && isRefusal(failure, 'not_signed_in')) session?.onExpired();
+    const isExpected = isEndingSession && !endsSession;
+    if (token && isRefusal(failure, 'not_signed_in') && !isExpected) session?.onExpired();
     throw failure;
+  } finally {
+    if (endsSession) isEndingSession = false;
   }
 }

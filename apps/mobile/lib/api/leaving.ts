@@ -5,5 +5,5 @@ import { request } from './client';
 export const forfeitRead: Read<Forfeit> = { path: '/me/forfeit' };
 
 export function deleteAccount(body: AccountDeletion): Promise<void> {
-  return request('DELETE', '/me', { body });
+  return request('DELETE', '/me', { body, endsSession: true });
 }

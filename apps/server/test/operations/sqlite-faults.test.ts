@@ -83,6 +83,8 @@ test.skipIf(NO_PRLIMIT)(
     onTestFinished(() => limitProcess(server.pid, 'fsize', 'unlimited'));
     const traffic = keepSending((key) => transfer(url, key));
     const { answered, unanswered } = await traffic.ended;
+    // The room that was too small for the last batch may still hold one transfer.
+    limitProcess(server.pid, 'fsize', 1);
 
     expect(await transfer(url, unanswered[0])).toMatchObject(refusal(503, 'unavailable'));
     await expectReadsToWork(customer.token);

@@ -108,7 +108,7 @@ test('a reward whose answer is lost is added once, with its latest cost', async 
   await screen.findByText(t('common.noAnswer'));
   await fillIn('Cost in points', '15');
   await press('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Cost in points')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Cost in points')).not.toBeOnTheScreen());
   const { rewards } = await owner.get(`/venues/${owner.venueId}/rewards`);
   expect(rewards).toMatchObject([{ title: 'Cornetto', cost: 15 }]);
 });

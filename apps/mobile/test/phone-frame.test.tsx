@@ -75,5 +75,5 @@ test('finds the network again although no event tells of it', async () => {
   await screen.findByText('You are offline');
 
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
-  await waitFor(() => expect(screen.queryByText('You are offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('You are offline')).not.toBeOnTheScreen());
 });

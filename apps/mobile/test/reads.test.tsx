@@ -52,7 +52,9 @@ test('when the server does not answer, the saved answer shows with a notice', as
   expect(screen.getByText('Alba')).toBeOnTheScreen();
   silence.mockRestore();
   await press('Try again');
-  await waitFor(() => expect(screen.queryByText(/^The server cannot be reached/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^The server cannot be reached/)).not.toBeOnTheScreen(),
+  );
 });
 
 test('with nothing saved, a read says offline and loads once connected', async () => {

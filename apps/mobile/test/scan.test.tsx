@@ -72,7 +72,7 @@ test('a success is not overwritten by "already used", and the scanner works afte
 
   await press('Rewards', 'tab');
   await waitFor(() =>
-    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull(),
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
   await press('Scan', 'tab');
   await hold(code);

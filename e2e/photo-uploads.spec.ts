@@ -1,5 +1,5 @@
 import { plainPhoto } from '../apps/server/test/support/photos';
-import { button, expect, expectAccessible, test } from './support/fixtures';
+import { button, expect, expectAccessible, field, test } from './support/fixtures';
 
 test('photos that failed outlast a reload, and one whose answer was lost is added once', async ({
   openApp,
@@ -60,7 +60,7 @@ test('a product outlasts a page that is ended behind the gallery', async ({
   const owner = await backstage.merchant();
   const page = await openApp('/products', { as: owner, viewport: { width: 320, height: 640 } });
   await button(page, 'Add a product').click();
-  await page.getByLabel('Name').fill('Strudel');
+  await field(page, 'Name').fill('Strudel');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Gallery').click();
   await chooser;
@@ -69,7 +69,7 @@ test('a product outlasts a page that is ended behind the gallery', async ({
   await expect(page.getByText('The app closed before your product was saved.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Finish it').click();
-  await expect(page.getByLabel('Name')).toHaveValue('Strudel');
+  await expect(field(page, 'Name')).toHaveValue('Strudel');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.goto('/app/my-venue');

@@ -215,7 +215,8 @@ test('a product whose photo fails is not added twice', async () => {
   await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(2));
 });
 
-test('a product whose answer is lost is not added twice, even when it is edited meanwhile', async () => {
+/** Leaves the form open on "Strudel", while the server holds "Strudl". */
+async function renameAfterLostAnswer() {
   const owner = await backstage.merchant();
   loseNextReply('/products');
   await openApp('/products', owner);
@@ -224,20 +225,18 @@ test('a product whose answer is lost is not added twice, even when it is edited 
   await press('Save');
   await screen.findByText(t('common.noAnswer'));
   await fillIn('Name', 'Strudel');
+  return owner;
+}
+
+test('a product whose answer is lost is not added twice, even when it is edited meanwhile', async () => {
+  const owner = await renameAfterLostAnswer();
   await press('Save');
   await screen.findByRole('button', { name: /Strudel/ });
   expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
 });
 
 test('a product outlasts the app ending behind the camera, gets the photo and is added once', async () => {
-  const owner = await backstage.merchant();
-  loseNextReply('/products');
-  await openApp('/products', owner);
-  await press('Add a product');
-  await fillIn('Name', 'Strudl');
-  await press('Save');
-  await screen.findByText(t('common.noAnswer'));
-  await fillIn('Name', 'Strudel');
+  const owner = await renameAfterLostAnswer();
   jest.mocked(Picker.launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
   await press('Camera');
 

@@ -1,4 +1,5 @@
-import { check, type RefusalCode } from '@breakfast/contract';
+import type { RefusalCode } from '@breakfast/contract';
+import { check } from '@breakfast/contract/schemas';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';

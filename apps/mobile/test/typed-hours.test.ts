@@ -1,4 +1,5 @@
-import { clockText, hoursSchema } from '@breakfast/contract';
+import { clockText } from '@breakfast/contract';
+import { hoursSchema } from '@breakfast/contract/schemas';
 import {
   faultyDay,
   likelyHours,

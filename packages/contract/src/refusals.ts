@@ -26,6 +26,8 @@ export const REFUSALS = {
   limit_reached: [409, 'The venue has reached the limit for these.'],
   daily_broadcast_limit: [409, `You already sent ${LIMITS.broadcastsPerDay} messages today.`],
   confirm_forfeit: [409, 'Deleting this account affects points. Confirm to go ahead.'],
+  changed_elsewhere: [409, 'This was changed on another device. Check the changes and save again.'],
+  listing_taken: [409, 'This bar is already registered.'],
   key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   too_large: [413, 'This is too large.'],
   unsupported_type: [415, 'This type of content is not supported.'],

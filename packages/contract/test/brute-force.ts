@@ -1,6 +1,7 @@
 // The rules of finding, written the slow and obvious way. It shares no finding code with the product.
 import fc from 'fast-check';
-import { CATEGORIES, distanceKm, FEATURES, isCategory, isOpenNow, SORTS, TAGS } from '../src';
+import { CATEGORIES, distanceKm, FEATURES, isCategory, isOpenNow, TAGS } from '../src';
+import { SORTS } from '../src/schemas';
 import type { LatLon, VenueFilters, VenueSummary } from '../src';
 
 const plain = (text: string) => text.toLowerCase().replaceAll('è', 'e');

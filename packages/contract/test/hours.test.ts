@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { check, clockText, findOverlap, hoursSchema, isOpenAt, isOpenNow } from '../src';
+import { clockText, findOverlap, isOpenAt, isOpenNow } from '../src';
+import { check, hoursSchema } from '../src/schemas';
 import { localDay, minuteOfWeek, openState, WEEK_MINUTES, weekSpans } from '../src';
 import type { Interval } from '../src';
 

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
-import { check, CODE_ALPHABET, CODE_LENGTHS, codeKind, countCharacters, foldText } from '../src';
-import { LENGTHS, normalizeCode, problemText, queryPoint, spaceCode, trimmedText } from '../src';
-import { productInputSchema, profileChangeSchema, rewardInputSchema } from '../src';
+import { CODE_ALPHABET, CODE_LENGTHS, codeKind, countCharacters, foldText } from '../src';
+import { check } from '../src/schemas';
+import { LENGTHS, normalizeCode, problemText, spaceCode } from '../src';
+import { queryPoint, trimmedText } from '../src/schemas';
+import { productInputSchema, profileChangeSchema, rewardInputSchema } from '../src/schemas';
 import { readPhone } from '../src/phone';
 
 function problemWith(schema: z.ZodType, value: unknown) {

@@ -1,4 +1,5 @@
-import { LABEL_LANGUAGES, type LatLon } from '@breakfast/contract';
+import type { LatLon } from '@breakfast/contract';
+import { LABEL_LANGUAGES } from '@breakfast/contract/schemas';
 import { iso1A2Code, iso1A3Code } from '@rapideditor/country-coder';
 import { remembered } from './arrays';
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { regionSchema, type RegionInfo } from '@breakfast/contract';
+import type { RegionInfo } from '@breakfast/contract';
+import { regionSchema } from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import { RegionError } from './region-error';
 

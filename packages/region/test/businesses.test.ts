@@ -1,10 +1,5 @@
-import {
-  businessSchema,
-  countCharacters,
-  hoursSchema,
-  weekSpans,
-  clockText,
-} from '@breakfast/contract';
+import { countCharacters, weekSpans, clockText } from '@breakfast/contract';
+import { businessSchema, hoursSchema } from '@breakfast/contract/schemas';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findBusinesses } from '../src/businesses/find-businesses';

@@ -1,4 +1,5 @@
-import { distanceKm, hoursSchema } from '@breakfast/contract';
+import { distanceKm } from '@breakfast/contract';
+import { hoursSchema } from '@breakfast/contract/schemas';
 import { describe, expect, test } from 'vitest';
 import { buildRegion, Cities, geocode, MONTEVIDEO, openRegion } from '../src';
 import { readMontevideo } from '../src/sources/montevideo';

@@ -1,4 +1,4 @@
-import { recoverySchema } from '@breakfast/contract';
+import { recoverySchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, NewPasswordField } from '@/components/account/CredentialFields';

@@ -1,4 +1,4 @@
-import { signInSchema } from '@breakfast/contract';
+import { signInSchema } from '@breakfast/contract/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { signUpSchema } from '@breakfast/contract';
+import { signUpSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, NewPasswordField } from '@/components/account/CredentialFields';

@@ -1,4 +1,5 @@
-import { LENGTHS, profileChangeSchema } from '@breakfast/contract';
+import { LENGTHS } from '@breakfast/contract';
+import { profileChangeSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';

@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from '@breakfast/contract';
+import { passwordChangeSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/shared/FormSheet';

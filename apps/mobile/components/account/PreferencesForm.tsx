@@ -1,4 +1,4 @@
-import { profileChangeSchema } from '@breakfast/contract';
+import { profileChangeSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';

@@ -1,10 +1,5 @@
-import {
-  BROADCAST_KINDS,
-  broadcastInputSchema,
-  LENGTHS,
-  type Broadcast,
-  type BroadcastInput,
-} from '@breakfast/contract';
+import { LENGTHS, type Broadcast, type BroadcastInput } from '@breakfast/contract';
+import { BROADCAST_KINDS, broadcastInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';

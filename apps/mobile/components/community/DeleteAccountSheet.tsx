@@ -1,4 +1,5 @@
-import { accountDeletionSchema, affectsPoints, type Forfeit } from '@breakfast/contract';
+import type { Forfeit } from '@breakfast/contract';
+import { accountDeletionSchema, affectsPoints } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';

@@ -1,4 +1,5 @@
-import { LENGTHS, replyInputSchema, type Review } from '@breakfast/contract';
+import { LENGTHS, type Review } from '@breakfast/contract';
+import { replyInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';

@@ -1,4 +1,5 @@
-import { LENGTHS, reviewInputSchema, type Review } from '@breakfast/contract';
+import { LENGTHS, type Review } from '@breakfast/contract';
+import { reviewInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/shared/FormSheet';

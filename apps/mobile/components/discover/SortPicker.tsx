@@ -1,4 +1,5 @@
-import { LIMITS, SORTS, type Sort } from '@breakfast/contract';
+import { LIMITS, type Sort } from '@breakfast/contract';
+import { SORTS } from '@breakfast/contract/schemas';
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

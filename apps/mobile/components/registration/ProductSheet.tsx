@@ -1,4 +1,5 @@
-import { LENGTHS, productInputSchema, type Product, type ProductInput } from '@breakfast/contract';
+import { LENGTHS, type Product, type ProductInput } from '@breakfast/contract';
+import { productInputSchema } from '@breakfast/contract/schemas';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,10 +1,5 @@
-import {
-  LENGTHS,
-  LIMITS,
-  rewardInputSchema,
-  type Reward,
-  type RewardInput,
-} from '@breakfast/contract';
+import { LENGTHS, LIMITS, type Reward, type RewardInput } from '@breakfast/contract';
+import { rewardInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/shared/Chip';

@@ -1,4 +1,5 @@
-import { awardInputSchema, LIMITS, spaceCode, type AwardResult } from '@breakfast/contract';
+import { LIMITS, spaceCode, type AwardResult } from '@breakfast/contract';
+import { awardInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';

@@ -1,4 +1,5 @@
-import { spaceCode, transferInputSchema, type Balance, type Movement } from '@breakfast/contract';
+import { spaceCode, type Balance, type Movement } from '@breakfast/contract';
+import { transferInputSchema } from '@breakfast/contract/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm, type Form } from '@/lib/form';

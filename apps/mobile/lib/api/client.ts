@@ -1,4 +1,4 @@
-import { refusalSchema } from '@breakfast/contract';
+import { refusalSchema } from '@breakfast/contract/schemas';
 import axios from 'axios';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

@@ -1,4 +1,5 @@
-import { venueFiltersSchema, type VenueFilters } from '@breakfast/contract';
+import type { VenueFilters } from '@breakfast/contract';
+import { venueFiltersSchema } from '@breakfast/contract/schemas';
 import { NO_WISHES, splitTags, tagsOf, type Spot, type Wishes } from './wishes';
 
 const FIELDS = [

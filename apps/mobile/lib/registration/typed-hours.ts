@@ -1,5 +1,6 @@
 // The editor's week is a list of intervals whose times are still as they were typed.
-import { clockText, findOverlap, intervalSchema, type Interval } from '@breakfast/contract';
+import { clockText, findOverlap, type Interval } from '@breakfast/contract';
+import { intervalSchema } from '@breakfast/contract/schemas';
 import { MONDAY_FIRST } from '@/lib/dates';
 
 const LUNCH_BREAK = { from: '12:30', until: '15:30' };

@@ -1,11 +1,5 @@
-import {
-  check,
-  venueFieldsSchema,
-  venueInputSchema,
-  type Place,
-  type Venue,
-  type VenueInput,
-} from '@breakfast/contract';
+import type { Place, Venue, VenueInput } from '@breakfast/contract';
+import { check, venueFieldsSchema, venueInputSchema } from '@breakfast/contract/schemas';
 import type { readPhone } from '@breakfast/contract/phone';
 import { useState } from 'react';
 import type { z } from 'zod';

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@breakfast/contract';
 import {
-  MINUTE_MS,
   noContentSchema,
   passwordChangeSchema,
   profileChangeSchema,
@@ -9,7 +9,7 @@ import {
   signInSchema,
   signUpSchema,
   userSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
 import { forgetOldMisses } from '../http/guess-limit';
 import { repeatWhileServing } from '../http/repeat';

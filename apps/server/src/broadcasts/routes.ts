@@ -6,7 +6,7 @@ import {
   noContentSchema,
   outboxSchema,
   pageQuerySchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { follow, unfollow } from './follows';

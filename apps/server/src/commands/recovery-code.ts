@@ -1,4 +1,5 @@
-import { emailSchema, spaceCode } from '@breakfast/contract';
+import { spaceCode } from '@breakfast/contract';
+import { emailSchema } from '@breakfast/contract/schemas';
 import { renewRecoveryCode } from '../accounts/credentials';
 import { findSecrets } from '../accounts/users';
 import { openExistingDatabase } from '../db/open';

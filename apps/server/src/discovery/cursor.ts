@@ -1,4 +1,5 @@
-import { LIMITS, SORTS, type Placing, type Sort } from '@breakfast/contract';
+import { LIMITS, type Placing, type Sort } from '@breakfast/contract';
+import { SORTS } from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import { invalid } from '../http/refusal';
 

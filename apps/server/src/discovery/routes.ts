@@ -3,7 +3,7 @@ import {
   venueFiltersSchema,
   venuePageSchema,
   venueSearchSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { FastifyReply } from 'fastify';
 import type { Routes } from '../http/api';
 import { repeatWhileServing } from '../http/repeat';

@@ -1,4 +1,5 @@
-import { check, LIMITS } from '@breakfast/contract';
+import { LIMITS } from '@breakfast/contract';
+import { check } from '@breakfast/contract/schemas';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';

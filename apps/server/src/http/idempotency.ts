@@ -1,4 +1,4 @@
-import { idSchema } from '@breakfast/contract';
+import { idSchema } from '@breakfast/contract/schemas';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { writingTogether } from '../db/batches';

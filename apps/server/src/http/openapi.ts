@@ -1,4 +1,4 @@
-import { refusalSchema } from '@breakfast/contract';
+import { refusalSchema } from '@breakfast/contract/schemas';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Api } from './api';

@@ -1,4 +1,4 @@
-import { affectsPoints } from '@breakfast/contract';
+import { affectsPoints } from '@breakfast/contract/schemas';
 import { lockIfUnchanged } from '../accounts/credentials';
 import type { Secrets } from '../accounts/users';
 import { sendNotice } from '../broadcasts/outbox';

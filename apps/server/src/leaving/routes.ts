@@ -1,4 +1,4 @@
-import { accountDeletionSchema, forfeitSchema, noContentSchema } from '@breakfast/contract';
+import { accountDeletionSchema, forfeitSchema, noContentSchema } from '@breakfast/contract/schemas';
 import { provePassword } from '../accounts/credentials';
 import type { Routes } from '../http/api';
 import { NAMELESS } from '../http/sign-in-check';

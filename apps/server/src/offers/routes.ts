@@ -1,4 +1,4 @@
-import { partnerOfferListSchema } from '@breakfast/contract';
+import { partnerOfferListSchema } from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { venueOwnedBy } from '../venues/access';

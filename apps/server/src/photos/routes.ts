@@ -7,7 +7,7 @@ import {
   productParamsSchema,
   productSchema,
   venueSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema } from '../http/idempotency';
 import { PUBLIC } from '../http/sign-in-check';

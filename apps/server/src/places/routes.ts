@@ -8,7 +8,7 @@ import {
   reverseQuerySchema,
   walkQuerySchema,
   walkSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import { geocode, reverseGeocode } from '@breakfast/region';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';

@@ -11,7 +11,7 @@ import {
   typedCodeSchema,
   walletQuerySchema,
   walletSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce, writingOnceTogether } from '../http/idempotency';

@@ -1,9 +1,5 @@
-import {
-  PUSH_WAIT_MS,
-  pushBatchSchema,
-  pushQuerySchema,
-  type PushBatch,
-} from '@breakfast/contract';
+import { PUSH_WAIT_MS, type PushBatch } from '@breakfast/contract';
+import { pushBatchSchema, pushQuerySchema } from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import type { Caller } from '../accounts/sessions';
 import { followedVenues } from '../broadcasts/follows';

@@ -7,7 +7,7 @@ import {
   reviewInputSchema,
   reviewPageSchema,
   reviewSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
 import { listOwnReviews, listVenueReviews } from './queries';
 import { deleteReview, editReview, replyToReview, writeReview } from './service';

@@ -8,7 +8,7 @@ import {
   rewardListSchema,
   rewardSchema,
   typedCodeSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';

@@ -7,7 +7,7 @@ import {
   venueInputSchema,
   venueSchema,
   venueUpdateSchema,
-} from '@breakfast/contract';
+} from '@breakfast/contract/schemas';
 import type { Api, Routes } from '../http/api';
 import { idempotencyHeadersSchema } from '../http/idempotency';
 import { photoRoutes } from '../photos/routes';

@@ -1,4 +1,5 @@
-import { venueInputSchema, type VenueStatus } from '@breakfast/contract';
+import type { VenueStatus } from '@breakfast/contract';
+import { venueInputSchema } from '@breakfast/contract/schemas';
 import { startSession } from '../../src/accounts/sessions';
 import { insertUser, readUser } from '../../src/accounts/users';
 import type { Database } from '../../src/db/database';

@@ -1,4 +1,5 @@
-import { refusalSchema, type VenueStatus } from '@breakfast/contract';
+import type { VenueStatus } from '@breakfast/contract';
+import { refusalSchema } from '@breakfast/contract/schemas';
 import type { InjectOptions } from 'fastify';
 import { afterAll, afterEach, expect, vi } from 'vitest';
 import type { z } from 'zod';

@@ -1,11 +1,11 @@
 import {
   clockText,
   DAY_MINUTES,
-  hoursSchema,
   WEEK_MINUTES,
   type Interval,
   type WeekSpan,
 } from '@breakfast/contract';
+import { hoursSchema } from '@breakfast/contract/schemas';
 import type OpeningHours from 'opening_hours';
 
 // The parser works in this machine's time zone, and no zone changed its clocks in this week.

@@ -36,6 +36,9 @@ export const refusals = defineTexts({
     limit_reached: 'Il locale ha raggiunto il numero massimo.',
     daily_broadcast_limit: `Oggi hai già inviato ${LIMITS.broadcastsPerDay} messaggi.`,
     confirm_forfeit: 'Eliminare questo account ha effetto sui punti. Conferma per procedere.',
+    changed_elsewhere:
+      'È stato modificato da un altro dispositivo. Controlla le modifiche e salva di nuovo.',
+    listing_taken: 'Questo bar è già registrato.',
     key_reused: 'Questa richiesta è già stata inviata con dati diversi.',
     too_large: 'È troppo grande.',
     unsupported_type: 'Questo tipo di contenuto non è supportato.',

@@ -61,7 +61,7 @@ test('only the routes that should be are public', () => {
 
 describe('with no token, or a made-up one', () => {
   test.each(operations.filter(({ isPublic }) => !isPublic))('$name', async (operation) => {
-    for (const token of ['', 'made-up']) {
+    for (const token of operation.isForGuests ? ['made-up'] : ['', 'made-up']) {
       const answer = await send(token, await validRequest(operation, sample));
       expect(answer).toMatchObject({ status: 401, body: { error: 'not_signed_in' } });
     }

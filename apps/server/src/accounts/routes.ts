@@ -13,7 +13,7 @@ import {
 import type { Routes } from '../http/api';
 import { forgetOldMisses } from '../http/guess-limit';
 import { repeatWhileServing } from '../http/repeat';
-import { NAMELESS, PUBLIC } from '../http/sign-in-check';
+import { NAMELESS, PUBLIC, TILLS } from '../http/sign-in-check';
 import { changePassword, recover, signIn, signUp } from './credentials';
 import { endSession, forgetIdleSessions } from './sessions';
 import { changeProfile, readUser } from './users';
@@ -46,7 +46,7 @@ export const accountRoutes: Routes = (api, context) => {
   api.delete(
     '/auth/session',
     {
-      config: NAMELESS,
+      config: { ...NAMELESS, ...TILLS },
       schema: { summary: 'Sign this token out', response: { 204: noContentSchema } },
     },
     async ({ caller }, reply) => {

@@ -8,9 +8,16 @@ import type { Tables } from '../db/tables';
 import { digest, newToken } from '../random';
 
 export interface Caller {
+  /** The account. A till acts for its owner's. */
   id: string;
   displayName: string | null;
   tokenHash: string;
+  tillId: string | null;
+}
+
+/** Whom keys and limits are counted for: each till apart from its owner. */
+export function actorOf({ id, tillId }: Caller): string {
+  return tillId ?? id;
 }
 
 // Noting every use would make every read a write.
@@ -47,7 +54,7 @@ export function callerFinder(context: Context): (token: string) => Promise<Calle
       const session = sessions[at]?.[0];
       if (!session || now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
       if (now - session.last_used_at >= NOTE_USE_AFTER_MS) noteUse(context, tokenHash, now);
-      return { id: session.id, displayName: session.display_name, tokenHash };
+      return { id: session.id, displayName: session.display_name, tokenHash, tillId: null };
     });
   });
 }

@@ -4,6 +4,11 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Api } from './api';
 import { PUBLIC } from './sign-in-check';
 
+const SECURITY: Record<string, Record<string, string[]>[]> = {
+  public: [],
+  guest: [{}, { token: [] }],
+};
+
 export async function serveOpenApi(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
@@ -15,7 +20,7 @@ export async function serveOpenApi(api: Api): Promise<void> {
     transform(document) {
       const { schema, route } = document;
       const response = { ...(schema?.response as object | undefined), default: refusalSchema };
-      const security = route.config?.access === 'public' ? [] : undefined;
+      const security = SECURITY[route.config?.access ?? 'token'];
       return jsonSchemaTransform({ ...document, schema: { ...schema, response, security } });
     },
   });

@@ -18,6 +18,7 @@ export function listOperations(document: { paths: Record<string, Record<string, 
       ([method, { security, description, parameters = [], requestBody }]) => ({
         name: `${method.toUpperCase()} ${path}`,
         isPublic: security?.length === 0,
+        isForGuests: security?.length === 2,
         isUpload: description?.startsWith('Multipart') ?? false,
         parameters,
         fields: Object.keys(requestBody?.content['application/json']?.schema.properties ?? {}),

@@ -9,7 +9,7 @@ export async function lock(tx: Handle, ...names: string[]): Promise<void> {
   if (tx.dialect === 'sqlite' || names.length === 0) return;
   await tx.raw.query(
     'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name',
-    [names.toSorted()],
+    [names.map((name) => (/^[0-9a-z]{16}$/.test(name) ? `account ${name}` : name)).sort()],
     true,
   );
 }

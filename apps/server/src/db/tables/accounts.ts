@@ -6,6 +6,9 @@ export interface AccountTables {
     email: string;
     password_hash: string;
     recovery_hash: string;
+    recovery_code_seen: Generated<0 | 1>;
+    /** Set by the operator. A trigger then ends the account's sign-ins. */
+    barred: Generated<0 | 1>;
     display_name: string | null;
     public_code: string;
     preferred_categories: Generated<string>;

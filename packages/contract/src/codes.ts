@@ -1,7 +1,13 @@
 /** Crockford's base 32. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-export const CODE_LENGTHS = { person: 8, redemption: 10, recovery: 20 } as const;
+export const CODE_LENGTHS = {
+  person: 8,
+  redemption: 10,
+  link: 16,
+  pairing: 18,
+  recovery: 20,
+} as const;
 
 export type CodeKind = keyof typeof CODE_LENGTHS;
 

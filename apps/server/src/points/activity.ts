@@ -55,6 +55,8 @@ export async function readActivity(
     transactions: rows.map((row) => ({
       ...toTransaction(row, venue.name),
       customerName: customers.get(row.user_id) ?? null,
+      tillName: null,
+      status: null,
       undoableUntil: deadlines.get(String(row.id)) ?? null,
     })),
     next,

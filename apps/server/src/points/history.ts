@@ -26,6 +26,7 @@ export function toTransaction(
     balanceAfter: row.balance_after,
     counterpartName,
     note: row.note,
+    linkId: null,
     createdAt: row.created_at,
   };
 }

@@ -23,7 +23,13 @@ async function rewardsAt(db: Handle, venueId: string): Promise<Reward[]> {
     .orderBy('cost')
     .orderBy('id')
     .execute();
-  return rows.map(({ id, title, cost, active }) => ({ id, title, cost, active: active === 1 }));
+  return rows.map(({ id, title, cost, active }) => ({
+    id,
+    title,
+    cost,
+    active: active === 1,
+    version: 1,
+  }));
 }
 
 export async function listRewards(
@@ -47,7 +53,7 @@ export async function addReward(tx: Handle, venueId: string, input: RewardInput)
     .insertInto('rewards')
     .values({ id, venue_id: venueId, ...columnsOf(input) })
     .execute();
-  return { id, ...input };
+  return { id, ...input, version: 1 };
 }
 
 export async function replaceReward(
@@ -62,5 +68,5 @@ export async function replaceReward(
     .where('venue_id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return { id: rewardId, ...input };
+  return { id: rewardId, ...input, version: 1 };
 }

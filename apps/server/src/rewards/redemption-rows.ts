@@ -15,6 +15,7 @@ export function toRedemption(row: RedemptionRow, venueName: string, now: number)
     status: ranOut ? 'expired' : row.status,
     createdAt: row.created_at,
     expiresAt: row.expires_at,
+    paused: false,
     endedAt: ranOut ? row.expires_at : row.ended_at,
   };
 }

@@ -32,6 +32,8 @@ export const transactionSchema = z.object({
   balanceAfter: z.int(),
   counterpartName: z.string().nullable(),
   note: z.string().nullable(),
+  /** The point link that an award or a transfer came by. */
+  linkId: z.string().nullable(),
   createdAt: timestampSchema,
 });
 export type Transaction = z.output<typeof transactionSchema>;
@@ -66,7 +68,7 @@ export type Movement = z.output<typeof movementSchema>;
 export const awardResultSchema = movementSchema.extend({ awardsLeftToday: z.int() });
 export type AwardResult = z.output<typeof awardResultSchema>;
 
-const rewardGoalSchema = rewardSchema.pick({ id: true, title: true, cost: true }).nullable();
+export const rewardGoalSchema = rewardSchema.pick({ id: true, title: true, cost: true }).nullable();
 
 export const balanceSchema = z.object({
   venueId: z.string(),
@@ -91,9 +93,16 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.output<typeof walletSchema>;
 
+export const ACTIVITY_STATUSES = ['waiting', 'handed_over', 'refunded', 'undone'] as const;
+export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
+
 export const activityRowSchema = transactionSchema.extend({
   customerName: z.string().nullable(),
-  /** Until when the award can be undone; null for other rows and once it is undone. */
+  /** The till that made an award or undid it; null for the owner's own device. */
+  tillName: z.string().nullable(),
+  /** What became of a `redeem` row's code, or `undone` on an award that was. Otherwise null. */
+  status: z.enum(ACTIVITY_STATUSES).nullable(),
+  /** Until when the award can be undone; null for other rows, once undone, and for a deleted account. */
   undoableUntil: timestampSchema.nullable(),
 });
 export type ActivityRow = z.output<typeof activityRowSchema>;
@@ -109,3 +118,9 @@ export const activitySchema = z.object({
   }),
 });
 export type Activity = z.output<typeof activitySchema>;
+
+/** Those whom you sent points by their code, the latest first. */
+export const friendListSchema = z.object({
+  friends: z.array(z.object({ code: z.string(), displayName: z.string().nullable() })),
+});
+export type FriendList = z.output<typeof friendListSchema>;

@@ -24,3 +24,20 @@ export const pushBatchSchema = z.object({
   pauseMs: z.int(),
 });
 export type PushBatch = z.output<typeof pushBatchSchema>;
+
+/** What came since the last `PUT /me/seen`: up to 20 of each, newest first. */
+export const unseenSchema = z.object({
+  /** Awards that still stand, points from friends, and your gifts that were taken. */
+  transactions: z.array(transactionSchema),
+  messages: z.array(inboxMessageSchema),
+});
+export type Unseen = z.output<typeof unseenSchema>;
+
+const serialIdSchema = idSchema.regex(/^\d{1,16}$/).nullish();
+
+/** The newest that the person saw of each. An older one changes nothing. */
+export const seenInputSchema = z.object({
+  transactionId: serialIdSchema,
+  messageId: serialIdSchema,
+});
+export type SeenInput = z.output<typeof seenInputSchema>;

@@ -9,11 +9,18 @@ export const rewardInputSchema = z.object({
 });
 export type RewardInput = z.output<typeof rewardInputSchema>;
 
+export const rewardUpdateSchema = rewardInputSchema.extend({
+  /** The version that was edited. A stale one gets `changed_elsewhere`. */
+  version: wholeNumber({ min: 1 }).nullish(),
+});
+export type RewardUpdate = z.output<typeof rewardUpdateSchema>;
+
 export const rewardSchema = z.object({
   id: z.string(),
   title: z.string(),
   cost: z.int(),
   active: z.boolean(),
+  version: z.int(),
 });
 export type Reward = z.output<typeof rewardSchema>;
 
@@ -36,13 +43,16 @@ export const redemptionSchema = z.object({
   expiresAt: timestampSchema,
   /** When it was used, was cancelled or expired. */
   endedAt: timestampSchema.nullable(),
+  /** The code is open, but its venue is not active and cannot confirm it. */
+  paused: z.boolean(),
 });
 export type Redemption = z.output<typeof redemptionSchema>;
 
 export const redemptionInputSchema = z.object({
   rewardId: idSchema,
-  /** The cost that the customer saw. */
+  /** The cost and the title that the customer saw. Others get `cost_changed`. */
   cost: wholeNumber(LIMITS.rewardCost).nullish(),
+  title: trimmedText(LENGTHS.name).nullish(),
 });
 export type RedemptionInput = z.output<typeof redemptionInputSchema>;
 
@@ -57,3 +67,9 @@ export const redemptionWithHolderSchema = z.object({
   customerName: z.string().nullable(),
 });
 export type RedemptionWithHolder = z.output<typeof redemptionWithHolderSchema>;
+
+export const confirmationSchema = redemptionWithHolderSchema.extend({
+  /** For an award without a second scan. Null once the account is deleted. */
+  customerCode: z.string().nullable(),
+});
+export type Confirmation = z.output<typeof confirmationSchema>;

@@ -27,6 +27,21 @@ export interface VenueTables {
     rating_sum: Generated<number>;
     rating_count: Generated<number>;
     created_at: number;
+    /** Rises with each change to the profile, so that a stale save is refused. */
+    profile_version: Generated<number>;
+    /** Rises with each change to what the operator judges. */
+    review_version: Generated<number>;
+    /** Triggers set these three on approval. Null for a venue that never went live. */
+    approved_version: number | null;
+    approved_name: string | null;
+    held_osm_id: string | null;
+    special_days: Generated<string>;
+    earning: string | null;
+    award_presets: Generated<string>;
+    /** These three are for the owner and the operator alone. Triggers renew them with the owner. */
+    contact_name: string | null;
+    business_number: string | null;
+    check_code: string | null;
   };
   photos: {
     id: string;
@@ -43,6 +58,7 @@ export interface VenueTables {
     name: string;
     description: string;
     photo_id: string | null;
+    categories: Generated<string>;
   };
 }
 

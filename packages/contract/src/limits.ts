@@ -29,6 +29,13 @@ export const LIMITS = {
   stars: { min: 1, max: 5 },
   reviewsToRank: 3,
   awardsPerDay: 3,
+  /** Undone ones included, so that awarding and undoing is no way to flood a phone. */
+  awardTriesPerDay: 10,
+  tillsPerVenue: 20,
+  pairingMs: 10 * MINUTE_MS,
+  linkMs: 7 * DAY_MS,
+  /** Of a venue's award links, and of one person's gifts. */
+  openLinks: 200,
   broadcastsPerDay: 2,
   undoMs: 10 * MINUTE_MS,
   redemptionMs: 30 * MINUTE_MS,

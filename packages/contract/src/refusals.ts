@@ -22,6 +22,7 @@ export const REFUSALS = {
   code_used: [409, 'This code was already used.'],
   code_expired: [409, 'This code has expired and its points were refunded.'],
   undo_closed: [409, 'This award can no longer be undone.'],
+  customer_left: [409, 'This customer has deleted their account, and the points went with it.'],
   already_reviewed: [409, 'You have already reviewed this venue. Edit your review instead.'],
   limit_reached: [409, 'The venue has reached the limit for these.'],
   daily_broadcast_limit: [409, `You already sent ${LIMITS.broadcastsPerDay} messages today.`],

@@ -14,6 +14,8 @@ export const tags = defineTexts<Record<Tag, string>>({
     wifi: 'Wi-Fi',
     takeaway: 'Takeaway',
     'pet-friendly': 'Pet friendly',
+    'step-free': 'Step-free',
+    'gluten-kept-apart': 'Gluten kept apart',
   },
   it: {
     traditional: 'Tradizionale',
@@ -27,5 +29,7 @@ export const tags = defineTexts<Record<Tag, string>>({
     wifi: 'Wi-Fi',
     takeaway: 'Da asporto',
     'pet-friendly': 'Animali ammessi',
+    'step-free': 'Senza gradini',
+    'gluten-kept-apart': 'Glutine separato',
   },
 });

@@ -7,6 +7,7 @@ export * from './local-time';
 export * from './map-tiles';
 export * from './notices';
 export * from './problems';
+export * from './public-pages';
 export * from './rating';
 export * from './refusals';
 export * from './tags';

@@ -4,6 +4,8 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export interface Range {
   readonly min: number;
   readonly max: number;
+  /** For a text: whether its line breaks are kept. */
+  readonly multiline?: boolean;
 }
 
 /** Text lengths, in characters as a person counts them. */
@@ -12,12 +14,12 @@ export const LENGTHS = {
   displayName: { min: 3, max: 30 },
   name: { min: 1, max: 80 },
   address: { min: 1, max: 200 },
-  description: { min: 0, max: 1000 },
+  description: { min: 0, max: 1000, multiline: true },
   note: { min: 0, max: 140 },
-  review: { min: 10, max: 1000 },
-  reply: { min: 1, max: 1000 },
+  review: { min: 10, max: 1000, multiline: true },
+  reply: { min: 1, max: 1000, multiline: true },
   broadcastTitle: { min: 1, max: 60 },
-  broadcastBody: { min: 1, max: 200 },
+  broadcastBody: { min: 1, max: 200, multiline: true },
   search: { min: 1, max: 200 },
 } as const satisfies Record<string, Range>;
 

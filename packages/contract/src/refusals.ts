@@ -8,6 +8,7 @@ export const REFUSALS = {
   not_owner: [403, 'Only the owner can do this.'],
   own_venue: [403, 'You cannot do this at your own venue.'],
   name_required: [403, 'Choose a display name first.'],
+  account_barred: [403, 'This account has been barred. Contact us if you think that is a mistake.'],
   not_found: [404, 'We could not find that.'],
   unknown_code: [404, 'We do not know this code. Check it and try again.'],
   no_route: [404, 'We found no walking route between these points.'],

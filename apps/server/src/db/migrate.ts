@@ -10,10 +10,11 @@ import { listings } from './migrations/005-listings';
 import { venueChanges } from './migrations/006-venue-changes';
 import { holders } from './migrations/007-holders';
 import { followerCounts } from './migrations/008-follower-counts';
+import { accountSafety } from './migrations/010-account-safety';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
-const MIGRATIONS: readonly Migration[] = [
+const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void> })[] = [
   accounts,
   venues,
   points,
@@ -22,7 +23,11 @@ const MIGRATIONS: readonly Migration[] = [
   venueChanges,
   holders,
   followerCounts,
+  accountSafety,
 ];
+
+/** The format that this release reads and writes. */
+export const FORMAT = MIGRATIONS.length;
 
 async function storedVersion(db: Handle): Promise<number> {
   const { rows } = await db.raw.query(SPELLINGS[db.dialect].findVersionTable, []);
@@ -69,9 +74,13 @@ export async function applyMigrations(tx: Handle): Promise<void> {
       create table schema_version (version integer not null);
       insert into schema_version values (0);
     `);
+  } else if (tx.dialect === 'postgres') {
+    // Every write reads this table first, so none of an older node can straddle the migration.
+    await tx.raw.script('lock table schema_version');
   }
   for (const migration of MIGRATIONS.slice(version)) {
     await tx.raw.script(migration(SPELLINGS[tx.dialect]));
+    await migration.afterwards?.(tx);
   }
   await tx.updateTable('schema_version').set({ version: MIGRATIONS.length }).execute();
 }

@@ -18,6 +18,7 @@ export const refusals = defineTexts({
     not_owner: 'Solo il titolare può farlo.',
     own_venue: 'Non puoi farlo nel tuo locale.',
     name_required: 'Prima scegli un nome da mostrare.',
+    account_barred: 'Questo account è stato bloccato. Contattaci se pensi che sia un errore.',
     not_found: 'Non lo abbiamo trovato.',
     unknown_code: 'Non conosciamo questo codice. Controllalo e riprova.',
     no_route: 'Non abbiamo trovato un percorso a piedi tra questi punti.',

@@ -74,8 +74,19 @@ test.each([
   expect(Object.keys(answer.body.fields)).toEqual([field]);
 });
 
-test('searching needs a sign-in', async () => {
-  expect(await stranger.get('/geocode?q=Roma')).toMatchObject(refusal(401, 'not_signed_in'));
+test('a guest finds places, but not the cafés to claim', async () => {
+  expect((await stranger.get('/geocode?q=Roma')).status).toBe(200);
+  expect(await stranger.get('/region')).toMatchObject(refusal(404, 'not_found'));
+  expect(await stranger.get(walkPath)).toMatchObject(refusal(404, 'no_route'));
+  expect(await stranger.get('/geocode/businesses?q=bar')).toMatchObject(
+    refusal(401, 'not_signed_in'),
+  );
+});
+
+test("a map's link that is longer than a search gives its pin", async () => {
+  const link = `https://www.google.com/maps/place/${'Bar+'.repeat(60)}/@46.5,11.3,17z/data=!3d46.4983!4d11.3548`;
+  const { body } = await person.get(`/geocode?q=${encodeURIComponent(link)}`);
+  expect(body).toMatchObject({ lat: 46.4983, lon: 11.3548, country: 'IT', alternatives: [] });
 });
 
 describe('with a region that is built while the service runs', () => {
@@ -95,7 +106,11 @@ describe('with a region that is built while the service runs', () => {
     expect(reverse.body).toMatchObject(door);
     const { businesses } = (await person.get('/geocode/businesses?q=caffe esem')).body;
     expect(businesses).toMatchObject([{ name: 'Caffè Esempio' }]);
-    expect((await person.get(walkPath)).body).toMatchObject({ meters: 250, minutes: 4 });
+    expect((await person.get(walkPath)).body).toMatchObject({
+      meters: 260,
+      minutes: 4,
+      offPath: { start: 5, end: 5 },
+    });
     expect(await person.get('/route?from=44.2226,12.0408&to=45,9')).toMatchObject(
       refusal(404, 'no_route'),
     );

@@ -59,5 +59,6 @@ export function describeExtent(
     largestPlace(objects, 'village', bounds)?.tags.name ??
     fallbackName;
   const centre = town ? anchorOf(town.shape) : { lat, lon };
-  return { name, lat: roundDegrees(centre.lat), lon: roundDegrees(centre.lon), bounds };
+  const largest = { name, lat: roundDegrees(centre.lat), lon: roundDegrees(centre.lon) };
+  return { ...largest, bounds, areas: [bounds], towns: [largest] };
 }

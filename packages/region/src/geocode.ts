@@ -5,10 +5,14 @@ import {
   type LatLon,
   type Place,
 } from '@breakfast/contract';
-import type { Addresses } from './addresses/addresses';
+import { pastedPoint } from '@breakfast/contract/schemas';
+import type { Addresses, RankedAddress } from './addresses/addresses';
 import { withoutUnit } from './addresses/readings';
+import { TYPO_COST } from './addresses/word-match';
 import { isNumber } from './addresses/words';
 import type { Cities, RankedCity } from './cities/cities';
+import { NEARBY_KM } from './cities/city-names';
+import { countryAt } from './country';
 import { byCost, MAX_RESULTS, type RankedPlace } from './ranked-place';
 
 /** A street this close to a city's centre may be in that city. */
@@ -16,6 +20,13 @@ const CITY_REACH_KM = 20;
 /** Two words or more are unaccounted for, so the town alone is the safer answer. */
 const DOUBTFUL_COST = 2;
 const MAX_TAIL_WORDS = 6;
+const NEARBY_PLACE_KM = 25;
+const NEXT_VILLAGE_KM = 10;
+const TOWN_PEOPLE = 5000;
+/** Only a nearby place of just that name comes before so large a city. */
+const LARGE_CITY_PEOPLE = 150_000;
+/** Before a smaller one: "Tivoli" may be Bar Tivoli, but "Merano" is not Via Merano. */
+const RIVAL_LOOSENESS = { place: 0.1, street: 0, address: 0, city: 0 };
 
 export interface PlaceSources {
   addresses: Addresses | undefined;
@@ -70,6 +81,41 @@ function findTowns(
     .filter(({ isWellKnown }) => isWellKnown);
 }
 
+/** A bar called Tivoli is meant more often than the town of that name 500 km away. */
+function nearbyFirst(local: RankedAddress[], cities: RankedCity[], near?: LatLon): RankedPlace[] {
+  if (!near) return [...local, ...cities].sort(byCost);
+  const nearby = local.filter(
+    ({ place, strays }) => strays.length === 0 && distanceKm(near, place) <= NEARBY_PLACE_KM,
+  );
+  const moved = cities.map((city, rank) => {
+    const isTown = city.population >= TOWN_PEOPLE;
+    if (distanceKm(near, city.place) <= (isTown ? NEARBY_KM : NEXT_VILLAGE_KM)) return city;
+    const rival = nearby.find(({ place, looseness }) => {
+      if (city.population >= LARGE_CITY_PEOPLE) return looseness === 0;
+      return looseness <= (isTown ? RIVAL_LOOSENESS[place.precision] : TYPO_COST);
+    });
+    if (!rival) return city;
+    // The best known follows the rival at once, so that it can still be chosen.
+    const behind = isTown && rank === 0 ? Number.EPSILON : city.cost;
+    return { ...city, cost: Math.max(city.cost, rival.cost + behind) };
+  });
+  return [...local, ...moved].sort(byCost);
+}
+
+/** Every town has a Via Roma. The one that was found is not the answer for another town's. */
+function otherTownsOf(best: RankedAddress, cities: Cities, search: PlaceSearch): RankedCity[] {
+  // One word such as "bajo" or "rear" is some village's name abroad too, and does not mean it.
+  const isMeant = ({ place, isWellKnown }: RankedCity): boolean =>
+    best.strays.length > 1 || place.country === best.place.country || isWellKnown;
+  const towns = cities
+    .search(best.strays.join(' '), { ...search, near: best.place, match: 'exact' })
+    .filter(isMeant);
+  const isThere = ({ place, isSettlement }: RankedCity): boolean =>
+    distanceKm(place, best.place) < CITY_REACH_KM &&
+    (!isSettlement || distanceKm(place, cities.nearest(best.place)) === 0);
+  return towns.some(isThere) ? [] : towns.slice(0, 3);
+}
+
 async function rankPlaces(
   { addresses, cities: loadCities }: PlaceSources,
   text: string,
@@ -80,23 +126,25 @@ async function rankPlaces(
   if (best?.place.precision === 'address' && best.strays.length === 0) return local;
 
   const cities = await loadCities();
-  const ranked = [...local, ...cities.search(text, search)].sort(byCost);
+  const ranked = nearbyFirst(local, cities.search(text, search), search.near ?? addresses?.centre);
   if ((ranked[0]?.cost ?? Infinity) > DOUBTFUL_COST && best?.place.precision !== 'address') {
     const searches = townTails(withoutUnit(text)).map((tail) => findTowns(cities, tail, search));
     return [...(searches.find((towns) => towns.length > 0) ?? []), ...ranked];
   }
   if (!best || ranked[0] !== best || best.strays.length === 0) return ranked;
+  const towns = otherTownsOf(best, cities, search);
+  return towns.length > 0 ? towns : ranked;
+}
 
-  // Every town has a Via Roma. The one in the region is not the answer for another town's.
-  // One word such as "bajo" or "rear" is some village's name abroad too, and does not mean it.
-  const isMeant = ({ place, isWellKnown }: RankedCity): boolean =>
-    best.strays.length > 1 || place.country === best.place.country || isWellKnown;
-  const towns = cities
-    .search(best.strays.join(' '), { ...search, near: best.place, match: 'exact' })
-    .filter(isMeant);
-  const isThere = ({ place }: RankedPlace): boolean =>
-    distanceKm(place, best.place) < CITY_REACH_KM;
-  return towns.some(isThere) ? ranked : [...towns.slice(0, 3), ...ranked];
+/** Named after the address there, if there is one. */
+function placeAt({ addresses }: PlaceSources, point: LatLon): Place {
+  const beside = addresses?.at(point);
+  return {
+    ...point,
+    label: beside?.label ?? `${point.lat}, ${point.lon}`,
+    precision: beside?.precision === 'address' ? 'address' : 'place',
+    country: countryAt(point),
+  };
 }
 
 /** Addresses, streets, landmarks and cities that fit the text, the best first. */
@@ -105,8 +153,14 @@ export async function geocode(
   text: string,
   search: PlaceSearch = {},
 ): Promise<Place[]> {
+  const point = pastedPoint(text);
+  if (point) return [placeAt(sources, point)];
   const ranked = await rankPlaces(sources, text, search);
-  return ranked.slice(0, MAX_RESULTS).map(({ place }) => place);
+  // Two choices that read alike are no choice.
+  const places = ranked.map(({ place }) => place);
+  return places
+    .filter((place) => place === places.find(({ label }) => label === place.label))
+    .slice(0, MAX_RESULTS);
 }
 
 export async function reverseGeocode(

@@ -70,3 +70,7 @@ export function valuesOf(tag: string | undefined): string[] {
     .map((value) => value.trim())
     .filter((value) => value !== '');
 }
+
+export function isStation({ railway, name }: OsmTags): boolean {
+  return (railway === 'station' || railway === 'halt') && name !== undefined;
+}

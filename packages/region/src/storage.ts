@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { RegionError } from './region-error';
 
 /** Raise it whenever a file's layout changes. */
-const FORMAT = 3;
+const FORMAT = 4;
 const MANIFEST = 'region.json';
 const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
 

@@ -208,6 +208,51 @@ describe('addresses', async () => {
     expect(await best('Via Inesistente 12, Forlì')).toMatchObject({ precision: 'city' });
   });
 
+  test.each([
+    'Via Roma 12 c/o Studio Esempio, 47121 Forlì',
+    'c/o Studio Esempio, Via Roma 12, Forlì',
+    'presso Rossi Via Roma 12',
+    'Via Roma 12 c/o Studio Esempio Forlì',
+  ])('%s is the door', async (typed) => {
+    expect((await best(typed))!.label).toBe('Via Roma 12, Forlì');
+  });
+
+  test('the next town is never answered with a door in this one', async () => {
+    expect(await labels('Via Roma 12, Forlimpopoli')).toEqual([
+      'Forlimpopoli, Emilia-Romagna, Italy',
+    ]);
+  });
+
+  test('pasted coordinates are that point, named after the address there', async () => {
+    const { lat, lon } = town.at([95, 15]);
+    expect(await geocode(sources, `${lat.toFixed(6)}, ${lon.toFixed(6)}`)).toMatchObject([
+      { lat: +lat.toFixed(6), lon: +lon.toFixed(6), label: 'Piazza Giuseppe Verdi 3, Forlì' },
+    ]);
+  });
+
+  test('what is near comes before its namesakes far away, which stay on offer', async () => {
+    const local = new Town();
+    local.node([0, 0], { place: 'city', name: 'Forlì' });
+    local.node([50, 0], { amenity: 'bar', name: 'Bar Tivoli' });
+    local.node([90, 0], { tourism: 'hotel', name: 'Hotel Milano' });
+    local.node([0, 500], { place: 'suburb', name: 'Ciudad Vieja' });
+    local.node([0, 900], { railway: 'station', name: 'Forlì' });
+    local.node([0, 990], { amenity: 'fuel', name: 'Stazione di servizio Forlì' });
+    local.street('Via Merano', [0, 200]);
+    const { labels } = await geocoderOf(local);
+    expect((await labels('Tivoli')).slice(0, 2)).toEqual([
+      'Bar Tivoli, Forlì',
+      'Tivoli, Lazio, Italy',
+    ]);
+    expect((await labels('Ciudad Vieja'))[0]).toBe('Ciudad Vieja, Forlì');
+    for (const typed of ['stazione', 'Stazione di Forlì', 'forli station']) {
+      expect((await labels(typed))[0], typed).toBe('Stazione di Forlì, Forlì');
+    }
+    for (const city of ['Milano', 'Merano', 'Forlì']) {
+      expect((await labels(city))[0]).toMatch(new RegExp(`^${city}.*Italy$`));
+    }
+  });
+
   test('a landmark is a place', async () => {
     expect(await best('museo del pane')).toMatchObject({ precision: 'place', country: 'IT' });
   });

@@ -84,7 +84,7 @@ describe.each(extracts)('$name', async ({ file, addresses, walks }) => {
   });
 
   test('walks are as long as the reference', () => {
-    const hits = walks.map((walk) => isAsLong(region.walk(walk.from, walk.to)?.meters, walk));
+    const hits = walks.map((walk) => isAsLong(region.walk(walk.from, walk.to), walk));
     expect(shareOf(hits)).toBeGreaterThanOrEqual(0.95);
   });
 });

@@ -42,6 +42,14 @@ town.way(
   ],
   { waterway: 'stream' },
 );
+town.way(
+  [
+    [0, 5],
+    [90, 5],
+  ],
+  { railway: 'rail' },
+);
+town.node([45, 5], { railway: 'station', name: 'Forlì' });
 town.square([10, 10], 10, { building: 'yes' });
 town.square([10, 30], 10, { leisure: 'park' });
 const shores = [

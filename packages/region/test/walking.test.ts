@@ -127,7 +127,10 @@ test.each([50, 900])(
       ],
       ROAD,
     );
-    expect(await walkIn(town, [100, -62], [-800, 0])).toMatchObject({ meters: 900 });
+    expect(await walkIn(town, [100, -62], [-800, 0])).toMatchObject({
+      meters: 962,
+      offPath: { start: 62, end: 0 },
+    });
   },
 );
 

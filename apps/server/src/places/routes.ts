@@ -12,6 +12,7 @@ import {
 import { geocode, reverseGeocode } from '@breakfast/region';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
+import { GUEST } from '../http/sign-in-check';
 import { Atlas } from './atlas';
 import { serveMapFiles } from './map-routes';
 
@@ -24,13 +25,14 @@ export const placeRoutes: Routes = async (api, context) => {
 
   api.get(
     '/region',
-    { schema: { summary: 'The built region', response: { 200: regionSchema } } },
+    { config: GUEST, schema: { summary: 'The built region', response: { 200: regionSchema } } },
     () => atlas.requireRegion().info,
   );
 
   api.get(
     '/geocode',
     {
+      config: GUEST,
       schema: {
         summary: 'Find an address, street or landmark in the region, or a city anywhere',
         querystring: geocodeQuerySchema,
@@ -38,12 +40,11 @@ export const placeRoutes: Routes = async (api, context) => {
       },
     },
     async ({ query: { q, near, only, lang: language } }) => {
-      const [best, ...alternatives] =
-        only === 'cities'
-          ? (await atlas.cities()).search(q, { near, language }).map(({ place }) => place)
-          : await geocode(atlas.sources(), q, { near, language });
+      const sources = atlas.sources();
+      if (only === 'cities') sources.addresses = undefined;
+      const [best, ...alternatives] = await geocode(sources, q, { near, language });
       if (!best) throw new Refusal('not_found', { message: 'We found no place of that name.' });
-      return { ...best, alternatives };
+      return { ...best, alternatives, ambiguous: false };
     },
   );
 
@@ -76,6 +77,7 @@ export const placeRoutes: Routes = async (api, context) => {
   api.get(
     '/route',
     {
+      config: GUEST,
       schema: {
         summary: 'The shortest walk within the region',
         querystring: walkQuerySchema,

@@ -9,13 +9,15 @@ import { numberOf, type AddressIndex, type Site } from './build-index';
 import { Candidates } from './candidates';
 import { closestDoor } from './door-numbers';
 import { matchSite, type AddressQuery, type SiteMatch } from './match-site';
-import { readingsOf, withoutUnit } from './readings';
+import { readingsOf, withoutCareOf, withoutUnit } from './readings';
 import { Wordbook } from './site-words';
 import { TYPO_COST } from './word-match';
 import { isNumber, runsOf, wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
   strays: string[];
+  /** What the words of its name cost that were changed or left out. */
+  looseness: number;
 }
 
 // As in Canada and Britain, or after a country's letter. Their pieces would read as house numbers.
@@ -44,7 +46,7 @@ export class Addresses {
 
   constructor(
     private readonly index: AddressIndex,
-    private readonly centre: LatLon,
+    readonly centre: LatLon,
   ) {
     this.doorPoints = new Segments(index.doorPoints);
     this.streetLines = new Segments(index.streetLines);
@@ -58,7 +60,8 @@ export class Addresses {
 
   /** What looks like a flat may be the street, as in "Via del Piano 5", so both are tried. */
   search(text: string, near = this.centre): RankedAddress[] {
-    const searches = [...new Set([text, withoutUnit(text)])].map((form) => this.find(form, near));
+    const forms = withoutCareOf(text).flatMap((form) => [form, withoutUnit(form)]);
+    const searches = [...new Set(forms)].map((form) => this.find(form, near));
     return leastBy(searches, ([best]) => best?.cost ?? Infinity) ?? [];
   }
 
@@ -120,7 +123,7 @@ export class Addresses {
       const km = distanceKm(near, place);
       const isTypedTown = this.wordbook.ofTown(town).some((word) => words.includes(word));
       const tie = (isTypedTown ? 0 : TIE_COSTS.otherTown) + (TIE_COSTS.farthest * km) / (km + 5);
-      return { place, cost: match.cost + tie, strays };
+      return { place, cost: match.cost + tie, strays, looseness: match.looseness };
     };
     if (doors.length > 0) {
       return doors.map((door) => ranked(this.doorPlace(site, door), this.townOf(site, door)));

@@ -1,7 +1,14 @@
 import { foldText, type LatLon } from '@breakfast/contract';
 import { append, item, mostCommon } from '../arrays';
 import { countryAt, languageOf } from '../country';
-import { anchorOf, roundDegrees, type MapObject, type OsmTags, type Position } from '../map-object';
+import {
+  anchorOf,
+  isStation,
+  roundDegrees,
+  type MapObject,
+  type OsmTags,
+  type Position,
+} from '../map-object';
 import { packSegments, Segments, type PackedSegments } from '../segments';
 import { WordPacker, type PackedWords } from '../word-packer';
 import { clusters, mostCentral } from './cluster';
@@ -13,6 +20,8 @@ import { partsOf, searchTermsOf, spellingsOf, wordsOf } from './words';
 export interface Site extends LatLon {
   name: string;
   precision: 'street' | 'place';
+  /** A station or a district, which is meant more often than what is named after it. */
+  isProminent: boolean;
   /** Each as its words, parted by spaces. */
   spellings: string[];
   /** The main one first. */
@@ -167,6 +176,7 @@ export function buildAddressIndex(objects: MapObject[], centre: LatLon): Address
     sites.push({
       name,
       precision,
+      isProminent: precision === 'place' && own.some(({ tags }) => isStation(tags) || tags.place),
       lat,
       lon,
       spellings,

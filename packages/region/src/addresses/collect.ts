@@ -2,6 +2,7 @@ import type { LatLon } from '@breakfast/contract';
 import { item } from '../arrays';
 import {
   anchorOf,
+  isStation,
   linesOf,
   toLatLon,
   valuesOf,
@@ -10,6 +11,7 @@ import {
   type OsmTags,
 } from '../map-object';
 import { metersBetween } from '../segments';
+import { stationNames } from './stations';
 
 /** One sign of a named street or place: a piece of its line, a house number on it, or itself. */
 export interface Sighting {
@@ -28,7 +30,7 @@ const MAX_INTERPOLATED = 500;
 function isLandmark(tags: OsmTags): boolean {
   if (tags.place === 'city' || tags.place === 'town' || tags.tourism === 'information')
     return false;
-  return tags.railway === 'station' || LANDMARK_KEYS.some((key) => tags[key] !== undefined);
+  return LANDMARK_KEYS.some((key) => tags[key] !== undefined);
 }
 
 function doorsOf({ tags, shape }: MapObject): Sighting[] {
@@ -79,6 +81,11 @@ function interpolatedDoors(objects: MapObject[], doors: Sighting[]): Sighting[] 
   return added;
 }
 
+function stationSighting(tags: OsmTags, point: LatLon): Sighting {
+  const [name = '', ...others] = stationNames(tags, point);
+  return { name, point, tags: { railway: 'station', name, alt_name: others.join(';') } };
+}
+
 export function collectSightings(
   objects: MapObject[],
 ): Record<'ways' | 'doors' | 'landmarks', Sighting[]> {
@@ -90,6 +97,7 @@ export function collectSightings(
     if (highway && shape.type !== 'Point' && !NOT_A_STREET.test(highway)) {
       ways.push({ name, point: anchorOf(shape), tags, lines: linesOf(shape) });
     } else if (tags.place === 'square') ways.push({ name, point: anchorOf(shape), tags });
+    else if (isStation(tags)) landmarks.push(stationSighting(tags, anchorOf(shape)));
     else if (isLandmark(tags)) landmarks.push({ name, point: anchorOf(shape), tags });
   }
   const doors = objects.flatMap(doorsOf);

@@ -18,6 +18,7 @@ export interface AddressQuery {
 export interface SiteMatch {
   site: Site;
   cost: number;
+  looseness: number;
   /** The doors with the typed number. Without any, the match is the street as a whole. */
   doors: number[];
   /** The typed number's words, parted by spaces. */
@@ -45,7 +46,7 @@ const COSTS = {
   splitName: 0.3,
   swallowed: 0.3,
   otherForm: 0.03,
-  noNumber: { street: 0.2, place: 0.3 },
+  noNumber: { street: 0.2, place: 0.3, prominent: 0.15 },
 };
 const LOOSE = 0.3;
 const NUMBER_MARK = /^(n|no|nr|num|nro|numero|civ|civico)$/;
@@ -96,7 +97,7 @@ function complete(
   const number = words.slice(...span);
   const [doors, doorCost] =
     number.length === 0 || alignment.isDoubtful
-      ? [[], COSTS.noNumber[site.precision]]
+      ? [[], COSTS.noNumber[site.isProminent ? 'prominent' : site.precision]]
       : doorsNumbered(site, number, index);
   let cost = alignment.cost + doorCost;
   if (number.length > 0 && site.precision === 'place') cost += COSTS.noNumber.place;
@@ -123,7 +124,7 @@ function complete(
     if (name.words.includes(word) && !townWords.includes(word)) cost += COSTS.splitName;
     cost += Math.min(spareCost, isCode ? COSTS.extra : STRAY_COST);
   }
-  return { site, cost, doors, number: number.join(' '), strays };
+  return { site, cost, looseness: alignment.looseness, doors, number: number.join(' '), strays };
 }
 
 /** The cheapest way to read the query as this street or landmark that costs at most `limit`. */

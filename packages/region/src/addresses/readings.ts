@@ -7,6 +7,7 @@ export interface Reading {
 }
 
 const MAX_NUMBER_WORDS = 3;
+const MAX_CARE_OF_WORDS = 5;
 const MAX_SUFFIX_LENGTH = 3;
 const LONG_SUFFIX = /^(bis|ter|quater|rosso)$/;
 
@@ -26,6 +27,21 @@ const UNIT = new RegExp(
 export function withoutUnit(text: string): string {
   const rest = text.replace(UNIT, ' ');
   return /\d/.test(rest) ? rest : text;
+}
+
+const CARE_OF =
+  /(?<![\p{L}\p{N}])(?:c\/o|c\.o\.|presso|care of|chez|z\. ?hd\.?|attn:?)\s+(?=\p{L})/iu;
+
+/** The text without "c/o Studio Rossi". With no comma to end that name, each word may be its last. */
+export function withoutCareOf(text: string): string[] {
+  const found = CARE_OF.exec(text);
+  if (!found) return [text];
+  const before = text.slice(0, found.index);
+  const after = text.slice(found.index + found[0].length);
+  const [name = '', ...rest] = after.split(',');
+  const words = name.split(/\s+/);
+  const ends = words.slice(0, MAX_CARE_OF_WORDS).map((_, last) => words.slice(last + 1).join(' '));
+  return [...new Set([...ends, ''])].map((end) => [before + end, ...rest].join(','));
 }
 
 /** Any number may be the house's or part of the street's name, so each is tried as both. */

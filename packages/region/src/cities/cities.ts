@@ -41,6 +41,9 @@ function withoutPostcode(words: string[]): string[] {
 export interface RankedCity extends RankedPlace {
   /** It is close by, or large. */
   isWellKnown: boolean;
+  population: number;
+  /** False for a city's district. */
+  isSettlement: boolean;
 }
 
 export interface CitySearch extends NameSearch {
@@ -86,7 +89,9 @@ export class Cities {
         options.language,
       );
       const isNearby = options.near !== undefined && distanceKm(options.near, city) <= NEARBY_KM;
-      return { place, cost, isWellKnown: isNearby || city.population >= WELL_KNOWN_PEOPLE };
+      const { population, isSettlement } = city;
+      const isWellKnown = isNearby || population >= WELL_KNOWN_PEOPLE;
+      return { place, cost, isWellKnown, population, isSettlement };
     });
   }
 

@@ -1,5 +1,5 @@
 import { TILE_ZOOMS, type TileLayer } from '@breakfast/contract';
-import type { MapObject } from '../map-object';
+import { isStation, type MapObject } from '../map-object';
 
 export interface Placement {
   layer: TileLayer;
@@ -19,6 +19,11 @@ const PLACE_KINDS: [pattern: RegExp, kind: string, minZoom: number][] = [
   [/^(city|town)$/, 'city', TILE_ZOOMS.min],
   [/^(borough|suburb|village)$/, 'district', 11],
   [/^(quarter|neighbourhood|hamlet)$/, 'district', 13],
+];
+
+const RAILWAY_KINDS: typeof STREET_KINDS = [
+  [/^(rail|narrow_gauge)$/, 'rail', 10],
+  [/^(light_rail|subway|tram|funicular|monorail)$/, 'tram', 13],
 ];
 
 const WATER = /^(water|bay|riverbank|reservoir|basin)$/;
@@ -45,11 +50,21 @@ export function placementOf({ tags, shape }: MapObject): Placement | undefined {
     properties: {},
   });
   if (shape.type === 'Point') {
+    if (isStation(tags)) {
+      const isMetro = /^(subway|light_rail|funicular|monorail)$/.test(tags.station ?? '');
+      const properties = { kind: isMetro ? 'metro' : 'rail', name: tags.name };
+      return { layer: 'stations', minZoom: isMetro ? 13 : 11, properties };
+    }
     return tags.name ? named('places', PLACE_KINDS, tags.place, tags.name) : undefined;
   }
   if (shape.type === 'MultiLineString') {
     if (tags.highway) return named('streets', STREET_KINDS, tags.highway, tags.name);
     if (tags.tunnel && tags.tunnel !== 'no') return undefined;
+    if (tags.railway) {
+      // Sidings and yards would blot out a station from afar.
+      const railway = named('railways', RAILWAY_KINDS, tags.railway, undefined);
+      return railway && tags.service ? { ...railway, minZoom: TILE_ZOOMS.max } : railway;
+    }
     if (tags.waterway === 'river' || tags.natural === 'coastline') {
       return plain('waterways', TILE_ZOOMS.min);
     }

@@ -32,15 +32,20 @@ export class Router {
     const [start, goal] = ends;
     const between = start.id === goal.id ? [] : this.search(start, goal);
     const points = [start.point, ...between, goal.point];
-    const meters = Math.round(
-      points.reduce(
-        (sum, point, index) => sum + metersBetween(points[index - 1] ?? point, point),
-        0,
-      ),
-    );
+    const offPath = { start: Math.round(start.meters), end: Math.round(goal.meters) };
+    const meters =
+      offPath.start +
+      offPath.end +
+      Math.round(
+        points.reduce(
+          (sum, point, index) => sum + metersBetween(points[index - 1] ?? point, point),
+          0,
+        ),
+      );
     return {
       polyline: polyline.encode(points.map(({ lat, lon }) => [lat, lon])),
       meters,
+      offPath,
       minutes: Math.max(1, Math.ceil(meters / METERS_PER_MINUTE)),
     };
   }

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { distanceKm, foldText, type LatLon } from '@breakfast/contract';
+import { distanceKm, foldText, type LatLon, type Walk } from '@breakfast/contract';
 
 export interface KnownAddress extends LatLon {
   street: string;
@@ -49,8 +49,11 @@ export function isAtDoor(found: LatLon | undefined, address: LatLon): boolean {
   return found !== undefined && distanceKm(found, address) <= 0.05;
 }
 
-export function isAsLong(meters: number | undefined, walk: KnownWalk): boolean {
-  return meters !== undefined && Math.abs(meters - walk.meters) <= Math.max(60, walk.meters / 10);
+/** The reference counts only the part along paths. */
+export function isAsLong(found: Walk | null | undefined, walk: KnownWalk): boolean {
+  if (!found) return false;
+  const meters = found.meters - found.offPath.start - found.offPath.end;
+  return Math.abs(meters - walk.meters) <= Math.max(60, walk.meters / 10);
 }
 
 const ABBREVIATIONS: [RegExp, string][] = [

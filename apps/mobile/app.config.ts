@@ -51,11 +51,11 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_WIFI_STATE',
     ],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: '/app' },
+  platforms: ['ios', 'android'],
   extra: { apiUrl: givenApiUrl ?? 'http://localhost:3000' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // An app that is built with Xcode 27 stops at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE_COLOR },

@@ -1,1 +1,5 @@
-import 'expo-router/entry';
+import '@/lib/i18n';
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/App';
+
+registerRootComponent(App);

@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 import defaults from 'tailwindcss/defaultTheme';
-import { COLORS, COLUMN_WIDTH, FONTS, RADII, TEXT_SIZES } from './lib/theme';
+import { COLUMN_WIDTH, FONTS, RADII, ROLE_COLORS, TEXT_SIZES, TONES } from './lib/theme';
 
 function mapValues<From, To>(
   table: Record<string, From>,
@@ -13,13 +13,13 @@ const rem = (pixels: number): string => `${pixels / 16}rem`;
 
 // Text is in rem and space in px, so that a larger text setting leaves room for the text.
 export default {
-  content: ['./{app,components}/**/*.{ts,tsx}'],
+  content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
     // Tailwind's reset gives an empty field gray 400, and its own is too faint to read.
-    colors: { ...COLORS, transparent: 'transparent', gray: { 400: COLORS.oat[40] } },
+    colors: { ...ROLE_COLORS, transparent: 'transparent', gray: { 400: TONES.muted } },
     spacing: mapValues(defaults.spacing as Record<string, string>, (size) =>
       size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
     ),
@@ -27,6 +27,11 @@ export default {
     fontSize: mapValues(TEXT_SIZES, ([size, line]): [string, string] => [rem(size), rem(line)]),
     extend: {
       fontFamily: mapValues(FONTS, (family) => [family]),
+      keyframes: {
+        rise: { from: { transform: 'translateY(80px)' } },
+        pop: { from: { transform: 'scale(0.88)' } },
+      },
+      animation: { rise: 'rise 160ms ease-out', pop: 'pop 300ms cubic-bezier(0.3, 2, 0.6, 1)' },
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },

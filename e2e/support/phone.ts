@@ -33,6 +33,8 @@ export async function contextOptions(
   { as, position, cameraSees, locale, timeZone, viewport }: Phone,
 ): Promise<BrowserContextOptions> {
   return {
+    // A flow that stands between the app and the server would miss what a service worker handles.
+    serviceWorkers: 'block' as const,
     baseURL: serverUrl,
     viewport: viewport ?? { width: 390, height: 844 },
     hasTouch: true,

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { ApiError } from './api/api-error';
+import { tellErrorsShown } from './errors-shown';
 import { failureText, problemTexts } from './i18n/failure-text';
 import { useWrite, type WriteOptions, type WriteStatus } from './write';
 
@@ -73,6 +74,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Answer>
     setErrors(found);
     const first = Object.keys(values).find((name) => found[name]);
     if (first) focus(first);
+    tellErrorsShown();
   }
 
   function fieldErrorsOf(error: Error | null): FieldErrors {

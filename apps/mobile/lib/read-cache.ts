@@ -13,9 +13,20 @@ const SAVED_VERSION = '1';
 // Android reads at most 2 MB from one storage entry.
 const MAX_SAVED_READS = 30;
 
+/** How often a read that the server did not answer is made again, while a screen shows it. */
+const RECOVERY_MS = 4000;
+
+/** A refusal that says something of what was asked for, and not only of this moment. */
+export function isFinal(error: unknown): boolean {
+  return isRefusal(error) && !isRefusal(error, 'slow_down');
+}
+
 export const readCache = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failures, error) => failures < 1 && !isRefusal(error) },
+    queries: {
+      retry: (failures, error) => failures < 1 && !isRefusal(error),
+      refetchInterval: ({ state }) => Boolean(state.error) && !isFinal(state.error) && RECOVERY_MS,
+    },
     // A write is never queued for later.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
@@ -54,7 +65,7 @@ export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.saved === true && state.data !== undefined && !isRefusal(state.error),
+      meta?.saved === true && state.data !== undefined && !isFinal(state.error),
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -6,8 +7,10 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use, useEffect, useId } from 'react';
 import { request, type Query } from './api/client';
 import { readCache } from './read-cache';
+import { useStableCallback } from './use-stable-callback';
 
 /** Describes a GET. Its path and query are also its key in the cache. */
 export interface Read<Answer> {
@@ -56,10 +59,39 @@ function cacheOptions(read: Read<unknown>, paged: boolean): CacheOptions {
   };
 }
 
+/** Tabs and covered screens stay mounted, so their reads are made again when they come to the front. */
+function useRefreshInFront(queryKey: QueryKey, enabled: boolean): void {
+  const screen = use(NavigationContext);
+  const refresh = useStableCallback(() => {
+    if (!enabled) return;
+    void readCache.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false });
+  });
+  useEffect(() => screen?.addListener('focus', refresh), [screen, refresh]);
+}
+
+/**
+ * For a decision that an old answer would make wrong, as at the till. Each mounting asks the server
+ * anew, shares no answer with an earlier one, and has no `data` while its last request has failed.
+ */
+export function useFreshRead<Answer>(
+  read: Read<Answer>,
+  { enabled = true }: Pick<ReadOptions, 'enabled'> = {},
+): Pick<UseQueryResult<Answer>, 'data' | 'error' | 'isFetching' | 'refetch'> {
+  const { data, error, isFetching, refetch } = useQuery<Answer>({
+    queryKey: [...keyOf(read), useId()],
+    queryFn: ({ signal }) => request('GET', read.path, { query: read.query, signal }),
+    enabled,
+    gcTime: 0,
+    networkMode: 'always',
+  });
+  return { data: error ? undefined : data, error, isFetching, refetch };
+}
+
 export function useRead<Answer>(
   read: Read<Answer>,
   { enabled = true, keepPrevious }: ReadOptions = {},
 ): UseQueryResult<Answer> {
+  useRefreshInFront(keyOf(read), enabled);
   return useQuery<Answer>({
     ...cacheOptions(read, false),
     queryFn: ({ signal }) => request('GET', read.path, { query: read.query, signal }),
@@ -77,6 +109,7 @@ export function usePagedRead<Page extends { next: string | null }>(
   read: Read<Page>,
   { enabled = true, keepPrevious }: ReadOptions = {},
 ): PagedResult<Page> {
+  useRefreshInFront(keyOf(read, true), enabled);
   return useInfiniteQuery<Page, Error, Page[], QueryKey, string | null>({
     ...cacheOptions(read, true),
     queryFn: ({ signal, pageParam }) =>

@@ -70,6 +70,32 @@ export const COLORS = {
   },
 } as const;
 
+/** Grounds and lines, named by role. These are the only colours that a class can name. */
+export const ROLE_COLORS = {
+  white: COLORS.white,
+  page: COLORS.oat[98],
+  surface: COLORS.oat[95],
+  divider: COLORS.oat[90],
+  'outline-soft': COLORS.oat[80],
+  outline: COLORS.oat[50],
+  inverse: COLORS.oat[20],
+  ink: COLORS.oat[10],
+  action: COLORS.roast[40],
+  'action-tint': COLORS.roast[95],
+  'action-deep': COLORS.roast[30],
+  'action-soft': COLORS.roast[80],
+  'points-tint': COLORS.honey[95],
+  'points-chosen': COLORS.honey[90],
+  'points-bright': COLORS.honey[80],
+  'points-outline': COLORS.honey[60],
+  'points-fill': COLORS.honey[50],
+  'points-strong': COLORS.honey[40],
+  'good-tint': COLORS.pistachio[95],
+  'good-wash': COLORS.pistachio[98],
+  danger: COLORS.jam[40],
+  'danger-tint': COLORS.jam[95],
+} as const;
+
 /** Colours for text and icons, named by meaning. */
 export const TONES = {
   ink: COLORS.oat[10],
@@ -96,6 +122,7 @@ export const FONTS = {
   heading: 'Epilogue_700Bold',
   regular: 'BeVietnamPro_400Regular',
   strong: 'BeVietnamPro_600SemiBold',
+  icons: 'feather',
 } as const;
 
 /** Font size and line height. */

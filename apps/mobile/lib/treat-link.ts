@@ -1,11 +1,10 @@
 import { normalizeCode } from '@breakfast/contract';
-import Constants from 'expo-constants';
 import { absoluteUrl } from './api/client';
 
 /** Two links to a friend's Transfer with the code filled in: for any browser, and for the app. */
 export function treatLinks(code: string): { web: string; app: string } {
   const path = `transfer?to=${code}`;
-  return { web: absoluteUrl(`/app/${path}`), app: `${Constants.expoConfig?.scheme}://${path}` };
+  return { web: absoluteUrl(`/app/${path}`), app: `breakfast://${path}` };
 }
 
 /** The code in a pasted link, or in a whole shared message. Other text stays as typed. */

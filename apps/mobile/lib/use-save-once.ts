@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { isRefusal } from './api/api-error';
+import { leavesDoubt } from './outcome';
 import { randomKey } from './random-key';
 
 /** Replaces the item with that id, or without one adds it under the key. */
@@ -30,11 +30,11 @@ export function useSaveOnce<Input, Saved extends { id: string }>(
 
   async function save(input: Input): Promise<Saved> {
     if (progress.current.id === null) {
+      const wasInDoubt = progress.current.addition !== undefined;
       const addition = progress.current.addition ?? { input, key: randomKey() };
       progress.current = { id: null, addition };
       const added = await send(null, addition.input, addition.key).catch((error: unknown) => {
-        // A rate limit turns a request away without looking up its key.
-        if (isRefusal(error) && !isRefusal(error, 'slow_down')) progress.current = { id: null };
+        if (!leavesDoubt(error, wasInDoubt)) progress.current = { id: null };
         throw error;
       });
       progress.current = { id: added.id };

@@ -1,7 +1,10 @@
+import type { RefusalCode } from '@breakfast/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { ApiError } from './api/api-error';
 import { useIsOnline } from './connectivity';
 import { failureText, type RefusalTexts } from './i18n/failure-text';
+import { leavesDoubt } from './outcome';
 import { refreshReads } from './read';
 
 export interface WriteOptions<Input, Answer> {
@@ -10,6 +13,11 @@ export interface WriteOptions<Input, Answer> {
   refreshes?: string[];
   /** Words of this screen's own, for refusals whose general text would mislead. */
   refusalTexts?: RefusalTexts;
+  /**
+   * Refusals that a write gets because it has happened already. When one follows a try that got no
+   * answer, its function finishes the write instead: `{ not_found: async () => {} }` for a deletion.
+   */
+  afterLostAnswer?: Partial<Record<RefusalCode, (input: Input) => Promise<Answer>>>;
   onSuccess?: (answer: Answer, input: Input) => void;
   onError?: (error: Error, input: Input) => void;
 }
@@ -33,15 +41,33 @@ export function useWrite<Input = void, Answer = unknown>({
   send,
   refreshes = [],
   refusalTexts,
+  afterLostAnswer,
   onSuccess,
   onError,
 }: WriteOptions<Input, Answer>): Write<Input> {
   const isOffline = !useIsOnline();
   // State would be too late for two taps in one frame.
   const isUnderWay = useRef(false);
+  const isInDoubt = useRef(false);
+
+  async function sendOrFinish(input: Input): Promise<Answer> {
+    try {
+      return await send(input);
+    } catch (error) {
+      const code = isInDoubt.current && error instanceof ApiError && error.code;
+      const finish = code && afterLostAnswer?.[code];
+      if (finish) return finish(input);
+      isInDoubt.current = leavesDoubt(error, isInDoubt.current);
+      throw error;
+    }
+  }
+
   const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: (input: Input) => send(input),
-    onSuccess: (answer, input) => onSuccess?.(answer, input),
+    mutationFn: sendOrFinish,
+    onSuccess: (answer, input) => {
+      isInDoubt.current = false;
+      onSuccess?.(answer, input);
+    },
     onError: (failure, input) => onError?.(failure, input),
     onSettled: () => {
       isUnderWay.current = false;

@@ -1,5 +1,5 @@
 import type { VenueFilters, VenueSummary } from '@breakfast/contract';
-import type { Spot } from '@/lib/discover/wishes';
+import type { Spot } from '@/lib/discover/filters';
 import { createSavedStore } from './saved-store';
 
 export interface SavedResults {

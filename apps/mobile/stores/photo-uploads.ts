@@ -4,10 +4,10 @@ import { addVenuePhoto } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';
 import { randomKey } from '@/lib/random-key';
 import { changeAnswer, refreshReads } from '@/lib/read';
-import { takePendingPhotos } from '@/lib/registration/pending-photos';
-import { InterruptedUpload } from '@/lib/registration/photo-errors';
-import { shelvedPhotos, shelvePhoto, unshelvePhoto } from '@/lib/registration/photo-shelf';
-import { sendPhoto } from '@/lib/registration/send-photo';
+import { takePendingPhotos } from '@/lib/photos/pending-photos';
+import { InterruptedUpload } from '@/lib/photos/photo-errors';
+import { unsentPhotos, keepUnsentPhoto, forgetUnsentPhoto } from '@/lib/photos/unsent-photos';
+import { sendPhoto } from '@/lib/photos/send-photo';
 import { readProductDraft } from './product-draft';
 import { createAccountStore } from './saved-store';
 
@@ -37,7 +37,7 @@ function changeUpload(key: string, changes: Partial<PhotoUpload>): void {
 }
 
 export async function dropUpload(key: string): Promise<void> {
-  await unshelvePhoto(key).catch(() => undefined);
+  await forgetUnsentPhoto(key).catch(() => undefined);
   useUploads.setState(({ uploads }) => ({
     uploads: uploads.filter((upload) => upload.key !== key),
   }));
@@ -81,7 +81,7 @@ function shelve(venueId: string, uris: string[]): ShelvedPhoto[] {
   const now = Date.now();
   return uris.map((uri, index) => {
     const key = `${venueId}.${now + index}.${randomKey()}`;
-    return { key, uri: shelvePhoto(key, uri) };
+    return { key, uri: keepUnsentPhoto(key, uri) };
   });
 }
 
@@ -101,7 +101,7 @@ export function startUploads(venueId: string, uris: string[]): void {
 async function readShelf(venueId: string): Promise<void> {
   if (useUploads.getState().hasReadShelf) return;
   useUploads.setState({ hasReadShelf: true });
-  const photos = (await shelvedPhotos())
+  const photos = (await unsentPhotos())
     .filter(({ name }) => name.startsWith(`${venueId}.`))
     .map(({ name, uri }) => ({ key: name, uri }))
     .sort((one, other) => (one.key < other.key ? -1 : 1));

@@ -1,5 +1,5 @@
 import type { ProductInput } from '@breakfast/contract';
-import { takePendingPhotos } from '@/lib/registration/pending-photos';
+import { takePendingPhotos } from '@/lib/photos/pending-photos';
 import type { SaveProgress } from '@/lib/use-save-once';
 import { createSavedStore } from './saved-store';
 

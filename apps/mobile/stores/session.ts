@@ -5,20 +5,24 @@ import { closeSession, profileRead } from '@/lib/api/accounts';
 import { linkSession } from '@/lib/api/client';
 import { putAnswer } from '@/lib/read';
 import { readCache, savedReads } from '@/lib/read-cache';
-import { emptyShelf } from '@/lib/registration/photo-shelf';
+import { forgetUnsentPhotos } from '@/lib/photos/unsent-photos';
 import { followOtherTabs } from './other-tabs';
 import { ACCOUNT_PREFIX, clearAccountStores, createSavedStore } from './saved-store';
 import { showToast } from './toast';
 
 export type Mode = 'customer' | 'merchant';
 
-interface SessionState {
+export interface SessionState {
   token: string | null;
   user: User | null;
   mode: Mode;
   /** Kept until its owner says that it is saved, since the server never gives it again. */
   recoveryCode: string | null;
   needsPreferences: boolean;
+  /** Puts off the recovery code and Preferences, for someone who came for their points. */
+  defersWelcome: boolean;
+  /** Set on a paired till, which has a token and no user. */
+  till: { venueId: string } | null;
 }
 
 export const useSession = createSavedStore<SessionState>({
@@ -30,25 +34,36 @@ export const useSession = createSavedStore<SessionState>({
     mode: 'customer',
     recoveryCode: null,
     needsPreferences: false,
+    defersWelcome: false,
+    till: null,
   },
 });
 
-type Stage = 'signed-out' | 'recovery-code' | 'name' | 'preferences' | 'ready';
+type Stage = 'signed-out' | 'recovery-code' | 'name' | 'preferences' | 'ready' | 'till';
 
 /** How far the person is on the way into the app. */
+export function stageOf(session: SessionState): Stage {
+  if (session.till) return 'till';
+  if (!session.user) return 'signed-out';
+  if (session.defersWelcome && session.user.displayName !== null) return 'ready';
+  if (session.recoveryCode) return 'recovery-code';
+  if (session.user.displayName === null) return 'name';
+  return session.needsPreferences ? 'preferences' : 'ready';
+}
+
 export function useStage(): Stage {
-  return useSession(({ user, recoveryCode, needsPreferences }) => {
-    if (!user) return 'signed-out';
-    if (recoveryCode) return 'recovery-code';
-    if (user.displayName === null) return 'name';
-    return needsPreferences ? 'preferences' : 'ready';
-  });
+  return useSession(stageOf);
+}
+
+/** Null for a guest or a till, on the screens that anyone may open. */
+export function useOptionalUser(): User | null {
+  return useSession((session) => session.user);
 }
 
 /** The signed-in person, for screens behind the sign-in. */
 export function useUser(): User {
   const user = useSession((session) => session.user);
-  // A screen may render once more after a sign-out, before the router removes it.
+  // A screen may render once more after a sign-out, before it is removed.
   const [userAtMount] = useState(user);
   const known = user ?? userAtMount;
   if (!known) throw new Error('useUser() needs a screen behind the sign-in.');
@@ -56,8 +71,12 @@ export function useUser(): User {
 }
 
 /** Only an account that owns a venue is ever in merchant mode. */
+export function modeOf({ user, mode }: SessionState): Mode {
+  return user?.venueId ? mode : 'customer';
+}
+
 export function useMode(): Mode {
-  return useSession(({ user, mode }) => (user?.venueId ? mode : 'customer'));
+  return useSession(modeOf);
 }
 
 export function setMode(mode: Mode): void {
@@ -89,11 +108,12 @@ export function updateUser(changes: Partial<User>): void {
 /** Clears the account from this phone, in storage and in memory. */
 export async function forgetAccount(): Promise<void> {
   const cleared = clearAccountStores();
-  readCache.clear();
+  // The app's own code, which `useLoaded` holds, is nobody's.
+  readCache.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'loaded' });
   await Promise.all([
     cleared,
     savedReads.persister.removeClient(),
-    emptyShelf().catch(() => undefined),
+    forgetUnsentPhotos().catch(() => undefined),
   ]);
 }
 

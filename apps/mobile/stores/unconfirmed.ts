@@ -1,5 +1,6 @@
 import { ApiError } from '@/lib/api/api-error';
 import { request } from '@/lib/api/client';
+import { leavesDoubt } from '@/lib/outcome';
 import { randomKey } from '@/lib/random-key';
 import { refreshReads } from '@/lib/read';
 import {
@@ -14,14 +15,6 @@ import { createAccountStore } from './saved-store';
 /** Keys on their first way to the server, which are no cause for doubt yet. */
 const useFirstTries = createAccountStore<Record<string, boolean>>({});
 
-/** Whether the failure proves that the write has not happened, in this try or an earlier one. */
-function settlesDoubt(error: unknown, isFirstTry: boolean): boolean {
-  if (!(error instanceof ApiError)) return isFirstTry;
-  if (error.kind === 'no_answer') return false;
-  // A rate limit or a proxy turns a request away without looking up its key.
-  return isFirstTry || (error.code !== null && error.code !== 'slow_down');
-}
-
 async function deliver<Answer>(write: KeptWrite, isFirstTry: boolean): Promise<Answer> {
   try {
     const { path, body, key } = write;
@@ -29,7 +22,7 @@ async function deliver<Answer>(write: KeptWrite, isFirstTry: boolean): Promise<A
     await forgetWrite(write);
     return answer;
   } catch (error) {
-    if (settlesDoubt(error, isFirstTry)) await forgetWrite(write);
+    if (!leavesDoubt(error, !isFirstTry)) await forgetWrite(write);
     throw error;
   } finally {
     void refreshReads(...write.refreshes);

@@ -1,4 +1,4 @@
-import { BLANK_VENUE, type VenueValues } from '@/lib/registration/venue-values';
+import { BLANK_VENUE, type VenueValues } from '@/lib/venue-form/venue-values';
 import { createSavedStore } from './saved-store';
 
 export const REGISTRATION_STEPS = ['find', 'place', 'hours', 'offer', 'preview'] as const;

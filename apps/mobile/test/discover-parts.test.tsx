@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { OpeningLine } from '@/components/discover/OpeningLine';
 import { focusOn } from '@/components/discover/use-map-focus';
 import { readLink, writeLink, type Search } from '@/lib/discover/link';
-import { gentlestFirst, NO_WISHES, type Wishes } from '@/lib/discover/wishes';
+import { gentlestFirst, DEFAULT_FILTERS, type Filters } from '@/lib/discover/filters';
 import '@/lib/i18n';
 
 afterEach(() => jest.useRealTimers());
@@ -23,10 +23,10 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-const PREFERRED: Wishes = { ...NO_WISHES, categories: ['gluten-free'] };
+const PREFERRED: Filters = { ...DEFAULT_FILTERS, categories: ['gluten-free'] };
 
 test.each<Search>([
-  { wishes: NO_WISHES, spot: null, layout: 'list' },
+  { wishes: DEFAULT_FILTERS, spot: null, layout: 'list' },
   {
     wishes: {
       categories: ['vegan', 'organic'],
@@ -54,7 +54,7 @@ test('a mistyped link keeps its good parts', () => {
     lon: '9',
   };
   expect(readLink(link, PREFERRED)).toEqual({
-    wishes: { ...NO_WISHES, categories: ['vegan'], sort: 'best' },
+    wishes: { ...DEFAULT_FILTERS, categories: ['vegan'], sort: 'best' },
     spot: null,
     layout: 'list',
   });
@@ -62,7 +62,7 @@ test('a mistyped link keeps its good parts', () => {
 });
 
 test('the map centres on matches that all lie to one side of the search', () => {
-  const filters = { ...NO_WISHES, lat: 46, lon: 11 };
+  const filters = { ...DEFAULT_FILTERS, lat: 46, lon: 11 };
   const venues = [46.01, 46.02].map((lat) => ({ lat, lon: 11 }) as VenueSummary);
   expect(focusOn({ filters, venues })).toEqual({
     center: { lat: expect.closeTo(46.01, 5), lon: expect.closeTo(11, 5) },

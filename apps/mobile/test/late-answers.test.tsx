@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { t } from 'i18next';
 import { request } from '@/lib/api/client';
 import { readCache } from '@/lib/read-cache';
-import { BLANK_VENUE } from '@/lib/registration/venue-values';
+import { BLANK_VENUE } from '@/lib/venue-form/venue-values';
 import { useRecentFriends } from '@/stores/recent-friends';
 import { forgetAccount } from '@/stores/session';
 import { useToast } from '@/stores/toast';

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { signOut } from '@/stores/session';
 import { setCounter } from '../../../e2e/support/counter';
 import { backstage, fillIn, openApp, PASSWORD, press, type Person } from './support/app';
@@ -18,13 +17,6 @@ beforeEach(() => {
   tap = (url) => act(async () => void (await Promise.all([...listeners].map((on) => on({ url })))));
 });
 
-/** Starts the app as the system does for a link: iOS asks Expo for it, and Android React Native. */
-function startWith(url: string, person: Person) {
-  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(url);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  return openApp(null as never, person);
-}
-
 async function signIn({ email }: Person) {
   await fillIn('E-mail', email);
   await fillIn('Password', PASSWORD);
@@ -33,7 +25,7 @@ async function signIn({ email }: Person) {
 
 test('a link starts the app on its screen, and the next one replaces it', async () => {
   const { owner, alba, bruno } = await setCounter(backstage, 20);
-  await startWith(`breakfast://transfer?to=${bruno.publicCode}`, alba);
+  await openApp(`breakfast://transfer?to=${bruno.publicCode}`, alba);
   await screen.findByText('Bruno');
   await tap(`breakfast://transfer?to=${owner.publicCode}`);
   expect(await screen.findByText(owner.displayName!)).toBeOnTheScreen();
@@ -45,10 +37,7 @@ test.each(['breakfast://transfer?to=CODE', 'BREAKFAST:transfer?from=%&to=CODE'])
     const { alba, bruno } = await setCounter(backstage, 20);
     await openApp('/');
     await screen.findByLabelText('Password');
-    // In development, the router reports that the screen is behind the sign-in.
-    const report = jest.spyOn(console, 'error').mockImplementation();
     await tap(link.replace('CODE', bruno.publicCode));
-    report.mockRestore();
     await signIn(alba);
     await screen.findByText('Bruno');
 
@@ -63,9 +52,9 @@ test.each([
   ['breakfast://transfer?to=100%25', '/transfer'],
   ['breakfast://transfer?to=A&to=B', '/transfer'],
   ['breakfast://venue/%E0%A4%A', '/venue/E0A4A'],
-  ['breakfast://no/such/screen', '/no/such/screen'],
+  ['breakfast://no/such/screen', '/not-found'],
 ])('the malformed link %s opens a screen, cold and warm', async (link, path) => {
-  await startWith(link, await backstage.person());
+  await openApp(link, await backstage.person());
   await screen.findByRole('button', { name: 'Back' });
   expect(screen).toHavePathname(path);
   await tap('breakfast://wallet');

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { StreetMap } from '@/components/map/StreetMap';
-import { BLANK_VENUE } from '@/lib/registration/venue-values';
+import { BLANK_VENUE } from '@/lib/venue-form/venue-values';
 import { useVenueDraft, type RegistrationStep } from '@/stores/venue-draft';
 import { backstage, fillIn, openApp, press, ROME, setAirplaneMode } from './support/app';
 

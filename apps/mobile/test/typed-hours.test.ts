@@ -7,8 +7,8 @@ import {
   typedTime,
   withBreak,
   withHours,
-} from '@/lib/registration/typed-hours';
-import { withPlace } from '@/lib/registration/venue-values';
+} from '@/lib/venue-form/typed-hours';
+import { withPlace } from '@/lib/venue-form/venue-values';
 
 const on = (day: number, open: string, close: string) => ({ day, open, close });
 

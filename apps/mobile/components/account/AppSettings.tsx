@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { SwitchRow } from '@/components/shared/SwitchRow';
+import { openScreen } from '@/stores/navigation';
 import { useSettings } from '@/stores/settings';
 
 const LANGUAGE_CHOICES = ['phone', 'en', 'it'] as const;
@@ -34,7 +34,7 @@ export function AppSettings(): ReactNode {
       <ListRow
         icon="heart"
         title={t('account.credits.title')}
-        onPress={() => router.push('/credits')}
+        onPress={() => openScreen('/credits')}
       />
     </Card>
   );

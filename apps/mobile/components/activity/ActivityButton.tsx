@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/shared/IconButton';
+import { openScreen } from '@/stores/navigation';
 
 export function ActivityButton(): ReactNode {
   const { t } = useTranslation();
@@ -9,7 +9,7 @@ export function ActivityButton(): ReactNode {
     <IconButton
       icon="bar-chart-2"
       label={t('points.activity.title')}
-      onPress={() => router.push('/activity')}
+      onPress={() => openScreen('/activity')}
     />
   );
 }

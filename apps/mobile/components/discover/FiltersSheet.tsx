@@ -11,7 +11,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { changeProfile } from '@/lib/api/accounts';
-import { NO_FILTERS, tagsOf } from '@/lib/discover/wishes';
+import { NO_FILTERS, tagsOf } from '@/lib/discover/filters';
 import { numberText } from '@/lib/numbers';
 import { tagText } from '@/lib/tag-text';
 import { useWrite } from '@/lib/write';

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/lib/connectivity';
 import { useLastResults } from '@/stores/last-results';
 import { RegionOffer } from './Banners';
 import type { Discovery } from './use-discovery';
-import { emptyTitle, WaysOut } from './WaysOut';
+import { emptyTitle, LoosenFilters } from './LoosenFilters';
 
 /** With location off, the last morning's city is one tap away. A newcomer gets the mapped region. */
 function FirstPlace(discovery: Discovery): ReactNode {
@@ -33,7 +33,7 @@ export function NoResults(discovery: Discovery): ReactNode {
   if (results) {
     return (
       <BlankState icon="coffee" title={emptyTitle(results)}>
-        <WaysOut {...discovery} results={results} />
+        <LoosenFilters {...discovery} results={results} />
       </BlankState>
     );
   }

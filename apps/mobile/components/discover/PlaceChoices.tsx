@@ -4,7 +4,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
-import { shortName } from '@/lib/discover/wishes';
+import { shortName } from '@/lib/discover/filters';
 import type { SearchBoxState } from './use-search-box';
 
 // Leaves room on the screen for the venues of that name.

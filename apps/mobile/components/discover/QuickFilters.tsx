@@ -3,7 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/shared/Chip';
-import { tagsOf, withTag } from '@/lib/discover/wishes';
+import { tagsOf, withTag } from '@/lib/discover/filters';
 import { tagText } from '@/lib/tag-text';
 import type { Discovery } from './use-discovery';
 

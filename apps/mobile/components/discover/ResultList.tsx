@@ -1,12 +1,12 @@
 import { distanceKm, type VenueSummary } from '@breakfast/contract';
-import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, FlatList, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ListEnd, usePaging } from '@/components/shared/PagedList';
-import { tagsOf } from '@/lib/discover/wishes';
+import { tagsOf } from '@/lib/discover/filters';
 import { distanceText } from '@/lib/numbers';
+import { openScreen } from '@/stores/navigation';
 import { RegionOffer } from './Banners';
 import { NoResults } from './NoResults';
 import { ResultsHeading } from './ResultsHeading';
@@ -36,7 +36,7 @@ export const Match = memo(function Match({
       howFar={howFar ?? distanceText(distanceKm(filters, venue))}
       wanted={tagsOf(filters)}
       points={points}
-      onPress={() => router.push(`/venue/${venue.id}`)}
+      onPress={() => openScreen(`/venue/${venue.id}`)}
     />
   );
 });

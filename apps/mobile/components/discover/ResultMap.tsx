@@ -19,7 +19,7 @@ import type { Discovery } from './use-discovery';
 import { useMapFocus } from './use-map-focus';
 import { usePreview } from './use-preview';
 import type { Results } from './use-results';
-import { emptyTitle, WaysOut } from './WaysOut';
+import { emptyTitle, LoosenFilters } from './LoosenFilters';
 
 /** Until it is measured, for the camera's first frame. */
 const USUAL_CARD_HEIGHT = 116;
@@ -74,7 +74,7 @@ export function ResultMap({
               <AppText variant="heading" level={2} className="pb-1 text-center">
                 {emptyTitle(results)}
               </AppText>
-              <WaysOut {...discovery} results={results} />
+              <LoosenFilters {...discovery} results={results} />
             </View>
           </ScrollView>
         </Card>

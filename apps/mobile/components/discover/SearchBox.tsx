@@ -17,7 +17,7 @@ interface SearchBoxProps {
 export function SearchBox({ box, filterCount, onOpenFilters }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="mx-4 flex-row items-center rounded-md bg-oat-95 web:outline-2 web:outline-roast-40 web:has-[input:focus]:outline">
+    <View className="mx-4 flex-row items-center rounded-md bg-surface web:outline-2 web:outline-action web:has-[input:focus]:outline">
       <View className="absolute left-3.5">
         <Icon name="search" size={18} tone="muted" />
       </View>
@@ -33,7 +33,7 @@ export function SearchBox({ box, filterCount, onOpenFilters }: SearchBoxProps): 
         maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         autoComplete="off"
-        className="min-h-12 min-w-0 flex-1 rounded-md py-2 pl-11 pr-1 font-regular text-[1rem] text-oat-10 web:text-[length:min(1rem,24px)] web:outline-none"
+        className="min-h-12 min-w-0 flex-1 rounded-md py-2 pl-11 pr-1 font-regular text-[1rem] text-ink web:text-[length:min(1rem,24px)] web:outline-none"
       />
       {box.text !== '' && (
         <IconButton
@@ -57,7 +57,7 @@ export function SearchBox({ box, filterCount, onOpenFilters }: SearchBoxProps): 
         {filterCount > 0 && (
           <View
             aria-hidden
-            className="pointer-events-none absolute right-0 top-0.5 min-w-4 rounded-full bg-roast-40 px-1"
+            className="pointer-events-none absolute right-0 top-0.5 min-w-4 rounded-full bg-action px-1"
           >
             <AppText
               variant="tinyStrong"

@@ -29,7 +29,7 @@ export function SortPicker({ sort, onChange }: SortPickerProps): ReactNode {
   return (
     <View className="gap-2">
       <SectionHeading icon="bar-chart-2" title={t('discover.sort.label')} />
-      <View className="rounded-md border border-oat-50 px-2.5">
+      <View className="rounded-md border border-outline px-2.5">
         <Picker
           aria-label={t('discover.sort.label')}
           accessibilityLabel={t('discover.sort.label')}

@@ -3,7 +3,7 @@ import type { VenueFilters, VenuePage } from '@breakfast/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { readLink, writeLink, type Layout, type Search } from '@/lib/discover/link';
-import { NO_WISHES, splitTags, type Spot, type Wishes } from '@/lib/discover/wishes';
+import { DEFAULT_FILTERS, splitTags, type Spot, type Filters } from '@/lib/discover/filters';
 import { refreshReads, type PagedResult } from '@/lib/read';
 import { useStableCallback } from '@/lib/use-stable-callback';
 import type { SavedResults } from '@/stores/last-results';
@@ -12,7 +12,7 @@ import { useUser } from '@/stores/session';
 import { useLink } from './use-link';
 import { useLiveResults, useSavedResults, useStandIn, type Results } from './use-results';
 
-export type SearchChange = Partial<Wishes> & { spot?: Spot | null; layout?: Layout };
+export type SearchChange = Partial<Filters> & { spot?: Spot | null; layout?: Layout };
 
 export interface Discovery extends Search, Pick<Whereabouts, 'status' | 'position'> {
   change: (change: SearchChange) => void;
@@ -37,7 +37,7 @@ export function useDiscovery(): Discovery {
   const preferences = [...preferredCategories, ...preferredFeatures].sort().join();
 
   const asked = useMemo(
-    () => readLink(params, { ...NO_WISHES, ...splitTags(preferences.split(',')) }),
+    () => readLink(params, { ...DEFAULT_FILTERS, ...splitTags(preferences.split(',')) }),
     [params, preferences],
   );
   const { read, filters, results, saved } = useLiveResults(asked, position);

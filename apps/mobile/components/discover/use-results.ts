@@ -4,7 +4,7 @@ import { isRefusal } from '@/lib/api/api-error';
 import { matchesRead } from '@/lib/api/discovery';
 import { useIsOnline } from '@/lib/connectivity';
 import type { Search } from '@/lib/discover/link';
-import type { Wishes } from '@/lib/discover/wishes';
+import type { Filters } from '@/lib/discover/filters';
 import { usePagedRead, type PagedResult } from '@/lib/read';
 import { useNow } from '@/lib/use-now';
 import { saveResults, useLastResults, type SavedResults } from '@/stores/last-results';
@@ -73,7 +73,7 @@ export function useLiveResults({ wishes, spot }: Search, position: LatLon | null
 
 /** What the saved list has for a search whose answer, or whose position, has yet to come. */
 export function useStandIn(
-  wishes: Wishes,
+  wishes: Filters,
   filters: VenueFilters | null,
   isWaiting: boolean,
 ): Results | null {
@@ -84,7 +84,7 @@ export function useStandIn(
 }
 
 /** Narrows the saved list by the server's own rules. */
-export function useSavedResults(saved: SavedResults | null, wishes: Wishes): Results | null {
+export function useSavedResults(saved: SavedResults | null, wishes: Filters): Results | null {
   const now = useNow();
   return useMemo(() => {
     if (!saved) return null;

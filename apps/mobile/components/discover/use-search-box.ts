@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isRefusal } from '@/lib/api/api-error';
 import { addressRead } from '@/lib/api/registration';
-import { shortName } from '@/lib/discover/wishes';
+import { shortName } from '@/lib/discover/filters';
 import { useRead } from '@/lib/read';
 import { useDebounced } from '@/lib/use-debounced';
 import { useStableCallback } from '@/lib/use-stable-callback';

@@ -10,12 +10,12 @@ export function DraggableCup(): ReactNode {
   return (
     <View role="img" aria-label={t('map.draggablePin')} className="items-center">
       <View
-        className="size-12 items-center justify-center rounded-full border-[3px] border-white bg-roast-40"
+        className="size-12 items-center justify-center rounded-full border-[3px] border-white bg-action"
         style={SHADOWS.float}
       >
         <Icon name="coffee" tone="inverse" />
       </View>
-      <View className="h-3 w-[3px] rounded-b-full bg-roast-40" />
+      <View className="h-3 w-[3px] rounded-b-full bg-action" />
     </View>
   );
 }

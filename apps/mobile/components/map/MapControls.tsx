@@ -57,7 +57,7 @@ export function MapControls({ bottom, hasDetail, onZoom }: MapControlsProps): Re
             label={t('map.zoomIn')}
             onPress={() => onZoom(1)}
           />
-          <View className="mx-2 h-px bg-oat-90" />
+          <View className="mx-2 h-px bg-divider" />
           <IconButton
             variant="plain"
             icon="minus"

@@ -47,5 +47,5 @@ export function StreetMap(props: StreetMapProps): ReactNode {
     );
   }
 
-  return <View className="flex-1 overflow-hidden bg-oat-95">{content()}</View>;
+  return <View className="flex-1 overflow-hidden bg-surface">{content()}</View>;
 }

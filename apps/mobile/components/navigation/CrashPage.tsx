@@ -1,5 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { BlankState } from '@/components/shared/BlankState';
@@ -7,11 +6,11 @@ import { Button } from '@/components/shared/Button';
 import { useIsOnline } from '@/lib/connectivity';
 
 /** Shown when a screen throws, or in a browser when its script could not be fetched. */
-export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashPage({ retry }: { retry: () => void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <View role="main" className="flex-1 bg-oat-98">
+    <View role="main" className="flex-1 bg-page">
       <BlankState
         icon="alert-circle"
         title={t('common.loadFailed')}
@@ -19,10 +18,23 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
       >
         <Button
           label={t('common.retry')}
-          // React remembers a script that failed, so only a reload fetches it again.
+          // A browser remembers a script that failed, so only a reload fetches it again.
           onPress={Platform.OS === 'web' && isOnline ? () => window.location.reload() : retry}
         />
       </BlankState>
     </View>
   );
+}
+
+export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError(): { hasCrashed: boolean } {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasCrashed) return this.props.children;
+    return <CrashPage retry={() => this.setState({ hasCrashed: false })} />;
+  }
 }

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
-import { COLORS, SHADOWS, TEXT_SIZES } from '@/lib/theme';
+import type { TabName } from '@/lib/screens';
+import { ROLE_COLORS, SHADOWS, TEXT_SIZES } from '@/lib/theme';
+import { openScreen } from '@/stores/navigation';
 import { useMode } from '@/stores/session';
-import { MODE_TABS, TAB_ICONS, type TabName } from './tabs';
+import { MODE_TABS, TAB_ICONS } from './tabs';
 
 const BAR_HEIGHT = 64;
 const BAR_MARGIN = 12;
@@ -39,7 +41,7 @@ function TabButton({ name, isRaised, isSelected, onPress }: TabButtonProps): Rea
     >
       {isRaised ? (
         <View
-          className="-mb-0.5 size-[58px] items-center justify-center rounded-full border-4 border-white bg-roast-40"
+          className="-mb-0.5 size-[58px] items-center justify-center rounded-full border-4 border-white bg-action"
           style={SHADOWS.card}
         >
           <Icon name={TAB_ICONS[name]} size={24} tone="inverse" />
@@ -61,7 +63,7 @@ function TabButton({ name, isRaised, isSelected, onPress }: TabButtonProps): Rea
   );
 }
 
-export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function FloatingTabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { all, raised } = MODE_TABS[useMode()];
   return (
@@ -73,7 +75,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     >
       {/* A list fades out behind the bar, so that no slice of text shows under it. */}
       <LinearGradient
-        colors={[`${COLORS.oat[98]}00`, COLORS.oat[98]]}
+        colors={[`${ROLE_COLORS.page}00`, ROLE_COLORS.page]}
         locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
@@ -82,17 +84,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         className="flex-row items-end rounded-xl bg-white px-1"
         style={SHADOWS.float}
       >
-        {all
-          .filter((name) => state.routeNames.includes(name))
-          .map((name) => (
-            <TabButton
-              key={name}
-              name={name}
-              isRaised={name === raised}
-              isSelected={name === state.routes[state.index]?.name}
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
+        {all.map((name) => (
+          <TabButton
+            key={name}
+            name={name}
+            isRaised={name === raised}
+            isSelected={name === state.routes[state.index]?.name}
+            onPress={() => openScreen(`/${name}`)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { IconName } from '@/lib/icon-name';
+import type { TabName } from '@/lib/screens';
 import type { Mode } from '@/stores/session';
 
 export const TAB_ICONS = {
@@ -11,19 +12,14 @@ export const TAB_ICONS = {
   'my-rewards': 'gift',
   scan: 'maximize',
   messages: 'send',
-} as const satisfies Record<string, IconName>;
+} as const satisfies Record<TabName, IconName>;
 
-/** A tab's name is that of its file in app/(main)/(tabs). */
-export type TabName = keyof typeof TAB_ICONS;
-
-export const MODE_TABS: Record<Mode, { home: TabName; raised: TabName; all: TabName[] }> = {
+export const MODE_TABS: Record<Mode, { raised: TabName; all: TabName[] }> = {
   customer: {
-    home: 'discover',
     raised: 'my-code',
     all: ['discover', 'wallet', 'my-code', 'inbox', 'account'],
   },
   merchant: {
-    home: 'my-venue',
     raised: 'scan',
     all: ['my-venue', 'my-rewards', 'scan', 'messages', 'account'],
   },

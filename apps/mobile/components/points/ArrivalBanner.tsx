@@ -6,12 +6,12 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { arrivalText } from './arrival';
-import { Pop } from './Pop';
+import { Pop } from '@/components/shared/Pop';
 
 const LOOKS = {
-  waiting: { fill: 'bg-oat-95', tone: 'muted', icon: 'coffee' },
-  gained: { fill: 'bg-pistachio-95', tone: 'ink', icon: 'check-circle' },
-  lost: { fill: 'bg-honey-95', tone: 'points', icon: 'rotate-ccw' },
+  waiting: { fill: 'bg-surface', tone: 'muted', icon: 'coffee' },
+  gained: { fill: 'bg-good-tint', tone: 'ink', icon: 'check-circle' },
+  lost: { fill: 'bg-points-tint', tone: 'points', icon: 'rotate-ccw' },
 } as const;
 
 /** Also there while waiting, so that the code does not move under the merchant's camera. */

@@ -4,7 +4,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import type { IconName } from '@/lib/icon-name';
-import { Pop } from './Pop';
+import { Pop } from '@/components/shared/Pop';
 
 interface OutcomeProps {
   title: string;
@@ -20,7 +20,7 @@ export function Outcome({ title, message, icon }: OutcomeProps): ReactNode {
     <View role="status" className="items-center gap-2 py-8">
       <Pop>
         <View
-          className={`mb-2 size-24 items-center justify-center rounded-full ${icon ? 'bg-oat-95' : 'bg-pistachio-95'}`}
+          className={`mb-2 size-24 items-center justify-center rounded-full ${icon ? 'bg-surface' : 'bg-good-tint'}`}
         >
           <Icon name={icon ?? 'check'} size={44} tone={icon ? 'soft' : 'good'} />
         </View>

@@ -47,7 +47,7 @@ export function UnconfirmedCard<Answer>({
   });
 
   return (
-    <View className="gap-2 rounded-lg border border-honey-80 bg-honey-95 p-3">
+    <View className="gap-2 rounded-lg border border-points-bright bg-points-tint p-3">
       <View role="alert" className="gap-0.5">
         <View className="flex-row items-center gap-2">
           <Icon name="alert-triangle" size={16} tone="points" />

@@ -6,12 +6,12 @@ import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
 import { MONDAY_FIRST, weekdaysText } from '@/lib/dates';
-import { hoursOn, isComplete, readHours } from '@/lib/registration/typed-hours';
-import type { VenueForm } from '@/lib/registration/use-venue-form';
-import type { VenueValues } from '@/lib/registration/venue-values';
+import { hoursOn, isComplete, readHours } from '@/lib/venue-form/typed-hours';
+import type { VenueForm } from '@/lib/venue-form/use-venue-form';
+import type { VenueValues } from '@/lib/venue-form/venue-values';
 import { tagText } from '@/lib/tag-text';
 import type { RegistrationStep } from '@/stores/venue-draft';
-import { ClaimNotice } from './ClaimNotice';
+import { ClaimNotice } from '@/components/venue-form/ClaimNotice';
 import { STEPS } from './steps';
 
 function asSummary(values: VenueValues): VenueSummary {

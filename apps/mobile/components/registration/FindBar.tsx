@@ -7,12 +7,12 @@ import { ListRow } from '@/components/shared/ListRow';
 import { TextField } from '@/components/shared/TextField';
 import { businessesRead } from '@/lib/api/registration';
 import { useRead } from '@/lib/read';
-import type { VenueForm } from '@/lib/registration/use-venue-form';
-import { hasDetails, valuesOf, type VenueValues } from '@/lib/registration/venue-values';
+import type { VenueForm } from '@/lib/venue-form/use-venue-form';
+import { hasDetails, valuesOf, type VenueValues } from '@/lib/venue-form/venue-values';
 import { useDebounced } from '@/lib/use-debounced';
-import { ClaimNotice } from './ClaimNotice';
+import { ClaimNotice } from '@/components/venue-form/ClaimNotice';
 import { ReplaceDraftSheet } from './ListingPrefill';
-import { Suggestions } from './Suggestions';
+import { Suggestions } from '@/components/venue-form/Suggestions';
 
 const MOST_SUGGESTIONS = 6;
 

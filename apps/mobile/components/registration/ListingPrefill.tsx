@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { Notice } from '@/components/shared/Notice';
 import { venueRead } from '@/lib/api/venues';
 import { useRead } from '@/lib/read';
-import { hasDetails, valuesOf, type VenueValues } from '@/lib/registration/venue-values';
+import { hasDetails, valuesOf, type VenueValues } from '@/lib/venue-form/venue-values';
 import { useStableCallback } from '@/lib/use-stable-callback';
+import { setParams } from '@/stores/navigation';
 
 interface ReplaceDraftSheetProps {
   name: string;
@@ -35,7 +35,7 @@ interface ListingPrefillProps {
 
 // With the listing gone from the address, a reload opens the draft and fills in nothing again.
 function forgetListing(): void {
-  router.setParams({ listing: undefined });
+  setParams({ listing: undefined });
 }
 
 /** Fills the form from a listing, and asks first when that would replace another draft. */

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
-import { Promises } from '@/components/account/Promises';
+import { Benefits } from '@/components/account/Benefits';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -11,20 +11,20 @@ import { StepBar } from '@/components/shared/StepBar';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { registerVenue } from '@/lib/api/registration';
-import { useVenueForm } from '@/lib/registration/use-venue-form';
-import { pinOf, type VenueValues } from '@/lib/registration/venue-values';
+import { useVenueForm } from '@/lib/venue-form/use-venue-form';
+import { pinOf, type VenueValues } from '@/lib/venue-form/venue-values';
 import { updateUser } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { REGISTRATION_STEPS, useVenueDraft, type RegistrationStep } from '@/stores/venue-draft';
 import { DraftPreview } from './DraftPreview';
 import { FindBar } from './FindBar';
-import { HoursEditor } from './HoursEditor';
+import { HoursEditor } from '@/components/venue-form/HoursEditor';
 import { ListingPrefill } from './ListingPrefill';
-import { Namesakes } from './Namesakes';
-import { OfferFields } from './OfferFields';
-import { PlaceFields } from './PlaceFields';
+import { Namesakes } from '@/components/venue-form/Namesakes';
+import { ProfileFields } from '@/components/venue-form/ProfileFields';
+import { PlaceFields } from '@/components/venue-form/PlaceFields';
 import { firstStepWith, STEPS } from './steps';
-import { useFormScroll } from './use-form-scroll';
+import { useFormScroll } from '@/components/venue-form/use-form-scroll';
 
 function goTo(step: RegistrationStep | undefined): void {
   if (step) useVenueDraft.setState({ step });
@@ -105,7 +105,7 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
       {listingId && <ListingPrefill listingId={listingId} draft={values} onFill={fill} />}
       {pin && (step === 'place' || step === 'preview') && <Namesakes form={form} pin={pin} />}
       {step === 'find' && <FindBar form={form} onFill={fill} onNext={goOn} />}
-      {step === 'find' && <Promises to="owners" />}
+      {step === 'find' && <Benefits to="owners" />}
       {step === 'place' && <PlaceFields form={form} />}
       {step === 'hours' && (
         <HoursEditor
@@ -114,7 +114,7 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
           onChange={(hours) => form.change({ hours })}
         />
       )}
-      {step === 'offer' && <OfferFields form={form} />}
+      {step === 'offer' && <ProfileFields form={form} />}
       {step === 'preview' && <DraftPreview form={form} onEdit={goTo} />}
     </Page>
   );

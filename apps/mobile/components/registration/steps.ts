@@ -1,5 +1,5 @@
 import type { IconName } from '@/lib/icon-name';
-import type { VenueField } from '@/lib/registration/venue-values';
+import type { VenueField } from '@/lib/venue-form/venue-values';
 import { REGISTRATION_STEPS, type RegistrationStep } from '@/stores/venue-draft';
 
 export const STEPS: Record<RegistrationStep, { icon: IconName; fields: VenueField[] }> = {

@@ -1,5 +1,4 @@
 import type { Redemption } from '@breakfast/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { countdownText } from '@/lib/dates';
+import { openScreen } from '@/stores/navigation';
 import { useTimeLeft } from './use-time-left';
 
 function OpenCode({ redemption }: { redemption: Redemption }): ReactNode {
@@ -14,8 +14,8 @@ function OpenCode({ redemption }: { redemption: Redemption }): ReactNode {
   const left = useTimeLeft(redemption);
   return (
     <Tap
-      onPress={() => router.push(`/redemption/${redemption.code}`)}
-      className="flex-row items-center gap-3 rounded-lg border border-dashed border-honey-60 bg-honey-95 p-3"
+      onPress={() => openScreen(`/redemption/${redemption.code}`)}
+      className="flex-row items-center gap-3 rounded-lg border border-dashed border-points-outline bg-points-tint p-3"
     >
       <View className="size-12 items-center justify-center rounded-md bg-white">
         <Icon name="gift" size={22} tone="points" />

@@ -1,9 +1,8 @@
 import { LIMITS, MINUTE_MS, type RedemptionWithBalance, type Reward } from '@breakfast/contract';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';
-import { Reckoning } from '@/components/points/Reckoning';
+import { PointsSum } from '@/components/points/PointsSum';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/Sheet';
@@ -11,12 +10,13 @@ import { redemptionRead } from '@/lib/api/rewards';
 import { feelSuccess } from '@/lib/haptics';
 import { putAnswer } from '@/lib/read';
 import { useWrite } from '@/lib/write';
+import { openScreen } from '@/stores/navigation';
 import { redeemReward, TOPICS } from '@/stores/point-writes';
 
 export function showNewCode({ redemption }: RedemptionWithBalance): void {
   feelSuccess();
   putAnswer(redemptionRead(redemption.code), { redemption, customerName: null });
-  router.push(`/redemption/${redemption.code}`);
+  openScreen(`/redemption/${redemption.code}`);
 }
 
 interface RedeemSheetProps {
@@ -65,7 +65,7 @@ export function RedeemSheet({
       }
     >
       {held >= seen.cost && (
-        <Reckoning held={held} spent={seen.cost} label={t('points.reckoning.reward')} />
+        <PointsSum held={held} spent={seen.cost} label={t('points.reckoning.reward')} />
       )}
       <AppText variant="caption" tone="soft">
         {t('points.rewards.terms', { minutes: LIMITS.redemptionMs / MINUTE_MS })}

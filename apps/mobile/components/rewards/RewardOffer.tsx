@@ -29,7 +29,7 @@ export function RewardOffer({
       onPress={isCovered ? onRedeem : undefined}
     >
       <View
-        className={`size-12 items-center justify-center rounded-md ${isCovered ? 'bg-honey-90' : 'bg-oat-95'}`}
+        className={`size-12 items-center justify-center rounded-md ${isCovered ? 'bg-points-chosen' : 'bg-surface'}`}
       >
         <Icon name="gift" size={22} tone={isCovered ? 'points' : 'muted'} />
       </View>

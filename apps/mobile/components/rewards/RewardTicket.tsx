@@ -74,7 +74,7 @@ export function RewardTicket({ redemption }: { redemption: Redemption }): ReactN
 
   return (
     <Card>
-      <View className="border-b border-dashed border-oat-80 pb-3">
+      <View className="border-b border-dashed border-outline-soft pb-3">
         <AppText variant="title" level={2} className="text-center">
           {redemption.title}
         </AppText>

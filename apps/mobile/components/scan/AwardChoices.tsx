@@ -29,7 +29,7 @@ function AmountTile({ label, isChosen, ...tap }: AmountTileProps): ReactNode {
       role="radio"
       aria-label={label}
       aria-checked={isChosen}
-      className={`grow basis-11 items-center justify-center rounded-md border-2 py-3.5 ${isChosen ? 'border-honey-40 bg-honey-90' : 'border-transparent bg-oat-95'}`}
+      className={`grow basis-11 items-center justify-center rounded-md border-2 py-3.5 ${isChosen ? 'border-points-strong bg-points-chosen' : 'border-transparent bg-surface'}`}
       {...tap}
     />
   );
@@ -110,7 +110,7 @@ export function ReasonChoices({ form }: ChoicesProps): ReactNode {
           role="radio"
           aria-label={t('points.scan.otherReason')}
           aria-checked={isTyping}
-          className={`items-center justify-center rounded-full border ${isTyping ? 'border-roast-40 bg-roast-40' : 'border-oat-80'}`}
+          className={`items-center justify-center rounded-full border ${isTyping ? 'border-action bg-action' : 'border-outline-soft'}`}
           onPress={() => {
             setTyping(!isTyping);
             form.change({ reason: '' });

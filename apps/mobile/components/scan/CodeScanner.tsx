@@ -46,7 +46,7 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
   return (
     <camera.data.CameraFeed onSighting={see}>
       <View className="flex-1 items-center justify-center gap-3 p-4">
-        <View className="aspect-square max-h-60 flex-1 rounded-xl border-[3px] border-honey-80" />
+        <View className="aspect-square max-h-60 flex-1 rounded-xl border-[3px] border-points-bright" />
         <View className="min-h-11 max-w-full justify-center">
           {held && isWanted(held) ? (
             <Button
@@ -57,7 +57,7 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
               onPress={() => report(held)}
             />
           ) : (
-            <View role="status" className="rounded-md bg-oat-10 px-3 py-1.5">
+            <View role="status" className="rounded-md bg-ink px-3 py-1.5">
               <AppText variant="caption" tone="inverse" className="text-center">
                 {held ? t('points.camera.foreign') : hint}
               </AppText>
@@ -72,5 +72,5 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
 /** Reads our codes, each once. It fills its parent, and runs only while its screen is in front. */
 export function CodeScanner(props: CodeScannerProps): ReactNode {
   const isFocused = useIsFocused();
-  return <View className="flex-1 bg-oat-20">{isFocused && <Viewfinder {...props} />}</View>;
+  return <View className="flex-1 bg-inverse">{isFocused && <Viewfinder {...props} />}</View>;
 }

@@ -52,7 +52,7 @@ export function HandOverSheet({ code, venueId, onServed, onClose }: TillSheetPro
   const body = (
     <>
       <View
-        className={`items-center gap-1 rounded-lg p-5 ${canConfirm ? 'bg-honey-95' : 'bg-oat-95'}`}
+        className={`items-center gap-1 rounded-lg p-5 ${canConfirm ? 'bg-points-tint' : 'bg-surface'}`}
       >
         <Icon
           name={canConfirm ? 'gift' : 'slash'}

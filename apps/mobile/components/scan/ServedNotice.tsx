@@ -2,7 +2,7 @@ import { LIMITS, type AwardResult } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUndo } from '@/components/activity/use-undo';
-import { Pop } from '@/components/points/Pop';
+import { Pop } from '@/components/shared/Pop';
 import { FieldError } from '@/components/shared/FieldError';
 import { Notice } from '@/components/shared/Notice';
 import { offeredRewards, rewardsRead } from '@/lib/api/rewards';

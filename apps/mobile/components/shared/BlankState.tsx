@@ -18,7 +18,7 @@ export function BlankState({ icon, title, message, children }: BlankStateProps):
   return (
     <View className={`grow items-center justify-center gap-2 px-4 ${hasRoom ? 'py-8' : 'py-4'}`}>
       {hasRoom && (
-        <View className="mb-2 size-20 items-center justify-center rounded-full bg-roast-95">
+        <View className="mb-2 size-20 items-center justify-center rounded-full bg-action-tint">
           <Icon name={icon} size={32} tone="action" />
         </View>
       )}

@@ -8,13 +8,13 @@ import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 
 const VARIANTS = {
-  primary: { fill: 'bg-roast-40', tone: 'inverse' },
-  tonal: { fill: 'bg-roast-95', tone: 'action' },
-  danger: { fill: 'bg-jam-40', tone: 'inverse' },
+  primary: { fill: 'bg-action', tone: 'inverse' },
+  tonal: { fill: 'bg-action-tint', tone: 'action' },
+  danger: { fill: 'bg-danger', tone: 'inverse' },
   plain: { fill: 'bg-transparent', tone: 'action' },
 } as const;
 
-const DISABLED = { fill: 'bg-oat-90', tone: 'muted' } as const;
+const DISABLED = { fill: 'bg-divider', tone: 'muted' } as const;
 
 export interface ButtonProps extends Omit<TapProps, 'children'> {
   label: string;

@@ -19,7 +19,7 @@ interface CheckRowProps {
 export function CheckRow({ label, checked, onChange, note, half }: CheckRowProps): ReactNode {
   return (
     <View
-      className={`rounded-md border ${half ? 'w-[49%]' : 'w-full'} ${checked ? 'border-roast-40 bg-roast-95' : 'border-oat-90 bg-white'}`}
+      className={`rounded-md border ${half ? 'w-[49%]' : 'w-full'} ${checked ? 'border-action bg-action-tint' : 'border-divider bg-white'}`}
     >
       <BouncyCheckbox
         TouchableComponent={Tap}

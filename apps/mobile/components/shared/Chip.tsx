@@ -29,7 +29,7 @@ export function Chip({
     <Tap
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1.5 ${tight ? 'grow px-2' : 'px-4'} ${selected ? 'border-roast-40 bg-roast-40' : 'border-oat-80 bg-white'} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1.5 ${tight ? 'grow px-2' : 'px-4'} ${selected ? 'border-action bg-action' : 'border-outline-soft bg-white'} ${className}`}
       {...props}
     >
       {shownIcon && <Icon name={shownIcon} size={15} tone={tone} />}

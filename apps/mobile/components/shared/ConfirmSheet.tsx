@@ -39,12 +39,14 @@ export function ConfirmSheet({
   return (
     <Sheet
       {...sheet}
+      isBusy={write?.isPending}
       footer={
         <>
           {write ? <SubmitButton write={write} {...confirm} /> : <Button {...confirm} />}
           <Button
             variant="tonal"
             label={cancelLabel ?? t('common.cancel')}
+            disabled={write?.isPending}
             onPress={sheet.onClose}
           />
         </>

@@ -9,11 +9,14 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, View, type HostInstance, type ScrollViewProps } from 'react-native';
+import { onErrorsShown } from '@/lib/errors-shown';
 import { useStableCallback } from '@/lib/use-stable-callback';
 
 const MARGIN = 8;
+/** An error stands under its control, which should come into view with it. */
+const CONTROL_HEIGHT = 88;
 
-const Reveal = createContext<((view: View) => void) | null>(null);
+const Reveal = createContext<((view: RefObject<View | null>) => void) | null>(null);
 
 function edgesOf(view: HostInstance): Promise<{ top: number; bottom: number }> {
   return new Promise((resolve) =>
@@ -29,7 +32,7 @@ interface FieldScrollProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-/** A scrolling body whose fields can bring their error into view. Focusing shows only the field itself. */
+/** A scrolling body that brings a new error into view, or the topmost of several. */
 export function FieldScroll({
   covered = 0,
   className,
@@ -39,19 +42,30 @@ export function FieldScroll({
 }: FieldScrollProps): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const waiting = useRef<RefObject<View | null>[]>([]);
   useImperativeHandle(ref, () => scroll.current as ScrollView, []);
 
-  const reveal = useStableCallback(async (view: View) => {
+  async function showTopmost(): Promise<void> {
+    const views = waiting.current.splice(0).flatMap(({ current }) => current ?? []);
     const frame = scroll.current?.getNativeScrollRef();
-    if (!frame || !content.current) return;
-    const [shown, whole, wanted] = await Promise.all([
+    if (!frame || !content.current || views.length === 0) return;
+    const [shown, whole, errors] = await Promise.all([
       edgesOf(frame),
       edgesOf(content.current),
-      edgesOf(view),
+      Promise.all(views.map(edgesOf)),
     ]);
-    const hidden = wanted.bottom + MARGIN - (shown.bottom - covered);
-    if (hidden > 0)
-      scroll.current?.scrollTo({ y: shown.top - whole.top + hidden, animated: false });
+    const wanted = errors.reduce((one, other) => (other.top < one.top ? other : one));
+    const below = wanted.bottom + MARGIN - (shown.bottom - covered);
+    const above = wanted.top - CONTROL_HEIGHT - shown.top;
+    const shift = Math.max(below, Math.min(above, 0));
+    if (shift !== 0) {
+      scroll.current?.scrollTo({ y: Math.max(0, shown.top - whole.top + shift), animated: false });
+    }
+  }
+
+  const reveal = useStableCallback((view: RefObject<View | null>) => {
+    // A frame later, the messages have been laid out.
+    if (waiting.current.push(view) === 1) requestAnimationFrame(() => void showTopmost());
   });
 
   return (
@@ -63,15 +77,14 @@ export function FieldScroll({
   );
 }
 
-/** Give the ref to the view that holds the message. Each new message is scrolled into view. */
-export function useRevealed(message: string | undefined): RefObject<View | null> {
+/** Give the ref to the view that holds the message. It is scrolled into view, and again at each refused save. */
+export function useRevealed(message: string | null | undefined): RefObject<View | null> {
   const reveal = use(Reveal);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (!message) return;
-    // A frame later, the message has been laid out.
-    const frame = requestAnimationFrame(() => view.current && reveal?.(view.current));
-    return () => cancelAnimationFrame(frame);
+    if (!message || !reveal) return;
+    reveal(view);
+    return onErrorsShown(() => reveal(view));
   }, [message, reveal]);
   return view;
 }

@@ -25,6 +25,7 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
+      isBusy={form.isPending}
       onClose={form.isDirty ? () => setAsking(true) : onClose}
       footer={<SubmitButton write={form} label={submitLabel} onPress={form.submit} />}
     >

@@ -1,12 +1,12 @@
-import Feather from '@expo/vector-icons/Feather';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactNode } from 'react';
 import { Text, type TextStyle } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { TONES, type Tone } from '@/lib/theme';
+import { FONTS, TONES, type Tone } from '@/lib/theme';
 
 // Feather's own component looks its font up anew for each icon. The app has loaded it at the start.
 const GLYPH: TextStyle = {
-  fontFamily: Feather.getFontFamily(),
+  fontFamily: FONTS.icons,
   fontWeight: 'normal',
   fontStyle: 'normal',
 };
@@ -26,7 +26,7 @@ export function Icon({ name, size = 20, tone = 'soft' }: IconProps): ReactNode {
       allowFontScaling={false}
       style={[GLYPH, { fontSize: size, color: TONES[tone] }]}
     >
-      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+      {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }

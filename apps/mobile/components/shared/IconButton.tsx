@@ -4,7 +4,7 @@ import { SHADOWS } from '@/lib/theme';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 
-const FILLS = { grey: 'bg-oat-95', plain: 'bg-transparent', floating: 'bg-white' } as const;
+const FILLS = { grey: 'bg-surface', plain: 'bg-transparent', floating: 'bg-white' } as const;
 
 interface IconButtonProps extends Omit<TapProps, 'children'> {
   icon: IconName;

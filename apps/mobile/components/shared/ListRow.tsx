@@ -37,7 +37,7 @@ export function ListRow({
       {leading}
       {icon && !isTextLarge() && (
         <View
-          className={`size-10 items-center justify-center rounded-full ${danger ? 'bg-jam-95' : 'bg-oat-95'}`}
+          className={`size-10 items-center justify-center rounded-full ${danger ? 'bg-danger-tint' : 'bg-surface'}`}
         >
           <Icon name={icon} size={18} tone={danger ? 'danger' : 'soft'} />
         </View>

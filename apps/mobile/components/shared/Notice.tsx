@@ -8,10 +8,10 @@ import { Icon } from './Icon';
 import { useAnnouncement } from './use-announcement';
 
 const KINDS = {
-  info: { fill: 'bg-oat-95', tone: 'soft', icon: 'info' },
-  success: { fill: 'bg-pistachio-95', tone: 'good', icon: 'check-circle' },
-  warning: { fill: 'bg-honey-95', tone: 'points', icon: 'alert-triangle' },
-  error: { fill: 'bg-jam-95', tone: 'danger', icon: 'alert-circle' },
+  info: { fill: 'bg-surface', tone: 'soft', icon: 'info' },
+  success: { fill: 'bg-good-tint', tone: 'good', icon: 'check-circle' },
+  warning: { fill: 'bg-points-tint', tone: 'points', icon: 'alert-triangle' },
+  error: { fill: 'bg-danger-tint', tone: 'danger', icon: 'alert-circle' },
 } as const;
 
 interface NoticeProps {

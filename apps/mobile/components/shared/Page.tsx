@@ -37,7 +37,7 @@ export function Page({
   const clearance = useBottomClearance();
   useDocumentTitle(headerProps.title);
   return (
-    <View role="main" className="flex-1 bg-oat-98">
+    <View role="main" className="flex-1 bg-page">
       <AboveKeyboard>
         {header === undefined ? <PageHeader {...headerProps} /> : header}
         {!tellsOffline && <OfflineBanner />}

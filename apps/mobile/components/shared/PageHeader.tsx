@@ -1,10 +1,10 @@
-import type { Href } from 'expo-router';
 import { use, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/lib/go-back';
+import type { Href } from '@/lib/screens';
 import { SHADOWS } from '@/lib/theme';
+import { goBack } from '@/stores/navigation';
 import { AppText } from './AppText';
 import { TabBarHeight } from './clearance';
 import { IconButton } from './IconButton';

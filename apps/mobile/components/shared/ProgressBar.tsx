@@ -19,10 +19,10 @@ export function ProgressBar({ share, label, onDark = false }: ProgressBarProps):
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={`h-2 overflow-hidden rounded-full ${onDark ? 'bg-white/25' : 'bg-oat-90'}`}
+      className={`h-2 overflow-hidden rounded-full ${onDark ? 'bg-white/25' : 'bg-divider'}`}
     >
       <View
-        className={`h-full rounded-full ${onDark ? 'bg-honey-80' : 'bg-honey-50'}`}
+        className={`h-full rounded-full ${onDark ? 'bg-points-bright' : 'bg-points-fill'}`}
         style={{ width: `${percent}%` }}
       />
     </View>

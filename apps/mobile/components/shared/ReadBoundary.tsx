@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/lib/api/api-error';
 import { useIsOnline } from '@/lib/connectivity';
 import { failureText } from '@/lib/i18n/failure-text';
+import { isFinal } from '@/lib/read-cache';
 import { BlankState } from './BlankState';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -15,7 +15,7 @@ type ReadState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching
 
 /** An earlier answer outlasts a lost connection, but not a refusal such as `not_found`. */
 export function usableData<Data>({ data, error }: ReadState<Data>): Data | undefined {
-  return isRefusal(error) ? undefined : data;
+  return isFinal(error) ? undefined : data;
 }
 
 /** What stands in for a read that has nothing to show: offline, failed or loading. */

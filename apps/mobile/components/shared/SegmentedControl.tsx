@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row flex-wrap rounded-[26px] p-1 ${floating ? 'self-center bg-oat-20' : 'bg-oat-95'}`}
+      className={`flex-row flex-wrap rounded-[26px] p-1 ${floating ? 'self-center bg-inverse' : 'bg-surface'}`}
       style={floating && SHADOWS.float}
     >
       {options.map((option) => {
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`grow flex-row items-center justify-center gap-1.5 rounded-xl border ${floating ? 'px-4' : 'px-2'} ${isChosen ? 'border-oat-50 bg-white' : 'border-transparent'}`}
+            className={`grow flex-row items-center justify-center gap-1.5 rounded-xl border ${floating ? 'px-4' : 'px-2'} ${isChosen ? 'border-outline bg-white' : 'border-transparent'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
             <AppText variant="label" tone={tone} maxFontSizeMultiplier={floating ? 1.3 : undefined}>

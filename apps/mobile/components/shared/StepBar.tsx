@@ -8,7 +8,7 @@ export function StepBar({ reached, total }: { reached: number; total: number }):
       {Array.from({ length: total }, (_, index) => (
         <View
           key={index}
-          className={`h-1 flex-1 rounded-full ${index < reached ? 'bg-roast-40' : 'bg-oat-90'}`}
+          className={`h-1 flex-1 rounded-full ${index < reached ? 'bg-action' : 'bg-divider'}`}
         />
       ))}
     </View>

@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
       onPress={() => onChange(!value)}
       trailing={
         <View
-          className={`w-12 rounded-full p-[3px] ${value ? 'items-end bg-roast-40' : 'items-start bg-oat-50'} ${row.disabled ? 'opacity-40' : ''}`}
+          className={`w-12 rounded-full p-[3px] ${value ? 'items-end bg-action' : 'items-start bg-outline'} ${row.disabled ? 'opacity-40' : ''}`}
         >
           <View className="size-6 rounded-full bg-white" />
         </View>

@@ -17,7 +17,7 @@ export function Tap({ role = 'button', className = '', ...props }: TapProps): Re
   return (
     <Pressable
       role={role}
-      className={`min-h-11 min-w-11 active:opacity-70 web:outline-offset-2 web:outline-roast-40 ${className}`}
+      className={`min-h-11 min-w-11 active:opacity-70 web:outline-offset-2 web:outline-action ${className}`}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...props}
     />

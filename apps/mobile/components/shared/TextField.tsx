@@ -5,7 +5,6 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { TONES } from '@/lib/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
-import { useRevealed } from './FieldScroll';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends TextInputProps {
@@ -37,8 +36,6 @@ export function TextField({
   const { t } = useTranslation();
   const noteId = useId();
   const [isRevealed, setRevealed] = useState(false);
-  const [isFocused, setFocused] = useState(false);
-  const note = useRevealed(isFocused ? error : undefined);
   const count = maxCharacters ? countCharacters(input.value.trim()) : 0;
 
   return (
@@ -59,18 +56,10 @@ export function TextField({
           // The field grows with its text. iOS then scrolls the page to keep the cursor in view.
           scrollEnabled={!input.multiline && !wraps}
           // A line height pushes a single line off centre on iOS.
-          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-oat-10 ${input.multiline || wraps ? 'web:[field-sizing:content]' : ''} ${error ? 'border-jam-40 web:outline-jam-40' : 'border-oat-50 web:outline-roast-40'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
+          className={`rounded-md border bg-white py-3 pl-3.5 font-regular text-ink ${input.multiline || wraps ? 'web:[field-sizing:content]' : ''} ${error ? 'border-danger web:outline-danger' : 'border-outline web:outline-action'} ${input.multiline ? 'min-h-28 text-lg' : 'min-h-12 text-[1rem] web:text-lg'} ${password || trailing ? 'pr-12' : 'pr-3.5'}`}
           // A browser would blur the field after the form has focused it to show its error.
           {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
           {...(wraps && {
             multiline: true,
             // Only with this does a browser submit a field of several lines.
@@ -93,7 +82,7 @@ export function TextField({
       </View>
       {Boolean(error || hint || maxCharacters) && (
         <View className="flex-row gap-3">
-          <View ref={note} id={noteId} className="flex-1">
+          <View id={noteId} className="flex-1">
             <FieldError message={error} />
             {!error && hint && (
               <AppText variant="caption" tone="muted">

@@ -11,7 +11,7 @@ import { useAnnouncement } from './use-announcement';
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 
-/** Shows the toast over the page's title, where it hides no content and no main action. */
+/** Shows the toast over the page's title, and leaves Back free beside it. */
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const { top } = useSafeAreaInsets();
@@ -25,12 +25,12 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="status"
-      className="absolute inset-x-2"
+      className="absolute left-16 right-2"
       style={{ top: top + 6, pointerEvents: toast?.action ? 'auto' : 'none' }}
     >
       {toast && (
         <View
-          className="min-h-14 flex-row items-center gap-2.5 rounded-lg bg-oat-20 px-4"
+          className="min-h-14 flex-row items-center gap-2.5 rounded-lg bg-inverse px-4"
           style={SHADOWS.float}
         >
           <Icon name={toast.icon ?? 'check-circle'} size={18} tone="glow" />

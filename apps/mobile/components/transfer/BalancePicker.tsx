@@ -34,7 +34,7 @@ export function BalancePicker({ balances, chosen, onChange }: BalancePickerProps
               subtitle={t('common.points', { count: points })}
               trailing={
                 <View
-                  className={`size-6 items-center justify-center rounded-full ${isChosen ? 'bg-roast-40' : 'border border-oat-50'}`}
+                  className={`size-6 items-center justify-center rounded-full ${isChosen ? 'bg-action' : 'border border-outline'}`}
                 >
                   {isChosen && <Icon name="check" size={15} tone="inverse" />}
                 </View>

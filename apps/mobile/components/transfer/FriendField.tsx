@@ -71,10 +71,7 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
         </View>
       )}
       {friend.name && (
-        <View
-          role="status"
-          className="flex-row items-center gap-2.5 rounded-md bg-pistachio-98 p-2"
-        >
+        <View role="status" className="flex-row items-center gap-2.5 rounded-md bg-good-wash p-2">
           <PhotoTile name={friend.name} size={36} />
           <AppText variant="strong" className="flex-1">
             {friend.name}

@@ -1,7 +1,7 @@
 import { LENGTHS, type Balance } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Reckoning } from '@/components/points/Reckoning';
+import { PointsSum } from '@/components/points/PointsSum';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
@@ -60,7 +60,7 @@ export function TransferFields({ transfer, balances, balance }: TransferFieldsPr
           onConfirm={form.submit}
           onClose={transfer.closeReview}
         >
-          <Reckoning
+          <PointsSum
             held={balance.points}
             spent={review.amount}
             label={t('points.reckoning.treat')}

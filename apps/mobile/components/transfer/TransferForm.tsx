@@ -1,5 +1,4 @@
 import type { Movement } from '@breakfast/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnconfirmedCard } from '@/components/points/UnconfirmedCard';
@@ -10,6 +9,7 @@ import { ReadBoundary } from '@/components/shared/ReadBoundary';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { balancesRead } from '@/lib/api/wallet';
 import { useRead } from '@/lib/read';
+import { returnTo } from '@/stores/navigation';
 import { TOPICS } from '@/stores/point-writes';
 import { useUnconfirmed } from '@/stores/unconfirmed';
 import { TransferFields } from './TransferFields';
@@ -28,7 +28,7 @@ export function TransferForm({ start, onSent }: TransferFormProps): ReactNode {
   const transfer = useTransfer(balances, start, onSent);
   const { balance, amount, form } = transfer;
   const [unconfirmed] = useUnconfirmed(TOPICS.transfer);
-  const frame = { title: t('points.transfer.title'), backTo: '/wallet' };
+  const frame = { title: t('points.transfer.title'), backTo: '/wallet' } as const;
 
   // The form waits until the last transfer is settled, so that it is not entered a second time.
   if (unconfirmed) {
@@ -58,7 +58,7 @@ export function TransferForm({ start, onSent }: TransferFormProps): ReactNode {
               title={t('points.transfer.empty')}
               message={t('points.wallet.emptyHint')}
             >
-              <Button label={t('points.code.show')} onPress={() => router.dismissTo('/my-code')} />
+              <Button label={t('points.code.show')} onPress={() => returnTo('/my-code')} />
             </BlankState>
           )
         }

@@ -1,15 +1,15 @@
 import type { Venue } from '@breakfast/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { openScreen } from '@/stores/navigation';
 
 export function BalanceHere({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-1 rounded-lg bg-roast-30 p-4">
+    <View className="gap-1 rounded-lg bg-action-deep p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
           <AppText variant="captionStrong" tone="inverse">
@@ -24,7 +24,7 @@ export function BalanceHere({ venue }: { venue: Venue }): ReactNode {
           variant="tonal"
           icon="gift"
           label={t('venue.rewards')}
-          onPress={() => router.push(`/venue/${venue.id}/rewards`)}
+          onPress={() => openScreen(`/venue/${venue.id}/rewards`)}
         />
       </View>
       {venue.myPoints === 0 && (

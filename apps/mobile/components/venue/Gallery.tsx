@@ -20,7 +20,7 @@ export function Gallery({ photos }: GalleryProps): ReactNode {
   if (!first) return null;
   const cover = <VenuePhoto photo={first} index={0} total={photos.length} />;
   return (
-    <View className="aspect-[3/2] overflow-hidden rounded-t-lg bg-oat-90">
+    <View className="aspect-[3/2] overflow-hidden rounded-t-lg bg-divider">
       {photos.length > 1 ? <SeveralPhotos photos={photos} cover={cover} /> : cover}
     </View>
   );

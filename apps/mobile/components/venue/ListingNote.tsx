@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { openScreen } from '@/stores/navigation';
 import { useUser } from '@/stores/session';
 
 export function ListingNote({ listingId }: { listingId: string }): ReactNode {
@@ -19,9 +19,7 @@ export function ListingNote({ listingId }: { listingId: string }): ReactNode {
           compact
           variant="tonal"
           label={t('venue.claim.action')}
-          onPress={() =>
-            router.push({ pathname: '/register-venue', params: { listing: listingId } })
-          }
+          onPress={() => openScreen(`/register-venue?listing=${listingId}`)}
         />
       )}
     </Card>

@@ -8,9 +8,9 @@ import { SectionHeading } from '@/components/shared/SectionHeading';
 import { tagText } from '@/lib/tag-text';
 
 const PILLS = {
-  dedicated: { fill: 'bg-pistachio-95', tone: 'good' },
-  category: { fill: 'bg-roast-95', tone: 'action' },
-  feature: { fill: 'bg-oat-95', tone: 'soft' },
+  dedicated: { fill: 'bg-good-tint', tone: 'good' },
+  category: { fill: 'bg-action-tint', tone: 'action' },
+  feature: { fill: 'bg-surface', tone: 'soft' },
 } as const;
 
 interface TagPill {

@@ -1,12 +1,12 @@
 import type { Venue } from '@breakfast/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankState } from '@/components/shared/BlankState';
 import { Button } from '@/components/shared/Button';
 import { ReadFallback } from '@/components/shared/ReadBoundary';
 import { isRefusal } from '@/lib/api/api-error';
+import { returnTo } from '@/stores/navigation';
 
 /** Stands in for a venue that is loading, out of reach or not there. */
 export function VenueFallback({ read }: { read: UseQueryResult<Venue> }): ReactNode {
@@ -15,7 +15,7 @@ export function VenueFallback({ read }: { read: UseQueryResult<Venue> }): ReactN
   if (!isGone) return <ReadFallback read={read} />;
   return (
     <BlankState icon="coffee" title={t('venue.gone.title')} message={t('venue.gone.message')}>
-      <Button label={t('venue.gone.discover')} onPress={() => router.dismissTo('/discover')} />
+      <Button label={t('venue.gone.discover')} onPress={() => returnTo('/discover')} />
     </BlankState>
   );
 }

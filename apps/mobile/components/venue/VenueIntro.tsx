@@ -1,9 +1,9 @@
 import { distanceKm, LIMITS, type Venue } from '@breakfast/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FollowButton } from '@/components/community/FollowButton';
+import { openScreen } from '@/stores/navigation';
+import { FollowButton } from './FollowButton';
 import { OpeningLine } from '@/components/discover/OpeningLine';
 import { RatingLine } from '@/components/discover/RatingLine';
 import { AppText } from '@/components/shared/AppText';
@@ -60,7 +60,7 @@ export function VenueIntro({ venue }: { venue: Venue }): ReactNode {
               icon="star"
               label={t('venue.reviews')}
               className="grow"
-              onPress={() => router.push(`/venue/${venue.id}/reviews`)}
+              onPress={() => openScreen(`/venue/${venue.id}/reviews`)}
             />
           </View>
         )}

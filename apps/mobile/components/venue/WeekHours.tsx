@@ -36,7 +36,7 @@ export function WeekHours({ hours, timeZone }: Pick<Venue, 'hours' | 'timeZone'>
               key={day}
               accessible
               role="listitem"
-              className={`flex-row flex-wrap justify-between gap-x-3 rounded-sm px-2 py-1.5 ${day === today ? 'bg-oat-95' : ''}`}
+              className={`flex-row flex-wrap justify-between gap-x-3 rounded-sm px-2 py-1.5 ${day === today ? 'bg-surface' : ''}`}
             >
               <AppText variant={day === today ? 'strong' : 'body'} className="capitalize">
                 {weekdayText(day)}

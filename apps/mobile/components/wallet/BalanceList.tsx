@@ -1,9 +1,9 @@
 import type { Balance } from '@breakfast/contract';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { openScreen } from '@/stores/navigation';
 import { BalanceCard } from './BalanceCard';
 import { BalanceRow } from './BalanceRow';
 
@@ -20,7 +20,7 @@ function BalanceActions({ balance: { venueId, points } }: { balance: Balance }):
         className="max-w-full grow"
         icon="gift"
         label={t('points.rewards.title')}
-        onPress={() => router.push(`/venue/${venueId}/rewards`)}
+        onPress={() => openScreen(`/venue/${venueId}/rewards`)}
       />
       {points > 0 && (
         <Button
@@ -29,7 +29,7 @@ function BalanceActions({ balance: { venueId, points } }: { balance: Balance }):
           className="max-w-full grow"
           icon="send"
           label={t('points.wallet.treat')}
-          onPress={() => router.push({ pathname: '/transfer', params: { venueId } })}
+          onPress={() => openScreen(`/transfer?venueId=${venueId}`)}
         />
       )}
     </View>

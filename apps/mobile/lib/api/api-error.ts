@@ -10,13 +10,19 @@ type FailureKind = 'refusal' | 'no_connection' | 'no_answer';
 export class ApiError extends Error {
   readonly kind: FailureKind;
   readonly code: RefusalCode | null;
+  /** All that the server said, for refusals that carry more than a code. */
+  readonly body: RefusalBody | undefined;
   readonly problems: FieldProblems;
+  /** How long the server asks to wait before the next try. */
+  readonly waitSeconds: number | null;
 
-  constructor(kind: FailureKind, body?: RefusalBody) {
+  constructor(kind: FailureKind, body?: RefusalBody, waitSeconds: number | null = null) {
     super(body?.message ?? kind);
     this.kind = kind;
     this.code = body?.error ?? null;
+    this.body = body;
     this.problems = body?.problems ?? {};
+    this.waitSeconds = waitSeconds;
   }
 }
 

@@ -1,16 +1,11 @@
-import { refusalSchema } from '@breakfast/contract/schemas';
+import { REFUSALS, type RefusalBody } from '@breakfast/contract';
 import axios from 'axios';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { isOnline } from '@/lib/connectivity';
+import { API_URL } from './address';
 import { ApiError, isRefusal } from './api-error';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
-
-// The exported web app is served by the API's own server.
-const API_URL: string =
-  Platform.OS === 'web' && !__DEV__ ? window.location.origin : Constants.expoConfig?.extra?.apiUrl;
 
 export type Query = Record<string, string | number | boolean | null | undefined>;
 
@@ -54,10 +49,15 @@ export function absoluteUrl(path: string): string {
 function failureOf(error: unknown): unknown {
   if (!axios.isAxiosError(error) || axios.isCancel(error)) return error;
   const { response } = error;
-  const body = refusalSchema.safeParse(response?.data).data;
+  const isOurs = Object.hasOwn(REFUSALS, response?.data?.error);
+  const body = isOurs ? (response?.data as RefusalBody) : undefined;
   // A fault of the server or of a proxy can come after the write was committed.
   const isRefused = response !== undefined && response.status < 500;
-  return new ApiError(isRefused ? 'refusal' : 'no_answer', body);
+  return new ApiError(
+    isRefused ? 'refusal' : 'no_answer',
+    body,
+    Number(response?.headers['retry-after']) || null,
+  );
 }
 
 // Another request can hear of the end before this one's answer comes, and must not take it for an expiry.

@@ -1,6 +1,6 @@
 import type { VenueFilters } from '@breakfast/contract';
 import { venueFiltersSchema } from '@breakfast/contract/schemas';
-import { NO_WISHES, splitTags, tagsOf, type Spot, type Wishes } from './wishes';
+import { DEFAULT_FILTERS, splitTags, tagsOf, type Spot, type Filters } from './filters';
 
 const FIELDS = [
   'tags',
@@ -20,7 +20,7 @@ export type LinkParams = Partial<Record<(typeof FIELDS)[number], string>>;
 export type Layout = 'list' | 'map';
 
 export interface Search {
-  wishes: Wishes;
+  wishes: Filters;
   /** Null searches around the person, whose position is never put in a link. */
   spot: Spot | null;
   layout: Layout;
@@ -45,9 +45,11 @@ function readField<Field extends keyof VenueFilters & keyof LinkParams>(
 }
 
 /** Reads what it can of a link. One that names no tags starts from `usual`. */
-export function readLink(params: LinkParams, usual: Wishes): Search {
+export function readLink(params: LinkParams, usual: Filters): Search {
   const base =
-    params.tags === undefined ? usual : { ...NO_WISHES, ...splitTags(params.tags.split(',')) };
+    params.tags === undefined
+      ? usual
+      : { ...DEFAULT_FILTERS, ...splitTags(params.tags.split(',')) };
   const dedicated = readField(params, 'dedicated') ?? base.dedicated;
   const [lat, lon] = [readField(params, 'lat'), readField(params, 'lon')];
   return {
@@ -75,8 +77,8 @@ export function writeLink({
     tags: tagsOf(wishes).join() || NO_TAGS,
     dedicated: dedicated.filter((category) => categories.includes(category)).join() || undefined,
     openNow: openNow ? 'true' : undefined,
-    radius: radius === NO_WISHES.radius ? undefined : String(radius),
-    sort: sort === NO_WISHES.sort ? undefined : sort,
+    radius: radius === DEFAULT_FILTERS.radius ? undefined : String(radius),
+    sort: sort === DEFAULT_FILTERS.sort ? undefined : sort,
     q: q ?? undefined,
     lat: spot?.lat.toFixed(5),
     lon: spot?.lon.toFixed(5),

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { renderRouter } from 'expo-router/testing-library';
-import type { ReactNode } from 'react';
+import { createElement } from 'react';
+import '@/lib/i18n';
+import { App } from '@/app/App';
+import { hrefOfState } from '@/lib/links';
+import { navigator } from '@/stores/navigation';
 import { forgetAccount, startSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { createBackstage, sessionOf, type Person } from '../../../../e2e/support/backstage';
@@ -24,20 +28,23 @@ async function operator(sql: string) {
 
 export const backstage = createBackstage(standIn.url, operator, standIn.fetch);
 
-/** renderRouter switches to fake timers just before it renders, but the stand-in answers in real time. */
-function InRealTime({ children }: { children: ReactNode }) {
-  jest.useRealTimers();
-  return children;
-}
+expect.extend({
+  toHavePathname(_screen, wanted: string) {
+    const path = navigator.isReady() && hrefOfState(navigator.getRootState()).split('?')[0];
+    return { pass: path === wanted, message: () => `The app is at ${path}, expected ${wanted}.` };
+  },
+});
 
 export async function signInAs(person: Person) {
   startSession(await sessionOf(person));
 }
 
-/** Starts the whole app at a route, signed in as the person if there is one. */
+/** Starts the whole app at a path or a whole link, signed in as the person if there is one. */
 export async function openApp(path: string, person?: Person) {
   if (person) await signInAs(person);
-  renderRouter('./app', { initialUrl: path, wrapper: InRealTime });
+  jest.mocked(getLinkingURL).mockReturnValue(path.replace(/^\//, 'breakfast://'));
+  render(createElement(App));
+  await waitFor(() => expect(navigator.isReady()).toBe(true));
 }
 
 export async function press(name: string | RegExp, role = 'button') {

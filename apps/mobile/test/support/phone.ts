@@ -1,10 +1,16 @@
 // Stands in for the native modules that every screen needs. A test mocks any others itself.
 import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories cannot import */
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
 );
 /* eslint-enable @typescript-eslint/no-require-imports */
 
@@ -13,6 +19,12 @@ jest.mock('expo-constants', () => {
   const expoConfig = { scheme: 'breakfast', extra: { apiUrl: globalThis.standIn.url } };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),

@@ -2,7 +2,7 @@ const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const path = require('node:path');
 const { createInterface } = require('node:readline');
-const ReactNativeEnvironment = require('react-native/jest/react-native-env');
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
 const root = path.dirname(require.resolve('../../../../package.json'));
 

@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -16,7 +15,7 @@ const NOT_SOURCES = new Set([
   '.expo',
   'expo-env.d.ts',
 ]);
-const COMPRESSIBLE = /\.(js|css|html|json|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|wasm)$/;
 
 // Written last, so that a build that was cut short counts as none.
 const FINISHED_MARK = join(WEB_APP_DIR, 'built');
@@ -37,9 +36,8 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
-/** Exports the browser app when its sources are newer. An installed package has the build and no sources. */
+/** Builds the browser app when its sources are newer. An installed package has the build and no sources. */
 export async function buildWebAppIfStale(): Promise<void> {
-  const manifest = join(APP_PROJECT_DIR, 'package.json');
   if (!existsSync(join(APP_PROJECT_DIR, 'app'))) return;
   const changedAt = Math.max(
     lastChange(APP_PROJECT_DIR),
@@ -47,22 +45,12 @@ export async function buildWebAppIfStale(): Promise<void> {
   );
   if (existsSync(FINISHED_MARK) && lastChange(FINISHED_MARK) >= changedAt) return;
 
-  console.error('Building the browser app. The first time takes about a minute.');
-  execFileSync(
-    process.execPath,
-    [createRequire(manifest).resolve('expo/bin/cli'), 'export', '--platform', 'web'],
-    {
-      cwd: APP_PROJECT_DIR,
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        CI: '1',
-        NODE_ENV: 'production',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  console.error('Building the browser app.');
+  execFileSync(process.execPath, ['--import', 'tsx', 'browser/build.ts'], {
+    cwd: APP_PROJECT_DIR,
+    env: { ...process.env, NODE_ENV: 'production' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const files = readdirSync(WEB_APP_DIR, { recursive: true, encoding: 'utf8' });
   await Promise.all(
     files

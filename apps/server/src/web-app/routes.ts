@@ -6,8 +6,8 @@ import { Refusal } from '../http/refusal';
 import { PUBLIC } from '../http/sign-in-check';
 import { WEB_APP_DIR } from '../settings';
 
-// Expo puts a hash of the content into these files' names.
-const NEVER_CHANGES = /^(_expo|assets)\//;
+// These files' names hold a hash of their content.
+const NEVER_CHANGES = /^assets\//;
 
 export const webAppRoutes: Routes = async (api) => {
   await api.register(fastifyStatic, {

@@ -33,6 +33,7 @@ export const refusals = defineTexts({
     code_used: 'Questo codice è già stato usato.',
     code_expired: 'Questo codice è scaduto e i punti sono stati restituiti.',
     undo_closed: 'Questa assegnazione non si può più annullare.',
+    customer_left: 'Questo cliente ha eliminato il suo account, e con esso i punti.',
     already_reviewed: 'Hai già recensito questo locale. Modifica la tua recensione.',
     limit_reached: 'Il locale ha raggiunto il numero massimo.',
     not_a_listing: 'I dati di questo locale li aggiorna il titolare.',

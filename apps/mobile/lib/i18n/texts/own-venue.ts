@@ -38,7 +38,7 @@ export const ownVenue = defineTexts({
       note: 'Note from our team',
       fix: 'Make the change',
     },
-    chores: {
+    nextSteps: {
       title: 'Finish your page',
       whileWaiting: 'While you wait',
       photos: { title: 'Add photos', why: 'The first one is what people see in the list' },
@@ -142,7 +142,7 @@ export const ownVenue = defineTexts({
       note: 'Nota del nostro staff',
       fix: 'Fai la modifica',
     },
-    chores: {
+    nextSteps: {
       title: 'Completa la tua pagina',
       whileWaiting: 'Mentre aspetti',
       photos: { title: 'Aggiungi le foto', why: 'La prima è quella che si vede nell’elenco' },

@@ -1,0 +1,56 @@
+import { signInSchema } from '@breakfast/contract/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandHeader } from '@/components/account/BrandHeader';
+import { EmailField } from '@/components/account/CredentialFields';
+import { Benefits } from '@/components/account/Benefits';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Page } from '@/components/shared/Page';
+import { SubmitButton } from '@/components/shared/SubmitButton';
+import { TextField } from '@/components/shared/TextField';
+import { openSession } from '@/lib/api/accounts';
+import { useForm } from '@/lib/form';
+import { openScreen } from '@/stores/navigation';
+import { startSession } from '@/stores/session';
+
+export function SignInPage(): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: signInSchema,
+    initial: { email: '', password: '' },
+    send: openSession,
+    onSuccess: startSession,
+  });
+
+  return (
+    <Page title={t('account.signIn.title')} header={null}>
+      <BrandHeader />
+      <Card className="gap-4">
+        <EmailField {...form.field('email')} onSubmitEditing={() => form.focus('password')} />
+        <TextField
+          {...form.field('password')}
+          password
+          label={t('account.password')}
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton write={form} label={t('account.signIn.title')} onPress={form.submit} />
+        <Button
+          compact
+          variant="plain"
+          className="-my-2"
+          label={t('account.signIn.forgot')}
+          onPress={() => openScreen('/recover')}
+        />
+      </Card>
+      <Button
+        variant="tonal"
+        icon="user-plus"
+        label={t('account.signIn.create')}
+        onPress={() => openScreen('/sign-up')}
+      />
+      <Benefits />
+    </Page>
+  );
+}

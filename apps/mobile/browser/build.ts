@@ -1,0 +1,61 @@
+// Builds the browser app into dist/. Metro, which builds the phone apps, puts whatever two areas share
+// into the first download, and keeps unused exports; that is a third more than a first visit may take.
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { BASE, DIST, PROJECT } from './folders';
+import { writeInstallFiles } from './install-files';
+import { subsetFonts, tailwind, withoutZodLocales, worklets } from './plugins';
+import { withImports, writeServiceWorker } from './service-worker';
+
+const CODE = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
+
+await rm(DIST, { recursive: true, force: true });
+const { metafile } = await build({
+  absWorkingDir: PROJECT,
+  entryPoints: ['index.ts'],
+  outdir: join(DIST, 'assets'),
+  publicPath: `${BASE}/assets`,
+  entryNames: '[name]-[hash]',
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  target: ['es2022', 'safari16'],
+  minify: true,
+  metafile: true,
+  logLevel: 'error',
+  jsx: 'automatic',
+  jsxImportSource: 'nativewind',
+  alias: { 'react-native': 'react-native-web' },
+  resolveExtensions: [...CODE.map((ending) => `.web${ending}`), ...CODE, '.json'],
+  loader: { '.js': 'jsx', '.png': 'file', '.wasm': 'file' },
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.NODE_ENV': '"production"',
+    'process.env.EXPO_OS': '"web"',
+    'process.env': '{}',
+  },
+  plugins: [tailwind, subsetFonts, withoutZodLocales, worklets],
+});
+
+const outputs = Object.entries(metafile.outputs);
+const [entry, { cssBundle = '' }] = outputs.find(
+  ([, { entryPoint }]) => entryPoint === 'index.ts',
+) as (typeof outputs)[number];
+const fonts = outputs.map(([file]) => file).filter((file) => file.endsWith('.woff2'));
+const urlOf = (file: string): string => file.replace(/^dist/, BASE);
+
+// Named in the page, the entry's imports and the fonts come with it and not one after the other.
+const head = [
+  `<link rel="stylesheet" href="${urlOf(cssBundle)}" />`,
+  `<script type="module" src="${urlOf(entry)}"></script>`,
+  ...withImports(metafile, [entry])
+    .filter((file) => file !== entry && file.endsWith('.js'))
+    .map((file) => `<link rel="modulepreload" href="${urlOf(file)}" />`),
+  ...fonts.map((file) => `<link rel="preload" as="font" crossorigin href="${urlOf(file)}" />`),
+];
+const page = await readFile(join(PROJECT, 'browser/index.html'), 'utf8');
+await writeFile(join(DIST, 'index.html'), page.replace('</head>', `${head.join('\n')}</head>`));
+await writeInstallFiles();
+await writeServiceWorker(metafile);

@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { transformAsync } from '@babel/core';
+import type { Plugin } from 'esbuild';
+import postcss from 'postcss';
+import subsetFont from 'subset-font';
+import tailwindcss from 'tailwindcss';
+import { PROJECT } from './folders';
+
+export const tailwind: Plugin = {
+  name: 'tailwind',
+  setup(build) {
+    build.onLoad({ filter: /global\.css$/ }, async ({ path }) => {
+      const styles = postcss(tailwindcss(join(PROJECT, 'tailwind.config.ts')));
+      const { css } = await styles.process(await readFile(path), { from: path });
+      return { contents: css, loader: 'css' };
+    });
+  },
+};
+
+/** Latin with its European accents, punctuation, the euro, the minus, and Feather's icons. */
+const KEPT_CHARACTERS = (
+  [
+    [0x20, 0x17f],
+    [0x218, 0x21b],
+    [0x2010, 0x203a],
+    [0x20ac, 0x20ac],
+    [0x2212, 0x2212],
+    [0xf100, 0xf2ff],
+  ] as const
+)
+  .flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, step) => String.fromCodePoint(first + step)),
+  )
+  .join('');
+
+/** Any other letter is drawn in the system's font. */
+export const subsetFonts: Plugin = {
+  name: 'subset-fonts',
+  setup(build) {
+    build.onResolve({ filter: /\.ttf$/ }, ({ path, importer }) => ({
+      path: createRequire(importer).resolve(path).replace(/ttf$/, 'woff2'),
+    }));
+    build.onLoad({ filter: /\.woff2$/ }, async ({ path }) => {
+      const whole = await readFile(path.replace(/woff2$/, 'ttf'));
+      const contents = await subsetFont(whole, KEPT_CHARACTERS, { targetFormat: 'woff2' });
+      return { contents, loader: 'file' };
+    });
+  },
+};
+
+/** zod's messages in every language are large, and never used. */
+export const withoutZodLocales: Plugin = {
+  name: 'without-zod-locales',
+  setup(build) {
+    build.onLoad({ filter: /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.js$/ }, () => ({
+      contents: 'export {};',
+    }));
+  },
+};
+
+/** Reanimated learns from its Babel plugin which values an animation depends on. */
+export const worklets: Plugin = {
+  name: 'worklets',
+  setup(build) {
+    const filter = /node_modules[\\/]react-native-(reanimated|gesture-handler).*\.js$/;
+    build.onLoad({ filter }, async ({ path }) => {
+      const source = await readFile(path, 'utf8');
+      if (!/worklet['"]|useAnimated|useDerivedValue/.test(source)) return;
+      const result = await transformAsync(source, {
+        filename: path,
+        babelrc: false,
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      });
+      return { contents: result?.code ?? source, loader: 'jsx' };
+    });
+  },
+};

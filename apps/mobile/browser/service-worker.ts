@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import type { Metafile } from 'esbuild';
+import { generateSW } from 'workbox-build';
+import { CUSTOMER_AREAS } from '../lib/screens';
+import { BASE, DIST } from './folders';
+
+/** These files and all that loads with them. What they fetch on demand is left out. */
+export function withImports({ outputs }: Metafile, files: string[]): string[] {
+  const found = new Set(files);
+  for (const file of found) {
+    for (const { path, kind } of outputs[file]?.imports ?? []) {
+      if (kind !== 'dynamic-import' && path in outputs) found.add(path);
+    }
+  }
+  return [...found];
+}
+
+/** Keeps the customer's screens from the first visit, and other files once they are used. No API answer. */
+export async function writeServiceWorker(metafile: Metafile): Promise<void> {
+  const sources = ['index.ts', ...CUSTOMER_AREAS.map((area) => `app/${area}/index.ts`)];
+  const entries = Object.entries(metafile.outputs)
+    .filter(([, { entryPoint = '' }]) => sources.includes(entryPoint))
+    .map(([file]) => file);
+  const kept = withImports(metafile, entries).map((file) => file.replace(/^dist\//, ''));
+
+  await generateSW({
+    swDest: join(DIST, 'service-worker.js'),
+    globDirectory: DIST,
+    globPatterns: ['index.html', 'favicon.png', 'manifest.json', 'assets/index-*.css', ...kept],
+    modifyURLPrefix: { '': `${BASE}/` },
+    // A file's name holds a hash of its content, so a page never gets a file of another release.
+    dontCacheBustURLsMatching: /assets\//,
+    navigateFallback: `${BASE}/index.html`,
+    runtimeCaching: [
+      {
+        urlPattern: new RegExp(`${BASE}/assets/`),
+        handler: 'CacheFirst',
+        options: { cacheName: 'on-demand', expiration: { maxEntries: 100 } },
+      },
+    ],
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+}

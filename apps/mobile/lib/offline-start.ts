@@ -1,0 +1,2 @@
+/** A phone app has its code installed already. */
+export function prepareOfflineStart(): void {}

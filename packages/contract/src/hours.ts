@@ -1,10 +1,14 @@
-import { DAY_MINUTES, isKnownTimeZone, minuteOfWeek, WEEK_MINUTES } from './local-time';
+import { DAY_MINUTES, WEEK_MINUTES } from './local-time';
 
-/** Day 0 is Sunday. A close at or before the open runs into the next day. */
-export interface Interval {
-  day: number;
+/** A close at or before the open runs into the next day. */
+export interface DayInterval {
   open: string;
   close: string;
+}
+
+/** Day 0 is Sunday. */
+export interface Interval extends DayInterval {
+  day: number;
 }
 
 /** Minutes since Sunday 00:00, the start included and the end not. The end may lie in the next week. */
@@ -19,11 +23,16 @@ export function clockText(minutes: number): string {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
-function spanOf({ day, open, close }: Interval): WeekSpan {
+/** Minutes since the midnight before it opens, the start included and the end not. */
+export function daySpan({ open, close }: DayInterval): [start: number, end: number] {
   const opens = clockMinutes(open);
   const closes = clockMinutes(close);
-  const midnight = day * DAY_MINUTES;
-  return [midnight + opens, midnight + closes + (closes <= opens ? DAY_MINUTES : 0)];
+  return [opens, closes + (closes <= opens ? DAY_MINUTES : 0)];
+}
+
+function spanOf(interval: Interval): WeekSpan {
+  const [start, end] = daySpan(interval);
+  return [interval.day * DAY_MINUTES + start, interval.day * DAY_MINUTES + end];
 }
 
 /** The first interval that begins while another is still running, if any. */
@@ -54,51 +63,4 @@ export function weekSpans(hours: readonly Interval[]): WeekSpan[] {
     joined.shift();
   }
   return joined;
-}
-
-export function isOpenAt(spans: readonly WeekSpan[], minute: number): boolean {
-  return spans.some((span) => covers(span, minute));
-}
-
-/** Null when the hours are unknown. */
-export function isOpenNow(
-  hours: readonly Interval[],
-  timeZone: string,
-  now: number,
-): boolean | null {
-  return hours.length === 0 ? null : isOpenAt(hours.map(spanOf), minuteOfWeek(timeZone, now));
-}
-
-/** A coming time on the venue's own clock. `daysAhead` is 0 for today there. */
-export interface UpcomingTime {
-  day: number;
-  time: string;
-  daysAhead: number;
-  minutesAhead: number;
-}
-
-export type OpenState =
-  | { kind: 'unknown' }
-  | { kind: 'always' }
-  | { kind: 'open'; until: UpcomingTime }
-  | { kind: 'closed'; opens: UpcomingTime };
-
-export function openState(hours: readonly Interval[], timeZone: string, now: number): OpenState {
-  const spans = weekSpans(hours);
-  if (spans.length === 0 || !isKnownTimeZone(timeZone)) return { kind: 'unknown' };
-  const minute = minuteOfWeek(timeZone, now);
-  const wait = (target: number): number => (target - minute + WEEK_MINUTES) % WEEK_MINUTES;
-  const upcoming = (minutesAhead: number): UpcomingTime => ({
-    day: Math.floor((minute + minutesAhead) / DAY_MINUTES) % 7,
-    time: clockText((minute + minutesAhead) % DAY_MINUTES),
-    daysAhead: Math.floor(((minute % DAY_MINUTES) + minutesAhead) / DAY_MINUTES),
-    minutesAhead,
-  });
-
-  const current = spans.find((span) => covers(span, minute));
-  if (!current) {
-    return { kind: 'closed', opens: upcoming(Math.min(...spans.map(([start]) => wait(start)))) };
-  }
-  if (current[1] - current[0] >= WEEK_MINUTES) return { kind: 'always' };
-  return { kind: 'open', until: upcoming(wait(current[1])) };
 }

@@ -82,7 +82,46 @@ export function localDay(timeZone: string, now: number): number {
   return Math.floor(wallClockMs(timeZone, now) / DAY_MS);
 }
 
+/** Minutes since 1970 on the zone's wall clock. Opening hours are judged on this scale. */
+export function localMinute(timeZone: string, now: number): number {
+  return wallClockMs(timeZone, now) / MINUTE_MS;
+}
+
 /** Minutes since Sunday 00:00 in the zone. */
 export function minuteOfWeek(timeZone: string, now: number): number {
-  return (wallClockMs(timeZone, now) / MINUTE_MS + THURSDAY * DAY_MINUTES) % WEEK_MINUTES;
+  return (localMinute(timeZone, now) + THURSDAY * DAY_MINUTES) % WEEK_MINUTES;
+}
+
+/** 0 for a Sunday. */
+export function weekdayOf(day: number): number {
+  return (day + THURSDAY) % 7;
+}
+
+/** From `YYYY-MM-DD` to the day counted from 1970. */
+export function dayOfDate(date: string): number {
+  return Date.parse(`${date}T00:00:00Z`) / DAY_MS;
+}
+
+export function dateOfDay(day: number): string {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Today in the zone, as `YYYY-MM-DD`. */
+export function localDate(timeZone: string, now: number): string {
+  return dateOfDay(localDay(timeZone, now));
+}
+
+/** Whether the text is `YYYY-MM-DD` and names a day that exists, from 1970 to 2999. */
+export function isDate(text: string): boolean {
+  const day = /^[12]\d{3}-\d\d-\d\d$/.test(text) ? dayOfDate(text) : NaN;
+  return day >= 0 && dateOfDay(day) === text;
+}
+
+/** Whether the text is `YYYY-MM-DDTHH:MM`: a time on a wall clock, in no zone. */
+export function isLocalTime(text: string): boolean {
+  return /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(text) && isDate(text.slice(0, 10));
+}
+
+export function minuteOfLocalTime(localTime: string): number {
+  return Date.parse(`${localTime}:00Z`) / MINUTE_MS;
 }

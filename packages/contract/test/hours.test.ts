@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { clockText, findOverlap, isOpenAt, isOpenNow } from '../src';
+import { clockText, findOverlap, isOpenNow } from '../src';
 import { check, hoursSchema } from '../src/schemas';
-import { localDay, minuteOfWeek, openState, WEEK_MINUTES, weekSpans } from '../src';
+import { localDay, minuteOfWeek, openState, WEEK_MINUTES } from '../src';
 import type { Interval } from '../src';
 
 const SUNDAY = Date.UTC(2027, 0, 3);
@@ -10,14 +10,17 @@ const at = (day: number, time: string) =>
   Date.parse(`2027-01-${String(3 + day).padStart(2, '0')}T${time}Z`);
 const on = (day: number, ...times: string[]) =>
   times.map((time) => ({ day, open: time.slice(0, 5), close: time.slice(6) }));
+const weekly = (hours: Interval[], timeZone = 'UTC') => ({ hours, specialDays: [], timeZone });
 
 describe('opening hours', () => {
   test('are unknown in a time zone that the device lacks', () => {
-    expect(openState(on(0, '00:00-24:00'), 'Europe/Nowhere', SUNDAY)).toEqual({ kind: 'unknown' });
+    expect(openState(weekly(on(0, '00:00-24:00'), 'Europe/Nowhere'), SUNDAY)).toEqual({
+      kind: 'unknown',
+    });
   });
 
   test.each([5, 6])('18:00 to 02:00 on day %i runs into the next day alone', (day) => {
-    const isOpen = (when: number) => isOpenNow(on(day, '18:00-02:00'), 'UTC', when);
+    const isOpen = (when: number) => isOpenNow(weekly(on(day, '18:00-02:00')), when);
     expect(isOpen(at(day, '18:00'))).toBe(true);
     expect(isOpen(at(day + 1, '01:30'))).toBe(true);
     expect(isOpen(at(day + 1, '02:00'))).toBe(false);
@@ -25,26 +28,29 @@ describe('opening hours', () => {
   });
 
   test('a lunch break names the reopening, and touching intervals read as one', () => {
-    expect(openState(on(1, '06:30-12:30', '15:30-19:30'), 'UTC', at(1, '13:00'))).toMatchObject({
+    expect(openState(weekly(on(1, '06:30-12:30', '15:30-19:30')), at(1, '13:00'))).toMatchObject({
       kind: 'closed',
       opens: { time: '15:30', daysAhead: 0 },
     });
-    expect(openState(on(1, '06:30-11:00', '11:00-14:00'), 'UTC', at(1, '10:50'))).toMatchObject({
+    expect(openState(weekly(on(1, '06:30-11:00', '11:00-14:00')), at(1, '10:50'))).toMatchObject({
       kind: 'open',
       until: { time: '14:00' },
     });
   });
 
   test('the clock is that of the venue', () => {
-    const state = openState(on(1, '07:00-12:00'), 'Europe/Rome', Date.parse('2027-01-11T06:30Z'));
+    const state = openState(
+      weekly(on(1, '07:00-12:00'), 'Europe/Rome'),
+      Date.parse('2027-01-11T06:30Z'),
+    );
     expect(state).toMatchObject({ kind: 'open', until: { time: '12:00' } });
   });
 
   test('no hours are unknown, and seven whole days never close', () => {
     const always = [0, 1, 2, 3, 4, 5, 6].flatMap((day) => on(day, '00:00-24:00'));
-    expect(isOpenNow([], 'UTC', SUNDAY)).toBeNull();
-    expect(openState([], 'UTC', SUNDAY)).toEqual({ kind: 'unknown' });
-    expect(openState(always, 'UTC', SUNDAY)).toEqual({ kind: 'always' });
+    expect(isOpenNow(weekly([]), SUNDAY)).toBeNull();
+    expect(openState(weekly([]), SUNDAY)).toEqual({ kind: 'unknown' });
+    expect(openState(weekly(always), SUNDAY)).toEqual({ kind: 'always' });
   });
 
   test.each([
@@ -101,8 +107,8 @@ describe('against a week written out minute by minute', () => {
             (_, step) => counts[(minute + step) % WEEK_MINUTES] > 0 !== isOpen,
           );
           const change = { minutesAhead: wait, time: clockText((minute + wait) % 1440) };
-          expect(isOpenAt(weekSpans(hours), minute)).toBe(isOpen);
-          expect(openState(hours, 'UTC', SUNDAY + minute * 60_000)).toMatchObject(
+          expect(isOpenNow(weekly(hours), SUNDAY + minute * 60_000)).toBe(isOpen);
+          expect(openState(weekly(hours), SUNDAY + minute * 60_000)).toMatchObject(
             isOpen ? { kind: 'open', until: change } : { kind: 'closed', opens: change },
           );
         },

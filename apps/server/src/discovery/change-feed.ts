@@ -1,14 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Diet } from '@breakfast/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
-import type { VenueRow } from '../db/tables/venues';
-import { toSummary } from '../venues/rows';
+import { isAnyOf, preparedQuery, type Param } from '../db/prepared-query';
+import { lastingSummary, SUMMARY_COLUMNS, type SummaryRow } from './summary';
 import { VenueIndex } from './venue-index';
 
-const CHANGES_PER_READ = 1000;
+// Other requests get their turn between two reads, so a large import delays none for long.
+const CHANGES_PER_READ = 250;
 
-const readLatestVersion = prepared((db) =>
+const readLatestVersion = preparedQuery((db) =>
   db.selectFrom('venue_changes').select((eb) => eb.fn.max('version').as('version')),
 );
 
@@ -18,7 +19,7 @@ const isClaimed = sql<boolean>`venues.registered = 0 and exists (
 )`;
 
 // The venue's columns are null when it is gone, not approved, or a listing that an owner has claimed.
-const readChanges = prepared((db, values: { after: number }) =>
+const readChanges = preparedQuery((db, param: Param<{ after: number }>) =>
   db
     .selectFrom('venue_changes')
     .leftJoin('venues', (join) =>
@@ -27,12 +28,22 @@ const readChanges = prepared((db, values: { after: number }) =>
         .on('venues.status', '=', sql.lit('approved'))
         .on((eb) => eb.not(eb.parens(isClaimed))),
     )
-    .select(['version', 'venue_id'])
-    .selectAll('venues')
-    .where('version', '>', values.after)
+    .select(['version', 'venue_id', ...SUMMARY_COLUMNS])
+    .where('version', '>', param('after'))
     .orderBy('version')
     .limit(sql.lit(CHANGES_PER_READ)),
 );
+
+const readProducts = preparedQuery((db, param: Param<{ venueIds: string[] }>) =>
+  db
+    .selectFrom('products')
+    .select(['venue_id', 'name', 'categories'])
+    .where(isAnyOf(db, 'venue_id', param('venueIds')))
+    .orderBy('venue_id')
+    .orderBy('position'),
+);
+
+type ProductRow = Awaited<ReturnType<typeof readProducts>>[number];
 
 /** Keeps the index in step with the database, whoever wrote to it: this node, another, or the operator. */
 export class ChangeFeed {
@@ -61,25 +72,40 @@ export class ChangeFeed {
 
     while (this.version < latest) {
       const changes = await readChanges(read, { after: this.version });
+      // A product that changes between the two reads gets a later version, and is read again.
+      const products = await this.productsOf(changes.filter(({ registered }) => registered === 1));
       for (const change of changes) {
-        this.apply(change.venue_id, change.id === null ? null : (change as VenueRow));
+        this.index.remove(change.venue_id);
+        if (change.id !== null) this.add(change as SummaryRow, products.get(change.id) ?? []);
         this.version = change.version;
       }
       if (changes.length < CHANGES_PER_READ) break;
-      // Other requests get their turn during a large import.
       await setImmediate();
     }
-    this.index.settle();
     return this.index;
   }
 
-  private apply(id: string, row: VenueRow | null): void {
-    this.index.remove(id);
+  private async productsOf(venues: { venue_id: string }[]): Promise<Map<string, ProductRow[]>> {
+    const venueIds = venues.map(({ venue_id }) => venue_id);
+    const byVenue = new Map(venueIds.map((id) => [id, [] as ProductRow[]]));
+    if (venueIds.length === 0) return byVenue;
+    for (const row of await readProducts(this.context.database.read, { venueIds })) {
+      byVenue.get(row.venue_id)?.push(row);
+    }
+    return byVenue;
+  }
+
+  private add(row: SummaryRow, products: ProductRow[]): void {
     try {
-      if (row) this.index.add(toSummary(row, Date.now()));
+      const dishes = products.map(({ name, categories }) => ({
+        name,
+        categories: JSON.parse(categories) as Diet[],
+      }));
+      this.index.add(lastingSummary(row), dishes);
     } catch (error) {
       // One row mistyped in the console must not stop the changes after it.
-      this.context.log.error({ err: error, venueId: id }, 'A venue cannot be read and is left out');
+      const details = { err: error, venueId: row.id };
+      this.context.log.error(details, 'A venue cannot be read and is left out');
     }
   }
 }

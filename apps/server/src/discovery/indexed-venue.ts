@@ -1,45 +1,50 @@
 import {
-  nameKey,
-  ratingTier,
-  traitBits,
-  type LatLon,
+  searchedMembers,
+  toCandidate,
+  type Candidate,
+  type Criteria,
+  type Dish,
   type VenueSummary,
 } from '@breakfast/contract';
 import { jsonMembers } from './json-bytes';
-import type { Schedule, Schedules } from './schedules';
+import type { Schedule } from './schedules';
 
-export interface IndexedVenue extends LatLon {
-  readonly id: string;
-  /** Without the bit for being open, which the clock decides. */
-  readonly traits: number;
-  readonly tier: number;
-  readonly nameKey: string;
-  readonly schedule: Schedule;
-  /** The summary's members that neither the schedule nor the clock gives. */
+export interface IndexedVenue extends Candidate {
+  readonly timetable: Schedule;
+  /** The summary's members that neither the schedule nor the search gives. */
   readonly json: string;
-  replaced: boolean;
 }
 
-export function toIndexed(summary: VenueSummary, schedules: Schedules): IndexedVenue {
-  const { hours, timeZone, ...lasting } = summary;
-  return {
-    id: summary.id,
-    lat: summary.lat,
-    lon: summary.lon,
-    traits: traitBits({ ...summary, openNow: null }),
-    tier: ratingTier(summary),
-    nameKey: nameKey(summary.name),
-    json: jsonMembers({ ...lasting, openNow: undefined }),
-    schedule: schedules.take({ hours, timeZone }),
-    replaced: false,
-  };
+const GIVEN_ELSEWHERE = {
+  hours: undefined,
+  specialDays: undefined,
+  timeZone: undefined,
+  openNow: undefined,
+  dishes: undefined,
+  dishCount: undefined,
+};
+
+export function toIndexed(
+  summary: VenueSummary,
+  dishes: Dish[],
+  timetable: Schedule,
+): IndexedVenue {
+  const { id, lat, lon, traits, ratingTier, nameKey, menu } = toCandidate(
+    summary,
+    dishes,
+    timetable,
+  );
+  const json = jsonMembers({ ...summary, ...GIVEN_ELSEWHERE });
+  // One literal gives every venue the same compact shape, which a spread does not.
+  return { id, lat, lon, traits, ratingTier, nameKey, menu, timetable, json };
 }
 
-/** Adds the pieces of a venue's summary. Joining them once, at the end, copies each only once. */
-export function addSummary(
-  pieces: string[],
-  { json, schedule }: IndexedVenue,
-  minute: number,
-): void {
-  pieces.push('{', json, ',', schedule.json, ',"openNow":', String(schedule.isOpen(minute)), '}');
+/** The members of a venue's summary, as `jsonMembers` gives them. */
+export function summaryMembers(venue: IndexedVenue, criteria: Criteria): string {
+  const searched = searchedMembers(venue, criteria);
+  const rest =
+    searched.dishCount === 0
+      ? `"openNow":${searched.openNow},"dishes":[],"dishCount":0`
+      : jsonMembers(searched);
+  return `${venue.json},${venue.timetable.json},${rest}`;
 }

@@ -1,67 +1,55 @@
-import {
-  distanceKm,
-  NAME_BIT,
-  nameSpellings,
-  nameTest,
-  traitBits,
-  unmetBits,
-  type VenueFilters,
-} from '@breakfast/contract';
-import { BLOCK_SIZE, TRAIT_COUNT, type Band } from './band';
+import { countBits, COUNTED_TRAITS, TRAIT_COUNT, type Criteria } from '@breakfast/contract';
+import { BLOCK_SIZE, type Band } from './band';
 import { lowestBit } from './bits';
-import { letterPairs } from './letter-pairs';
+import { requiredPairs } from './letter-pairs';
 import { chordOfArc, DOUBT_KM, pointInSpace } from './sphere';
 import type { Stretch } from './venue-index';
 
 /** `matches` has a bit for each of the block's venues. None of them is nearer than `leastKm`. */
 type BlockVisitor = (band: Band, block: number, matches: number, leastKm: number) => void;
 
-/** One search's filters, in the form that tests a band's venues quickest. */
+/**
+ * Narrows a band's venues, a block at a time, to those that the criteria may accept, and lets the criteria
+ * judge them. It knows no filter: only that a match has certain traits, letters and whereabouts.
+ */
 export class Probe {
+  /** How many of the venues scanned so far were admitted and have unknown hours at the time asked for. */
+  unknownHours = 0;
+  /** For each trait, the venues of the block being visited that its facet leaves out. */
+  readonly uncounted = new Int32Array(COUNTED_TRAITS);
   private readonly x: number;
   private readonly y: number;
   private readonly z: number;
   private readonly radiusChord: number;
-  private readonly wanted: number;
-  private readonly fitsName: ((key: string) => boolean) | null;
-  private readonly wantedPairs: number[];
+  private readonly pairs: number[] | null;
 
-  constructor(private readonly filters: VenueFilters) {
-    [this.x, this.y, this.z] = pointInSpace(filters);
-    this.radiusChord = chordOfArc(filters.radius);
-    this.wanted = traitBits(filters);
-    const { q } = filters;
-    this.fitsName = q === null ? null : nameTest(q);
-    const [pairs = [], ...others] = q === null ? [] : nameSpellings(q).map(letterPairs);
-    this.wantedPairs = pairs.filter((pair) => others.every((other) => other.includes(pair)));
+  constructor(private readonly criteria: Criteria) {
+    [this.x, this.y, this.z] = pointInSpace(criteria.filters);
+    this.radiusChord = chordOfArc(criteria.filters.radius);
+    this.pairs = criteria.words && requiredPairs(criteria.words);
   }
 
   /** Calls `visit` for each block that holds a match. */
   scan({ band, start, end }: Stretch, visit: BlockVisitor): void {
+    const { criteria, pairs } = this;
     for (let block = Math.floor(start / BLOCK_SIZE); block * BLOCK_SIZE < end; block++) {
       const first = block * BLOCK_SIZE;
-      let matches =
+      let venues =
         (-1 << Math.max(0, start - first)) & (-1 >>> Math.max(0, first + BLOCK_SIZE - end));
-      for (let bits = this.wanted; bits !== 0; bits &= bits - 1) {
-        matches &= band.traitSets[block * TRAIT_COUNT + lowestBit(bits)] ?? 0;
+      for (let bits = criteria.traits; bits !== 0; bits &= bits - 1) {
+        venues &= band.traitSets[block * TRAIT_COUNT + lowestBit(bits)] ?? 0;
       }
-      if (this.fitsName !== null) matches &= band.withPairs(block, this.wantedPairs);
-      if (matches === 0) continue;
+      if (pairs !== null) venues &= band.withPairs(block, pairs) | (band.menuSets[block] ?? 0);
+      if (venues === 0) continue;
+
       const toCentre = this.chordKm(band.centres, block);
       const spread = band.spreads[block] ?? 0;
       if (toCentre - spread > this.radiusChord) continue;
-      const isAllInside = toCentre + spread < this.radiusChord;
-      if (!isAllInside || this.fitsName !== null) matches = this.oneByOne(band, first, matches);
-      if (matches !== 0) visit(band, block, matches, Math.max(0, toCentre - spread));
+      if (toCentre + spread >= this.radiusChord) venues = this.withinRadius(band, first, venues);
+      if (pairs !== null) venues = this.fittingText(band, first, venues);
+      if (criteria.asksTime) venues = this.openInTime(band, block, venues);
+      if (venues !== 0) visit(band, block, venues, Math.max(0, toCentre - spread));
     }
-  }
-
-  meetsFilters(band: Band, at: number): boolean {
-    return unmetBits(this.wanted, band.traits[at] ?? 0) === 0 && this.hasName(band, at);
-  }
-
-  unmet(band: Band, at: number): number {
-    return unmetBits(this.wanted, band.traits[at] ?? 0) | (this.hasName(band, at) ? 0 : NAME_BIT);
   }
 
   /** Straight through the Earth: it orders venues as the distance does, at a fraction of the cost. */
@@ -72,25 +60,48 @@ export class Probe {
     return Math.sqrt(x * x + y * y + z * z);
   }
 
-  isWithinRadius(band: Band, at: number, chordKm: number): boolean {
-    if (Math.abs(chordKm - this.radiusChord) > DOUBT_KM) return chordKm < this.radiusChord;
-    return distanceKm(this.filters, band.venueAt(at)) <= this.filters.radius;
-  }
-
-  private oneByOne(band: Band, first: number, candidates: number): number {
-    let matches = 0;
-    for (let bits = candidates; bits !== 0; bits &= bits - 1) {
+  private withinRadius(band: Band, first: number, venues: number): number {
+    let within = 0;
+    for (let bits = venues; bits !== 0; bits &= bits - 1) {
       const at = first + lowestBit(bits);
-      if (!this.isWithinRadius(band, at, this.chordKm(band.points, at))) continue;
-      if (this.fitsName?.(band.venueAt(at).nameKey) ?? true) matches |= bits & -bits;
+      const beyond = this.chordKm(band.points, at) - this.radiusChord;
+      if (beyond > DOUBT_KM) continue;
+      if (beyond < -DOUBT_KM || this.criteria.reaches(band.venueAt(at))) within |= bits & -bits;
     }
-    return matches;
+    return within;
   }
 
-  private hasName(band: Band, at: number): boolean {
-    if (this.fitsName === null) return true;
-    const mayFit =
-      band.withPairs(Math.floor(at / BLOCK_SIZE), this.wantedPairs) & (1 << (at % BLOCK_SIZE));
-    return mayFit !== 0 && this.fitsName(band.venueAt(at).nameKey);
+  private fittingText(band: Band, first: number, venues: number): number {
+    const uncounted = this.uncounted.fill(0);
+    let fitting = 0;
+    for (let bits = venues; bits !== 0; bits &= bits - 1) {
+      const beyond = this.criteria.dietsBeyondText(band.venueAt(first + lowestBit(bits)));
+      if (beyond === null) continue;
+      fitting |= bits & -bits;
+      for (let diets = beyond; diets !== 0; diets &= diets - 1) {
+        uncounted[lowestBit(diets)] = (uncounted[lowestBit(diets)] ?? 0) | (bits & -bits);
+      }
+    }
+    return fitting;
+  }
+
+  private openInTime(band: Band, block: number, venues: number): number {
+    const { criteria } = this;
+    let [open, unknown] = [0, 0];
+    if (criteria.filters.openNow) {
+      const sets = band.clockSets(criteria.now);
+      open = venues & (sets[block * 2] ?? 0);
+      unknown = venues & (sets[block * 2 + 1] ?? 0);
+    } else {
+      for (let bits = venues; bits !== 0; bits &= bits - 1) {
+        const isOpen = criteria.isOpen(
+          band.venueAt(block * BLOCK_SIZE + lowestBit(bits)).timetable,
+        );
+        if (isOpen === null) unknown |= bits & -bits;
+        else if (isOpen) open |= bits & -bits;
+      }
+    }
+    this.unknownHours += countBits(unknown);
+    return criteria.filters.unknownHours ? open | unknown : open;
   }
 }

@@ -7,6 +7,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import type { Routes } from '../http/api';
 import { repeatWhileServing } from '../http/repeat';
+import { GUEST } from '../http/sign-in-check';
 import { ChangeFeed } from './change-feed';
 import { findPage, findPins } from './search';
 
@@ -25,6 +26,7 @@ export const discoveryRoutes: Routes = async (api, context) => {
   api.get(
     '/venues',
     {
+      config: GUEST,
       schema: {
         summary: 'The venues around a position that meet every filter',
         querystring: venueSearchSchema,
@@ -40,6 +42,7 @@ export const discoveryRoutes: Routes = async (api, context) => {
   api.get(
     '/venues/pins',
     {
+      config: GUEST,
       schema: {
         summary: 'The position of every match',
         querystring: venueFiltersSchema,

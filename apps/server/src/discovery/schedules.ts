@@ -1,43 +1,48 @@
-import {
-  isOpenAt,
-  minuteOfWeek,
-  weekSpans,
-  type VenueSummary,
-  type WeekSpan,
-} from '@breakfast/contract';
+import { MINUTE_MS, Timetable, type Opening } from '@breakfast/contract';
 import { jsonMembers } from './json-bytes';
 
-/** A week of opening hours in a time zone, shared by every venue that keeps them. */
-export class Schedule {
+/** A timetable that is shared by every venue that keeps it, and so remembers its last answers. */
+export class Schedule extends Timetable {
   users = 0;
-  private checkedMinute = NaN;
-  private open = false;
+  private askedMinute = -1;
+  private openThen: boolean | null = null;
+  private presentMinute = -1;
+  private openNow: boolean | null = null;
 
   constructor(
+    opening: Opening,
     readonly json: string,
-    private readonly timeZone: string,
-    private readonly spans: WeekSpan[],
-  ) {}
+  ) {
+    super(opening);
+  }
 
-  /** Null when the hours are unknown. `minute` is the start of a minute, in milliseconds. */
-  isOpen(minute: number): boolean | null {
-    if (this.spans.length === 0) return null;
-    if (this.checkedMinute !== minute) {
-      this.open = isOpenAt(this.spans, minuteOfWeek(this.timeZone, minute));
-      this.checkedMinute = minute;
+  override isOpenAt(minute: number): boolean | null {
+    if (this.askedMinute !== minute) {
+      this.openThen = super.isOpenAt(minute);
+      this.askedMinute = minute;
     }
-    return this.open;
+    return this.openThen;
+  }
+
+  override isOpenNow(now: number): boolean | null {
+    const minute = Math.floor(now / MINUTE_MS);
+    if (this.presentMinute !== minute) {
+      this.openNow = super.isOpenNow(now);
+      this.presentMinute = minute;
+    }
+    return this.openNow;
   }
 }
 
 export class Schedules {
   private readonly byJson = new Map<string, Schedule>();
 
-  take({ hours, timeZone }: Pick<VenueSummary, 'hours' | 'timeZone'>): Schedule {
-    const json = jsonMembers({ hours, timeZone });
+  take({ hours, specialDays, timeZone }: Opening): Schedule {
+    const opening = { hours, specialDays, timeZone };
+    const json = jsonMembers(opening);
     let schedule = this.byJson.get(json);
     if (!schedule) {
-      schedule = new Schedule(json, timeZone, weekSpans(hours));
+      schedule = new Schedule(opening, json);
       this.byJson.set(json, schedule);
     }
     schedule.users++;

@@ -1,85 +1,56 @@
 import {
-  distanceKm,
+  Criteria,
+  findClosest,
+  findLoosenings,
   LIMITS,
-  MINUTE_MS,
-  NearMisses,
-  type Loosening,
+  ORDERS,
   type Pins,
+  type Placing,
   type VenueFilters,
-  type VenuePage,
   type VenueSearch,
 } from '@breakfast/contract';
-import { BLOCK_SIZE } from './band';
-import { lowestBit } from './bits';
-import { readCursor, writeCursor } from './cursor';
-import { addSummary } from './indexed-venue';
+import { SORTS } from '@breakfast/contract/schemas';
+import { z } from 'zod';
+import { pageOf, readCursor } from '../http/paging';
+import { summaryMembers } from './indexed-venue';
 import { jsonBytes, jsonMembers } from './json-bytes';
-import { Probe } from './probe';
-import { Shortlist } from './shortlist';
-import { Tally } from './tally';
 import type { VenueIndex } from './venue-index';
 
-function startOfMinute(now: number): number {
-  return now - (now % MINUTE_MS);
-}
+/** A cursor names a place in its own order rather than a count, so venues that come or go shift no page. */
+const CURSORS = new Map(
+  SORTS.map((sort) => [
+    sort,
+    z
+      .tuple([z.literal(sort), z.int(), z.number().min(0).max(LIMITS.radiusKm.max), z.string()])
+      .transform(([, tier, km, id]): Placing => ({ tier, km, id })),
+  ]),
+);
 
-function findLoosenings(index: VenueIndex, filters: VenueFilters, minute: number): Loosening[] {
-  const probe = new Probe(filters);
-  const misses = new NearMisses();
-  for (const { band, start, end } of index.around(filters, LIMITS.radiusKm.max, minute)) {
-    for (let at = start; at < end; at++) {
-      const chordKm = probe.chordKm(band.points, at);
-      if (probe.isWithinRadius(band, at, chordKm)) misses.addUnmet(probe.unmet(band, at));
-      else if (chordKm <= misses.reachKm && probe.meetsFilters(band, at)) {
-        misses.addFarther(distanceKm(filters, band.venueAt(at)));
-      }
-    }
-  }
-  return misses.loosenings();
+function jsonList(objectMembers: string[]): string {
+  let list = '';
+  for (const members of objectMembers) list += list === '' ? `{${members}}` : `,{${members}}`;
+  return `[${list}]`;
 }
 
 /** A `VenuePage`, as the bytes of its JSON. */
-export function findPage(index: VenueIndex, search: VenueSearch, now: number): Buffer {
+export function findPage({ select }: VenueIndex, search: VenueSearch, now: number): Buffer {
   const { sort, limit, cursor } = search;
-  const minute = startOfMinute(now);
-  const probe = new Probe(search);
-  const tally = new Tally();
-  // One more than the page holds tells whether another follows.
-  const best = new Shortlist(search, probe, limit + 1, cursor ? readCursor(sort, cursor) : null);
-  for (const stretch of index.around(search, search.radius, minute)) {
-    probe.scan(stretch, (band, block, matches, leastKm) => {
-      tally.add(band, block, matches);
-      best.offer(band, block, matches, leastKm);
-    });
-  }
+  const criteria = new Criteria(search, now);
+  const after = cursor ? readCursor(cursor, CURSORS.get(sort) ?? z.never()) : null;
+  const { counts, placed } = select(criteria, { order: ORDERS[sort], size: limit + 1, after });
+  const { rows, next } = pageOf(placed, limit, ({ tier, km, id }) => [sort, tier, km, id]);
 
-  const placed = best.inOrder();
-  const last = placed.length > limit ? placed[limit - 1] : undefined;
-  const counts = tally.counts();
-  const rest: Omit<VenuePage, 'venues'> = {
-    ...counts,
-    next: last ? writeCursor(sort, last) : null,
-    loosen: counts.total === 0 ? findLoosenings(index, search, minute) : [],
-  };
-  const pieces = ['{', jsonMembers(rest), ',"venues":['];
-  placed.slice(0, limit).forEach(({ venue }, at) => {
-    if (at > 0) pieces.push(',');
-    addSummary(pieces, venue, minute);
-  });
-  pieces.push(']}');
-  return jsonBytes(pieces.join(''));
+  const isEmpty = counts.total === 0;
+  const loosen = isEmpty ? findLoosenings(select, criteria) : [];
+  const closest = (isEmpty ? findClosest(select, criteria) : []).map(
+    ({ venue, ...shortfall }) => `${summaryMembers(venue, criteria)},${jsonMembers(shortfall)}`,
+  );
+  const venues = rows.map(({ venue }) => summaryMembers(venue, criteria));
+  const rest = jsonMembers({ ...counts, next, loosen });
+  return jsonBytes(`{${rest},"closest":${jsonList(closest)},"venues":${jsonList(venues)}}`);
 }
 
 export function findPins(index: VenueIndex, filters: VenueFilters, now: number): Pins {
-  const probe = new Probe(filters);
-  const pins: Pins['pins'] = [];
-  for (const stretch of index.around(filters, filters.radius, startOfMinute(now))) {
-    probe.scan(stretch, (band, block, matches) => {
-      for (let bits = matches; bits !== 0; bits &= bits - 1) {
-        const { id, lat, lon } = band.venueAt(block * BLOCK_SIZE + lowestBit(bits));
-        pins.push([id, lat, lon]);
-      }
-    });
-  }
-  return { pins };
+  const venues = index.selectAll(new Criteria(filters, now));
+  return { pins: venues.map(({ id, lat, lon }) => [id, lat, lon]) };
 }

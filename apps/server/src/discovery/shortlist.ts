@@ -2,8 +2,11 @@ import {
   comparePlacings,
   distanceKm,
   LIMITS,
+  type LatLon,
+  type Order,
+  type Placed,
   type Placing,
-  type VenueFilters,
+  type Window,
 } from '@breakfast/contract';
 import FlatQueue from 'flatqueue';
 import { BLOCK_SIZE, type Band } from './band';
@@ -11,10 +14,6 @@ import { lowestBit } from './bits';
 import type { IndexedVenue } from './indexed-venue';
 import type { Probe } from './probe';
 import { chordOfArc, DOUBT_KM } from './sphere';
-
-export interface Placed extends Placing {
-  venue: IndexedVenue;
-}
 
 interface Offer {
   band: Band;
@@ -35,26 +34,30 @@ export class Shortlist {
   private readonly worstFirst = new FlatQueue<number>();
   private readonly scores: number[] = [];
   private readonly venues: IndexedVenue[] = [];
-  private readonly tierWeight: number;
+  private readonly order: Order;
+  private readonly size: number;
+  private readonly after: Placing | null;
   private readonly cursorScore: number;
   private bar = Infinity;
 
   constructor(
-    private readonly filters: VenueFilters,
+    private readonly centre: LatLon,
     private readonly probe: Probe,
-    private readonly size: number,
-    private readonly after: Placing | null,
+    { order, size, after }: Window,
   ) {
-    this.tierWeight = filters.sort === 'best' ? TIER_KM : 0;
-    this.cursorScore = after ? after.tier * this.tierWeight + chordOfArc(after.km) : -Infinity;
+    this.order = order;
+    this.size = size;
+    this.after = after;
+    this.cursorScore = after ? after.tier * TIER_KM + chordOfArc(after.km) : -Infinity;
   }
 
   offer(band: Band, block: number, matches: number, leastKm: number): void {
-    const bestScore = (band.bestTiers[block] ?? 0) * this.tierWeight + leastKm;
+    if (this.size === 0) return;
+    const bestScore = this.order.leastTier(band.bestTiers[block] ?? 0) * TIER_KM + leastKm;
     this.offers.push({ band, block, matches, leastKm }, bestScore);
   }
 
-  inOrder(): Placed[] {
+  inOrder(): Placed<IndexedVenue>[] {
     // The most promising blocks go first, so that the bar soon rules out the others whole.
     while ((this.offers.peekValue() ?? NaN) <= this.bar) this.consider(this.offers.pop() as Offer);
     return this.venues
@@ -67,7 +70,8 @@ export class Shortlist {
   private consider({ band, block, matches, leastKm }: Offer): void {
     for (let bits = matches; bits !== 0; bits &= bits - 1) {
       const at = block * BLOCK_SIZE + lowestBit(bits);
-      const tierScore = (band.tiers[at] ?? 0) * this.tierWeight;
+      const tierScore =
+        this.order.tierOf(band.traits[at] ?? 0, band.ratingTiers[at] ?? 0) * TIER_KM;
       if (tierScore + leastKm > this.bar) continue;
       const score = tierScore + this.probe.chordKm(band.points, at);
       if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
@@ -87,8 +91,8 @@ export class Shortlist {
       this.bar = DOUBT_KM - (this.worstFirst.peekValue() ?? 0);
   }
 
-  private place(venue: IndexedVenue): Placed {
-    const tier = this.filters.sort === 'best' ? venue.tier : 0;
-    return { tier, km: distanceKm(this.filters, venue), id: venue.id, venue };
+  private place(venue: IndexedVenue): Placed<IndexedVenue> {
+    const tier = this.order.tierOf(venue.traits, venue.ratingTier);
+    return { tier, km: distanceKm(this.centre, venue), id: venue.id, venue };
   }
 }

@@ -1,24 +1,33 @@
-import { matchCounts, OPEN_BIT, TAGS, type MatchCounts } from '@breakfast/contract';
-import { TRAIT_COUNT, type Band } from './band';
-import { countBits, lowestBit } from './bits';
-
-const COUNTED_TRAITS = [...TAGS.keys(), lowestBit(OPEN_BIT)];
+import {
+  countBits,
+  COUNTED_TRAITS,
+  TRAIT_COUNT,
+  traitCounts,
+  type MatchCounts,
+} from '@breakfast/contract';
+import type { Band } from './band';
 
 /** Counts the matches and their traits, a block at a time. */
 export class Tally {
   private total = 0;
-  private readonly byTrait: number[] = new Array<number>(TRAIT_COUNT).fill(0);
+  private openNow = 0;
+  private readonly byTrait: number[] = new Array<number>(COUNTED_TRAITS).fill(0);
 
-  add({ traitSets }: Band, block: number, matches: number): void {
+  constructor(private readonly now: number) {}
+
+  add(band: Band, block: number, matches: number, uncounted: Int32Array): void {
     const { byTrait } = this;
     this.total += countBits(matches);
-    for (const trait of COUNTED_TRAITS) {
-      const having = matches & (traitSets[block * TRAIT_COUNT + trait] ?? 0);
-      byTrait[trait] = (byTrait[trait] ?? 0) + countBits(having);
+    this.openNow += countBits(matches & (band.clockSets(this.now)[block * 2] ?? 0));
+    for (let trait = 0; trait < byTrait.length; trait++) {
+      const having = matches & (band.traitSets[block * TRAIT_COUNT + trait] ?? 0);
+      byTrait[trait] = (byTrait[trait] ?? 0) + countBits(having & ~(uncounted[trait] ?? 0));
     }
   }
 
-  counts(): MatchCounts {
-    return matchCounts(this.total, (bit) => this.byTrait[lowestBit(bit)] ?? 0);
+  counts(unknownHoursTotal: number): MatchCounts {
+    const { facets, registeredTotal } = traitCounts((trait) => this.byTrait[trait] ?? 0);
+    const { total, openNow } = this;
+    return { total, facets, registeredTotal, openNowTotal: openNow, unknownHoursTotal };
   }
 }

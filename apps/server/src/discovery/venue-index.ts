@@ -1,8 +1,12 @@
-import type { LatLon, VenueSummary } from '@breakfast/contract';
-import { Band } from './band';
+import type { Criteria, Dish, LatLon, Select, VenueSummary } from '@breakfast/contract';
+import { Band, BLOCK_SIZE } from './band';
+import { lowestBit } from './bits';
 import { toIndexed, type IndexedVenue } from './indexed-venue';
+import { Probe } from './probe';
 import { Schedules } from './schedules';
+import { Shortlist } from './shortlist';
 import { surroundings } from './sphere';
+import { Tally } from './tally';
 
 const BANDS_PER_DEGREE = 100;
 
@@ -16,65 +20,84 @@ export interface Stretch {
   end: number;
 }
 
+interface Strip {
+  members: Set<IndexedVenue>;
+  /** Null after a change, until a search comes this way. */
+  packed: Band | null;
+}
+
 function bandNumber(lat: number): number {
   return Math.floor((lat + 90) * BANDS_PER_DEGREE);
 }
 
 /** Every venue that Discover may show. A change repacks only its own band, about a kilometre high. */
 export class VenueIndex {
-  private readonly bands = new Map<number, Band>();
+  private readonly strips = new Map<number, Strip>();
   private readonly byId = new Map<string, IndexedVenue>();
   private readonly schedules = new Schedules();
-  /** The bands to repack, with the venues that each gains. */
-  private readonly unsettled = new Map<number, IndexedVenue[]>();
 
-  /** Adds a venue that is not in the index. Searches see this, like `remove`, only after `settle`. */
-  add(summary: VenueSummary): void {
-    const venue = toIndexed(summary, this.schedules);
+  /** Adds a venue that is not in the index. */
+  add(summary: VenueSummary, dishes: Dish[]): void {
+    const venue = toIndexed(summary, dishes, this.schedules.take(summary));
     this.byId.set(venue.id, venue);
-    this.unsettle(venue).push(venue);
+    this.unpack(venue).add(venue);
   }
 
   remove(id: string): void {
     const venue = this.byId.get(id);
     if (!venue) return;
-    venue.replaced = true;
     this.byId.delete(id);
-    this.schedules.release(venue.schedule);
-    this.unsettle(venue);
+    this.schedules.release(venue.timetable);
+    this.unpack(venue).delete(venue);
   }
 
-  settle(): void {
-    for (const [number, gained] of this.unsettled) {
-      const kept = this.bands.get(number)?.remaining() ?? [];
-      const venues = kept.concat(gained.filter((venue) => !venue.replaced));
-      if (venues.length > 0) this.bands.set(number, new Band(venues));
-      else this.bands.delete(number);
+  readonly select: Select<IndexedVenue> = (criteria, window) => {
+    const probe = new Probe(criteria);
+    const tally = new Tally(criteria.now);
+    const shortlist = new Shortlist(criteria.filters, probe, window);
+    for (const stretch of this.around(criteria)) {
+      probe.scan(stretch, (band, block, matches, leastKm) => {
+        tally.add(band, block, matches, probe.uncounted);
+        shortlist.offer(band, block, matches, leastKm);
+      });
     }
-    this.unsettled.clear();
+    return { counts: tally.counts(probe.unknownHours), placed: shortlist.inOrder() };
+  };
+
+  /** Every match, in no order. */
+  selectAll(criteria: Criteria): IndexedVenue[] {
+    const probe = new Probe(criteria);
+    const venues: IndexedVenue[] = [];
+    for (const stretch of this.around(criteria)) {
+      probe.scan(stretch, (band, block, matches) => {
+        for (let bits = matches; bits !== 0; bits &= bits - 1) {
+          venues.push(band.venueAt(block * BLOCK_SIZE + lowestBit(bits)));
+        }
+      });
+    }
+    return venues;
   }
 
   /** Stretches that hold the whole circle. */
-  around(centre: LatLon, radiusKm: number, minute: number): Stretch[] {
-    const { south, north, longitudes } = surroundings(centre, radiusKm);
+  private around({ filters }: Criteria): Stretch[] {
+    const { south, north, longitudes } = surroundings(filters, filters.radius);
     const stretches: Stretch[] = [];
     for (let number = bandNumber(south); number <= bandNumber(north); number++) {
-      const band = this.bands.get(number);
-      if (!band) continue;
+      const strip = this.strips.get(number);
+      if (!strip) continue;
+      const band = (strip.packed ??= new Band(strip.members));
       for (const [west, east] of longitudes) {
         const start = band.countWestOf(west);
         const end = band.countWestOf(east + JUST_PAST);
-        if (start === end) continue;
-        band.setClock(minute);
-        stretches.push({ band, start, end });
+        if (start < end) stretches.push({ band, start, end });
       }
     }
     return stretches;
   }
 
-  private unsettle({ lat }: LatLon): IndexedVenue[] {
-    const gained = this.unsettled.get(bandNumber(lat)) ?? [];
-    this.unsettled.set(bandNumber(lat), gained);
-    return gained;
+  private unpack({ lat }: LatLon): Set<IndexedVenue> {
+    const members = this.strips.get(bandNumber(lat))?.members ?? new Set();
+    this.strips.set(bandNumber(lat), { members, packed: null });
+    return members;
   }
 }

@@ -1,18 +1,17 @@
 import { CATEGORIES, TAGS, type Category, type Feature, type Tag } from '../tags';
 
-/** What a venue offers, or what a search asks for. */
+/** What a venue offers at all times, or what a search asks for. */
 export interface Traits {
   categories: readonly Category[];
   dedicated: readonly Category[];
   features: readonly Feature[];
-  openNow: boolean | null;
+  registered: boolean;
 }
 
-// One integer holds a bit per tag, a bit per dedicated category, and two more.
-export const DEDICATED_BITS = (2 ** CATEGORIES.length - 1) << TAGS.length;
-export const OPEN_BIT = 1 << (TAGS.length + CATEGORIES.length);
-/** Never a trait of a venue: it marks a name that does not fit, beside the unmet traits. */
-export const NAME_BIT = OPEN_BIT << 1;
+// One integer holds a bit per tag, one for being registered, and one per dedicated category.
+export const REGISTERED_TRAIT = TAGS.length;
+const FIRST_DEDICATED = REGISTERED_TRAIT + 1;
+export const TRAIT_COUNT = FIRST_DEDICATED + CATEGORIES.length;
 
 const TAG_BITS = new Map(TAGS.map((tag, index) => [tag, 1 << index]));
 
@@ -20,12 +19,20 @@ export function tagBits(tags: readonly Tag[]): number {
   return tags.reduce((bits, tag) => bits | (TAG_BITS.get(tag) ?? 0), 0);
 }
 
-export function traitBits({ categories, dedicated, features, openNow }: Traits): number {
-  const dedicatedBits = (tagBits(dedicated) << TAGS.length) & DEDICATED_BITS;
-  return tagBits(categories) | tagBits(features) | dedicatedBits | (openNow ? OPEN_BIT : 0);
+export function traitBits({ categories, dedicated, features, registered }: Traits): number {
+  const dedicatedBits = tagBits(dedicated) << FIRST_DEDICATED;
+  return (
+    tagBits(categories) | tagBits(features) | (+registered << REGISTERED_TRAIT) | dedicatedBits
+  );
 }
 
-/** A venue matches when this is 0: it has everything that was asked for, and nothing is inferred. */
-export function unmetBits(wanted: number, offered: number): number {
-  return wanted & ~offered;
+/** Nothing is inferred: every trait that is wanted must be offered. */
+export function hasAll(offered: number, wanted: number): boolean {
+  return (wanted & ~offered) === 0;
+}
+
+export function countBits(bits: number): number {
+  const pairs = (bits - ((bits >>> 1) & 0x55555555)) | 0;
+  const nibbles = ((pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333)) | 0;
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }

@@ -11,6 +11,7 @@ import { venueChanges } from './migrations/006-venue-changes';
 import { holders } from './migrations/007-holders';
 import { followerCounts } from './migrations/008-follower-counts';
 import { accountSafety } from './migrations/010-account-safety';
+import { venueVersions } from './migrations/011-venue-versions';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -24,6 +25,7 @@ const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void>
   holders,
   followerCounts,
   accountSafety,
+  venueVersions,
 ];
 
 /** The format that this release reads and writes. */

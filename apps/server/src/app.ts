@@ -6,6 +6,7 @@ import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
 import { leavingRoutes } from './leaving/routes';
+import { listingRoutes } from './listings/routes';
 import { offerRoutes } from './offers/routes';
 import { placeRoutes } from './places/routes';
 import { pointRoutes } from './points/routes';
@@ -13,6 +14,7 @@ import { pushRoutes } from './push/routes';
 import { Switchboard } from './push/switchboard';
 import { reviewRoutes } from './reviews/routes';
 import { rewardRoutes } from './rewards/routes';
+import { savedRoutes } from './saved/routes';
 import { venueRoutes } from './venues/routes';
 import { webAppRoutes } from './web-app/routes';
 
@@ -21,6 +23,8 @@ const AREAS: Routes[] = [
   accountRoutes,
   venueRoutes,
   discoveryRoutes,
+  listingRoutes,
+  savedRoutes,
   pointRoutes,
   rewardRoutes,
   reviewRoutes,

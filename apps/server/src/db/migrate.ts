@@ -12,6 +12,7 @@ import { holders } from './migrations/007-holders';
 import { followerCounts } from './migrations/008-follower-counts';
 import { accountSafety } from './migrations/010-account-safety';
 import { venueVersions } from './migrations/011-venue-versions';
+import { finding } from './migrations/012-finding';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -26,6 +27,7 @@ const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void>
   followerCounts,
   accountSafety,
   venueVersions,
+  finding,
 ];
 
 /** The format that this release reads and writes. */

@@ -14,5 +14,8 @@ export * from './points';
 export * from './push';
 export * from './reviews';
 export * from './rewards';
+export * from './saved';
+export * from './suggestions';
+export * from './summary';
 export * from './tills';
 export * from './venues';

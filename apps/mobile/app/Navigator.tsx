@@ -6,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
 import { TabScene } from '@/components/navigation/TabScene';
-import { hrefOfState, hrefOfUrl, TABS, type RootState } from '@/lib/links';
+import { browserPathOf, hrefOfState, hrefOfUrl, TABS, type RootState } from '@/lib/links';
 import { isTab, SCREEN_NAMES } from '@/lib/screens';
 import { ROLE_COLORS } from '@/lib/theme';
 import { followLink, navigator, stackForLink } from '@/stores/navigation';
@@ -21,8 +21,8 @@ const GROUND = { backgroundColor: ROLE_COLORS.page };
 const BROWSER_HISTORY: LinkingOptions<object> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
-  getStateFromPath: (path) => stackForLink(hrefOfUrl(path) ?? '/'),
-  getPathFromState: (state) => `/app${hrefOfState(state)}`,
+  getStateFromPath: (path) => stackForLink(hrefOfUrl(path + window.location.hash) ?? '/'),
+  getPathFromState: (state) => browserPathOf(hrefOfState(state)),
 };
 
 function watchLinks(): (() => void) | undefined {

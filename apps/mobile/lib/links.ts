@@ -44,10 +44,20 @@ function withoutBrokenEscapes(url: string): string {
   }
 }
 
+// The code of a point link or a pairing travels in the fragment, which a browser sends to no server.
+const CODE_IN_FRAGMENT = /^\/(link|pair)\/?(?:\?[^#]*)?#(\w+)/;
+const CODE_IN_QUERY = /^\/(link|pair)\?code=(\w*).*/s;
+
+/** The browser's address for a link within the app. */
+export function browserPathOf(href: Href): string {
+  return `/app${href.replace(CODE_IN_QUERY, '/$1#$2')}`;
+}
+
 /** Where in the app an address leads, on any server, or null when it is not the app's. */
 export function hrefOfUrl(url: string): Href | null {
   if (!APP_PREFIX.test(url)) return null;
-  return `/${withoutBrokenEscapes(url).replace(APP_PREFIX, '').replace(/#.*/s, '')}` as Href;
+  const path = `/${withoutBrokenEscapes(url).replace(APP_PREFIX, '')}`;
+  return path.replace(CODE_IN_FRAGMENT, '/$1?code=$2#').replace(/#.*/s, '') as Href;
 }
 
 export function targetOf(href: Href): Target {

@@ -18,7 +18,7 @@ export function mayOpen(name: ScreenName, session = useSession.getState()): bool
   const stage = stageOf(session);
   const isNewcomer = stage !== 'ready' && stage !== 'signed-out' && stage !== 'till';
   return {
-    anyone: !isNewcomer,
+    anyone: !isNewcomer || session.defersWelcome,
     'signed-out': stage === 'signed-out',
     newcomer: isNewcomer,
     account: stage === 'ready',
@@ -70,11 +70,11 @@ function openTargets(): Target[] {
 }
 
 /** Has a guest sign up or in, and then brings them back here, or on to `then`. */
-export function askToSignUp(then?: Href): void {
+export function askToSignUp(then?: Href, at: 'sign-up' | 'sign-in' = 'sign-up'): void {
   const next = then ? [targetOf(then)] : [];
   const behind = next.some(({ name }) => isTab(name)) ? [] : openTargets();
   useWanted.setState({ targets: [...behind, ...next] });
-  navigator.dispatch(StackActions.push('sign-up'));
+  navigator.dispatch(StackActions.push(at));
 }
 
 function go(href: Href, how: 'push' | 'popTo'): void {

@@ -1,4 +1,4 @@
-import type { Session, User } from '@breakfast/contract';
+import type { Pairing, Session, User } from '@breakfast/contract';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { closeSession, profileRead } from '@/lib/api/accounts';
@@ -87,12 +87,14 @@ export function startSession({
   token,
   user,
   recoveryCode,
-}: Session & { recoveryCode?: string }): void {
+  defersWelcome = false,
+}: Session & { recoveryCode?: string; defersWelcome?: boolean }): void {
   useSession.setState({
     token,
     user,
     recoveryCode: recoveryCode ?? null,
     needsPreferences: user.displayName === null,
+    defersWelcome,
   });
 }
 
@@ -121,6 +123,12 @@ export async function signOut(): Promise<void> {
   // Offline, the phone still forgets the token, which then lapses unused on the server.
   await closeSession().catch(() => undefined);
   await forgetAccount();
+}
+
+/** Makes this device a till, in place of whoever or whatever was signed in. */
+export async function startTill({ token, venueId }: Pairing): Promise<void> {
+  await (useSession.getState().token ? signOut() : forgetAccount());
+  useSession.setState({ token, till: { venueId } });
 }
 
 followOtherTabs(`${ACCOUNT_PREFIX}session`, () => useSession.getState().token);

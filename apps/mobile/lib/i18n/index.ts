@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
+import { valueFormatter } from './format-value';
 import { account } from './texts/account';
 import { common } from './texts/common';
 import { community } from './texts/community';
@@ -51,16 +52,19 @@ function phoneLanguage(): Language {
   return spoken[0] ?? 'en';
 }
 
-void i18next.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    LANGUAGES.map((language) => [language, { translation: textsIn(language) }]),
-  ),
-  lng: phoneLanguage(),
-  fallbackLng: 'en',
-  initAsync: false,
-  // React already keeps text as text.
-  interpolation: { escapeValue: false },
-});
+void i18next
+  .use(initReactI18next)
+  .use(valueFormatter)
+  .init({
+    resources: Object.fromEntries(
+      LANGUAGES.map((language) => [language, { translation: textsIn(language) }]),
+    ),
+    lng: phoneLanguage(),
+    fallbackLng: 'en',
+    initAsync: false,
+    // React already keeps text as text.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });
 
 export function currentLanguage(): Language {
   return i18next.language as Language;

@@ -66,7 +66,14 @@ test('with no region it draws the world alone, with the credit, and says so', as
 });
 
 test('it says that it has no detail only once it leaves the region', async () => {
-  putAnswer(regionRead, { name: 'Roma', ...ROME, bounds: [12, 41, 13, 42], builtAt: 7 });
+  putAnswer(regionRead, {
+    name: 'Roma',
+    ...ROME,
+    bounds: [12, 41, 13, 42],
+    areas: [[12, 41, 13, 42]],
+    towns: [],
+    builtAt: 7,
+  });
   render(map({}));
   const { sources } = JSON.parse((await showMap()).props.mapStyle);
   expect(sources.region.url).toBe(`pmtiles://${backstage.url}/map/region.pmtiles?built=7`);

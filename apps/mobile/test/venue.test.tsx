@@ -21,7 +21,12 @@ jest.mock('expo-location', () => ({
 
 const NEARBY = { lat: ROME.lat + 0.0045, lon: ROME.lon };
 const MILAN = { lat: 45.4642, lon: 9.19 };
-const WALK = { polyline: '_p~iF~ps|U_ulLnnqC_mqNvxq`@', meters: 5640, minutes: 71 };
+const WALK = {
+  polyline: '_p~iF~ps|U_ulLnnqC_mqNvxq`@',
+  meters: 5640,
+  minutes: 71,
+  offPath: { start: 0, end: 0 },
+};
 
 const openLink = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
@@ -34,7 +39,14 @@ function standAt(point: typeof ROME | null) {
 }
 
 function mapRome() {
-  putAnswer(regionRead, { name: 'Roma', ...ROME, bounds: [12, 41, 13, 42], builtAt: 1 });
+  putAnswer(regionRead, {
+    name: 'Roma',
+    ...ROME,
+    bounds: [12, 41, 13, 42],
+    areas: [[12, 41, 13, 42]],
+    towns: [],
+    builtAt: 1,
+  });
 }
 
 async function addListing() {

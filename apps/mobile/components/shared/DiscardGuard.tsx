@@ -5,17 +5,19 @@ import { Platform } from 'react-native';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardQuestionProps {
+  /** In place of the usual one, when part of the work is or may be saved. */
+  message?: string;
   onDiscard: () => void;
   onKeep: () => void;
 }
 
-export function DiscardQuestion({ onDiscard, onKeep }: DiscardQuestionProps): ReactNode {
+export function DiscardQuestion({ message, onDiscard, onKeep }: DiscardQuestionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmSheet
       danger
       title={t('common.discard.title')}
-      message={t('common.discard.message')}
+      message={message ?? t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.keep')}
       onConfirm={onDiscard}
@@ -24,8 +26,12 @@ export function DiscardQuestion({ onDiscard, onKeep }: DiscardQuestionProps): Re
   );
 }
 
+interface DiscardGuardProps extends Partial<Omit<DiscardQuestionProps, 'onKeep'>> {
+  when: boolean;
+}
+
 /** Asks before the screen is left, or the browser's page reloaded, with changes unsaved. */
-export function DiscardGuard({ when }: { when: boolean }): ReactNode {
+export function DiscardGuard({ when, message, onDiscard }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setHeldBack(data.action));
@@ -40,9 +46,11 @@ export function DiscardGuard({ when }: { when: boolean }): ReactNode {
   if (!heldBack) return null;
   return (
     <DiscardQuestion
+      message={message}
       onKeep={() => setHeldBack(null)}
       onDiscard={() => {
         setHeldBack(null);
+        onDiscard?.();
         navigation.dispatch(heldBack);
       }}
     />

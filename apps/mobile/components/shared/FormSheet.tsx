@@ -9,6 +9,8 @@ interface FormSheetProps {
   /** From useForm. */
   form: WriteStatus & { isDirty: boolean; submit: () => void };
   submitLabel: string;
+  /** What discarding loses, when part of the work is or may be saved. */
+  discardMessage?: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,6 +20,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  discardMessage,
   onClose,
   children,
 }: FormSheetProps): ReactNode {
@@ -30,7 +33,13 @@ export function FormSheet({
       footer={<SubmitButton write={form} label={submitLabel} onPress={form.submit} />}
     >
       {children}
-      {isAsking && <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />}
+      {isAsking && (
+        <DiscardQuestion
+          message={discardMessage}
+          onDiscard={onClose}
+          onKeep={() => setAsking(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { BroadcastKind, ServiceNotice } from '@breakfast/contract';
+import type { BroadcastKind, ReportKind, ServiceNotice } from '@breakfast/contract';
 import type { Generated } from 'kysely';
 
 export interface CommunityTables {
@@ -26,6 +26,8 @@ export interface CommunityTables {
     recipients: number;
     /** Set when the service wrote it. It then goes to `notice_recipients`, and not to followers. */
     notice: ServiceNotice | null;
+    /** The operator's own words, in a notice to an owner. */
+    note: string | null;
   };
   notice_recipients: { user_id: string; broadcast_id: number };
   /** A stretch of following. An inbox is the broadcasts inside its stretches, so sending copies nothing. */
@@ -38,6 +40,19 @@ export interface CommunityTables {
   };
   /** Kept by triggers on `follows`. */
   follower_counts: { venue_id: string; followers: number };
+  reports: {
+    id: string;
+    kind: ReportKind;
+    target_id: string;
+    venue_id: string;
+    /** Null once the reporter has left. */
+    user_id: string | null;
+    reason: string;
+    status: 'open' | 'closed';
+    created_at: number;
+  };
+  /** `review_id` names the block to its maker, who must not learn the author's id. */
+  blocks: { user_id: string; author_id: string; review_id: string; created_at: number };
   partner_offers: {
     id: string;
     supplier_name: string;

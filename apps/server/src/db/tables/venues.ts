@@ -42,6 +42,9 @@ export interface VenueTables {
     contact_name: string | null;
     business_number: string | null;
     check_code: string | null;
+    /** These two are JSON, and a listing's alone. Triggers gather the second from `suggestions`. */
+    listing_details: string | null;
+    accepted_suggestions: string | null;
   };
   photos: {
     id: string;
@@ -62,4 +65,5 @@ export interface VenueTables {
   };
 }
 
+export type ProductRow = Selectable<VenueTables['products']>;
 export type VenueRow = Selectable<VenueTables['venues']>;

@@ -10,9 +10,11 @@ import { listings } from './migrations/005-listings';
 import { venueChanges } from './migrations/006-venue-changes';
 import { holders } from './migrations/007-holders';
 import { followerCounts } from './migrations/008-follower-counts';
+import { repeatsAndSerials } from './migrations/009-repeats-and-serials';
 import { accountSafety } from './migrations/010-account-safety';
 import { venueVersions } from './migrations/011-venue-versions';
 import { finding } from './migrations/012-finding';
+import { tillsAndLinks } from './migrations/013-tills-and-links';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -25,9 +27,11 @@ const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void>
   venueChanges,
   holders,
   followerCounts,
+  repeatsAndSerials,
   accountSafety,
   venueVersions,
   finding,
+  tillsAndLinks,
 ];
 
 /** The format that this release reads and writes. */

@@ -12,6 +12,7 @@ import { placeRoutes } from './places/routes';
 import { pointRoutes } from './points/routes';
 import { pushRoutes } from './push/routes';
 import { Switchboard } from './push/switchboard';
+import { reportRoutes } from './reports/routes';
 import { reviewRoutes } from './reviews/routes';
 import { rewardRoutes } from './rewards/routes';
 import { savedRoutes } from './saved/routes';
@@ -28,6 +29,7 @@ const AREAS: Routes[] = [
   pointRoutes,
   rewardRoutes,
   reviewRoutes,
+  reportRoutes,
   broadcastRoutes,
   offerRoutes,
   leavingRoutes,

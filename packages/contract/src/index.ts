@@ -1,3 +1,4 @@
+export * from './claims';
 export * from './codes';
 export * from './distance';
 export * from './finding';

@@ -15,6 +15,7 @@ import { accountSafety } from './migrations/010-account-safety';
 import { venueVersions } from './migrations/011-venue-versions';
 import { finding } from './migrations/012-finding';
 import { tillsAndLinks } from './migrations/013-tills-and-links';
+import { registrationReview } from './migrations/014-registration-review';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -32,6 +33,7 @@ const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void>
   venueVersions,
   finding,
   tillsAndLinks,
+  registrationReview,
 ];
 
 /** The format that this release reads and writes. */

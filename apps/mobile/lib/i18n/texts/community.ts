@@ -160,6 +160,26 @@ export const community = defineTexts({
         title: 'I tuoi punti qui sono in pausa',
         body: 'Il titolare di questo locale ha lasciato l’app. I tuoi punti restano tuoi e potrai usarli di nuovo se subentra un nuovo titolare.',
       },
+      venue_approved: {
+        title: 'Il tuo locale è online',
+        body: 'Ora i clienti possono trovarlo e tu puoi assegnare punti.',
+      },
+      changes_approved: {
+        title: 'Le tue modifiche sono approvate',
+        body: 'Abbiamo controllato le modifiche al tuo locale. Non devi fare altro.',
+      },
+      venue_sent_back: {
+        title: 'Il tuo locale richiede una modifica',
+        body: 'I clienti non lo vedono finché non è approvato. Controlla i dati e invialo di nuovo.',
+      },
+      venue_suspended: {
+        title: 'Il tuo locale è sospeso',
+        body: 'Per ora i clienti non lo vedono. I loro punti restano.',
+      },
+      operator_note: {
+        title: 'Una nota sul tuo locale',
+        body: 'Ti abbiamo lasciato una nota nella scheda Locale.',
+      },
     },
     inbox: {
       none: 'Ancora nessun messaggio',

@@ -44,7 +44,9 @@ test('a broadcast reaches followers alone, and stays after they unfollow', async
 
   const { id, sentAt } = sent.body;
   expect((await anna.get('/inbox')).body).toEqual({
-    messages: [{ ...OFFER, id, sentAt, venueId, venueName: 'Bar Esempio', notice: null }],
+    messages: [
+      { ...OFFER, id, sentAt, venueId, venueName: 'Bar Esempio', notice: null, note: null },
+    ],
     next: null,
   });
   expect(await inboxTitles(bruno)).toEqual(['Second']);

@@ -149,7 +149,9 @@ describe('editing', () => {
         editedSinceReview: true,
       });
       expect(await toReview(owner.venueId)).toEqual([{ edited: 1 }]);
-      await operator(`update venues set status = 'approved' where id = '${owner.venueId}'`);
+      await operator(
+        `update venues set status = 'approved', approved_version = 2 where id = '${owner.venueId}'`,
+      );
       expect(await toReview(owner.venueId)).toEqual([]);
     },
   );
@@ -163,13 +165,15 @@ describe('editing', () => {
   });
 
   test('changes the claimed listing only while pending', async () => {
-    const { owner, path, body } = await register({ osmId: 'node/1' });
+    const { owner, path, body } = await register({ osmId: 'node/4' });
     const claim = async (osmId: string | null) =>
       (await owner.put(path, { ...VENUE_INPUT, osmId })).body.osmId;
     expect(await claim(null)).toBeNull();
     expect(await claim('node/2')).toBe('node/2');
     for (const status of ['approved', 'suspended']) {
-      await operator(`update venues set status = '${status}' where id = '${body.id}'`);
+      await operator(
+        `update venues set status = '${status}', approved_version = 3 where id = '${body.id}'`,
+      );
       expect([await claim('node/3'), await claim(null)]).toEqual(['node/2', 'node/2']);
     }
   });

@@ -1,13 +1,14 @@
+import { anyVenue, requireActive, venueFor } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
-import { prepared } from '../db/prepared';
-import { anyVenue, requireActive, visibleVenue } from '../venues/access';
+import { lock } from '../db/locks';
+import { isAnyOf, preparedQuery, type Param } from '../db/prepared-query';
+import { groupBy } from '../group-by';
 import { latestBroadcasts } from './rows';
 
 /** A broadcast takes this lock too, so it falls wholly before or wholly after a change of followers. */
 export function lockFollowers(tx: Handle, venueId: string): Promise<void> {
-  return lock(tx, `followers ${venueId}`);
+  return lock(tx, ['followers', venueId]);
 }
 
 async function lastBroadcastId(db: Handle, venueId: string): Promise<number> {
@@ -16,7 +17,7 @@ async function lastBroadcastId(db: Handle, venueId: string): Promise<number> {
 
 export async function follow(tx: Handle, venueId: string, userId: string): Promise<void> {
   await lockAccount(tx, userId);
-  requireActive(await visibleVenue(tx, venueId, userId));
+  requireActive(await venueFor(tx, venueId, userId, 'see'));
   await lockFollowers(tx, venueId);
   const last = await lastBroadcastId(tx, venueId);
   // A stretch that has missed nothing goes on, so toggling adds no rows.
@@ -55,11 +56,11 @@ export async function countFollowers(db: Handle, venueId: string): Promise<numbe
   return count?.followers ?? 0;
 }
 
-const followsOf = prepared((db, values: { id: string }) =>
+const followsOf = preparedQuery((db, param: Param<{ userIds: string[] }>) =>
   db
     .selectFrom('follows')
-    .select('venue_id')
-    .where('user_id', '=', values.id)
+    .select(['user_id', 'venue_id'])
+    .where(isAnyOf(db, 'user_id', param('userIds')))
     .where('until_broadcast', 'is', null),
 );
 
@@ -68,5 +69,7 @@ export async function followedVenues(
   db: Handle,
   people: readonly { id: string }[],
 ): Promise<string[][]> {
-  return (await followsOf.each(db, people)).map((rows) => rows.map((row) => row.venue_id));
+  const rows = await followsOf(db, { userIds: people.map(({ id }) => id) });
+  const byPerson = groupBy(rows, (row) => row.user_id);
+  return people.map(({ id }) => byPerson.get(id)?.map((row) => row.venue_id) ?? []);
 }

@@ -1,53 +1,58 @@
-import type { Inbox, InboxMessage, PageQuery } from '@breakfast/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import {
+  SERVICE_NOTICES,
+  type Inbox,
+  type InboxMessage,
+  type PageQuery,
+} from '@breakfast/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { publicName } from '../access/public-name';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
+import { isAnyOf, preparedQuery, type Param } from '../db/prepared-query';
 import type { Tables } from '../db/tables';
+import { FEED_BATCH, type Feed } from '../feed';
+import { groupBy } from '../group-by';
 import { idBefore, pageOf } from '../http/paging';
-import { FEED_BATCH, type Feed, type Reader } from '../push/feed';
 import { toSentMessage, type BroadcastRow } from './rows';
 
-interface InboxRange {
-  userId: string;
-  /** Both ids are left out. */
+/** Both ids are left out. */
+interface IdRange {
   after: number;
   before: number;
 }
 
+type InboxPage = IdRange & { userId: string; size: number };
 type InboxRow = BroadcastRow & { venue_name: string };
 
 /** The range, narrowed to a stretch of following. Each bound is one value, since SQLite seeks by only one. */
-function boundsOfStretch({
-  after,
-  before,
-}: InboxRange): Record<'from' | 'until', RawBuilder<number>> {
+function boundsOfStretch(param: Param<IdRange>): Record<'from' | 'until', RawBuilder<number>> {
+  const [after, before] = [param('after'), param('before')];
   return {
     from: sql`case when after_broadcast > ${after} then after_broadcast else ${after} end`,
     until: sql`case when until_broadcast < ${before} then until_broadcast + 1 else ${before} end`,
   };
 }
 
-/** The ids are picked from the indexes alone. */
-function receivedIds(
+/** Who of these people got which message. The ids are picked from the indexes alone. */
+function received(
   db: Handle,
-  range: InboxRange,
-): SelectQueryBuilder<Tables, 'follows' | 'broadcasts', { id: number }> {
-  const { userId, after, before } = range;
-  const { from, until } = boundsOfStretch(range);
+  people: RawBuilder<SqlBool>,
+  param: Param<IdRange>,
+): SelectQueryBuilder<Tables, 'follows' | 'broadcasts', { user_id: string; id: number }> {
+  const { from, until } = boundsOfStretch(param);
   const followed = db
     .selectFrom('follows')
     .innerJoin('broadcasts', 'broadcasts.venue_id', 'follows.venue_id')
-    .select('broadcasts.id as id')
-    .where('user_id', '=', userId)
+    .select(['user_id', 'broadcasts.id as id'])
+    .where(people)
     .where('notice', 'is', null)
     .where('broadcasts.id', '>', from)
     .where('broadcasts.id', '<', until);
   const notices = db
     .selectFrom('notice_recipients')
-    .select('broadcast_id as id')
-    .where('user_id', '=', userId)
-    .where('broadcast_id', '>', after)
-    .where('broadcast_id', '<', before);
+    .select(['user_id', 'broadcast_id as id'])
+    .where(people)
+    .where('broadcast_id', '>', param('after'))
+    .where('broadcast_id', '<', param('before'));
   return followed.unionAll(notices);
 }
 
@@ -56,17 +61,15 @@ function selectMessages(db: Handle): SelectQueryBuilder<Tables, 'broadcasts' | '
     .selectFrom('broadcasts')
     .innerJoin('venues', 'venues.id', 'broadcasts.venue_id')
     .selectAll('broadcasts')
-    .select('venues.name as venue_name');
+    .select(publicName.as('venue_name'));
 }
-
-type InboxPage = InboxRange & { size: number };
 
 /**
  * An id above which one stretch alone fills the page. Without it PostgreSQL sorts years of older messages.
  * The bounds are whole keys, since given an equal venue it may walk every venue's ids instead.
  */
-const pageFloor = prepared((db, page: InboxPage) => {
-  const { from, until } = boundsOfStretch(page);
+const pageFloor = preparedQuery((db, param: Param<InboxPage>) => {
+  const { from, until } = boundsOfStretch(param);
   const key = sql`(broadcasts.venue_id, id)`;
   const firstLeftOut = db
     .selectFrom('broadcasts')
@@ -77,35 +80,48 @@ const pageFloor = prepared((db, page: InboxPage) => {
     .orderBy('venue_id', 'desc')
     .orderBy('id', 'desc')
     .limit(sql.lit(1))
-    .offset(page.size);
+    .offset(param('size'));
   return db
     .selectFrom('follows')
     .select(sql<number | null>`max(${firstLeftOut})`.as('id'))
-    .where('user_id', '=', page.userId);
+    .where('user_id', '=', param('userId'));
 });
 
-const newestFirst = prepared((db, page: InboxPage) =>
-  selectMessages(db)
-    .where('broadcasts.id', 'in', receivedIds(db, page).orderBy('id', 'desc').limit(page.size))
-    .orderBy('broadcasts.id', 'desc'),
-);
+const newestFirst = preparedQuery((db, param: Param<InboxPage>) => {
+  const page = received(db, sql`user_id = ${param('userId')}`, param)
+    .orderBy('id', 'desc')
+    .limit(param('size'));
+  return selectMessages(db)
+    .where('broadcasts.id', 'in', db.selectFrom(page.as('page')).select('page.id'))
+    .orderBy('broadcasts.id', 'desc');
+});
 
-const idsAfter = prepared((db, { userId, position }: Reader) =>
-  receivedIds(db, { userId, after: position, before: Number.MAX_SAFE_INTEGER })
-    .orderBy('id')
-    .limit(FEED_BATCH),
-);
+const oldestOfEach = preparedQuery((db, param: Param<IdRange & { userIds: string[] }>) => {
+  const numbered = db
+    .selectFrom(received(db, isAnyOf(db, 'user_id', param('userIds')), param).as('received'))
+    .select(['user_id', 'id'])
+    .select(sql<number>`row_number() over (partition by user_id order by id)`.as('place'));
+  return db
+    .selectFrom(numbered.as('numbered'))
+    .select(['user_id', 'id'])
+    .where('place', '<=', FEED_BATCH)
+    .orderBy('id');
+});
 
-const messageWithId = prepared((db, values: { id: number }) =>
-  selectMessages(db).where('broadcasts.id', '=', values.id),
+const messagesWithIds = preparedQuery((db, param: Param<{ ids: number[] }>) =>
+  selectMessages(db).where(isAnyOf(db, 'broadcasts.id', param('ids'))),
 );
 
 function toMessage(row: InboxRow): InboxMessage {
+  const { notice, note } = row;
   return {
     ...toSentMessage(row),
+    ...(notice && SERVICE_NOTICES[notice]),
+    ...(note && { body: note }),
     venueId: row.venue_id,
     venueName: row.venue_name,
-    notice: row.notice,
+    notice,
+    note,
   };
 }
 
@@ -125,15 +141,25 @@ export async function readInbox(
 export const inboxFeed: Feed = {
   head: (db) => db.selectFrom('broadcasts').select(({ fn }) => fn.max('id').as('head')),
   async after(db, readers) {
-    const received = await idsAfter.each(db, readers);
-    const distinct = new Map(received.flat().map((row) => [row.id, row]));
-    const rows = (await messageWithId.each(db, [...distinct.values()])).flat();
+    // Phones that poll stand at the same few positions.
+    const idsByPosition = new Map<number, Map<string, { id: number }[]>>();
+    const ids = new Set<number>();
+    for (const [after, group] of groupBy(readers, ({ position }) => position)) {
+      const userIds = group.map(({ userId }) => userId);
+      const rows = await oldestOfEach(db, { userIds, after, before: Number.MAX_SAFE_INTEGER });
+      idsByPosition.set(
+        after,
+        groupBy(rows, (row) => row.user_id),
+      );
+      for (const { id } of rows) ids.add(id);
+    }
+    const rows = ids.size > 0 ? await messagesWithIds(db, { ids: [...ids] }) : [];
     const events = new Map(
       rows.map((row) => [row.id, { type: 'message', message: toMessage(row) } as const]),
     );
-    return received.map((ids) => ({
-      events: ids.flatMap(({ id }) => events.get(id) ?? []),
-      last: ids.at(-1)?.id,
-    }));
+    return readers.map(({ userId, position }) => {
+      const own = idsByPosition.get(position)?.get(userId) ?? [];
+      return { events: own.flatMap(({ id }) => events.get(id) ?? []), last: own.at(-1)?.id };
+    });
   },
 };

@@ -9,13 +9,13 @@ import {
   type ServiceNotice,
 } from '@breakfast/contract';
 import type { Insertable } from 'kysely';
+import { requireActive, venueFor, type VenueStanding } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
+import { lock } from '../db/locks';
 import type { Tables } from '../db/tables';
 import { idBefore, pageOf } from '../http/paging';
 import { Refusal } from '../http/refusal';
-import { ownedVenue, requireActive, type VenueStanding } from '../venues/access';
 import { countFollowers, lockFollowers } from './follows';
 import { latestBroadcasts, toSentMessage, type BroadcastRow } from './rows';
 
@@ -24,6 +24,16 @@ const RECIPIENTS_PER_INSERT = 5000;
 
 function toBroadcast(row: BroadcastRow): Broadcast {
   return { ...toSentMessage(row), recipients: row.recipients };
+}
+
+export async function findBroadcast(db: Handle, id: number): Promise<Broadcast> {
+  return toBroadcast(
+    await db
+      .selectFrom('broadcasts')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found')),
+  );
 }
 
 async function leftToday(db: Handle, venue: VenueStanding, now: number): Promise<number> {
@@ -38,7 +48,7 @@ async function insertBroadcast(
   row: Insertable<Tables['broadcasts']>,
 ): Promise<BroadcastRow> {
   // One at a time across all venues, so that ids appear in order and a push cursor skips none.
-  await lock(tx, 'broadcasts');
+  await lock(tx, ['broadcasts']);
   return tx.insertInto('broadcasts').values(row).returningAll().executeTakeFirstOrThrow();
 }
 
@@ -50,7 +60,7 @@ export async function sendBroadcast(
   now = Date.now(),
 ): Promise<Broadcast> {
   await lockAccount(tx, ownerId);
-  const venue = await ownedVenue(tx, venueId, ownerId);
+  const venue = await venueFor(tx, venueId, ownerId, 'manage');
   requireActive(venue);
   await lockFollowers(tx, venueId);
   if ((await leftToday(tx, venue, now)) === 0) throw new Refusal('daily_broadcast_limit');
@@ -97,7 +107,7 @@ export async function readOutbox(
   ownerId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Outbox> {
-  const venue = await ownedVenue(db, venueId, ownerId);
+  const venue = await venueFor(db, venueId, ownerId, 'manage');
   const found = await latestBroadcasts(db, venueId, limit + 1, idBefore(cursor));
   const { rows, next } = pageOf(found, limit, (row) => row.id);
   return {

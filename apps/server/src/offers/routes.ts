@@ -1,7 +1,7 @@
 import { partnerOfferListSchema } from '@breakfast/contract/schemas';
+import { venueOwnedBy } from '../access/venue-access';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
-import { venueOwnedBy } from '../venues/access';
 
 export const offerRoutes: Routes = (api, { database }) => {
   api.get(

@@ -24,6 +24,11 @@ export async function readGallery(db: Handle, venueId: string): Promise<Photo[]>
   return (await galleryIds(db, venueId)).map(toPhoto);
 }
 
+export async function findPhoto(db: Handle, id: string): Promise<Photo | undefined> {
+  const row = await db.selectFrom('photos').select('id').where('id', '=', id).executeTakeFirst();
+  return row && toPhoto(id);
+}
+
 /** Numbers the photos from 0 without gaps, and makes the first the cover. */
 async function arrange(
   tx: Handle,
@@ -63,11 +68,20 @@ export async function removeFromGallery(tx: Handle, venueId: string, id: string)
   await arrange(tx, venueId, ids, others);
 }
 
-/** Photos that are not named follow the others, so a list made before an upload loses nothing. */
-export async function reorderGallery(tx: Handle, venueId: string, named: string[]): Promise<void> {
+/**
+ * Photos that are not named follow the others, so a list made before an upload loses nothing.
+ * Tells whether the order changed.
+ */
+export async function reorderGallery(
+  tx: Handle,
+  venueId: string,
+  named: string[],
+): Promise<boolean> {
   const ids = await galleryIds(tx, venueId);
   if (named.some((id) => !ids.includes(id))) {
     throw invalid({ photoIds: { key: 'not_listed', values: { options: ids.join(', ') } } });
   }
-  await arrange(tx, venueId, ids, [...new Set([...named, ...ids])]);
+  const ordered = [...new Set([...named, ...ids])];
+  await arrange(tx, venueId, ids, ordered);
+  return ordered.some((id, position) => id !== ids[position]);
 }

@@ -5,8 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { invalid, Refusal } from '../http/refusal';
 import { workQueue } from '../http/work-queue';
-import { developPhoto } from './develop';
 import type { PhotoFiles } from './files';
+import { resizePhoto } from './resize';
 
 const FIELD = 'photo';
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -46,7 +46,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   return bytes;
 }
 
-/** Reads and develops the request's photo, and hands it to `store`. */
+/** Reads and resizes the request's photo, and hands it to `store`. */
 export function receivePhoto<Result>(
   request: FastifyRequest,
   store: (files: PhotoFiles) => Promise<Result>,
@@ -63,6 +63,6 @@ export function receivePhoto<Result>(
     const bytes = await readUpload(request);
     // The file stands for the body, so that an Idempotency-Key tells one photo from another.
     request.body = hash('sha256', bytes);
-    return store(await decoding(() => developPhoto(bytes)));
+    return store(await decoding(() => resizePhoto(bytes)));
   });
 }

@@ -1,10 +1,11 @@
 import type { OwnReviewPage, PageQuery, Review, ReviewPage } from '@breakfast/contract';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { publicName } from '../access/public-name';
+import { venueFor } from '../access/venue-access';
 import type { Handle } from '../db/handle';
 import type { Tables } from '../db/tables';
 import { idBefore, pageOf } from '../http/paging';
 import { Refusal } from '../http/refusal';
-import { visibleVenue } from '../venues/access';
 
 type ReviewRow = Selectable<Tables['reviews']> & {
   display_name: string | null;
@@ -18,10 +19,10 @@ function withNames(db: Handle): ReviewQuery {
     .innerJoin('users', 'users.id', 'reviews.user_id')
     .innerJoin('venues', 'venues.id', 'reviews.venue_id')
     .selectAll('reviews')
-    .select(['users.display_name', 'venues.name as venue_name']);
+    .select(['users.display_name', publicName.as('venue_name')]);
 }
 
-export function toReview(row: ReviewRow, callerId: string): Review {
+export function toReview(row: ReviewRow, callerId: string | null): Review {
   return {
     id: row.id,
     authorName: row.display_name ?? '',
@@ -52,20 +53,26 @@ async function newestFirst(
   return pageOf(found, limit, (row) => row.position);
 }
 
+/** A guest has no `viewerId`. */
 export async function listVenueReviews(
   db: Handle,
   venueId: string,
-  callerId: string,
+  viewerId: string | null,
   page: PageQuery,
 ): Promise<ReviewPage> {
-  await visibleVenue(db, venueId, callerId);
-  const ofVenue = withNames(db).where('reviews.venue_id', '=', venueId);
-  const own = await ofVenue.where('reviews.user_id', '=', callerId).executeTakeFirst();
-  const { rows, next } = await newestFirst(ofVenue, page);
+  await venueFor(db, venueId, viewerId, 'see');
+  let shown = withNames(db).where('reviews.venue_id', '=', venueId);
+  let own: ReviewRow | undefined;
+  if (viewerId !== null) {
+    own = await shown.where('reviews.user_id', '=', viewerId).executeTakeFirst();
+    const blocked = db.selectFrom('blocks').select('author_id').where('user_id', '=', viewerId);
+    shown = shown.where('reviews.user_id', 'not in', blocked);
+  }
+  const { rows, next } = await newestFirst(shown, page);
   return {
-    reviews: rows.map((row) => toReview(row, callerId)),
+    reviews: rows.map((row) => toReview(row, viewerId)),
     next,
-    myReview: own ? toReview(own, callerId) : null,
+    myReview: own ? toReview(own, viewerId) : null,
   };
 }
 

@@ -1,4 +1,5 @@
 import {
+  blockListSchema,
   idParamsSchema,
   noContentSchema,
   ownReviewPageSchema,
@@ -9,6 +10,8 @@ import {
   reviewSchema,
 } from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
+import { GUEST } from '../http/sign-in-check';
+import { blockAuthor, liftBlock, listBlocks } from './blocks';
 import { listOwnReviews, listVenueReviews } from './queries';
 import { deleteReview, editReview, replyToReview, writeReview } from './service';
 
@@ -16,15 +19,16 @@ export const reviewRoutes: Routes = (api, { database }) => {
   api.get(
     '/venues/:id/reviews',
     {
+      config: GUEST,
       schema: {
-        summary: 'The reviews of a venue, newest first',
+        summary: 'The reviews of a venue, newest first, but for those of people you blocked',
         params: idParamsSchema,
         querystring: pageQuerySchema,
         response: { 200: reviewPageSchema },
       },
     },
-    ({ caller, params, query }) =>
-      database.snapshot((db) => listVenueReviews(db, params.id, caller.id, query)),
+    ({ viewerId, params, query }) =>
+      database.snapshot((db) => listVenueReviews(db, params.id, viewerId, query)),
   );
 
   api.post(
@@ -96,5 +100,27 @@ export const reviewRoutes: Routes = (api, { database }) => {
     },
     ({ caller, params, body }) =>
       database.write((tx) => replyToReview(tx, params.id, caller.id, body.reply)),
+  );
+
+  const blockActions = [
+    ['PUT', 'Hide every review by this one’s author from yourself', blockAuthor],
+    ['DELETE', 'Show that author’s reviews again', liftBlock],
+  ] as const;
+  for (const [method, summary, act] of blockActions) {
+    api.route({
+      method,
+      url: '/reviews/:id/block',
+      schema: { summary, params: idParamsSchema, response: { 204: noContentSchema } },
+      handler: async ({ caller, params }, reply) => {
+        await database.write((tx) => act(tx, params.id, caller.id));
+        return reply.code(204).send();
+      },
+    });
+  }
+
+  api.get(
+    '/me/blocks',
+    { schema: { summary: 'The people whom you blocked', response: { 200: blockListSchema } } },
+    async ({ caller }) => ({ blocks: await listBlocks(database.read, caller.id) }),
   );
 };

@@ -1,14 +1,14 @@
 // A review changes only under its author's lock, so the stars taken off a sum are the ones that were added.
 import type { Review, ReviewInput } from '@breakfast/contract';
+import { anyVenue, may, requireActive, venueFor, type VenueStanding } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
 import { Refusal } from '../http/refusal';
 import { newId } from '../random';
-import { anyVenue, requireActive, visibleVenue, type VenueStanding } from '../venues/access';
 import { findReview, toReview } from './queries';
 
 function requireReviewable(venue: VenueStanding, authorId: string): void {
-  if (venue.owner_id === authorId) throw new Refusal('own_venue');
+  if (may(authorId, 'manage', venue)) throw new Refusal('own_venue');
   requireActive(venue);
 }
 
@@ -48,7 +48,7 @@ export async function writeReview(
   now = Date.now(),
 ): Promise<Review> {
   await lockAccount(tx, authorId);
-  requireReviewable(await visibleVenue(tx, venueId, authorId), authorId);
+  requireReviewable(await venueFor(tx, venueId, authorId, 'see'), authorId);
   const { id } = await tx
     .insertInto('reviews')
     .values({
@@ -95,7 +95,7 @@ export async function replyToReview(
 ): Promise<Review> {
   await lockAccount(tx, ownerId);
   const venue = await anyVenue(tx, (await findReview(tx, id)).venue_id);
-  if (venue.owner_id !== ownerId) throw new Refusal('not_owner');
+  if (!may(ownerId, 'manage', venue)) throw new Refusal('not_owner');
   await tx
     .updateTable('reviews')
     .set({ reply, replied_by: ownerId })

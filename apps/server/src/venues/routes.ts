@@ -1,19 +1,19 @@
 import {
+  candidateListSchema,
   idParamsSchema,
-  noContentSchema,
-  productInputSchema,
-  productParamsSchema,
-  productSchema,
+  nearbyListingsQuerySchema,
   venueInputSchema,
   venueSchema,
   venueUpdateSchema,
 } from '@breakfast/contract/schemas';
+import { writeAsOwner } from '../access/owner-writes';
 import type { Api, Routes } from '../http/api';
-import { idempotencyHeadersSchema } from '../http/idempotency';
-import { photoRoutes } from '../photos/routes';
-import { createAsOwner, writeAsOwner } from './access';
+import { GUEST } from '../http/sign-in-check';
+import { findLikeListings } from './claims';
 import { readVenue } from './detail';
-import { addProduct, editProduct, removeProduct } from './products';
+import { sendAgain } from './edits';
+import { photoRoutes } from './photo-routes';
+import { productRoutes } from './product-routes';
 import { editVenue, registerVenue } from './profile';
 
 export const venueRoutes: Routes = (api, context) => {
@@ -21,8 +21,15 @@ export const venueRoutes: Routes = (api, context) => {
 
   api.get(
     '/venues/:id',
-    { schema: { summary: 'One venue', params: idParamsSchema, response: { 200: venueSchema } } },
-    ({ caller, params }) => database.snapshot((db) => readVenue(db, params.id, caller.id)),
+    {
+      config: GUEST,
+      schema: {
+        summary: 'One venue; for a listing that was registered since, the venue in its place',
+        params: idParamsSchema,
+        response: { 200: venueSchema },
+      },
+    },
+    ({ viewerId, params }) => database.snapshot((db) => readVenue(db, params.id, viewerId)),
   );
 
   api.post(
@@ -55,52 +62,36 @@ export const venueRoutes: Routes = (api, context) => {
   );
 
   api.post(
-    '/venues/:id/products',
+    '/venues/:id/submit',
     {
       schema: {
-        summary: 'Add a product',
-        headers: idempotencyHeadersSchema,
+        summary: 'Ask the operator to look again at a venue that was sent back or suspended',
         params: idParamsSchema,
-        body: productInputSchema,
-        response: { 201: productSchema },
-      },
-    },
-    async (request, reply) => {
-      const product = await createAsOwner(database, request, (tx) =>
-        addProduct(tx, request.params.id, request.body),
-      );
-      return reply.code(201).send(product);
-    },
-  );
-
-  api.put(
-    '/venues/:id/products/:productId',
-    {
-      schema: {
-        summary: 'Replace a product’s name and description',
-        params: productParamsSchema,
-        body: productInputSchema,
-        response: { 200: productSchema },
+        response: { 200: venueSchema },
       },
     },
     (request) =>
-      writeAsOwner(database, request, (tx) => editProduct(tx, request.params, request.body)),
+      writeAsOwner(database, request, async (tx) => {
+        await sendAgain(tx, request.params.id);
+        return readVenue(tx, request.params.id, request.caller.id);
+      }),
   );
 
-  api.delete(
-    '/venues/:id/products/:productId',
+  api.get(
+    '/listings/nearby',
     {
       schema: {
-        summary: 'Delete a product and its photo',
-        params: productParamsSchema,
-        response: { 204: noContentSchema },
+        summary: 'The listings of a like name beside a pin, nearest first',
+        querystring: nearbyListingsQuerySchema,
+        response: { 200: candidateListSchema },
       },
     },
-    async (request, reply) => {
-      await writeAsOwner(database, request, (tx) => removeProduct(tx, request.params));
-      return reply.code(204).send();
-    },
+    async ({ query }) => ({
+      businesses: await findLikeListings(database.read, query.name, query.at),
+    }),
   );
 
-  api.register(async (scope: Api) => photoRoutes(scope, context));
+  for (const routes of [productRoutes, photoRoutes]) {
+    api.register(async (scope: Api) => routes(scope, context));
+  }
 };

@@ -1,16 +1,7 @@
-import {
-  isOpenNow,
-  shownRating,
-  type Category,
-  type Feature,
-  type Interval,
-  type VenueInput,
-  type VenueSummary,
-} from '@breakfast/contract';
+import type { VenueInput } from '@breakfast/contract';
 import timeZoneAt from '@photostructure/tz-lookup';
 import type { Handle } from '../db/handle';
 import type { VenueRow } from '../db/tables/venues';
-import { thumbnailUrl } from '../photos/urls';
 import { newId } from '../random';
 
 export type ProfileColumns = Pick<
@@ -47,6 +38,21 @@ export function profileColumns(venue: VenueInput): ProfileColumns {
   };
 }
 
+/** The fields that a client of release 1.0.0 does not know. One that is left out stays as stored. */
+export function optionalColumns(venue: VenueInput): Partial<VenueRow> {
+  const list = (items?: unknown[] | null): string | undefined =>
+    items === undefined ? undefined : JSON.stringify(items ?? []);
+  const text = (typed?: string | null): string | null | undefined => (typed === '' ? null : typed);
+  const columns: Partial<VenueRow> = {
+    special_days: list(venue.specialDays),
+    award_presets: list(venue.awardPresets),
+    earning: text(venue.earning),
+    contact_name: text(venue.contactName),
+    business_number: text(venue.businessNumber),
+  };
+  return Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== undefined));
+}
+
 export async function insertVenue(
   tx: Handle,
   venue: VenueInput,
@@ -55,28 +61,13 @@ export async function insertVenue(
   const id = newId();
   await tx
     .insertInto('venues')
-    .values({ id, ...standing, ...profileColumns(venue), created_at: Date.now() })
+    .values({
+      id,
+      ...standing,
+      ...optionalColumns(venue),
+      ...profileColumns(venue),
+      created_at: Date.now(),
+    })
     .execute();
   return id;
-}
-
-export function toSummary(row: VenueRow, now: number): VenueSummary {
-  const hours = JSON.parse(row.hours) as Interval[];
-  return {
-    id: row.id,
-    name: row.name,
-    address: row.address,
-    lat: row.lat,
-    lon: row.lon,
-    categories: JSON.parse(row.categories) as Category[],
-    dedicated: JSON.parse(row.dedicated) as Category[],
-    features: JSON.parse(row.features) as Feature[],
-    hours,
-    timeZone: row.time_zone,
-    rating: shownRating(row.rating_sum, row.rating_count),
-    ratingCount: row.rating_count,
-    openNow: isOpenNow(hours, row.time_zone, now),
-    registered: row.registered === 1,
-    photoUrl: row.cover_photo_id && thumbnailUrl(row.cover_photo_id),
-  };
 }

@@ -37,6 +37,8 @@ export const inboxMessageSchema = sentMessageSchema.extend({
   venueName: z.string(),
   /** Null for a merchant's own words. Otherwise a client may show its own translation. */
   notice: z.enum(Object.keys(SERVICE_NOTICES) as ServiceNotice[]).nullable(),
+  /** The operator's own words to an owner, which are then the `body` too. They have no translation. */
+  note: z.string().nullable(),
 });
 export type InboxMessage = z.output<typeof inboxMessageSchema>;
 

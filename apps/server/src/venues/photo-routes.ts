@@ -1,4 +1,5 @@
 import {
+  createdSchema,
   idParamsSchema,
   noContentSchema,
   photoOrderSchema,
@@ -8,16 +9,18 @@ import {
   productSchema,
   venueSchema,
 } from '@breakfast/contract/schemas';
+import { createAsOwner, writeAsOwner } from '../access/owner-writes';
+import { venueFor } from '../access/venue-access';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema } from '../http/idempotency';
 import { PUBLIC } from '../http/sign-in-check';
-import { createAsOwner, ownedVenue, writeAsOwner } from '../venues/access';
-import { readVenue } from '../venues/detail';
-import { findProduct, setProductPhoto } from '../venues/products';
-import { readPhotoFile } from './files';
-import { addToGallery, removeFromGallery, reorderGallery } from './gallery';
-import { acceptUploads, receivePhoto } from './upload';
-import { photoUrl, thumbnailUrl } from './urls';
+import { readPhotoFile } from '../photos/files';
+import { addToGallery, findPhoto, removeFromGallery, reorderGallery } from '../photos/gallery';
+import { acceptUploads, receivePhoto } from '../photos/upload';
+import { photoUrl, thumbnailUrl } from '../photos/urls';
+import { readVenue } from './detail';
+import { countAsEdit } from './edits';
+import { productAt, setProductPhoto } from './products';
 
 const FILE_ROUTES = [
   { size: 'image', path: photoUrl(':id'), summary: 'A photo, as JPEG' },
@@ -52,13 +55,21 @@ export const photoRoutes: Routes = async (api, { database }) => {
         headers: idempotencyHeadersSchema,
         description: UPLOAD,
         params: idParamsSchema,
-        response: { 201: photoSchema },
+        response: { 201: createdSchema(photoSchema) },
       },
     },
     async (request, reply) => {
-      const { id } = await ownedVenue(database.read, request.params.id, request.caller.id);
+      const { id } = await venueFor(database.read, request.params.id, request.caller, 'manage');
       const photo = await receivePhoto(request, (files) =>
-        createAsOwner(database, request, (tx) => addToGallery(tx, id, files)),
+        createAsOwner(
+          database,
+          request,
+          async (tx) => {
+            await countAsEdit(tx, id);
+            return addToGallery(tx, id, files);
+          },
+          findPhoto,
+        ),
       );
       return reply.code(201).send(photo);
     },
@@ -76,8 +87,9 @@ export const photoRoutes: Routes = async (api, { database }) => {
     },
     (request) =>
       writeAsOwner(database, request, async (tx) => {
-        await reorderGallery(tx, request.params.id, request.body.photoIds);
-        return readVenue(tx, request.params.id, request.caller.id);
+        const { id } = request.params;
+        if (await reorderGallery(tx, id, request.body.photoIds)) await countAsEdit(tx, id);
+        return readVenue(tx, id, request.caller.id);
       }),
   );
 
@@ -92,7 +104,10 @@ export const photoRoutes: Routes = async (api, { database }) => {
     },
     async (request, reply) => {
       const { id, photoId } = request.params;
-      await writeAsOwner(database, request, (tx) => removeFromGallery(tx, id, photoId));
+      await writeAsOwner(database, request, async (tx) => {
+        await countAsEdit(tx, id);
+        await removeFromGallery(tx, id, photoId);
+      });
       return reply.code(204).send();
     },
   );
@@ -108,8 +123,8 @@ export const photoRoutes: Routes = async (api, { database }) => {
       },
     },
     async (request, reply) => {
-      await ownedVenue(database.read, request.params.id, request.caller.id);
-      await findProduct(database.read, request.params);
+      await venueFor(database.read, request.params.id, request.caller, 'manage');
+      await productAt(database.read, request.params);
       const product = await receivePhoto(request, (files) =>
         writeAsOwner(database, request, (tx) => setProductPhoto(tx, request.params, files)),
       );

@@ -23,7 +23,7 @@ function asJpeg(photo: Sharp, longSide: number): Promise<Buffer> {
 }
 
 /** Judges an upload by its bytes, and makes the two files that are stored. */
-export async function developPhoto(bytes: Buffer): Promise<PhotoFiles> {
+export async function resizePhoto(bytes: Buffer): Promise<PhotoFiles> {
   // sharp reads SVG, TIFF and more, and a stranger's file should reach none of those decoders.
   if (!SIGNATURES.some((signature) => signature.equals(bytes.subarray(0, signature.length)))) {
     throw new Refusal('unsupported_type', { message: 'A photo must be a JPEG or a PNG.' });

@@ -21,6 +21,6 @@ interface News {
 export interface Feed {
   /** A subquery for the position of the newest item, or null. It runs for every poll. */
   head(db: Handle, userId: Expression<string>): Expression<unknown>;
-  /** The news of each reader, in their order, with the same few queries for any number of them. */
+  /** The news of each reader, in their order. */
   after(db: Handle, readers: Reader[]): Promise<News[]>;
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findSecrets } from '../src/accounts/users';
 import type { Handle } from '../src/db/handle';
-import { lock } from '../src/db/lock';
-import { deleteAccount } from '../src/leaving/delete-account';
+import { lock } from '../src/db/locks';
+import { deleteAccount } from '../src/account-deletion/delete-account';
 import { auditLedger } from '../src/points/audit';
 import { newId } from '../src/random';
 import { award, key } from './points/counter';
@@ -12,9 +12,9 @@ import { startService } from './support/service';
 const { database, merchant, operator } = await startService();
 
 async function lockInTurn(tx: Handle, first: string, pauseSeconds: number, second: string) {
-  await lock(tx, first);
+  await lock(tx, ['venue', first]);
   if (tx.dialect === 'postgres') await tx.raw.query('select pg_sleep($1)', [pauseSeconds]);
-  await lock(tx, second);
+  await lock(tx, ['venue', second]);
 }
 
 test('a write that lost a deadlock gets through, although rivals keep coming', async () => {
@@ -65,7 +65,7 @@ test("owners who are each other's customers leave together without a deadlock", 
         accounts.map((account) =>
           database.write((tx) => {
             runs++;
-            return deleteAccount(tx, account, true);
+            return deleteAccount(tx, account, { forfeitPoints: true });
           }),
         ),
       );

@@ -34,10 +34,15 @@ export async function createAsOwner<Created extends { id: string }>(
   create: Work<Created>,
   find: (db: Handle, id: string) => Promise<Created | undefined>,
 ): Promise<Created | { id: string }> {
-  void find;
-  const { answer } = await writeOnce(database, request, async (tx) => {
-    await holdAsOwner(tx, request);
-    return { answer: await create(tx) };
-  });
+  const { answer } = await writeOnce<Created | { id: string }>(
+    database,
+    request,
+    async (tx) => {
+      await holdAsOwner(tx, request);
+      const created = await create(tx);
+      return { id: created.id, answer: created };
+    },
+    async (id) => (await find(database.read, id)) ?? { id },
+  );
   return answer;
 }

@@ -78,3 +78,13 @@ export function isActive({ status, registered }: Pick<VenueRow, 'status' | 'regi
 export function requireActive(venue: Pick<VenueRow, 'status' | 'registered'>): void {
   if (!isActive(venue)) throw new Refusal('venue_not_active');
 }
+
+/** The venue at whose counter the caller stands, as its owner or as a till. */
+export async function venueServedBy(
+  db: Handle,
+  caller: Pick<Caller, 'id' | 'tillId'>,
+): Promise<VenueStanding> {
+  const venue = await venueOwnedBy(db, caller.id);
+  if (!venue || !may(caller, 'serve', venue)) throw new Refusal('not_owner');
+  return venue;
+}

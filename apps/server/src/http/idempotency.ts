@@ -1,12 +1,8 @@
 import { idSchema } from '@breakfast/contract/schemas';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { writingTogether } from '../db/batches';
-import { lacksParentRow, type Database, type Work } from '../db/database';
-import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
-import { prepared } from '../db/prepared';
-import { preparedInsert } from '../db/prepared-insert';
+import type { Database, Work } from '../db/database';
+import { preparedQuery, type Param } from '../db/prepared-query';
 import type { Tables } from '../db/tables';
 import { digest } from '../random';
 import { Refusal } from './refusal';
@@ -15,137 +11,67 @@ import { Refusal } from './refusal';
 export const idempotencyHeadersSchema = z.object({ 'idempotency-key': idSchema.optional() });
 
 export interface Outcome<Answer> {
+  /** Of what the write made. It is all that is kept for a repeat. */
+  id: string;
   answer: Answer;
-  /** Someone else whom the answer tells of. */
-  otherUserId?: string;
+  /** Whom to wake once it is on disk. A repeat wakes nobody. */
+  notify?: string[];
 }
 
-type StoredAnswer = Tables['idempotency_keys'];
-
-/** Null for a request without a key. */
-type RequestKey = Pick<StoredAnswer, 'user_id' | 'key' | 'request_hash'> | null;
-
-type WorkOnAll<Job, Answer> = (tx: Handle, jobs: readonly Job[]) => Promise<Outcome<Answer>[]>;
-
-const findAnswer = prepared((db, values: NonNullable<RequestKey>) =>
+/** Gives no row for a key that is taken, or for an account that has just been deleted. */
+const storeKey = preparedQuery((db, param: Param<Tables['idempotency_keys']>) =>
   db
-    .selectFrom('idempotency_keys')
-    .select(['request_hash', 'answer'])
-    .where('user_id', '=', values.user_id)
-    .where('key', '=', values.key),
+    .insertInto('idempotency_keys')
+    .columns(['user_id', 'key', 'request_hash', 'result_id'])
+    .expression(
+      db
+        .selectFrom('users')
+        .select(['id', param('key').as('key'), param('request_hash').as('hash')])
+        .select(param('result_id').as('result'))
+        .where('id', '=', param('user_id')),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('result_id'),
 );
 
-const storeAnswers = preparedInsert('idempotency_keys', [
-  'user_id',
-  'key',
-  'request_hash',
-  'answer',
-  'other_user_id',
-]);
+const findKey = preparedQuery((db, param: Param<{ user_id: string; key: string }>) =>
+  db
+    .selectFrom('idempotency_keys')
+    .select(['request_hash', 'result_id'])
+    .where('user_id', '=', param('user_id'))
+    .where('key', '=', param('key')),
+);
 
-function keyOf(request: FastifyRequest): RequestKey {
-  const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string') return null;
-  const asked = JSON.stringify([request.routeOptions.url, request.params, request.body ?? {}]);
-  return { user_id: request.caller.id, key, request_hash: digest(asked) };
-}
-
-async function earlierOutcomes<Answer>(
-  tx: Handle,
-  keys: NonNullable<RequestKey>[],
-): Promise<Map<RequestKey, Outcome<Answer>>> {
-  await lock(tx, ...keys.map(({ user_id, key }) => `key ${user_id} ${key}`));
-  const found = await findAnswer.each(tx, keys);
-  const outcomes = new Map<RequestKey, Outcome<Answer>>();
-  keys.forEach((key, at) => {
-    const earlier = found[at]?.[0];
-    if (!earlier) return;
-    if (earlier.request_hash !== key.request_hash) throw new Refusal('key_reused');
-    outcomes.set(key, { answer: JSON.parse(earlier.answer) as Answer });
-  });
-  return outcomes;
-}
-
-/** Does the jobs whose keys are new, and stores those keys. Two jobs with one key fail on its primary key. */
-async function onceEach<Job, Answer>(
-  tx: Handle,
-  requests: readonly [RequestKey, Job][],
-  work: WorkOnAll<Job, Answer>,
-): Promise<Outcome<Answer>[]> {
-  const earlier = await earlierOutcomes<Answer>(
-    tx,
-    requests.flatMap(([key]) => key ?? []),
-  );
-  const jobs = requests.filter(([key]) => !earlier.has(key)).map(([, job]) => job);
-  const done = jobs.length > 0 ? await work(tx, jobs) : [];
-
-  const answers: StoredAnswer[] = [];
-  const outcomes = requests.map(([key]) => {
-    const replayed = earlier.get(key);
-    if (replayed) return replayed;
-    const outcome = done.shift() as Outcome<Answer>;
-    if (key)
-      answers.push({
-        ...key,
-        answer: JSON.stringify(outcome.answer),
-        other_user_id: outcome.otherUserId ?? null,
-      });
-    return outcome;
-  });
-  await storeAnswers(tx, answers).catch((error: unknown) => {
-    // The caller's account was deleted after its token was checked.
-    throw lacksParentRow(error) ? new Refusal('not_signed_in') : error;
-  });
-  return outcomes;
-}
-
-/** A write that happens once for each `Idempotency-Key`. The key is stored with the effect, or not at all. */
+/**
+ * A write that happens once for each `Idempotency-Key`. Repeats are rare, so the key is not looked up
+ * first: a repeat is refused by the rules or by the key's uniqueness, undone, and answered by `recall`.
+ */
 export async function writeOnce<Answer>(
   database: Database,
   request: FastifyRequest,
-  work: Work<Outcome<Answer>>,
+  write: Work<Outcome<Answer>>,
+  recall: (id: string) => Promise<Answer>,
 ): Promise<Outcome<Answer>> {
-  const key = keyOf(request);
-  const [outcome] = await database.write((tx) =>
-    onceEach(tx, [[key, null]], async () => [await work(tx)]),
-  );
-  return outcome as Outcome<Answer>;
-}
+  const header = request.headers['idempotency-key'];
+  if (typeof header !== 'string') return database.write(write);
+  const { id: user_id, tillId } = request.caller;
+  // No header holds a line break, so a till's keys are apart from its owner's.
+  const key = tillId ? `${tillId}\n${header}` : header;
+  const asked = JSON.stringify([request.routeOptions.url, request.params, request.body ?? {}]);
+  const request_hash = digest(asked);
 
-/** As `writeOnce`, for work that can serve the requests that come together in one go. */
-export function writingOnceTogether<Job, Answer>(
-  database: Database,
-  work: WorkOnAll<Job, Answer>,
-): (request: FastifyRequest, job: Job) => Promise<Outcome<Answer>> {
-  const write = writingTogether(database, (tx, requests: readonly [RequestKey, Job][]) =>
-    onceEach(tx, requests, work),
-  );
-  return (request, job) => write([keyOf(request), job]);
-}
-
-/** Rewrites the stored answers that tell of a person, with the given fields set to null. */
-export async function blankAnswersAbout(
-  tx: Handle,
-  userId: string,
-  isPersonal: (field: string, holder: Record<string, unknown>) => boolean,
-): Promise<void> {
-  const rows = await tx
-    .selectFrom('idempotency_keys')
-    .select(['user_id', 'key', 'answer'])
-    .where('other_user_id', '=', userId)
-    .execute();
-  for (const { user_id, key, answer } of rows) {
-    const blanked: unknown = JSON.parse(
-      answer,
-      function (this: Record<string, unknown>, field, value: unknown) {
-        return isPersonal(field, this) ? null : value;
-      },
-    );
-    await tx
-      .updateTable('idempotency_keys')
-      .set({ answer: JSON.stringify(blanked), other_user_id: null })
-      .where('user_id', '=', user_id)
-      .where('key', '=', key)
-      .execute();
+  try {
+    return await database.write(async (tx) => {
+      const outcome = await write(tx);
+      const [stored] = await storeKey(tx, { user_id, key, request_hash, result_id: outcome.id });
+      if (!stored) throw new Refusal('not_signed_in');
+      return outcome;
+    });
+  } catch (error) {
+    const [earlier] =
+      error instanceof Refusal ? await findKey(database.read, { user_id, key }) : [];
+    if (!earlier) throw error;
+    if (earlier.request_hash !== request_hash) throw new Refusal('key_reused');
+    return { id: earlier.result_id, answer: await recall(earlier.result_id) };
   }
 }

@@ -51,6 +51,27 @@ const RULES: Record<string, string> = {
       select venue_id, sum(stars) as stars, count(*) as reviews from reviews group by venue_id
     ) as recomputed on recomputed.venue_id = venues.id
     where rating_sum <> coalesce(stars, 0) or rating_count <> coalesce(reviews, 0)`,
+
+  'Points are held by an account that is gone, or at a venue that is gone': `
+    select user_id, venue_id, points from balances
+    where (points > 0 and not exists (select 1 from users where id = user_id))
+      or not exists (select 1 from venues where id = venue_id)
+    union all select user_id, venue_id, cost from redemptions
+    where status = 'open' and not exists (select 1 from users where id = user_id)`,
+
+  'A live venue has no owner': `
+    select id as venue_id, name from venues where status = 'approved' and registered = 1
+      and not exists (select 1 from users where users.id = owner_id)`,
+
+  'A link that was used did not move points, or one that was not used did': `
+    select id, status from point_links where (status = 'used') <> exists (
+      select 1 from point_history where source_id = point_links.id and type in ('award', 'transfer_in'))`,
+};
+
+// PostgreSQL keeps its foreign keys itself, but SQLite's console starts with them off.
+const SQLITE_RULES = {
+  'A row refers to one that is gone': `
+    select "table", parent, count(*) as orphans from pragma_foreign_key_check group by "table", parent`,
 };
 
 export interface Discrepancy {
@@ -58,11 +79,12 @@ export interface Discrepancy {
   rows: object[];
 }
 
-/** Recomputes every balance, total and rating, on one snapshot, so it can run while the service does. */
+/** Recomputes every balance, total and rating, and looks for orphans. It can run while the service does. */
 export function auditLedger(database: Database): Promise<Discrepancy[]> {
   return database.snapshot(async (db) => {
     const found: Discrepancy[] = [];
-    for (const [rule, query] of Object.entries(RULES)) {
+    const rules = { ...RULES, ...(db.dialect === 'sqlite' && SQLITE_RULES) };
+    for (const [rule, query] of Object.entries(rules)) {
       const { rows } = await db.raw.query<object>(query, []);
       if (rows.length > 0) found.push({ rule, rows });
     }

@@ -3,6 +3,7 @@ import {
   awardInputSchema,
   awardResultSchema,
   customerSchema,
+  friendListSchema,
   idParamsSchema,
   idSchema,
   movementSchema,
@@ -13,29 +14,29 @@ import {
   walletSchema,
 } from '@breakfast/contract/schemas';
 import { z } from 'zod';
+import { venueFor } from '../access/venue-access';
 import type { Routes } from '../http/api';
-import { idempotencyHeadersSchema, writeOnce, writingOnceTogether } from '../http/idempotency';
+import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { repeatWhileServing } from '../http/repeat';
-import { ownedVenue } from '../venues/access';
+import { TILLS } from '../http/sign-in-check';
 import { readActivity } from './activity';
-import { answerAndNotify } from './answer-and-notify';
-import { award, describeCustomer, undoAward } from './awards';
-import { refundOverdueCodes } from './expiry';
-import { countingMisses } from './people';
-import { makeTransfers, type Transfer } from './transfers';
+import { answerAndNotify, countingMisses } from './answers';
+import { award, describeCustomer, recallAward } from './awards';
+import { findTransaction, toMovement } from './history';
+import { refundOverdueCodes } from './hold-wallets';
+import { listFriends, transfer } from './transfers';
+import { undoAward } from './undo';
 import { readWallet } from './wallet';
 
 const EXPIRY_PAUSE_MS = 500;
 
 export const pointRoutes: Routes = (api, context) => {
   const { database } = context;
-  const transfer = writingOnceTogether(database, (tx, transfers: readonly Transfer[]) =>
-    makeTransfers(context, tx, transfers),
-  );
 
   api.get(
     '/customers/:publicCode',
     {
+      config: TILLS,
       schema: {
         summary: 'Whose code this is',
         params: z.object({ publicCode: typedCodeSchema }),
@@ -45,14 +46,15 @@ export const pointRoutes: Routes = (api, context) => {
     ({ caller, params }) =>
       countingMisses(
         context,
-        caller.id,
-        database.snapshot((db) => describeCustomer(context, db, caller.id, params.publicCode)),
+        caller,
+        database.snapshot((db) => describeCustomer(context, db, caller, params.publicCode)),
       ),
   );
 
   api.post(
     '/awards',
     {
+      config: TILLS,
       schema: {
         summary: 'Give a customer points at your venue',
         headers: idempotencyHeadersSchema,
@@ -62,14 +64,20 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(database, request, (tx) => award(context, tx, caller.id, body));
-      return reply.code(201).send(await answerAndNotify(context, caller.id, write));
+      const write = writeOnce(
+        database,
+        request,
+        (tx) => award(context, tx, { ...body, giver: caller }),
+        (id) => recallAward(database.read, caller.id, body.customerCode, id),
+      );
+      return reply.code(201).send(await answerAndNotify(context, caller, write));
     },
   );
 
   api.post(
     '/awards/:transactionId/undo',
     {
+      config: TILLS,
       schema: {
         summary: 'Take an award back',
         params: z.object({ transactionId: idSchema }),
@@ -79,8 +87,8 @@ export const pointRoutes: Routes = (api, context) => {
     ({ caller, params }) =>
       answerAndNotify(
         context,
-        caller.id,
-        database.write((tx) => undoAward(tx, caller.id, params.transactionId)),
+        caller,
+        database.write((tx) => undoAward(tx, caller, params.transactionId)),
       ),
   );
 
@@ -96,9 +104,25 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = transfer(request, { senderId: caller.id, input: body });
-      return reply.code(201).send(await answerAndNotify(context, caller.id, write));
+      const write = writeOnce(
+        database,
+        request,
+        (tx) => transfer(context, tx, { ...body, senderId: caller.id }),
+        async (id) => toMovement(await findTransaction(database.read, id)),
+      );
+      return reply.code(201).send(await answerAndNotify(context, caller, write));
     },
+  );
+
+  api.get(
+    '/me/friends',
+    {
+      schema: {
+        summary: 'Those whom you sent points by code',
+        response: { 200: friendListSchema },
+      },
+    },
+    ({ caller }) => listFriends(database.read, caller.id),
   );
 
   api.get(
@@ -125,7 +149,7 @@ export const pointRoutes: Routes = (api, context) => {
     },
     ({ caller, params, query }) =>
       database.snapshot(async (db) =>
-        readActivity(db, await ownedVenue(db, params.id, caller.id), query),
+        readActivity(db, await venueFor(db, params.id, caller, 'manage'), query),
       ),
   );
 

@@ -1,64 +1,93 @@
-import type { Movement, TransferInput } from '@breakfast/contract';
+import type { FriendList, Movement, TransferInput } from '@breakfast/contract';
+import { sql } from 'kysely';
+import { requireActive } from '../access/venue-access';
 import type { Context } from '../context';
 import type { Handle } from '../db/handle';
-import type { HistoryRow } from '../db/tables/points';
+import { preparedQuery, type Param } from '../db/prepared-query';
 import type { Outcome } from '../http/idempotency';
 import { Refusal } from '../http/refusal';
-import { anyVenues, requireActive } from '../venues/access';
-import { toTransaction } from './history';
-import { makeMoves, type Move } from './move-points';
-import { findPeople, holdRecipients, type Person } from './people';
+import { refuseIfGuessingCodes } from './answers';
+import { toMovement } from './history';
+import { holdAndRead, selectWallets, type Asking, type WalletFacts } from './hold-wallets';
+import { entryFor, storeEntries, type Entry } from './move-points';
 
-export interface Transfer {
+export interface Transfer extends TransferInput {
   senderId: string;
-  input: TransferInput;
+  linkId?: string;
 }
 
-function movesOf({ senderId, input }: Transfer, friendId: string): [sent: Move, received: Move] {
-  if (friendId === senderId) throw new Refusal('self_transfer');
-  const { venueId: venue_id, amount, note } = input;
+const readWallets = preparedQuery((db, param: Param<Asking & Transfer>) =>
+  selectWallets(
+    db,
+    param,
+    sql`(users.id = ${param('senderId')} or public_code = ${param('toCode')})`,
+  ).where('venues.id', '=', param('venueId')),
+);
+
+function decideTransfer(
+  { senderId, venueId, amount, note, linkId }: Transfer,
+  sender: WalletFacts | undefined,
+  friend: WalletFacts | undefined,
+  now: number,
+): [sent: Entry, received: Entry] {
+  if (!sender) throw new Refusal('not_signed_in');
+  if (!friend?.user_id) throw new Refusal('unknown_code');
+  if (friend.user_id === senderId) throw new Refusal('self_transfer');
+  const both = { venue_id: venueId, note, source_id: linkId, created_at: now };
+  const sent = { ...both, user_id: senderId, counterpart_id: friend.user_id };
+  const received = { ...both, user_id: friend.user_id, counterpart_id: senderId };
   return [
-    {
-      user_id: senderId,
-      venue_id,
-      type: 'transfer_out',
-      amount: -amount,
-      counterpart_id: friendId,
-      note,
-    },
-    { user_id: friendId, venue_id, type: 'transfer_in', amount, counterpart_id: senderId, note },
+    entryFor({ ...sent, type: 'transfer_out', amount: -amount }, sender.points),
+    entryFor({ ...received, type: 'transfer_in', amount }, friend.points),
   ];
 }
 
-/** Makes the transfers one after the other, with the same few statements however many there are. */
-export async function makeTransfers(
+export async function transfer(
   context: Context,
   tx: Handle,
-  transfers: readonly Transfer[],
-): Promise<Outcome<Movement>[]> {
-  const venues = await anyVenues(tx, [...new Set(transfers.map(({ input }) => input.venueId))]);
-  venues.forEach(requireActive);
-  const friends = await findPeople(
-    context,
-    tx,
-    transfers.map(({ senderId, input }) => ({ callerId: senderId, code: input.toCode })),
+  asked: Transfer,
+): Promise<Outcome<Movement>> {
+  const { senderId, toCode, linkId } = asked;
+  const now = Date.now();
+  const wallets = await holdAndRead(tx, { ids: [senderId], code: toCode }, () =>
+    readWallets(tx, { ...asked, now, guesser: linkId ? null : senderId }),
   );
-  const moves = transfers.flatMap((transfer, at) => movesOf(transfer, (friends[at] as Person).id));
-  await holdRecipients(
-    tx,
-    friends,
-    transfers.map(({ senderId }) => senderId),
-  );
-  const rows = await makeMoves(tx, moves);
+  const [venue] = wallets;
+  if (!venue) throw new Refusal('not_found');
+  requireActive(venue);
+  if (venue.has_misses) await refuseIfGuessingCodes(context, tx, { id: senderId, tillId: null });
 
-  const venueNames = new Map(venues.map(({ id, name }) => [id, name]));
-  return friends.map((friend, at) => {
-    const sent = rows[2 * at] as HistoryRow;
-    const transaction = toTransaction(
-      sent,
-      venueNames.get(sent.venue_id) ?? '',
-      friend.display_name,
-    );
-    return { answer: { transaction, balance: sent.balance_after }, otherUserId: friend.id };
-  });
+  const sender = wallets.find((wallet) => wallet.user_id === senderId);
+  const friend = wallets.find((wallet) => wallet.public_code === toCode);
+  const [sent, received] = decideTransfer(asked, sender, friend, now);
+  const row = await storeEntries(tx, sent, received);
+  const names = { venue_name: venue.name, friend_name: friend?.display_name ?? null };
+  return {
+    id: String(row.id),
+    answer: toMovement({ ...row, ...names }),
+    notify: [senderId, received.user_id],
+  };
+}
+
+const FRIENDS = { listed: 20, withinRows: 5000 };
+
+/** Read from the history. A gift by link makes no friend, since its giver never had the code. */
+export async function listFriends(db: Handle, userId: string): Promise<FriendList> {
+  const recent = db
+    .selectFrom('point_history')
+    .select(['id', 'type', 'counterpart_id', 'source_id'])
+    .where('user_id', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(FRIENDS.withinRows);
+  const friends = await db
+    .selectFrom(recent.as('recent'))
+    .innerJoin('users', 'users.id', 'counterpart_id')
+    .select(['public_code as code', 'display_name as displayName'])
+    .where('type', '=', 'transfer_out')
+    .where('source_id', 'is', null)
+    .groupBy(['public_code', 'display_name'])
+    .orderBy(({ fn }) => fn.max('recent.id'), 'desc')
+    .limit(FRIENDS.listed)
+    .execute();
+  return { friends };
 }

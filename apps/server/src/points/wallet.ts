@@ -1,42 +1,60 @@
 import type { Balance, Wallet, WalletQuery } from '@breakfast/contract';
+import { sql } from 'kysely';
+import { publicName } from '../access/public-name';
+import { isActive } from '../access/venue-access';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
+import { preparedQuery, type Param } from '../db/prepared-query';
 import type { RedemptionRow } from '../db/tables/points';
-import { toRedemption } from '../rewards/redemption-rows';
-import { isActive } from '../venues/access';
-import { historyPage, selectHistory, withNames } from './history';
-import { lateRefundRows, OPEN, owedAt } from './late-refunds';
+import { groupBy } from '../group-by';
+import { historyPage, selectHistory, toTransaction } from './history';
+import { isOverdue, toRedemption, unendedOfUser } from './redemption-rows';
+import { lateRefundRows, owedAt } from './refunds';
 
-export const balancesOfUser = prepared((db, values: { userId: string }) =>
+type Goal = NonNullable<Balance['nextReward']>;
+
+export const balancesOfUser = preparedQuery((db, param: Param<{ userId: string }>) =>
   db
     .selectFrom('balances')
     .innerJoin('venues', 'venues.id', 'balances.venue_id')
-    .select(['venue_id', 'points', 'name', 'status', 'registered'])
-    .where('user_id', '=', values.userId)
+    .select(['venue_id', 'points', publicName.as('name'), 'status', 'registered'])
+    .where('user_id', '=', param('userId'))
     .orderBy('venue_id'),
 );
 
-/** Those that have run out unnoticed included. */
-export const openRedemptionsOfUser = prepared((db, values: { userId: string }) =>
-  db
-    .selectFrom('redemptions')
-    .selectAll()
-    .where('status', '=', OPEN)
-    .where('user_id', '=', values.userId)
-    .orderBy('expires_at')
-    .orderBy('id'),
-);
-
-const rewardsInReach = prepared((db, values: { userId: string }) =>
+const rewardsInReach = preparedQuery((db, param: Param<{ userId: string }>) =>
   db
     .selectFrom('balances')
     .innerJoin('rewards', 'rewards.venue_id', 'balances.venue_id')
     .select(['rewards.venue_id', 'id', 'title', 'cost'])
-    .where('user_id', '=', values.userId)
+    .where('user_id', '=', param('userId'))
     .where('active', '=', 1)
     .orderBy('cost')
     .orderBy('id'),
 );
+
+const newestRows = preparedQuery(
+  (db, param: Param<{ userId: string; venueId: string | null; before: number; size: number }>) =>
+    selectHistory(db)
+      .where('user_id', '=', param('userId'))
+      .where('venue_id', '=', sql<string>`coalesce(${param('venueId')}, venue_id)`)
+      .where('id', '<', param('before'))
+      .orderBy('id', 'desc')
+      // SQLite plans a query anew each time that a bare limit is bound.
+      .limit(sql<number>`cast(${param('size')} as integer)`),
+);
+
+/** Takes the active rewards, the cheapest first. */
+export function goalsFor(
+  points: number,
+  rewards: Goal[],
+): Pick<Balance, 'nextReward' | 'bestReward'> {
+  const goal = (reward?: Goal): Goal | null =>
+    reward ? { id: reward.id, title: reward.title, cost: reward.cost } : null;
+  return {
+    nextReward: goal(rewards.find(({ cost }) => cost > points)),
+    bestReward: goal(rewards.findLast(({ cost }) => cost <= points)),
+  };
+}
 
 /** The largest first. */
 async function readBalances(
@@ -44,21 +62,11 @@ async function readBalances(
   userId: string,
   overdue: RedemptionRow[],
 ): Promise<Balance[]> {
-  const rewardsByVenue = new Map<string, NonNullable<Balance['nextReward']>[]>();
-  for (const { venue_id, ...reward } of await rewardsInReach(db, { userId })) {
-    rewardsByVenue.set(venue_id, [...(rewardsByVenue.get(venue_id) ?? []), reward]);
-  }
+  const rewards = groupBy(await rewardsInReach(db, { userId }), (row) => row.venue_id);
   const balances = (await balancesOfUser(db, { userId })).map((row) => {
     const points = row.points + owedAt(row.venue_id, overdue);
-    const rewards = rewardsByVenue.get(row.venue_id) ?? [];
-    return {
-      venueId: row.venue_id,
-      venueName: row.name,
-      points,
-      paused: !isActive(row),
-      nextReward: rewards.find(({ cost }) => cost > points) ?? null,
-      bestReward: rewards.findLast(({ cost }) => cost <= points) ?? null,
-    };
+    const goals = goalsFor(points, rewards.get(row.venue_id) ?? []);
+    return { venueId: row.venue_id, venueName: row.name, points, paused: !isActive(row), ...goals };
   });
   return balances.sort((a, b) => b.points - a.points);
 }
@@ -70,26 +78,17 @@ export async function readWallet(
 ): Promise<Wallet> {
   const now = Date.now();
   const isAsked = (id: string): boolean => venueId === undefined || id === venueId;
-  const unended = (await openRedemptionsOfUser(db, { userId })).filter((row) =>
-    isAsked(row.venue_id),
+  const unended = (await unendedOfUser(db, { userId })).filter((row) => isAsked(row.venue_id));
+  const overdue = unended.filter((row) => isOverdue(row, now));
+  const open = unended.filter((row) => !isOverdue(row, now));
+  const balances = await readBalances(db, userId, overdue);
+  const { rows, next } = await historyPage(page, await lateRefundRows(db, overdue), (range) =>
+    newestRows(db, { userId, venueId: venueId ?? null, ...range }),
   );
-  const overdue = unended.filter((row) => row.expires_at <= now);
-  const balances = (await readBalances(db, userId, overdue)).filter((balance) =>
-    isAsked(balance.venueId),
-  );
-  const venueNames = new Map(balances.map((balance) => [balance.venueId, balance.venueName]));
-
-  const ofUser = selectHistory(db).where('user_id', '=', userId);
-  const history = venueId === undefined ? ofUser : ofUser.where('venue_id', '=', venueId);
-  const { rows, next } = await historyPage(history, await lateRefundRows(db, overdue), page);
-
   return {
-    balances,
-    openRedemptions: unended
-      .filter((row) => row.expires_at > now)
-      .reverse()
-      .map((row) => toRedemption(row, venueNames.get(row.venue_id) ?? '', now)),
-    transactions: await withNames(db, rows),
+    balances: balances.filter((balance) => isAsked(balance.venueId)),
+    openRedemptions: open.reverse().map((row) => toRedemption(row, now)),
+    transactions: rows.map(toTransaction),
     next,
   };
 }

@@ -2,10 +2,10 @@ import type { PushEvent } from '@breakfast/contract';
 import type { Caller } from '../accounts/sessions';
 import { inboxFeed } from '../broadcasts/inbox';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
-import { historyFeed } from '../points/history-feed';
+import { isAnyOf, preparedQuery, type Param } from '../db/prepared-query';
+import type { Feed, Reader } from '../feed';
+import { historyFeed } from '../points/history';
 import { usedCodeFeed } from '../rewards/used-feed';
-import type { Feed, Reader } from './feed';
 
 /** A cursor holds one position for each, in this order. Add a feed at the end. */
 const FEEDS: Feed[] = [historyFeed, usedCodeFeed, inboxFeed];
@@ -21,7 +21,7 @@ export interface Update {
 }
 
 /** A column for each feed. A token that was signed out gives no row. */
-const headsOfSession = prepared((db, values: { tokenHash: string }) =>
+const headsOfSessions = preparedQuery((db, param: Param<{ hashes: string[] }>) =>
   db
     .selectFrom('sessions')
     .select((session) =>
@@ -29,7 +29,8 @@ const headsOfSession = prepared((db, values: { tokenHash: string }) =>
         session.parens(feed.head(db, session.ref('sessions.user_id'))).as(`head${index}`),
       ),
     )
-    .where('token_hash', '=', values.tokenHash),
+    .select('token_hash')
+    .where(isAnyOf(db, 'token_hash', param('hashes'))),
 );
 
 /**
@@ -37,14 +38,12 @@ const headsOfSession = prepared((db, values: { tokenHash: string }) =>
  * on which feed, and a feed is read only for them.
  */
 export async function readUpdates(db: Handle, polls: readonly Poll[]): Promise<(Update | null)[]> {
-  const sessions = await headsOfSession.each(
-    db,
-    polls.map(({ caller }) => caller),
-  );
+  const rows = await headsOfSessions(db, { hashes: polls.map(({ caller }) => caller.tokenHash) });
+  const sessions = new Map(rows.map((row) => [row.token_hash, row]));
   const behind = FEEDS.map((): (Reader & { update: Update })[] => []);
 
-  const updates = polls.map(({ caller, positions }, place) => {
-    const heads = sessions[place]?.[0];
+  const updates = polls.map(({ caller, positions }) => {
+    const heads = sessions.get(caller.tokenHash);
     if (!heads) return null;
     const update: Update = { events: [], positions: [] };
     for (const [index, readers] of behind.entries()) {

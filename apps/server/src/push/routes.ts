@@ -1,5 +1,11 @@
 import { PUSH_WAIT_MS, type PushBatch } from '@breakfast/contract';
-import { pushBatchSchema, pushQuerySchema } from '@breakfast/contract/schemas';
+import {
+  noContentSchema,
+  pushBatchSchema,
+  pushQuerySchema,
+  seenInputSchema,
+  unseenSchema,
+} from '@breakfast/contract/schemas';
 import { z } from 'zod';
 import type { Caller } from '../accounts/sessions';
 import { followedVenues } from '../broadcasts/follows';
@@ -7,9 +13,11 @@ import { inBatches } from '../db/batches';
 import type { Routes } from '../http/api';
 import { readCursor, writeCursor } from '../http/paging';
 import { Refusal } from '../http/refusal';
+import { NAMELESS } from '../http/sign-in-check';
 import { readUpdates, type Poll, type Update } from './feeds';
 import { relayThroughPostgres } from './relay';
 import type { Switchboard } from './switchboard';
+import { markSeen, readUnseen } from './unseen';
 
 /** More polls than this, woken by one signal, are a crowd. */
 const CROWD = 20;
@@ -74,6 +82,33 @@ export function pushRoutes(switchboard: Switchboard): Routes {
           clearTimeout(timer);
           for (const stop of stops) stop();
         }
+      },
+    );
+
+    api.get(
+      '/me/unseen',
+      {
+        schema: {
+          summary: 'Points and messages that you have not seen',
+          response: { 200: unseenSchema },
+        },
+      },
+      ({ caller }) => database.snapshot((db) => readUnseen(db, caller.id)),
+    );
+
+    api.put(
+      '/me/seen',
+      {
+        config: NAMELESS,
+        schema: {
+          summary: 'Say how far you have seen them',
+          body: seenInputSchema,
+          response: { 204: noContentSchema },
+        },
+      },
+      async ({ caller, body }, reply) => {
+        await database.write((tx) => markSeen(tx, caller.id, body));
+        return reply.code(204).send();
       },
     );
 

@@ -1,72 +1,59 @@
 // Whoever changes rewards holds their venue's lock.
-import { LIMITS, type Reward, type RewardInput } from '@breakfast/contract';
+import { LIMITS, type Reward, type RewardInput, type RewardUpdate } from '@breakfast/contract';
+import { may, venueFor, type Actor } from '../access/venue-access';
 import type { Handle } from '../db/handle';
-import type { Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { newId } from '../random';
-import { visibleVenue } from '../venues/access';
-
-function columnsOf({
-  title,
-  cost,
-  active,
-}: RewardInput): Omit<Tables['rewards'], 'id' | 'venue_id'> {
-  return { title, cost, active: active ? 1 : 0 };
-}
 
 /** The cheapest first. */
-async function rewardsAt(db: Handle, venueId: string): Promise<Reward[]> {
+async function rewardsWith(db: Handle, column: 'id' | 'venue_id', id: string): Promise<Reward[]> {
   const rows = await db
     .selectFrom('rewards')
-    .selectAll()
-    .where('venue_id', '=', venueId)
+    .select(['id', 'title', 'cost', 'active', 'version'])
+    .where(column, '=', id)
     .orderBy('cost')
     .orderBy('id')
     .execute();
-  return rows.map(({ id, title, cost, active }) => ({
-    id,
-    title,
-    cost,
-    active: active === 1,
-    version: 1,
-  }));
+  return rows.map((row) => ({ ...row, active: row.active === 1 }));
 }
 
-export async function listRewards(
-  db: Handle,
-  venueId: string,
-  callerId: string,
-): Promise<Reward[]> {
-  const venue = await visibleVenue(db, venueId, callerId);
-  return (await rewardsAt(db, venueId)).filter(
-    ({ active }) => active || venue.owner_id === callerId,
-  );
+export async function findReward(db: Handle, id: string): Promise<Reward | undefined> {
+  return (await rewardsWith(db, 'id', id))[0];
+}
+
+export async function listRewards(db: Handle, venueId: string, actor: Actor): Promise<Reward[]> {
+  const seesAll = may(actor, 'manage', await venueFor(db, venueId, actor, 'see'));
+  return (await rewardsWith(db, 'venue_id', venueId)).filter(({ active }) => active || seesAll);
 }
 
 export async function addReward(tx: Handle, venueId: string, input: RewardInput): Promise<Reward> {
-  if ((await rewardsAt(tx, venueId)).length >= LIMITS.rewardsPerVenue) {
+  if ((await rewardsWith(tx, 'venue_id', venueId)).length >= LIMITS.rewardsPerVenue) {
     const message = `A venue can have ${LIMITS.rewardsPerVenue} rewards. Edit one that you no longer offer.`;
     throw new Refusal('limit_reached', { message });
   }
-  const id = newId();
+  const reward = { ...input, id: newId(), version: 1 };
   await tx
     .insertInto('rewards')
-    .values({ id, venue_id: venueId, ...columnsOf(input) })
+    .values({ ...reward, venue_id: venueId, active: reward.active ? 1 : 0 })
     .execute();
-  return { id, ...input, version: 1 };
+  return reward;
 }
 
+/** A save that changes nothing is never stale, so one whose answer was lost can be sent again. */
 export async function replaceReward(
   tx: Handle,
   { id, rewardId }: { id: string; rewardId: string },
-  input: RewardInput,
+  { title, cost, active, version: edited }: RewardUpdate,
 ): Promise<Reward> {
+  const stored = (await rewardsWith(tx, 'venue_id', id)).find((one) => one.id === rewardId);
+  if (!stored) throw new Refusal('not_found');
+  if (title === stored.title && cost === stored.cost && active === stored.active) return stored;
+  if ((edited ?? stored.version) !== stored.version) throw new Refusal('changed_elsewhere');
+  const version = stored.version + 1;
   await tx
     .updateTable('rewards')
-    .set(columnsOf(input))
+    .set({ title, cost, active: active ? 1 : 0, version })
     .where('id', '=', rewardId)
-    .where('venue_id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return { id: rewardId, ...input, version: 1 };
+    .execute();
+  return { id: rewardId, title, cost, active, version };
 }

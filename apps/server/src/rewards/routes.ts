@@ -1,4 +1,5 @@
 import {
+  confirmationSchema,
   idParamsSchema,
   idSchema,
   redemptionInputSchema,
@@ -7,16 +8,18 @@ import {
   rewardInputSchema,
   rewardListSchema,
   rewardSchema,
+  rewardUpdateSchema,
   typedCodeSchema,
 } from '@breakfast/contract/schemas';
 import { z } from 'zod';
+import { createAsOwner, writeAsOwner } from '../access/owner-writes';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
-import { answerAndNotify } from '../points/answer-and-notify';
-import { countingMisses } from '../points/people';
-import { createAsOwner, writeAsOwner } from '../venues/access';
-import { addReward, listRewards, replaceReward } from './catalogue';
-import { cancelRedemption, confirmRedemption, readRedemption, redeem } from './redemptions';
+import { GUEST, TILLS } from '../http/sign-in-check';
+import { answerAndNotify, countingMisses } from '../points/answers';
+import { addReward, findReward, listRewards, replaceReward } from './catalogue';
+import { cancelRedemption, confirmRedemption, readRedemption, recallConfirmation } from './codes';
+import { recallRedemption, redeem } from './redeem';
 
 const codeParamsSchema = z.object({ code: typedCodeSchema });
 
@@ -26,14 +29,15 @@ export const rewardRoutes: Routes = (api, context) => {
   api.get(
     '/venues/:id/rewards',
     {
+      config: GUEST,
       schema: {
         summary: "A venue's rewards",
         params: idParamsSchema,
         response: { 200: rewardListSchema },
       },
     },
-    async ({ caller, params }) => ({
-      rewards: await listRewards(database.read, params.id, caller.id),
+    async ({ viewerId, params }) => ({
+      rewards: await listRewards(database.read, params.id, viewerId),
     }),
   );
 
@@ -45,12 +49,15 @@ export const rewardRoutes: Routes = (api, context) => {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: rewardInputSchema,
-        response: { 201: rewardSchema },
+        response: { 201: rewardSchema.or(rewardSchema.pick({ id: true })) },
       },
     },
     async (request, reply) => {
-      const reward = await createAsOwner(database, request, (tx) =>
-        addReward(tx, request.params.id, request.body),
+      const reward = await createAsOwner(
+        database,
+        request,
+        (tx) => addReward(tx, request.params.id, request.body),
+        findReward,
       );
       return reply.code(201).send(reward);
     },
@@ -62,7 +69,7 @@ export const rewardRoutes: Routes = (api, context) => {
       schema: {
         summary: 'Edit or deactivate a reward',
         params: idParamsSchema.extend({ rewardId: idSchema }),
-        body: rewardInputSchema,
+        body: rewardUpdateSchema,
         response: { 200: rewardSchema },
       },
     },
@@ -82,14 +89,20 @@ export const rewardRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(database, request, (tx) => redeem(tx, caller.id, body));
-      return reply.code(201).send(await answerAndNotify(context, caller.id, write));
+      const write = writeOnce(
+        database,
+        request,
+        (tx) => redeem(tx, caller.id, body),
+        (id) => recallRedemption(database.read, id),
+      );
+      return reply.code(201).send(await answerAndNotify(context, caller, write));
     },
   );
 
   api.get(
     '/redemptions/:code',
     {
+      config: TILLS,
       schema: {
         summary: "A redemption, for its holder or the venue's owner",
         params: codeParamsSchema,
@@ -97,29 +110,29 @@ export const rewardRoutes: Routes = (api, context) => {
       },
     },
     ({ caller, params }) =>
-      countingMisses(
-        context,
-        caller.id,
-        readRedemption(context, database.read, caller.id, params.code),
-      ),
+      countingMisses(context, caller, readRedemption(context, database.read, caller, params.code)),
   );
 
   api.post(
     '/redemptions/:code/confirm',
     {
+      config: TILLS,
       schema: {
         summary: 'Spend a code at your venue',
         headers: idempotencyHeadersSchema,
         params: codeParamsSchema,
-        response: { 200: redemptionWithHolderSchema },
+        response: { 200: confirmationSchema },
       },
     },
     (request) => {
       const { caller, params } = request;
-      const write = writeOnce(database, request, (tx) =>
-        confirmRedemption(context, tx, caller.id, params.code),
+      const write = writeOnce(
+        database,
+        request,
+        (tx) => confirmRedemption(context, tx, caller, params.code),
+        () => recallConfirmation(database.read, params.code),
       );
-      return answerAndNotify(context, caller.id, write);
+      return answerAndNotify(context, caller, write);
     },
   );
 
@@ -135,8 +148,8 @@ export const rewardRoutes: Routes = (api, context) => {
     ({ caller, params }) =>
       answerAndNotify(
         context,
-        caller.id,
-        database.write((tx) => cancelRedemption(context, tx, caller.id, params.code)),
+        caller,
+        database.write((tx) => cancelRedemption(context, tx, caller, params.code)),
       ),
   );
 };

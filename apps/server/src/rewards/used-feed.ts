@@ -1,21 +1,8 @@
 import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
-import { FEED_BATCH, type Feed } from '../push/feed';
-import { toRedemption } from './redemption-rows';
-
-const usedAfter = prepared((db, values: { userId: string; position: number }) =>
-  db
-    .selectFrom('redemptions')
-    .innerJoin('venues', 'venues.id', 'redemptions.venue_id')
-    .selectAll('redemptions')
-    .select('venues.name as venue_name')
-    .where('user_id', '=', values.userId)
-    .where('use_number', '>', values.position)
-    .orderBy('use_number')
-    .limit(FEED_BATCH),
-);
+import { FEED_BATCH, type Feed } from '../feed';
+import { selectRedemptions, toRedemption } from '../points/redemption-rows';
 
 function selectLastUse(
   db: Handle,
@@ -28,19 +15,29 @@ function selectLastUse(
     .where('use_number', 'is not', null);
 }
 
-export async function lastUseNumber(db: Handle, userId: string): Promise<number> {
-  return (await selectLastUse(db, userId).executeTakeFirstOrThrow()).last ?? 0;
+/** It keeps up with the clock, so a cursor from before a restore skips no later use. */
+export async function nextUseNumber(db: Handle, userId: string): Promise<number> {
+  const { last } = await selectLastUse(db, userId).executeTakeFirstOrThrow();
+  return Math.max((last ?? 0) + 1, Date.now());
 }
 
 /** A confirmation moves no points, so the history does not tell of it. */
 export const usedCodeFeed: Feed = {
   head: selectLastUse,
-  after: async (db, readers) =>
-    (await usedAfter.each(db, readers)).map((rows) => ({
-      events: rows.map((row) => ({
-        type: 'redemption',
-        redemption: toRedemption(row, row.venue_name, Date.now()),
-      })),
-      last: rows.at(-1)?.use_number,
-    })),
+  after: (db, readers) =>
+    Promise.all(
+      readers.map(async ({ userId, position }) => {
+        const rows = await selectRedemptions(db)
+          .where('user_id', '=', userId)
+          .where('use_number', '>', position)
+          .orderBy('use_number')
+          .limit(FEED_BATCH)
+          .execute();
+        const used = rows.map((row) => toRedemption(row, Date.now()));
+        return {
+          events: used.map((redemption) => ({ type: 'redemption', redemption })),
+          last: rows.at(-1)?.use_number,
+        };
+      }),
+    ),
 };

@@ -36,3 +36,20 @@ export async function openCounter(service: Service) {
 
 export const statusesOf = async (requests: Promise<{ status: number }>[]) =>
   (await Promise.all(requests)).map(({ status }) => status).sort();
+
+/** A device that the merchant has paired. */
+export async function pairTill(service: Service, merchant: Merchant, name = 'Counter') {
+  const { body: till } = await merchant.post(`/venues/${merchant.venueId}/tills`, { name });
+  const { status, body } = await service.client().post('/auth/till', till);
+  expect([status, body.venueId]).toEqual([200, merchant.venueId]);
+  return { ...merchant, ...service.client(body.token), token: body.token, tillId: till.id };
+}
+
+export const makeGift = (from: Person, venueId: string, amount: number, headers = {}) =>
+  from.post('/point-links', { kind: 'gift', venueId, amount, note: 'On me' }, headers);
+
+export const makeAwardLink = (merchant: Merchant, amount: number, headers = {}) =>
+  merchant.post('/point-links', { kind: 'award', amount }, headers);
+
+export const accept = (who: Person, link: { code: string }, headers = {}) =>
+  who.post(`/point-links/${link.code}/accept`, {}, headers);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@breakfast/contract';
 import { describe, expect, test } from 'vitest';
-import { refundOverdueCodes } from '../../src/points/expiry';
+import { refundOverdueCodes } from '../../src/points/hold-wallets';
 import { Switchboard } from '../../src/push/switchboard';
 import { refusal, setClock, startService } from '../support/service';
 import { key, openCounter, pointsOf, send, statusesOf } from './counter';
@@ -23,10 +23,12 @@ describe('rewards', () => {
     expect(await customer.post('/redemptions', { rewardId: reward.id, cost: 10 })).toMatchObject(
       refusal(409, 'cost_changed'),
     );
-    await merchant.put(`${list}/${reward.id}`, { ...reward, active: false });
+    await merchant.put(`${list}/${reward.id}`, { ...reward, active: false, version: 2 });
     expect(await redeem()).toMatchObject(refusal(409, 'reward_inactive'));
     expect((await customer.get(list)).body.rewards).toEqual([]);
-    expect((await merchant.get(list)).body.rewards).toEqual([{ ...reward, active: false }]);
+    expect((await merchant.get(list)).body.rewards).toEqual([
+      { ...reward, active: false, version: 3 },
+    ]);
     expect(await pointsOf(customer)).toBe(20);
   });
 
@@ -70,7 +72,9 @@ describe('a redemption', () => {
     expect(confirmed).toMatchObject({ status: 200, body: { redemption: { status: 'used' } } });
     expect((await merchant.post(`${path}/confirm`, {}, key('scan'))).body).toEqual(confirmed.body);
     expect(await merchant.post(`${path}/confirm`)).toMatchObject(refusal(409, 'code_used'));
-    expect((await customer.get(path)).body).toEqual(confirmed.body);
+    expect({ ...(await customer.get(path)).body, customerCode: customer.publicCode }).toEqual(
+      confirmed.body,
+    );
   });
 
   test('tells another owner and a stranger nothing', async () => {

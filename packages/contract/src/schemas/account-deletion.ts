@@ -14,7 +14,15 @@ export type AccountDeletion = z.output<typeof accountDeletionSchema>;
 export const forfeitSchema = z.object({
   /** Open redemptions count, since they are refunded first. */
   balances: z.array(z.object({ venueId: z.string(), venueName: z.string(), points: z.int() })),
-  ownVenue: z.object({ name: z.string(), customers: z.int(), points: z.int() }).nullable(),
+  ownVenue: z
+    .object({
+      name: z.string(),
+      customers: z.int(),
+      points: z.int(),
+      /** A venue that never was goes with the account. Any other is suspended. */
+      wasApproved: z.boolean(),
+    })
+    .nullable(),
 });
 export type Forfeit = z.output<typeof forfeitSchema>;
 

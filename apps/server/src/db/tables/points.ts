@@ -1,4 +1,4 @@
-import type { RedemptionStatus, TransactionType } from '@breakfast/contract';
+import type { LinkKind, LinkStatus, RedemptionStatus, TransactionType } from '@breakfast/contract';
 import type { Generated, Selectable } from 'kysely';
 
 export interface PointTables {
@@ -12,10 +12,11 @@ export interface PointTables {
     balance_after: number;
     /** The friend in a transfer, or the merchant who made an award or undid it. */
     counterpart_id: string | null;
-    /** The redemption that was paid or refunded, or the award that was undone. */
+    /** The redemption that was paid or refunded, the award that was undone, or the link that was accepted. */
     source_id: string | null;
     /** The venue's calendar day of the award, on an award and on its undoing. */
     local_day: number | null;
+    till_id: string | null;
     note: string | null;
     created_at: number;
   };
@@ -26,7 +27,14 @@ export interface PointTables {
     forfeited: number;
     customers: number;
   };
-  rewards: { id: string; venue_id: string; title: string; cost: number; active: 0 | 1 };
+  rewards: {
+    id: string;
+    venue_id: string;
+    title: string;
+    cost: number;
+    active: 0 | 1;
+    version: Generated<number>;
+  };
   redemptions: {
     id: string;
     code: string;
@@ -39,8 +47,41 @@ export interface PointTables {
     created_at: number;
     expires_at: number;
     ended_at: number | null;
-    /** Counts a person's used codes from 1, so that push can tell which are news to them. */
+    /** Rises with each code that a person uses, so that push can tell which are news to them. */
     use_number: number | null;
+  };
+  /** The day of each customer's first award that stands. Triggers keep it. */
+  first_visits: { venue_id: string; user_id: string; local_day: number };
+  tills: {
+    id: string;
+    venue_id: string;
+    name: string;
+    /** A removed till stays, to name what it gave. */
+    status: 'waiting' | 'paired' | 'removed';
+    pairing_hash: string;
+    pairing_ends_at: number;
+  };
+  point_links: {
+    id: string;
+    code_hash: string;
+    kind: LinkKind;
+    venue_id: string;
+    maker_id: string;
+    till_id: string | null;
+    amount: number;
+    /** Blanked when the link ends. */
+    note: string | null;
+    status: LinkStatus;
+    expires_at: number;
+  };
+  seen_marks: { user_id: string; transaction_id: number; message_id: number };
+  /** What is left to do after an account's deletion, and how far it has got. */
+  unfinished_deletions: {
+    user_id: string;
+    /** Null once its customers are told. */
+    venue_id: string | null;
+    told_up_to: Generated<string>;
+    blanked_up_to: Generated<number>;
   };
 }
 

@@ -1,12 +1,18 @@
 import { SERVICE_NOTICES } from '@breakfast/contract';
 import { expect, test } from 'vitest';
+import { clearUp, clearUpUnfinished, ROWS_PER_PIECE } from '../src/account-deletion/clear-up';
+import { deleteAccount } from '../src/account-deletion/delete-account';
 import { hashPassword } from '../src/accounts/passwords';
+import { findSecrets } from '../src/accounts/users';
 import { writeOnce } from '../src/http/idempotency';
 import { auditLedger } from '../src/points/audit';
+import { movePoints } from '../src/points/move-points';
+import { Switchboard } from '../src/push/switchboard';
 import { newId } from '../src/random';
+import { addAccount } from './support/fixtures';
 import { refusal, startService, type Merchant, type Person } from './support/service';
 
-const { client, database, merchant, operator, person } = await startService();
+const { client, database, merchant, operator, person } = await startService({ RATE_LIMITS: 'off' });
 
 const PASSWORD = 'warm cornetto';
 const passwordHash = await hashPassword(PASSWORD);
@@ -85,6 +91,8 @@ test('nothing personal stays in any table, and the ledger still adds up', async 
     note: 'For your exam, with love',
     review: 'As a coeliac I was glad',
     reply: 'I baked these myself',
+    gift: 'A gift that was never taken',
+    taken: 'A gift that was taken',
   };
   await leaver.put('/me', { displayName: personal.name, pushToken: personal.push });
   await award(owner, leaver, 50, personal.reason);
@@ -100,6 +108,11 @@ test('nothing personal stays in any table, and the ledger still adds up', async 
   const answered = await friend.post(`/venues/${leaver.venueId}/reviews`, kept);
   await leaver.put(`/reviews/${answered.body.id}/reply`, { reply: personal.reply });
   await award(leaver, friend, 5);
+  const gift = (note: string) =>
+    leaver.post('/point-links', { kind: 'gift', venueId, amount: 1, note });
+  await gift(personal.gift);
+  await (await person()).post(`/point-links/${(await gift(personal.taken)).body.code}/accept`);
+  await leaver.put('/me/seen', { transactionId: '1' });
 
   const texts = [...Object.values(personal), leaver.email, leaver.publicCode];
   for (const text of texts) expect(await tablesHolding([text])).not.toEqual([]);
@@ -135,7 +148,7 @@ test("an owner's leaving suspends the venue and tells each holder of points once
   for (const who of [follower, fan]) await who.put(`/venues/${venueId}/follow`);
   expect((await owner.get('/me/forfeit')).body).toEqual({
     balances: [],
-    ownVenue: { name: 'Bar Esempio', customers: 3, points: 30 },
+    ownVenue: { name: 'Bar Esempio', customers: 3, points: 30, wasApproved: true },
   });
   expect(await leave(owner, {})).toMatchObject(refusal(409, 'confirm_forfeit'));
 
@@ -209,7 +222,8 @@ test('a keyed write whose account went after its token was checked is not signed
     routeOptions: {},
     caller: { id: 'gone' },
   };
-  await expect(writeOnce(database, request, async () => ({ answer: 1 }))).rejects.toMatchObject({
+  const write = async () => ({ id: 'made', answer: 1 });
+  await expect(writeOnce(database, request, write, async () => 1)).rejects.toMatchObject({
     code: 'not_signed_in',
   });
 });
@@ -228,3 +242,84 @@ test('an owner and their customers can leave at the same moment', async () => {
   expect(answers.map(({ status }) => status)).toEqual([204, 204, 204, 204, 204]);
   expect(await auditLedger(database)).toEqual([]);
 });
+
+test('points that came after the person was shown their total need a new confirmation', async () => {
+  const [owner, anna] = [await merchant(), await person()];
+  await award(owner, anna, 18);
+  await award(owner, anna, 100);
+  const agreeTo = (expectedPoints: number) => leave(anna, { forfeitPoints: true, expectedPoints });
+  expect(await agreeTo(18)).toMatchObject(refusal(409, 'confirm_forfeit'));
+  expect((await agreeTo(118)).status).toBe(204);
+});
+
+test('an award to someone who has since left cannot be undone, and says why', async () => {
+  const [owner, anna] = [await merchant(), await person()];
+  const { id } = (await award(owner, anna, 18)).body.transaction;
+  await leave(anna);
+  expect(await owner.post(`/awards/${id}/undo`)).toMatchObject(refusal(409, 'customer_left'));
+  expect((await owner.get(`/venues/${owner.venueId}/activity`)).body.transactions[1]).toMatchObject(
+    {
+      id,
+      customerName: null,
+      undoableUntil: null,
+    },
+  );
+});
+
+test('a venue that never went live goes with its owner', async () => {
+  const owner = await merchant({}, 'pending');
+  const venue = `/venues/${owner.venueId}`;
+  await owner.post(`${venue}/rewards`, { title: 'Coffee', cost: 5 }, withKey());
+  await owner.post(`${venue}/products`, { name: 'Cake' }, withKey());
+  await owner.post(`${venue}/tills`, { name: 'Counter' }, withKey());
+  expect((await owner.get('/me/forfeit')).body.ownVenue.wasApproved).toBe(false);
+  expect((await leave(owner, {})).status).toBe(204);
+  const holding = await tablesHolding([owner.venueId, owner.id]);
+  // Other nodes learn from that table that the venue is gone.
+  expect(holding.filter((place) => !place.startsWith('venue_changes'))).toEqual([]);
+});
+
+test('a long history is cleared up in pieces, which any node can finish after a crash', async () => {
+  const [owner, friend, leaver] = [await merchant(), await person(), await merchant()];
+  const many = 2 * ROWS_PER_PIECE + 10;
+  await database.write(async (tx) => {
+    await movePoints(tx, {
+      user_id: leaver.id,
+      venue_id: owner.venueId,
+      type: 'award',
+      amount: many,
+    });
+  });
+  await Promise.all(
+    Array.from({ length: many }, async () => {
+      const { id } = await addAccount(database);
+      const held = { user_id: id, venue_id: leaver.venueId, type: 'award', amount: 1 } as const;
+      await database.write((tx) => movePoints(tx, held));
+    }),
+  );
+  for (let sent = 0; sent < many; sent++)
+    await transfer(leaver, friend, owner.venueId, 1, 'Secret');
+  await transfer(friend, leaver, owner.venueId, 1, 'Mine to keep');
+
+  const counts = async () => ({
+    ...(
+      await operator(`SELECT
+        (SELECT count(*) FROM point_history WHERE note = 'Secret') AS notes,
+        (SELECT count(*) FROM idempotency_keys WHERE user_id = '${leaver.id}') AS keys,
+        (SELECT count(*) FROM notice_recipients JOIN broadcasts ON id = broadcast_id
+          WHERE venue_id = '${leaver.venueId}') AS told`)
+    )[0],
+  });
+  const account = await findSecrets(database.read, 'id', leaver.id);
+  await database.write((tx) => deleteAccount(tx, account, { forfeitPoints: true }));
+  expect(await leaver.get('/me')).toMatchObject(refusal(401, 'not_signed_in'));
+  expect(await counts()).toEqual({ notes: 2 * many, keys: many, told: 0 });
+
+  const node = () => ({ database, push: new Switchboard() });
+  await clearUp(node(), leaver.id, 1);
+  expect(await counts()).toMatchObject({ keys: many - ROWS_PER_PIECE, told: ROWS_PER_PIECE });
+  await Promise.all([clearUpUnfinished(node()), clearUpUnfinished(node())]);
+  expect(await counts()).toEqual({ notes: 0, keys: 0, told: many });
+  expect(await operator('SELECT * FROM unfinished_deletions')).toEqual([]);
+  expect((await friend.get('/wallet?limit=1')).body.transactions[0].note).toBe('Mine to keep');
+}, 120_000);

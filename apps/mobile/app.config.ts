@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
-// Expo reads this file alone, without lib/theme.ts. These are its oat 98 and roast 40.
+// Expo reads this file alone, without lib/theme.ts. These are its page and action colours.
 const PAGE_COLOR = '#FFF8F4';
 const BRAND_COLOR = '#8C4E30';
 
@@ -14,18 +14,26 @@ const REASONS = {
     NSCameraUsageDescription:
       'The camera reads customer and reward codes, and takes photos of your venue.',
     NSPhotoLibraryUsageDescription: 'Choose photos of your venue and its products.',
+    NSLocalNetworkUsageDescription: 'The app reaches its server on this network.',
     NSLocationWhenInUseUsageDescription: 'Your position finds the breakfast nearest to you.',
   },
   it: {
     NSCameraUsageDescription:
       'La fotocamera legge i codici di clienti e premi, e scatta le foto del tuo locale.',
     NSPhotoLibraryUsageDescription: 'Scegli le foto del tuo locale e dei suoi prodotti.',
+    NSLocalNetworkUsageDescription: 'L’app raggiunge il suo server su questa rete.',
     NSLocationWhenInUseUsageDescription:
       'La tua posizione serve a trovare la colazione più vicina.',
   },
 };
 
+// Xcode and Gradle evaluate this file again without the shell's variables, but Expo loads .env for them.
 const givenApiUrl = process.env.API_URL?.trim() || undefined;
+if (!givenApiUrl && process.env.NODE_ENV === 'production') {
+  throw new Error(
+    'A release build needs the server’s address. Put API_URL=https://… in apps/mobile/.env.',
+  );
+}
 if (givenApiUrl && !/^https?:\/\/[^\s/]/.test(givenApiUrl)) {
   throw new Error(`API_URL must start with http:// or https://, but it is "${givenApiUrl}".`);
 }
@@ -38,7 +46,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { en: { ios: REASONS.en }, it: { ios: REASONS.it } },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: REASONS.en.NSLocalNetworkUsageDescription },
+  },
   android: {
     package: APP_ID,
     // A backup would carry the session token to another phone.

@@ -1,7 +1,5 @@
 module.exports = {
-  presets: [
-    // zustand's middleware reads import.meta, which leaves the web page blank unless it is rewritten.
-    ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
-    'nativewind/babel',
-  ],
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  // Metro handles import() itself, and Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

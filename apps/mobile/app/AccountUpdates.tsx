@@ -8,10 +8,13 @@ import { useSession } from '@/stores/session';
 /** What runs for as long as someone is signed in. */
 export function AccountUpdates(): ReactNode {
   // The account can change on another device, or in the operator's console.
-  const { data: user } = useRead(profileRead);
+  const { data: user, dataUpdatedAt } = useRead(profileRead);
   useEffect(() => {
-    if (user && user.id === useSession.getState().user?.id) useSession.setState({ user });
-  }, [user]);
+    const { user: known, deletionInDoubtAt } = useSession.getState();
+    if (!user || user.id !== known?.id) return;
+    const isStillThere = deletionInDoubtAt !== null && dataUpdatedAt >= deletionInDoubtAt;
+    useSession.setState({ user, ...(isStillThere && { deletionInDoubtAt: null }) });
+  }, [user, dataUpdatedAt]);
   useIncomingMessages();
   return <WalletUpdates />;
 }

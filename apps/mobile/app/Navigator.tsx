@@ -9,7 +9,7 @@ import { TabScene } from '@/components/navigation/TabScene';
 import { browserPathOf, hrefOfState, hrefOfUrl, TABS, type RootState } from '@/lib/links';
 import { isTab, SCREEN_NAMES } from '@/lib/screens';
 import { ROLE_COLORS } from '@/lib/theme';
-import { followLink, navigator, stackForLink } from '@/stores/navigation';
+import { followLink, forgetAbandonedWish, navigator, stackForLink } from '@/stores/navigation';
 import { ScreenLoader } from './ScreenLoader';
 
 const Stack = createNativeStackNavigator();
@@ -53,6 +53,7 @@ export function Navigator({ firstStack }: { firstStack: RootState }): ReactNode 
     <NavigationContainer
       ref={navigator}
       initialState={firstStack}
+      onStateChange={(stack) => forgetAbandonedWish(stack?.routes.length ?? 0)}
       linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
     >

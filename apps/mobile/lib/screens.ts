@@ -23,7 +23,7 @@ export const SCREENS = {
   discover: { area: 'discover', access: 'account', isTab: true },
   'venue/:id': { area: 'venue', access: 'account' },
   'venue/:id/directions': { area: 'venue', access: 'account' },
-  'venue/:id/reviews': { area: 'venue', access: 'account' },
+  'venue/:id/reviews': { area: 'venue', access: 'anyone' },
 
   wallet: { area: 'wallet', access: 'account', isTab: true },
   'my-code': { area: 'wallet', access: 'account', isTab: true },
@@ -35,6 +35,7 @@ export const SCREENS = {
   account: { area: 'account', access: 'account', isTab: true },
   preferences: { area: 'account', access: 'account' },
   'my-reviews': { area: 'account', access: 'account' },
+  blocked: { area: 'account', access: 'account' },
   credits: { area: 'account', access: 'anyone' },
   'delete-account': { area: 'account', access: 'account' },
   'not-found': { area: 'account', access: 'anyone' },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { ACCOUNT_PREFIX, createAccountStore } from './saved-store';
+import { useSession } from './session';
 
 /** A POST that must take effect once, however often it is sent. */
 export interface OnceRequest {
@@ -62,6 +63,9 @@ export function forgetWrite({ key }: KeptWrite): Promise<void> {
 }
 
 void inTurn(load);
+useSession.subscribe(({ token }, before) => {
+  if (token && token !== before.token) void inTurn(load);
+});
 focusManager.subscribe((isFocused) => {
   if (isFocused) void inTurn(load);
 });

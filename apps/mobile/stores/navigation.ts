@@ -12,7 +12,11 @@ import { modeOf, stageOf, useSession, type SessionState } from './session';
 export const navigator = createNavigationContainerRef<ParamListBase>();
 
 /** Where someone was going when they had to sign in first, with the screens behind it. */
-const useWanted = createAccountStore<{ targets: Target[] }>({ targets: [] });
+const useWanted = createAccountStore({
+  targets: [] as Target[],
+  /** How many screens were open when a guest was asked. Going back to those drops the wish. */
+  askedOver: 0,
+});
 
 export function mayOpen(name: ScreenName, session = useSession.getState()): boolean {
   const stage = stageOf(session);
@@ -42,7 +46,7 @@ function entranceStack(): RootState {
   const allowed = targets.filter(({ name }) => mayOpen(name));
   const stage = stageOf(useSession.getState());
   if (stage !== 'ready' && stage !== 'till') return stackOf([homeOf(useSession.getState())]);
-  useWanted.setState({ targets: [] });
+  useWanted.setState(useWanted.getInitialState());
   return stackOf(allowed.length > 0 ? allowed : [homeOf(useSession.getState())]);
 }
 
@@ -51,12 +55,25 @@ export function stackForLink(href: Href): RootState {
   if (/^\/(\?|$)/.test(href)) return entranceStack();
   const target = targetOf(href);
   if (mayOpen(target.name)) return stackOf([target]);
-  if (isWorthReturningTo(target)) useWanted.setState({ targets: [target] });
+  if (isWorthReturningTo(target)) useWanted.setState({ targets: [target], askedOver: 0 });
   return entranceStack();
 }
 
 export function restart(): void {
+  // First steps that were put off lead back to the screen that they interrupt.
+  if (mayOpen('welcome') && !isGoingElsewhere()) useWanted.setState({ targets: openTargets() });
   navigator.resetRoot(entranceStack());
+}
+
+/** Whether signing up leads on to a screen other than the usual start. */
+export function isGoingElsewhere(): boolean {
+  return useWanted.getState().targets.length > 0;
+}
+
+export function forgetAbandonedWish(openScreens: number): void {
+  if (mayOpen('sign-in') && openScreens <= useWanted.getState().askedOver) {
+    useWanted.setState(useWanted.getInitialState());
+  }
 }
 
 export function currentScreen(): string | undefined {
@@ -73,7 +90,10 @@ function openTargets(): Target[] {
 export function askToSignUp(then?: Href, at: 'sign-up' | 'sign-in' = 'sign-up'): void {
   const next = then ? [targetOf(then)] : [];
   const behind = next.some(({ name }) => isTab(name)) ? [] : openTargets();
-  useWanted.setState({ targets: [...behind, ...next] });
+  useWanted.setState({
+    targets: [...behind, ...next],
+    askedOver: navigator.getRootState()?.routes.length ?? 0,
+  });
   navigator.dispatch(StackActions.push(at));
 }
 

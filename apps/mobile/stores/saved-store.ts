@@ -24,20 +24,16 @@ interface SavedStoreOptions<State> {
   perDevice?: boolean;
 }
 
-const resets = new Set<() => void>();
-
-function resetAtSignOut<State>(store: StoreApi<State>, initial: State): void {
-  resets.add(() => store.setState(initial, true));
-}
+const resets = { inMemory: new Set<() => void>(), saved: new Set<() => void>() };
 
 /** State in memory, which a sign-out resets. */
 export function createAccountStore<State extends object>(initial: State): Store<State> {
   const store = create(() => initial);
-  resetAtSignOut(store, initial);
+  resets.inMemory.add(() => store.setState(initial, true));
   return store;
 }
 
-/** State that is kept on the phone, and that a sign-out resets. */
+/** State that is kept on the phone, and that a sign-out resets. A sign-in that ends by itself does not. */
 export function createSavedStore<State extends object>({
   name,
   version,
@@ -59,7 +55,7 @@ export function createSavedStore<State extends object>({
   const restored = Promise.resolve(store.persist.rehydrate()).then(() => {
     isRestored = true;
   });
-  if (!perDevice) resetAtSignOut(store, initial);
+  if (!perDevice) resets.saved.add(() => store.setState(initial, true));
   return Object.assign(store, { restored, isRestored: () => isRestored });
 }
 
@@ -70,9 +66,13 @@ export function useIsRestored<State>(store: SavedStore<State>): boolean {
   }, store.isRestored);
 }
 
+export function clearStoresInMemory(): void {
+  resets.inMemory.forEach((reset) => reset());
+}
+
 /** Also covers the stores of screens that have not been loaded since the app started. */
-export async function clearAccountStores(): Promise<void> {
-  resets.forEach((reset) => reset());
+export async function clearSavedStores(): Promise<void> {
+  resets.saved.forEach((reset) => reset());
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));
 }

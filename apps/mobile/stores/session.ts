@@ -6,8 +6,14 @@ import { linkSession } from '@/lib/api/client';
 import { putAnswer } from '@/lib/read';
 import { readCache, savedReads } from '@/lib/read-cache';
 import { forgetUnsentPhotos } from '@/lib/photos/unsent-photos';
+import { useLastResults } from './last-results';
 import { followOtherTabs } from './other-tabs';
-import { ACCOUNT_PREFIX, clearAccountStores, createSavedStore } from './saved-store';
+import {
+  ACCOUNT_PREFIX,
+  clearSavedStores,
+  clearStoresInMemory,
+  createSavedStore,
+} from './saved-store';
 import { showToast } from './toast';
 
 export type Mode = 'customer' | 'merchant';
@@ -23,6 +29,10 @@ export interface SessionState {
   defersWelcome: boolean;
   /** Set on a paired till, which has a token and no user. */
   till: { venueId: string } | null;
+  /** Whose drafts and unconfirmed writes are still on the phone, after their sign-in ended by itself. */
+  keptFor: string | null;
+  /** When a deletion of the account got no answer. The next answer from the server settles it. */
+  deletionInDoubtAt: number | null;
 }
 
 export const useSession = createSavedStore<SessionState>({
@@ -36,6 +46,8 @@ export const useSession = createSavedStore<SessionState>({
     needsPreferences: false,
     defersWelcome: false,
     till: null,
+    keptFor: null,
+    deletionInDoubtAt: null,
   },
 });
 
@@ -83,13 +95,16 @@ export function setMode(mode: Mode): void {
   useSession.setState({ mode });
 }
 
-export function startSession({
+export async function startSession({
   token,
   user,
   recoveryCode,
   defersWelcome = false,
-}: Session & { recoveryCode?: string; defersWelcome?: boolean }): void {
+}: Session & { recoveryCode?: string; defersWelcome?: boolean }): Promise<void> {
+  const { keptFor } = useSession.getState();
+  if (keptFor && keptFor !== user.id) await forgetSavedWork();
   useSession.setState({
+    keptFor: null,
     token,
     user,
     recoveryCode: recoveryCode ?? null,
@@ -107,16 +122,38 @@ export function updateUser(changes: Partial<User>): void {
   putAnswer(profileRead, user);
 }
 
-/** Clears the account from this phone, in storage and in memory. */
-export async function forgetAccount(): Promise<void> {
-  const cleared = clearAccountStores();
+function forgetSavedWork(): Promise<unknown> {
+  return Promise.all([clearSavedStores(), forgetUnsentPhotos().catch(() => undefined)]);
+}
+
+async function forgetAnswers(): Promise<void> {
+  clearStoresInMemory();
   // The app's own code, which `useLoaded` holds, is nobody's.
   readCache.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'loaded' });
-  await Promise.all([
-    cleared,
-    savedReads.persister.removeClient(),
-    forgetUnsentPhotos().catch(() => undefined),
-  ]);
+  await savedReads.persister.removeClient();
+}
+
+/** Clears the account from this phone, in storage and in memory. */
+export async function forgetAccount(): Promise<void> {
+  await Promise.all([forgetSavedWork(), forgetAnswers()]);
+}
+
+export function finishDeletion(): void {
+  void forgetAccount();
+  showToast({ message: t('account.deletion.done') });
+}
+
+/** The server no longer knows the token. What was typed waits for the same person to sign in again. */
+function endSession(): void {
+  const { user, deletionInDoubtAt } = useSession.getState();
+  if (deletionInDoubtAt) return finishDeletion();
+  useSession.setState({ ...useSession.getInitialState(), keptFor: user?.id ?? null });
+  useLastResults.setState(useLastResults.getInitialState());
+  void (user ? forgetAnswers() : forgetAccount());
+  showToast({
+    message: t(user ? 'account.signIn.expired' : 'account.signIn.unpaired'),
+    icon: 'log-out',
+  });
 }
 
 export async function signOut(): Promise<void> {
@@ -135,8 +172,5 @@ followOtherTabs(`${ACCOUNT_PREFIX}session`, () => useSession.getState().token);
 
 linkSession({
   token: () => useSession.getState().token,
-  onExpired: () => {
-    void forgetAccount();
-    showToast({ message: t('account.signIn.expired'), icon: 'log-out' });
-  },
+  onExpired: endSession,
 });

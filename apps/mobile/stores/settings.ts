@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { applyLanguage, type Language } from '@/lib/i18n';
 import { createSavedStore } from './saved-store';
 
@@ -15,3 +16,5 @@ export const useSettings = createSavedStore<Settings>({
 });
 
 useSettings.subscribe(({ language }) => applyLanguage(language));
+// Android does not restart the app when the phone's language changes.
+focusManager.subscribe(() => applyLanguage(useSettings.getState().language));

@@ -4,11 +4,14 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Platform } from 'react-native';
 
-async function run(script: string, args: string[], apiUrl = '') {
+async function run(script: string, args: string[], apiUrl = '', more = {}) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [require.resolve(script), ...args],
-    { cwd: join(__dirname, '..'), env: { ...process.env, EXPO_OFFLINE: '1', API_URL: apiUrl } },
+    {
+      cwd: join(__dirname, '..'),
+      env: { ...process.env, EXPO_OFFLINE: '1', API_URL: apiUrl, ...more },
+    },
   );
   return JSON.parse(stdout);
 }
@@ -79,10 +82,31 @@ if (Platform.OS === 'android') {
 
     expect(asked).toEqual([
       'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(Object.keys(locales.it.ios).sort()).toEqual(asked);
+  });
+
+  test('starts in a scene, as Xcode 27 requires', async () => {
+    const { infoPlist } = (await configFor(''))._internal.modResults.ios;
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
+  });
+
+  test('refuses to bundle a release without an address', async () => {
+    const bundle = [
+      'export:embed',
+      '--platform',
+      'ios',
+      '--dev',
+      'false',
+      '--bundle-output',
+      'x.js',
+    ];
+    await expect(run('expo/bin/cli', bundle, '', { EXPO_NO_DOTENV: '1' })).rejects.toThrow(
+      'A release build needs the server’s address',
+    );
   });
 
   test('refuses to build for an address without a scheme', async () => {

@@ -3,23 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { AppSettings } from '@/components/account/AppSettings';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
 import { ProfileCard } from '@/components/account/ProfileCard';
+import { PublicPageLinks } from '@/components/account/PublicPageLinks';
+import { RecoveryCodeSheet } from '@/components/account/RecoveryCodeSheet';
 import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
+import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { profileRead } from '@/lib/api/accounts';
+import { useRead } from '@/lib/read';
 import { openScreen } from '@/stores/navigation';
-import { useUser } from '@/stores/session';
+import { useSession, useUser } from '@/stores/session';
 
 export function AccountPage(): ReactNode {
   const { t } = useTranslation();
-  const { preferredCategories, preferredFeatures, venueId } = useUser();
-  const [sheet, setSheet] = useState<'password' | 'sign-out' | null>(null);
+  const { preferredCategories, preferredFeatures, venueId, recoveryCodeSeen } = useUser();
+  // Read here too, it is made again whenever this tab comes to the front.
+  useRead(profileRead);
+  const hasCodeWaiting = useSession(({ recoveryCode }) => recoveryCode !== null);
+  const [sheet, setSheet] = useState<'password' | 'recovery-code' | 'sign-out' | null>(null);
   const preferences = [...preferredCategories, ...preferredFeatures].map((tag) => t(`tags.${tag}`));
 
   return (
     <Page title={t('account.title')}>
       <ProfileCard />
+      {recoveryCodeSeen === false && (
+        <Notice
+          kind="warning"
+          icon="key"
+          message={t('account.recoveryCode.missing')}
+          action={{
+            label: t('account.recoveryCode.get'),
+            onPress: () =>
+              hasCodeWaiting
+                ? useSession.setState({ defersWelcome: false })
+                : setSheet('recovery-code'),
+          }}
+        />
+      )}
       <SectionHeading icon="user" title={t('account.you')} />
       <Card padding="rows">
         <ListRow
@@ -38,6 +60,12 @@ export function AccountPage(): ReactNode {
           title={t('account.changePassword.title')}
           onPress={() => setSheet('password')}
         />
+        <ListRow
+          icon="key"
+          title={t('account.recoveryCode.renew')}
+          onPress={() => setSheet('recovery-code')}
+        />
+        <ListRow icon="slash" title={t('reports.blocks')} onPress={() => openScreen('/blocked')} />
         {venueId === null && (
           <ListRow
             icon="home"
@@ -62,6 +90,8 @@ export function AccountPage(): ReactNode {
           onPress={() => openScreen('/delete-account')}
         />
       </Card>
+      <PublicPageLinks />
+      {sheet === 'recovery-code' && <RecoveryCodeSheet onClose={() => setSheet(null)} />}
       {sheet === 'password' && <PasswordSheet onClose={() => setSheet(null)} />}
       {sheet === 'sign-out' && <SignOutSheet onClose={() => setSheet(null)} />}
     </Page>

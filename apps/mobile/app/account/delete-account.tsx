@@ -5,7 +5,7 @@ import { ForfeitSummary } from '@/components/delete-account/ForfeitSummary';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
 import { ReadBoundary, usableData } from '@/components/shared/ReadBoundary';
-import { forfeitRead } from '@/lib/api/leaving';
+import { forfeitRead } from '@/lib/api/account-deletion';
 import { useRead } from '@/lib/read';
 
 export function DeleteAccountPage(): ReactNode {
@@ -22,7 +22,7 @@ export function DeleteAccountPage(): ReactNode {
         forfeit && (
           <Button
             variant="danger"
-            label={t('community.leaving.start')}
+            label={t('account.deletion.start')}
             onPress={() => {
               // Points may have come in since the page opened.
               void read.refetch();

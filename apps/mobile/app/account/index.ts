@@ -1,5 +1,6 @@
 import type { PagesOf } from '@/lib/screens';
 import { AccountPage } from './account';
+import { BlockedPage } from './blocked';
 import { CreditsPage } from './credits';
 import { DeleteAccountPage } from './delete-account';
 import { InboxPage } from './inbox';
@@ -12,6 +13,7 @@ export const PAGES: PagesOf<'account'> = {
   inbox: InboxPage,
   preferences: PreferencesPage,
   'my-reviews': OwnReviewsPage,
+  blocked: BlockedPage,
   credits: CreditsPage,
   'delete-account': DeleteAccountPage,
   'not-found': NotFoundPage,

@@ -7,6 +7,7 @@ import { OwnReviewButtons } from '@/components/reviews/OwnReviewButtons';
 import { ReviewEntry } from '@/components/reviews/ReviewEntry';
 import { ReviewSheet } from '@/components/reviews/ReviewSheet';
 import { BlankState } from '@/components/shared/BlankState';
+import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { PagedList } from '@/components/shared/PagedList';
 import { ownReviewsRead } from '@/lib/api/reviews';
@@ -33,11 +34,18 @@ export function OwnReviewsPage(): ReactNode {
             review={review}
             venue={{
               name: review.venueName,
-              onPress: () => openScreen(`/venue/${review.venueId}`),
+              onPress: review.paused ? undefined : () => openScreen(`/venue/${review.venueId}`),
             }}
           >
+            {review.paused && (
+              <Notice
+                className="w-full"
+                icon="pause-circle"
+                message={t('community.reviews.pausedMine')}
+              />
+            )}
             <OwnReviewButtons
-              onEdit={() => setSheet({ to: 'edit', review })}
+              onEdit={review.paused ? undefined : () => setSheet({ to: 'edit', review })}
               onDelete={() => setSheet({ to: 'delete', review })}
             />
           </ReviewEntry>

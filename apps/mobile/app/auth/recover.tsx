@@ -1,3 +1,4 @@
+import type { Session } from '@breakfast/contract';
 import { recoverySchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,16 +8,18 @@ import { Card } from '@/components/shared/Card';
 import { Page } from '@/components/shared/Page';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { TextField } from '@/components/shared/TextField';
-import { recoverAccount } from '@/lib/api/accounts';
+import { openSession, recoverAccount } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
 import { startSession } from '@/stores/session';
+import { useTypedEmail } from '@/stores/typed-email';
 
 export function RecoverPage(): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     schema: recoverySchema,
-    initial: { email: '', recoveryCode: '', password: '' },
-    send: recoverAccount,
+    initial: { email: useTypedEmail.getState().email, recoveryCode: '', password: '' },
+    send: (input): Promise<Session> => recoverAccount(input),
+    afterLostAnswer: { wrong_credentials: openSession },
     refusalTexts: { wrong_credentials: t('account.recover.wrong') },
     onSuccess: startSession,
   });

@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { BrandHeader } from '@/components/account/BrandHeader';
 import { EmailField } from '@/components/account/CredentialFields';
 import { Benefits } from '@/components/account/Benefits';
+import { PublicPageLinks } from '@/components/account/PublicPageLinks';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { ListRow } from '@/components/shared/ListRow';
 import { Page } from '@/components/shared/Page';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { TextField } from '@/components/shared/TextField';
 import { openSession } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
-import { openScreen } from '@/stores/navigation';
+import { askToSignUp, openScreen, returnTo } from '@/stores/navigation';
 import { startSession } from '@/stores/session';
+import { useTypedEmail } from '@/stores/typed-email';
 
 export function SignInPage(): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     schema: signInSchema,
-    initial: { email: '', password: '' },
+    initial: { email: useTypedEmail.getState().email, password: '' },
     send: openSession,
     onSuccess: startSession,
   });
@@ -50,7 +53,22 @@ export function SignInPage(): ReactNode {
         label={t('account.signIn.create')}
         onPress={() => openScreen('/sign-up')}
       />
+      <Button
+        variant="tonal"
+        icon="compass"
+        label={t('account.signIn.lookAround')}
+        onPress={() => returnTo('/discover')}
+      />
+      <Card padding="rows">
+        <ListRow
+          icon="home"
+          title={t('account.signIn.runABar')}
+          subtitle={t('account.signIn.runABarHint')}
+          onPress={() => askToSignUp('/register-venue')}
+        />
+      </Card>
       <Benefits />
+      <PublicPageLinks />
     </Page>
   );
 }

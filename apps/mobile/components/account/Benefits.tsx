@@ -25,8 +25,8 @@ export function Benefits({ to = 'customers' }: { to?: keyof typeof BENEFITS }): 
         <ListRow
           key={name}
           icon={icon}
-          title={t(`account.promises.${name}.title`)}
-          subtitle={t(`account.promises.${name}.text`)}
+          title={t(`account.benefits.${name}.title`)}
+          subtitle={t(`account.benefits.${name}.text`)}
         />
       ))}
     </View>

@@ -2,6 +2,7 @@ import { LENGTHS } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/components/shared/TextField';
+import { useTypedEmail } from '@/stores/typed-email';
 
 type FieldProps = Omit<TextFieldProps, 'label'>;
 
@@ -15,6 +16,10 @@ export function EmailField(props: FieldProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       {...props}
+      onChangeText={(email) => {
+        useTypedEmail.setState({ email });
+        props.onChangeText?.(email);
+      }}
     />
   );
 }

@@ -14,6 +14,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
     schema: passwordChangeSchema,
     initial: { oldPassword: '', password: '' },
     send: changePassword,
+    // If the first try went through, the new password is the current one.
+    afterLostAnswer: {
+      wrong_credentials: ({ password }) => changePassword({ oldPassword: password, password }),
+    },
     refusalFields: { wrong_credentials: 'oldPassword' },
     refusalTexts: { wrong_credentials: t('account.changePassword.wrong') },
     onSuccess: () => {

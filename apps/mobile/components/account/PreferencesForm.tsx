@@ -8,6 +8,7 @@ import { SubmitButton } from '@/components/shared/SubmitButton';
 import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { changeProfile } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
+import { isGoingElsewhere } from '@/stores/navigation';
 import { updateUser, useUser } from '@/stores/session';
 
 interface PreferencesFormProps {
@@ -37,7 +38,11 @@ export function PreferencesForm({ progress, onSaved }: PreferencesFormProps): Re
       backTo="/account"
       underTitle={progress}
       footer={
-        <SubmitButton write={form} label={t('account.preferences.submit')} onPress={form.submit} />
+        <SubmitButton
+          write={form}
+          label={t(isGoingElsewhere() ? 'common.continue' : 'account.preferences.submit')}
+          onPress={form.submit}
+        />
       }
     >
       <AppText tone="soft">{t('account.preferences.intro')}</AppText>

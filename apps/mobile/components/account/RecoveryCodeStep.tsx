@@ -7,12 +7,24 @@ import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
-import { useSession } from '@/stores/session';
+import { markRecoveryCodeSeen } from '@/lib/api/accounts';
+import { updateUser, useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 export function RecoveryCodeStep(): ReactNode {
   const { t } = useTranslation();
-  const code = spaceCode(useSession((session) => session.recoveryCode) ?? '');
+  const recoveryCode = useSession((session) => session.recoveryCode) ?? '';
+  const code = spaceCode(recoveryCode);
+
+  function keep(): void {
+    useSession.setState({ recoveryCode: null });
+    updateUser({ recoveryCodeSeen: true });
+    // If the server never hears of it, Account asks again.
+    void markRecoveryCodeSeen(recoveryCode).then(
+      ({ id, recoveryCodeSeen }) => updateUser({ id, recoveryCodeSeen }),
+      () => undefined,
+    );
+  }
 
   async function copy(): Promise<void> {
     showToast(
@@ -26,12 +38,7 @@ export function RecoveryCodeStep(): ReactNode {
     <Page
       title={t('account.recoveryCode.title')}
       leading="none"
-      footer={
-        <Button
-          label={t('account.recoveryCode.kept')}
-          onPress={() => useSession.setState({ recoveryCode: null })}
-        />
-      }
+      footer={<Button label={t('account.recoveryCode.kept')} onPress={keep} />}
     >
       <AppText tone="soft">{t('account.recoveryCode.intro')}</AppText>
       <Card className="gap-4">

@@ -1,15 +1,14 @@
 import type { Forfeit } from '@breakfast/contract';
-import { accountDeletionSchema, affectsPoints } from '@breakfast/contract/schemas';
+import { accountDeletionSchema, affectsPoints, pointsToForfeit } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { TextField } from '@/components/shared/TextField';
-import { isRefusal } from '@/lib/api/api-error';
-import { deleteAccount, forfeitRead } from '@/lib/api/leaving';
+import { deleteAccount } from '@/lib/api/account-deletion';
+import { profileRead } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
-import { refreshReads } from '@/lib/read';
-import { forgetAccount } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { leavesDoubt } from '@/lib/outcome';
+import { finishDeletion, useSession } from '@/stores/session';
 import { SuspensionNotice } from './ForfeitSummary';
 
 interface DeleteAccountSheetProps {
@@ -19,34 +18,37 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ forfeit, onClose }: DeleteAccountSheetProps): ReactNode {
   const { t } = useTranslation();
+  const total = pointsToForfeit(forfeit);
   const form = useForm({
     schema: accountDeletionSchema,
     initial: { password: '' },
     // Someone who was told that no points are at stake has not agreed to lose any.
-    toInput: (values) => ({ ...values, forfeitPoints: affectsPoints(forfeit) }),
+    toInput: (values) => ({
+      ...values,
+      forfeitPoints: affectsPoints(forfeit),
+      expectedPoints: total,
+    }),
     send: deleteAccount,
+    // After a lost answer, this read tells whether the account is still there.
+    refreshes: [profileRead.path],
     refusalFields: { wrong_credentials: 'password' },
     refusalTexts: {
-      wrong_credentials: t('community.leaving.wrongPassword'),
-      confirm_forfeit: t('community.leaving.changed'),
+      wrong_credentials: t('account.deletion.wrongPassword'),
+      confirm_forfeit: t('account.deletion.changed'),
     },
-    onSuccess: () => {
-      void forgetAccount();
-      showToast({ message: t('community.leaving.done') });
-    },
+    onSuccess: finishDeletion,
     onError: (error) => {
-      if (isRefusal(error, 'confirm_forfeit')) void refreshReads(forfeitRead.path);
+      if (leavesDoubt(error, false)) useSession.setState({ deletionInDoubtAt: Date.now() });
     },
   });
-  const total = forfeit.balances.reduce((sum, { points }) => sum + points, 0);
-  const loss = t('community.leaving.forfeit', { points: t('common.points', { count: total }) });
+  const loss = t('account.deletion.forfeit', { points: t('common.points', { count: total }) });
 
   return (
     <ConfirmSheet
       danger
-      title={t('community.leaving.confirmTitle')}
-      message={(total > 0 ? `${loss} ` : '') + t('community.leaving.final')}
-      confirmLabel={t('community.leaving.confirm')}
+      title={t('account.deletion.confirmTitle')}
+      message={(total > 0 ? `${loss} ` : '') + t('account.deletion.final')}
+      confirmLabel={t('account.deletion.confirm')}
       write={form}
       onConfirm={form.submit}
       onClose={onClose}
@@ -55,7 +57,7 @@ export function DeleteAccountSheet({ forfeit, onClose }: DeleteAccountSheetProps
       <TextField
         {...form.field('password')}
         password
-        label={t('community.leaving.password')}
+        label={t('account.deletion.password')}
         autoComplete="current-password"
       />
     </ConfirmSheet>

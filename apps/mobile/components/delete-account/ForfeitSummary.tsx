@@ -14,12 +14,12 @@ export function SuspensionNotice({ venue }: { venue: Forfeit['ownVenue'] }): Rea
   const { t } = useTranslation();
   if (!venue) return null;
   const points = t('common.points', { count: venue.points });
-  const customers = t('community.leaving.customers', { count: venue.customers, points });
+  const customers = t('account.deletion.customers', { count: venue.customers, points });
   return (
     <Notice
       kind="warning"
-      title={t('community.leaving.venue', { venue: venue.name })}
-      message={t('community.leaving.venueHint') + (venue.customers > 0 ? ` ${customers}` : '')}
+      title={t('account.deletion.venue', { venue: venue.name })}
+      message={t('account.deletion.venueHint') + (venue.customers > 0 ? ` ${customers}` : '')}
     />
   );
 }
@@ -29,13 +29,13 @@ export function ForfeitSummary({ forfeit }: { forfeit: Forfeit }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <AppText tone="soft">{t('community.leaving.intro')}</AppText>
+      <AppText tone="soft">{t('account.deletion.intro')}</AppText>
       <SuspensionNotice venue={forfeit.ownVenue} />
       {forfeit.balances.length === 0 ? (
-        <Notice message={t('community.leaving.noPoints')} />
+        <Notice message={t('account.deletion.noPoints')} />
       ) : (
         <>
-          <SectionHeading icon="credit-card" title={t('community.leaving.points')} />
+          <SectionHeading icon="credit-card" title={t('account.deletion.points')} />
           <Card padding="rows">
             {forfeit.balances.map(({ venueId, venueName, points }) => (
               <ListRow
@@ -48,9 +48,9 @@ export function ForfeitSummary({ forfeit }: { forfeit: Forfeit }): ReactNode {
           </Card>
           <Notice
             icon="send"
-            message={t('community.leaving.pointsHint')}
+            message={t('account.deletion.pointsHint')}
             action={{
-              label: t('community.leaving.openWallet'),
+              label: t('account.deletion.openWallet'),
               onPress: () => returnTo('/wallet'),
             }}
           />

@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
+import { LongText } from '@/components/shared/LongText';
 import { momentText } from '@/lib/dates';
 import type { IconName } from '@/lib/icon-name';
 
@@ -34,7 +35,7 @@ export function MessageEntry({ message, party, onPress }: MessageEntryProps): Re
       />
       <View className="gap-0.5 pt-1">
         <AppText variant="heading">{message.title}</AppText>
-        <AppText tone="soft">{message.body}</AppText>
+        <LongText>{message.body}</LongText>
       </View>
     </Card>
   );

@@ -18,13 +18,16 @@ export function inOwnLanguage(message: InboxMessage): InboxMessage {
 }
 
 export function openMessage({ venueId, notice }: InboxMessage): void {
+  if (!notice) return openScreen(`/venue/${venueId}`);
   // A venue whose owner has left is hidden, but the wallet still shows its points.
-  if (notice) openScreen('/wallet');
-  else openScreen(`/venue/${venueId}`);
+  openScreen(notice === 'owner_left' ? '/wallet' : '/my-venue');
 }
 
 function receiveMessage(message: InboxMessage): void {
-  void refreshReads(inboxRead.path, ...(message.notice ? ['/wallet'] : []));
+  void refreshReads(
+    inboxRead.path,
+    ...(message.notice ? ['/wallet', `/venues/${message.venueId}`] : []),
+  );
   if (!useSettings.getState().notifications) return;
   showToast({
     message: `${message.venueName}: ${inOwnLanguage(message).title}`,

@@ -2,6 +2,7 @@ import type { Review } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { isRefusal } from '@/lib/api/api-error';
 import { deleteReview, REVIEW_PATHS } from '@/lib/api/reviews';
 import { useWrite } from '@/lib/write';
 import { showToast } from '@/stores/toast';
@@ -14,9 +15,12 @@ interface DeleteReviewSheetProps {
 export function DeleteReviewSheet({ review, onClose }: DeleteReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const write = useWrite({
-    send: deleteReview,
+    // Gone is gone, whether by a lost try or from another device.
+    send: (id: string) =>
+      deleteReview(id).catch((error: unknown) => {
+        if (!isRefusal(error, 'not_found')) throw error;
+      }),
     refreshes: REVIEW_PATHS,
-    refusalTexts: { not_found: t('community.reviews.deleted') },
     onSuccess: () => {
       onClose();
       showToast({ message: t('community.reviews.deleted') });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 
 interface OwnReviewButtonsProps {
-  onEdit: () => void;
+  /** Left out while the venue is paused. */
+  onEdit?: () => void;
   onDelete: () => void;
 }
 
@@ -12,7 +13,7 @@ export function OwnReviewButtons({ onEdit, onDelete }: OwnReviewButtonsProps): R
   const look = { compact: true, variant: 'tonal', className: 'grow' } as const;
   return (
     <>
-      <Button {...look} icon="edit-2" label={t('common.edit')} onPress={onEdit} />
+      {onEdit && <Button {...look} icon="edit-2" label={t('common.edit')} onPress={onEdit} />}
       <Button {...look} icon="trash-2" label={t('common.delete')} onPress={onDelete} />
     </>
   );

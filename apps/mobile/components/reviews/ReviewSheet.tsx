@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { TextField } from '@/components/shared/TextField';
-import { editReview, postReview, REVIEW_PATHS } from '@/lib/api/reviews';
+import { editOwnReview, editReview, postReview, REVIEW_PATHS } from '@/lib/api/reviews';
 import { useForm } from '@/lib/form';
 import { showToast } from '@/stores/toast';
 import { StarChoice } from './Stars';
@@ -22,6 +22,7 @@ export function ReviewSheet({ venueId, review, onClose }: ReviewSheetProps): Rea
     schema: reviewInputSchema,
     initial: { stars: review?.stars ?? 0, text: review?.text ?? '' },
     send: (input) => (review ? editReview(review.id, input) : postReview(venueId, input)),
+    afterLostAnswer: { already_reviewed: (input) => editOwnReview(venueId, input) },
     refreshes: REVIEW_PATHS,
     onSuccess: () => {
       onClose();

@@ -33,12 +33,14 @@ export function ReadFallback({ read }: { read: ReadState<unknown> }): ReactNode 
       title={t('common.loadFailed')}
       message={failureText(read.error)}
     >
-      <Button
-        variant="tonal"
-        label={t('common.retry')}
-        loading={read.isFetching}
-        onPress={() => read.refetch()}
-      />
+      {!isFinal(read.error) && (
+        <Button
+          variant="tonal"
+          label={t('common.retry')}
+          loading={read.isFetching}
+          onPress={() => read.refetch()}
+        />
+      )}
     </BlankState>
   );
 }

@@ -35,3 +35,11 @@ export function changeProfile(body: ProfileChange): Promise<User> {
 export function changePassword(body: PasswordChange): Promise<void> {
   return request('PUT', '/me/password', { body });
 }
+
+export function makeRecoveryCode(body: { password: string }): Promise<{ recoveryCode: string }> {
+  return request('POST', '/me/recovery-code', { body });
+}
+
+export function markRecoveryCodeSeen(recoveryCode: string): Promise<User> {
+  return request('POST', '/me/recovery-code/seen', { body: { recoveryCode } });
+}

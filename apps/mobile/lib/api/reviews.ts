@@ -20,6 +20,12 @@ export function editReview(id: string, body: ReviewInput): Promise<Review> {
   return request('PUT', `/reviews/${id}`, { body });
 }
 
+/** For a review whose id never arrived. */
+export async function editOwnReview(venueId: string, body: ReviewInput): Promise<Review> {
+  const { myReview } = await request<ReviewPage>('GET', venueReviewsRead(venueId).path);
+  return myReview ? editReview(myReview.id, body) : postReview(venueId, body);
+}
+
 export function deleteReview(id: string): Promise<void> {
   return request('DELETE', `/reviews/${id}`);
 }

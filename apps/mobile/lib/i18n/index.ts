@@ -11,6 +11,7 @@ import { problems, refusals } from './texts/failures';
 import { map } from './texts/map';
 import { points } from './texts/points';
 import { registration } from './texts/registration';
+import { reports } from './texts/reports';
 import { tags } from './texts/tags';
 import { venue } from './texts/venue';
 
@@ -24,6 +25,7 @@ const AREAS = {
   problems,
   refusals,
   registration,
+  reports,
   tags,
   venue,
 };
@@ -72,6 +74,6 @@ export function currentLanguage(): Language {
 
 export function applyLanguage(choice: Language | 'phone'): void {
   const language = choice === 'phone' ? phoneLanguage() : choice;
-  void i18next.changeLanguage(language);
+  if (language !== currentLanguage()) void i18next.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;
 }

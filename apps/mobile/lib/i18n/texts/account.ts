@@ -3,7 +3,7 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 export const account = defineTexts({
   en: {
     tagline: 'The right breakfast, wherever you wake up.',
-    promises: {
+    benefits: {
       find: { title: 'Your diet, open now', text: 'Gluten-free, vegan and more, nearest first.' },
       earn: { title: 'Points at the counter', text: 'One code for every bar on the app.' },
       treat: { title: 'Treat a friend', text: 'Send your points, and breakfast is on you.' },
@@ -22,12 +22,19 @@ export const account = defineTexts({
       title: 'Sign in',
       forgot: 'Forgot your password?',
       create: 'Create an account',
+      lookAround: 'Look around first',
+      runABar: 'Run a bar?',
+      runABarHint: 'Put it on the map and reward your regulars.',
+      pairTill: 'Use this device as a till',
+      unpaired: 'This device is no longer a till. The owner can pair it again.',
       expired: 'You were signed out. Sign in again.',
     },
     signUp: {
       title: 'Create an account',
       intro: 'Your e-mail is only for signing in. We send no mail, and nobody else sees it.',
       submit: 'Create account',
+      haveAccount: 'I already have an account',
+      agreement: 'By creating an account you accept the terms.',
     },
     recover: {
       title: 'Recover your account',
@@ -45,6 +52,13 @@ export const account = defineTexts({
       copied: 'Code copied',
       copyFailed: 'Copying did not work. Select the code or write it down.',
       kept: 'I have saved it',
+      renew: 'New recovery code',
+      renewHint:
+        'The code lets you back in if you forget your password. The old one stops working.',
+      make: 'Make a new code',
+      missing:
+        'You have not saved a recovery code. Without one, a forgotten password locks you out.',
+      get: 'Get a code',
     },
     name: {
       title: 'What should we call you?',
@@ -91,6 +105,32 @@ export const account = defineTexts({
       message: 'Everything saved on this phone is cleared. Your points stay in your account.',
     },
     deleteAccount: 'Delete account',
+    deletion: {
+      intro:
+        'Your sign-in, name, preferences, reviews, follows, saved places and open gifts are removed for good. Friends keep the points that you sent them.',
+      points: 'Points that you would lose',
+      pointsHint: 'To keep them in use, send them to a friend first.',
+      openWallet: 'Open Wallet',
+      noPoints: 'You hold no points, so none are lost.',
+      venue: '{{venue}} will be suspended',
+      venueHint: 'It leaves Discover, and your replies to its reviews are removed.',
+      customers_one:
+        '{{count}} customer holds {{points}} there. They get a message, and their points are paused until a new owner takes over.',
+      customers_other:
+        '{{count}} customers hold {{points}} there. They get a message, and their points are paused until a new owner takes over.',
+      venueErased: '{{venue}} will be removed',
+      venueErasedHint: 'It was never approved, so its details and photos go with your account.',
+      start: 'Delete my account',
+      confirmTitle: 'Delete your account?',
+      forfeit: 'You will lose {{points}}.',
+      final: 'This cannot be undone.',
+      password: 'Your password',
+      wrongPassword: 'This is not your password.',
+      changed: 'Points have changed since you opened this page. Check them and confirm again.',
+      confirm: 'Delete for good',
+      done: 'Your account is deleted',
+    },
+    pages: { privacy: 'Privacy', terms: 'Terms', contact: 'Contact' },
     credits: {
       title: 'Credits',
       data: 'Maps and places',
@@ -104,7 +144,7 @@ export const account = defineTexts({
   },
   it: {
     tagline: 'La colazione giusta, ovunque ti svegli.',
-    promises: {
+    benefits: {
       find: {
         title: 'Per la tua dieta, aperto ora',
         text: 'Senza glutine, vegano e altro, vicino a te.',
@@ -126,12 +166,19 @@ export const account = defineTexts({
       title: 'Accedi',
       forgot: 'Password dimenticata?',
       create: 'Crea un account',
+      lookAround: 'Prima dai un’occhiata',
+      runABar: 'Hai un bar?',
+      runABarHint: 'Mettilo sulla mappa e premia chi torna.',
+      pairTill: 'Usa questo dispositivo come cassa',
+      unpaired: 'Questo dispositivo non è più una cassa. Il titolare può associarlo di nuovo.',
       expired: 'La sessione è terminata. Accedi di nuovo.',
     },
     signUp: {
       title: 'Crea un account',
       intro: 'L’e-mail serve solo per accedere. Non inviamo posta e nessun altro la vede.',
       submit: 'Crea account',
+      haveAccount: 'Ho già un account',
+      agreement: 'Creando un account accetti i termini.',
     },
     recover: {
       title: 'Recupera l’account',
@@ -149,6 +196,13 @@ export const account = defineTexts({
       copied: 'Codice copiato',
       copyFailed: 'Copia non riuscita. Seleziona il codice o trascrivilo.',
       kept: 'L’ho salvato',
+      renew: 'Nuovo codice di recupero',
+      renewHint:
+        'Con il codice rientri se dimentichi la password. Quello vecchio smette di valere.',
+      make: 'Crea un nuovo codice',
+      missing:
+        'Non hai salvato un codice di recupero. Senza, se dimentichi la password resti fuori.',
+      get: 'Ottieni un codice',
     },
     name: {
       title: 'Come ti chiami?',
@@ -196,6 +250,33 @@ export const account = defineTexts({
         'Tutto ciò che è salvato su questo telefono viene cancellato. I punti restano nel tuo account.',
     },
     deleteAccount: 'Elimina account',
+    deletion: {
+      intro:
+        'Accesso, nome, preferenze, recensioni, locali seguiti o salvati e regali aperti vengono rimossi per sempre. Gli amici tengono i punti che hai inviato loro.',
+      points: 'Punti che perderesti',
+      pointsHint: 'Per non sprecarli, inviali prima a un amico.',
+      openWallet: 'Apri Punti',
+      noPoints: 'Non hai punti, quindi non ne perdi.',
+      venue: '{{venue}} verrà sospeso',
+      venueHint: 'Sparisce da Scopri e le tue risposte alle recensioni vengono rimosse.',
+      customers_one:
+        '{{count}} cliente ha {{points}} nel locale. Riceve un messaggio e i punti restano in pausa finché non subentra un nuovo titolare.',
+      customers_other:
+        '{{count}} clienti hanno {{points}} nel locale. Ricevono un messaggio e i punti restano in pausa finché non subentra un nuovo titolare.',
+      venueErased: '{{venue}} verrà rimosso',
+      venueErasedHint: 'Non è mai stato approvato, quindi dati e foto spariscono con l’account.',
+      start: 'Elimina il mio account',
+      confirmTitle: 'Eliminare l’account?',
+      forfeit: 'Perderai {{points}}.',
+      final: 'Non si può annullare.',
+      password: 'La tua password',
+      wrongPassword: 'Questa non è la tua password.',
+      changed:
+        'I punti sono cambiati da quando hai aperto la pagina. Controllali e conferma di nuovo.',
+      confirm: 'Elimina per sempre',
+      done: 'Il tuo account è stato eliminato',
+    },
+    pages: { privacy: 'Privacy', terms: 'Termini', contact: 'Contatti' },
     credits: {
       title: 'Crediti',
       data: 'Mappe e luoghi',

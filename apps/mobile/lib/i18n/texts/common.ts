@@ -33,6 +33,13 @@ export const common = defineTexts({
     pointsShort_other: '{{count}} pts',
     todayAt: 'today {{time}}',
     yesterday: 'yesterday',
+    wait: {
+      seconds_one: 'Too many tries. Try again in a second.',
+      seconds_other: 'Too many tries. Try again in {{count}} seconds.',
+      minutes_one: 'Too many tries. Try again in a minute.',
+      minutes_other: 'Too many tries. Try again in {{count}} minutes.',
+      hours: 'Too many tries. Try again in {{count}} hours.',
+    },
     discard: {
       title: 'Discard your changes?',
       message: 'What you entered is not saved yet.',
@@ -90,6 +97,13 @@ export const common = defineTexts({
     pointsShort_other: '{{count}} pt',
     todayAt: 'oggi {{time}}',
     yesterday: 'ieri',
+    wait: {
+      seconds_one: 'Troppi tentativi. Riprova tra un secondo.',
+      seconds_other: 'Troppi tentativi. Riprova tra {{count}} secondi.',
+      minutes_one: 'Troppi tentativi. Riprova tra un minuto.',
+      minutes_other: 'Troppi tentativi. Riprova tra {{count}} minuti.',
+      hours: 'Troppi tentativi. Riprova tra {{count}} ore.',
+    },
     discard: {
       title: 'Scartare le modifiche?',
       message: 'Quello che hai inserito non è ancora salvato.',

@@ -1,0 +1,46 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const reports = defineTexts({
+  en: {
+    titles: {
+      review: 'Report this review',
+      photo: 'Report this photo',
+      venue: 'Report this venue',
+    },
+    reason: 'What is wrong?',
+    reasonHint: 'Only the people who run this service read it.',
+    send: 'Send report',
+    sent: 'Thank you. Your report is sent',
+    gone: 'This has been removed already.',
+    options: 'Report or block {{name}}',
+    reviewBy: 'Review by {{name}}',
+    block: 'Block {{name}}',
+    blockHint: 'You will not see their reviews, and they are not told. Undo it in Account.',
+    blocked: 'Reviews by {{name}} are hidden',
+    blocks: 'Blocked people',
+    unblock: 'Unblock {{name}}',
+    none: 'You have blocked nobody',
+    noneHint: 'The flag on a review lets you hide all reviews by its author.',
+  },
+  it: {
+    titles: {
+      review: 'Segnala la recensione',
+      photo: 'Segnala la foto',
+      venue: 'Segnala il locale',
+    },
+    reason: 'Che cosa non va?',
+    reasonHint: 'La legge solo chi gestisce il servizio.',
+    send: 'Invia la segnalazione',
+    sent: 'Grazie. La segnalazione è inviata',
+    gone: 'È già stato rimosso.',
+    options: 'Segnala o blocca {{name}}',
+    reviewBy: 'Recensione di {{name}}',
+    block: 'Blocca {{name}}',
+    blockHint: 'Non vedrai le sue recensioni e non lo saprà. Puoi annullare in Account.',
+    blocked: 'Le recensioni di {{name}} sono nascoste',
+    blocks: 'Persone bloccate',
+    unblock: 'Sblocca {{name}}',
+    none: 'Non hai bloccato nessuno',
+    noneHint: 'Con la bandierina su una recensione nascondi tutte quelle del suo autore.',
+  },
+});

@@ -1,6 +1,6 @@
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { TAGS } from '@breakfast/contract';
+import { openState, TAGS } from '@breakfast/contract';
 import { afterAll, expect, test } from 'vitest';
 import { buildApp } from '../src/app';
 import { withDatabase } from '../src/commands/with-database';
@@ -30,6 +30,22 @@ test('the demo customer signs in and finds every tag nearby', () =>
     expect(await auditLedger(database)).toEqual([]);
   }));
 
+test('it opens on fictional venues, with dishes and a closure', () =>
+  withDatabase(settings, async (database) => {
+    const app = await buildApp({ settings, database, log: createLog('silent') });
+    const search = async (query: string) =>
+      (await app.inject(`/venues?lat=${region.info.lat}&lon=${region.info.lon}&${query}`)).json()
+        .venues;
+    const [first, coeliac, vegan] = await Promise.all(
+      ['limit=6', 'categories=gluten-free', 'q=vegan+croissant'].map(search),
+    );
+    await app.close();
+    expect(first).toMatchObject(Array(6).fill({ registered: true }));
+    expect(first.map((venue) => openState(venue, Date.now()).kind)).toContain('closure');
+    expect(coeliac[0].dishes).toContain('Torta di riso');
+    expect(vegan[0].dishes).toContain('Oat croissant');
+  }));
+
 test('nothing made up is attached to a real café', () =>
   withDatabase(settings, async ({ read }) => {
     const listings = read.selectFrom('venues').select('id').where('registered', '=', 0);
@@ -55,4 +71,13 @@ test('a second start builds nothing, and a bad extract leaves the demo whole', a
   expect((await prepareDemo(settings)).info).toEqual(region.info);
   expect(existsSync(join(settings.dataDir, 'breakfast.db'))).toBe(true);
   expect(readdirSync(settings.dataDir).filter((name) => name.startsWith('earlier'))).toEqual([]);
+});
+
+test('a demo of another city whose map is unusable asks for its extract, and keeps its data', async () => {
+  writeFileSync(join(settings.dataDir, 'city.txt'), 'bolzano.osm.pbf 2321855');
+  rmSync(settings.regionDir, { recursive: true });
+  await expect(prepareDemo(settings)).rejects.toThrow(
+    /--region and the path of bolzano\.osm\.pbf,/,
+  );
+  expect(existsSync(join(settings.dataDir, 'breakfast.db'))).toBe(true);
 });

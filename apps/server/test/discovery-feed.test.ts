@@ -1,3 +1,4 @@
+import { NO_FILTERS } from '@breakfast/contract';
 import pg from 'pg';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { DatabaseUnavailable } from '../src/db/database';
@@ -10,10 +11,10 @@ import { startService } from './support/service';
 
 const { database, settings, operator } = await startService();
 const log = createLog('silent');
-const EVERYTHING = { ...ROME, radius: 5, categories: [], dedicated: [], features: [], q: null };
+const EVERYTHING = { ...ROME, ...NO_FILTERS, radius: 5, sort: 'distance' } as const;
 
 async function shown(feed: ChangeFeed) {
-  const { pins } = findPins(await feed.current(), EVERYTHING as never, Date.now());
+  const { pins } = findPins(await feed.current(), EVERYTHING, Date.now());
   return new Set(pins.map(([id]) => id));
 }
 

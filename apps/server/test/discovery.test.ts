@@ -12,7 +12,13 @@ const names = async (query = {}) => (await search(query)).body.venues.map((venue
 const listing = (name: string, input = {}) => addVenue(database, null, { name, ...input });
 const north = (km: number) => ({ lat: ROME.lat + km / 111.195 });
 
-beforeEach(() => operator('delete from venues'));
+/** With the notices that the operator's decisions sent to their owners. */
+async function deleteVenues(condition = 'true') {
+  for (const table of ['notice_recipients', 'broadcasts']) await operator(`delete from ${table}`);
+  await operator(`delete from venues where ${condition}`);
+}
+
+beforeEach(() => deleteVenues());
 
 describe('the radius', () => {
   test('is a circle, not its box', async () => {
@@ -132,7 +138,7 @@ describe('changes show in the next request', () => {
     expect((await search({ lat: 45 }, '/venues/pins')).body.pins).toEqual([
       [venueId, 45, ROME.lon],
     ]);
-    await operator('delete from venues');
+    await deleteVenues();
     expect(await names({ lat: 45 })).toEqual([]);
   });
 
@@ -150,7 +156,7 @@ describe('changes show in the next request', () => {
     expect(await after("osm_id = 'node/2'")).toEqual(['Listing', 'Claim']);
     await listing('Imported later', { osmId: 'node/2', ...north(2) });
     expect(await names()).toEqual(['Listing', 'Claim']);
-    await operator(`delete from venues where id = '${venueId}'`);
+    await deleteVenues(`id = '${venueId}'`);
     expect(await names()).toEqual(['Listing', 'Imported later']);
   });
 
@@ -178,6 +184,11 @@ describe.each(['/venues', '/venues/pins'])('%s', (path) => {
     ['lon', 'east'],
     ['sort', 'cheapest'],
     ['openNow', 'yes'],
+    ['openAt', 'tomorrow'],
+    ['openAt', '2001-01-07T08:00'],
+    ['openAt', '2901-01-07T08:00'],
+    ['registered', '1'],
+    ['unknownHours', 'maybe'],
     ['q', 'x'.repeat(201)],
   ])('names the field when %s is %j', async (field, value) => {
     const answer = await search({ [field]: value }, path);
@@ -185,8 +196,21 @@ describe.each(['/venues', '/venues/pins'])('%s', (path) => {
     expect(Object.keys(answer.body.fields)).toEqual([field]);
   });
 
-  test('needs a sign-in', async () => {
-    expect(await client().get(`${path}?lat=1&lon=1`)).toMatchObject(refusal(401, 'not_signed_in'));
+  test('takes either now or a chosen time', async () => {
+    setClock('2027-01-06T09:00Z');
+    const answer = await search({ openNow: true, openAt: '2027-01-10T08:00' }, path);
+    expect(answer).toMatchObject(refusal(400, 'invalid'));
+    expect(Object.keys(answer.body.fields)).toEqual(['openAt']);
+  });
+
+  test('answers a guest as it answers anyone, and refuses a bad token', async () => {
+    await listing('For all');
+    const url = `${path}?lat=${ROME.lat}&lon=${ROME.lon}`;
+    expect(await client().get(url)).toMatchObject({
+      status: 200,
+      body: (await visitor.get(url)).body,
+    });
+    expect(await client('nonsense').get(url)).toMatchObject(refusal(401, 'not_signed_in'));
   });
 });
 

@@ -63,6 +63,29 @@ test("another region leaves the first one's listings alone, even where they over
   expect(await listed()).toHaveLength(254);
 });
 
+test('a region that has grown, and so has a new name, still removes what has gone', async () => {
+  const names = Array.from({ length: 250 }, (_, index) => (index === 7 ? null : `Other ${index}`));
+  const counts = await importTown(townWith('Romagna', names, 10));
+  expect(counts).toMatchObject({ added: 0, removed: 1 });
+  expect(await listed()).toHaveLength(253);
+});
+
+test('a listing is found by its other names, and tells its kind and its holidays', async () => {
+  const town = townWith('Imola', [], 500);
+  const names = { name: 'Bäckerei Sonne', 'name:it': 'Panificio Sole' };
+  town.node([0, 20], { shop: 'bakery', opening_hours: 'Mo-Sa 07:00-13:00; Su,PH off', ...names });
+  await importTown(town);
+  const { lat, lon } = town.at([0, 0]);
+  const { venues } = (await person.get(`/venues?lat=${lat}&lon=${lon}&q=sole+panificio`)).body;
+  expect(venues).toMatchObject([
+    {
+      name: names.name,
+      listing: { kind: 'bakery', otherNames: ['Panificio Sole'], holidaysDiffer: true },
+    },
+  ]);
+  expect(venues[0].hours).toHaveLength(6);
+});
+
 test('the commands show their progress, and their faults as one line', async () => {
   const { environment, remove } = await scratchStorage();
   onTestFinished(remove);

@@ -7,7 +7,8 @@ import { loadHoursReader } from '../src/businesses/weekly-hours';
 import type { OsmTags } from '../src/map-object';
 import { Town } from './support/town';
 
-const readHours = await loadHoursReader();
+const readTag = await loadHoursReader();
+const readHours = (tag: string) => readTag(tag).hours;
 
 async function businessOf(tags: OsmTags) {
   const shape = { type: 'Point' as const, coordinates: [12.04, 44.22] as [number, number] };
@@ -30,6 +31,13 @@ test.each([
   [{ amenity: 'bar', opening_hours: 'Mo-Sa 18:00-03:00; PH off' }, false],
   [{ amenity: 'bar', opening_hours: 'Tu-Sa 19:00+' }, false],
   [{ amenity: 'restaurant' }, false],
+  [{ amenity: 'cafe', abandoned: 'yes' }, false],
+  [{ amenity: 'cafe', disused: 'yes' }, false],
+  [{ amenity: 'cafe', opening_hours: 'closed' }, false],
+  [{ amenity: 'cafe', opening_hours: 'off "for good"' }, false],
+  [{ amenity: 'cafe', opening_hours: 'Mo off' }, true],
+  [{ amenity: 'cafe', name: undefined, 'name:it': 'Esempio' }, true],
+  [{ amenity: 'cafe', name: undefined, 'name:signed': 'no' }, false],
   [{ amenity: 'cafe', name: undefined }, false],
   [{ amenity: 'cafe', name: ' ' }, false],
 ])('%o is listed: %s', async (tags, isListed) => {
@@ -54,12 +62,31 @@ test('only the tags that it has, and no diet from another', async () => {
       internet_access: 'wlan',
       takeaway: 'no',
       dog: 'leashed',
+      wheelchair: 'yes',
     }),
   ).toMatchObject({
     categories: ['vegan', 'gluten-free'],
     dedicated: ['vegan'],
-    features: ['outdoor-seating', 'wifi', 'pet-friendly'],
+    features: ['outdoor-seating', 'wifi', 'pet-friendly', 'step-free'],
   });
+});
+
+test.each([
+  [{ amenity: 'bar' }, 'cafe'],
+  [{ amenity: 'cafe', shop: 'bakery' }, 'bakery'],
+  [{ shop: 'bakery;pastry' }, 'pastry'],
+])('%o is of the kind %s', async (tags, kind) => {
+  expect((await businessOf(tags))?.kind).toBe(kind);
+});
+
+test('other names are those that add something', async () => {
+  const names = {
+    name: 'Bar Sole - Sonne',
+    'name:it': 'Bar Sole',
+    'name:en': 'Sun',
+    alt_name: 'Da Pina;sun',
+  };
+  expect((await cafeOf({ ...names, old_name: 'Luna' })).otherNames).toEqual(['Da Pina', 'sun']);
 });
 
 test('the first valid phone number is read as dialled in the country', async () => {
@@ -89,7 +116,10 @@ describe('hours', () => {
   ])('%s', (tag, intervals) => expect(written(tag)).toEqual(intervals));
 
   test.each([
-    'Mo-Fr 07:00-19:00; PH off',
+    'PH off',
+    'Aug 07:00-19:00',
+    'Mo-Su 07:00-19:00; Nov-Mar off',
+    'Mo-Fr 07:00-19:00; Jun 15-Sep 15 07:00-13:00',
     'Apr-Oct 07:00-19:00',
     'Su[1] 08:00-12:00',
     'sunrise-sunset',
@@ -99,6 +129,26 @@ describe('hours', () => {
     'when the baker is up',
     'Mo 01:00-02:00,03:00-04:00,05:00-06:00,07:00-08:00,09:00-10:00,11:00-12:00,13:00-14:00',
   ])('%s is unknown', (tag) => expect(readHours(tag)).toEqual([]));
+
+  test.each([
+    ['Mo-Sa 07:00-13:00; Su,PH off', 'Mo-Sa 07:00-13:00', true],
+    ['Mo-Sa 07:00-13:00; PH, Su 08:00-11:00', 'Mo-Sa 07:00-13:00; Su 08:00-11:00', true],
+    ['Mo-Su,PH 06:30-20:00', '06:30-20:00', false],
+    ['Mo-Fr,PH 06:30-20:00', 'Mo-Fr 06:30-20:00', true],
+    ['Mo-Su 07:00-19:00; Dec 25 off', '07:00-19:00', true],
+    ['Mo-Su 07:00-19:00; Dec 24 07:00-12:00; Dec 25,Jan 01 off; easter off', '07:00-19:00', true],
+    ['Mo-Su 07:00-19:00; 2019 Aug 01-2019 Aug 20 off; Aug closed', '07:00-19:00', true],
+    [
+      'PH off; Mo-Fr 07:00-12:00,15:00-19:00, Sa 08:00-12:00, SH off',
+      'Mo-Fr 07:00-12:00,15:00-19:00; Sa 08:00-12:00',
+      true,
+    ],
+    ['24/7; PH off', '24/7', true],
+    ['Mo-Fr 07:00-19:00', 'Mo-Fr 07:00-19:00', false],
+  ])('%s is the week %s, and differs on holidays: %s', (tag, week, holidaysDiffer) => {
+    expect(readHours(week)).not.toEqual([]);
+    expect(readTag(tag)).toEqual({ hours: readHours(week), holidaysDiffer });
+  });
 
   test('any plain week reads back as the same opening times', () => {
     const DAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
@@ -124,7 +174,17 @@ describe('in a built region', async () => {
   const building = town.square([0, 0], 20, { shop: 'pastry', name: 'Pasticceria Città' });
   town.node([100, 0], { amenity: 'cafe', name: 'Tigli', 'addr:street': 'Via Alta' });
   town.node([900, 0], { amenity: 'cafe', name: 'Tigli', 'addr:street': 'Via Bassa' });
+  town.square([300, 300], 80, { shop: 'bakery', name: 'Forno Due', wheelchair: 'yes' });
+  const counter = town.node([302, 302], { shop: 'bakery', name: 'FORNO DUE' });
+  const branch = town.node([600, 300], { shop: 'bakery', name: 'Forno Due' });
   const region = await town.build();
+
+  test('a point and its building are one, and a branch 300 m away is another', () => {
+    expect(region.businesses.filter(({ kind }) => kind === 'bakery')).toMatchObject([
+      { osmId: `node/${counter}`, features: ['step-free'] },
+      { osmId: `node/${branch}`, features: [] },
+    ]);
+  });
 
   test('a building stands at its centre', () => {
     const found = region.businesses.find(({ osmId }) => osmId === `way/${building}`)!;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, Timetable, type Opening } from '@breakfast/contract';
+import { isKnownTimeZone, MINUTE_MS, Timetable, type Opening } from '@breakfast/contract';
 import { jsonMembers } from './json-bytes';
 
 /** A timetable that is shared by every venue that keeps it, and so remembers its last answers. */
@@ -14,6 +14,8 @@ export class Schedule extends Timetable {
     readonly json: string,
   ) {
     super(opening);
+    if (!isKnownTimeZone(opening.timeZone))
+      throw new RangeError(`Unknown time zone: ${opening.timeZone}`);
   }
 
   override isOpenAt(minute: number): boolean | null {

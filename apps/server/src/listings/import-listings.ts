@@ -1,72 +1,119 @@
 import { setTimeout } from 'node:timers/promises';
-import { LENGTHS, type Business, type VenueInput } from '@breakfast/contract';
-import { fitText, isWithin, type Region } from '@breakfast/region';
+import {
+  isCovered,
+  type Business,
+  type ListingDetails,
+  type RegionInfo,
+} from '@breakfast/contract';
+import timeZoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
+import { IS_LISTING } from '../access/held-listings';
+import type { Database, Work } from '../db/database';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
-import { insertVenue, profileColumns, type ProfileColumns } from '../venues/rows';
+import { lock } from '../db/locks';
+import type { VenueRow } from '../db/tables/venues';
+import { newId } from '../random';
 
 // Short writes with a pause between them leave the database to the running service.
 const BATCH_SIZE = 100;
 const PAUSE_MS = 20;
 
-// Spelled out, since the index of listings is used only for a literal.
-const IS_LISTING = sql<boolean>`registered = 0`;
+/** All that an import writes. The status and the accepted suggestions are the operator's, and outlive it. */
+const MAPPED_COLUMNS = [
+  'name',
+  'address',
+  'lat',
+  'lon',
+  'time_zone',
+  'phone',
+  'categories',
+  'dedicated',
+  'features',
+  'hours',
+  'listing_details',
+] as const;
 
-interface ImportCounts {
-  added: number;
-  updated: number;
-  unchanged: number;
-  removed: number;
+type MappedRow = Pick<VenueRow, (typeof MAPPED_COLUMNS)[number]> & { osm_id: string };
+
+interface MappedCafes {
+  info: RegionInfo;
+  businesses: Business[];
 }
 
-/** A listing needs an address, and many cafés on the map have none: the street they are on serves. */
-function toVenue(business: Business, region: Region): VenueInput & { osmId: string } {
-  const address = business.address || region.addresses.streetAt(business)?.label;
+type ImportCounts = Record<'added' | 'updated' | 'unchanged' | 'removed', number>;
+
+function toRow(business: Business, regionName: string): MappedRow {
+  const { kind, otherNames, holidaysDiffer } = business;
   return {
-    ...business,
-    address: fitText(address ?? region.info.name, LENGTHS.address.max),
-    description: '',
+    osm_id: business.osmId,
+    name: business.name,
+    address: business.address || regionName,
+    lat: business.lat,
+    lon: business.lon,
+    time_zone: timeZoneAt(business.lat, business.lon),
+    phone: business.phone,
+    categories: JSON.stringify(business.categories),
+    dedicated: JSON.stringify(business.dedicated),
+    features: JSON.stringify(business.features),
+    hours: JSON.stringify(business.hours),
+    listing_details: JSON.stringify({ kind, otherNames, holidaysDiffer } satisfies ListingDetails),
   };
 }
 
-/** Never touches the status, so a listing that the operator has suspended stays hidden. */
-async function saveBatch(
-  tx: Handle,
-  venues: ReturnType<typeof toVenue>[],
-  region: string,
-): Promise<(keyof ImportCounts)[]> {
-  const osmIds = venues.map(({ osmId }) => osmId);
-  await tx
-    .insertInto('listing_origins')
-    .values(osmIds.map((osm_id) => ({ osm_id, region })))
-    .onConflict((conflict) => conflict.column('osm_id').doUpdateSet({ region }))
-    .execute();
-  const rows = await tx
+/** Sorts the rows by what they need, without taking the turn to write. */
+async function compare(
+  db: Handle,
+  rows: MappedRow[],
+): Promise<Record<'added' | 'updated' | 'unchanged', MappedRow[]>> {
+  const osmIds = rows.map(({ osm_id }) => osm_id);
+  const stored = await db
     .selectFrom('venues')
-    .selectAll()
+    .select(['osm_id', ...MAPPED_COLUMNS])
     .where(IS_LISTING)
     .where('osm_id', 'in', osmIds)
     .execute();
-
-  const outcomes: (keyof ImportCounts)[] = [];
-  for (const venue of venues) {
-    const row = rows.find(({ osm_id }) => osm_id === venue.osmId);
-    const columns = profileColumns(venue);
-    const names = Object.keys(columns) as (keyof ProfileColumns)[];
-    if (!row) {
-      await insertVenue(tx, venue, { owner_id: null, registered: 0, status: 'approved' });
-      outcomes.push('added');
-    } else if (names.some((name) => row[name] !== columns[name])) {
-      await tx.updateTable('venues').set(columns).where('id', '=', row.id).execute();
-      outcomes.push('updated');
-    } else outcomes.push('unchanged');
+  const byOsmId = new Map(stored.map((row) => [row.osm_id, row]));
+  const sorted: Awaited<ReturnType<typeof compare>> = { added: [], updated: [], unchanged: [] };
+  for (const row of rows) {
+    const old = byOsmId.get(row.osm_id);
+    const isSame = MAPPED_COLUMNS.every((column) => old?.[column] === row[column]);
+    sorted[!old ? 'added' : isSame ? 'unchanged' : 'updated'].push(row);
   }
-  return outcomes;
+  return sorted;
 }
 
-async function removeBatch(tx: Handle, osmIds: string[]): Promise<void> {
+async function saveListings(tx: Handle, rows: MappedRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const fresh = {
+    registered: 0,
+    status: 'approved',
+    description: '',
+    created_at: Date.now(),
+  } as const;
+  await tx
+    .insertInto('venues')
+    .values(rows.map((row) => ({ id: newId(), ...fresh, ...row })))
+    .onConflict((conflict) =>
+      conflict
+        .column('osm_id')
+        .where(IS_LISTING)
+        .doUpdateSet(
+          Object.fromEntries(MAPPED_COLUMNS.map((name) => [name, sql.ref(`excluded.${name}`)])),
+        ),
+    )
+    .execute();
+}
+
+async function saveOrigins(tx: Handle, rows: MappedRow[], region: string): Promise<void> {
+  if (rows.length === 0) return;
+  await tx
+    .insertInto('listing_origins')
+    .values(rows.map(({ osm_id }) => ({ osm_id, region })))
+    .onConflict((conflict) => conflict.column('osm_id').doUpdateSet({ region }))
+    .execute();
+}
+
+async function removeListings(tx: Handle, osmIds: string[]): Promise<void> {
   await tx
     .deleteFrom('venues')
     .where(IS_LISTING)
@@ -76,44 +123,78 @@ async function removeBatch(tx: Handle, osmIds: string[]): Promise<void> {
   await tx.deleteFrom('listing_origins').where('osm_id', 'in', osmIds).execute();
 }
 
-/** Those that an earlier import of this region brought. Other regions' listings are left alone. */
-async function findGone(db: Handle, { info, businesses }: Region): Promise<string[]> {
-  const earlier = await db
-    .selectFrom('listing_origins')
-    .innerJoin('venues', 'venues.osm_id', 'listing_origins.osm_id')
-    .select(['listing_origins.osm_id', 'lat', 'lon'])
-    .where('region', '=', info.name)
-    .where(IS_LISTING)
-    .execute();
-  const current = new Set(businesses.map(({ osmId }) => osmId));
-  return earlier
-    .filter((listing) => !current.has(listing.osm_id) && isWithin(info.bounds, listing))
-    .map(({ osm_id }) => osm_id);
+interface Origin extends Pick<VenueRow, 'lat' | 'lon'> {
+  osm_id: string;
+  region: string;
 }
 
-async function* batchesOf<Item>(items: Item[]): AsyncGenerator<Item[]> {
+function readOrigins(db: Handle): Promise<Origin[]> {
+  return db
+    .selectFrom('listing_origins')
+    .innerJoin('venues', 'venues.osm_id', 'listing_origins.osm_id')
+    .select(['listing_origins.osm_id', 'region', 'lat', 'lon'])
+    .where(IS_LISTING)
+    .execute();
+}
+
+/**
+ * The listings that an earlier import of this map brought, and that it no longer has. A region that has
+ * grown has a new name, and is known by still having most of the old one's. Other regions are left alone.
+ */
+function findGone(origins: Origin[], { info, businesses }: MappedCafes): string[] {
+  const current = new Set(businesses.map(({ osmId }) => osmId));
+  const covered = origins.filter((origin) => isCovered(info, origin));
+  const keptOverLost = new Map<string, number>();
+  for (const { region, osm_id } of covered) {
+    keptOverLost.set(region, (keptOverLost.get(region) ?? 0) + (current.has(osm_id) ? 1 : -1));
+  }
+  return covered
+    .filter(({ region }) => region === info.name || (keptOverLost.get(region) ?? 0) > 0)
+    .map(({ osm_id }) => osm_id)
+    .filter((osmId) => !current.has(osmId));
+}
+
+function* batchesOf<Item>(items: Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    if (start > 0) await setTimeout(PAUSE_MS);
     yield items.slice(start, start + BATCH_SIZE);
   }
 }
 
 /** Brings the unclaimed listings in line with the region. Those that stay keep their ids. */
-export async function importListings(database: Database, region: Region): Promise<ImportCounts> {
-  const write = <Result>(work: (tx: Handle) => Promise<Result>): Promise<Result> =>
-    database.write(async (tx) => {
-      await lock(tx, 'listings');
-      return work(tx);
+export async function importListings(
+  database: Database,
+  region: MappedCafes,
+): Promise<ImportCounts> {
+  async function writeAndPause(work: Work<void>): Promise<void> {
+    await database.write(async (tx) => {
+      await lock(tx, ['listings']);
+      await work(tx);
     });
-  const counts = { added: 0, updated: 0, unchanged: 0, removed: 0 };
-  for await (const businesses of batchesOf(region.businesses)) {
-    const venues = businesses.map((business) => toVenue(business, region));
-    for (const outcome of await write((tx) => saveBatch(tx, venues, region.info.name)))
-      counts[outcome]++;
+    await setTimeout(PAUSE_MS);
   }
-  for await (const osmIds of batchesOf(await findGone(database.read, region))) {
-    await write((tx) => removeBatch(tx, osmIds));
+
+  const { name } = region.info;
+  const counts = { added: 0, updated: 0, unchanged: 0, removed: 0 };
+  const origins = await readOrigins(database.read);
+  // First, since an import that is cut short later has already renamed the origins that this goes by.
+  for (const osmIds of batchesOf(findGone(origins, region))) {
+    await writeAndPause((tx) => removeListings(tx, osmIds));
     counts.removed += osmIds.length;
+  }
+
+  const ours = new Set(origins.flatMap((origin) => (origin.region === name ? origin.osm_id : [])));
+  for (const businesses of batchesOf(region.businesses)) {
+    const rows = businesses.map((business) => toRow(business, name));
+    const { added, updated, unchanged } = await compare(database.read, rows);
+    counts.added += added.length;
+    counts.updated += updated.length;
+    counts.unchanged += unchanged.length;
+    const takenOver = rows.filter(({ osm_id }) => !ours.has(osm_id));
+    if (unchanged.length === rows.length && takenOver.length === 0) continue;
+    await writeAndPause(async (tx) => {
+      await saveOrigins(tx, takenOver, name);
+      await saveListings(tx, [...added, ...updated]);
+    });
   }
   return counts;
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, LIMITS, localDay, type SuggestionInput } from '@breakfast/contract';
+import { followListing } from '../access/held-listings';
 import { venueFor } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
@@ -29,7 +30,7 @@ export async function suggest(
   suggestion: SuggestionInput,
 ): Promise<{ id: string }> {
   await lockAccount(tx, userId);
-  const listing = await venueFor(tx, venueId, userId, 'see');
+  const listing = await venueFor(tx, await followListing(tx, venueId), userId, 'see');
   if (listing.registered === 1) throw new Refusal('not_a_listing');
   const now = Date.now();
   if ((await countToday(tx, userId, listing.time_zone, now)) >= LIMITS.suggestionsPerDay) {

@@ -1,25 +1,11 @@
 import { LIMITS, type MyPlace, type MyPlaces } from '@breakfast/contract';
-import { sql } from 'kysely';
+import { followListing } from '../access/held-listings';
 import { publicName } from '../access/public-name';
 import { venueFor } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
 import { SUMMARY_COLUMNS, toSummary, type SummaryRow } from '../discovery/summary';
 import { Refusal } from '../http/refusal';
-
-/** The venue that has taken a listing's place, since an old link may still name the listing. */
-async function successorOf(db: Handle, venueId: string): Promise<string> {
-  const claim = await db
-    .selectFrom('venues as listing')
-    .innerJoin('venues as claim', 'claim.held_osm_id', 'listing.osm_id')
-    .select('claim.id')
-    .where('listing.id', '=', venueId)
-    .where('listing.registered', '=', sql.lit(0))
-    .where('claim.status', '=', 'approved')
-    .orderBy('claim.created_at')
-    .executeTakeFirst();
-  return claim?.id ?? venueId;
-}
 
 export async function isSaved(
   db: Handle,
@@ -31,15 +17,14 @@ export async function isSaved(
     .selectFrom('saved_places')
     .select('venue_id')
     .where('user_id', '=', userId)
-    .where('venue_id', 'in', [venueId, await successorOf(db, venueId)])
+    .where('venue_id', '=', venueId)
     .executeTakeFirst();
   return saved !== undefined;
 }
 
 export async function savePlace(tx: Handle, userId: string, venueId: string): Promise<void> {
   await lockAccount(tx, userId);
-  await venueFor(tx, venueId, userId, 'see');
-  const venue_id = await successorOf(tx, venueId);
+  const { id: venue_id } = await venueFor(tx, await followListing(tx, venueId), userId, 'see');
   const saved = await tx
     .selectFrom('saved_places')
     .select('venue_id')
@@ -59,7 +44,7 @@ export async function unsavePlace(tx: Handle, userId: string, venueId: string): 
   const { numDeletedRows } = await tx
     .deleteFrom('saved_places')
     .where('user_id', '=', userId)
-    .where('venue_id', 'in', [venueId, await successorOf(tx, venueId)])
+    .where('venue_id', 'in', [venueId, await followListing(tx, venueId)])
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) await venueFor(tx, venueId, userId, 'see');
 }

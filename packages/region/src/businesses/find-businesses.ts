@@ -4,13 +4,16 @@ import {
   type Category,
   type Feature,
   type Interval,
+  type ListingKind,
 } from '@breakfast/contract';
 import { readPhone } from '@breakfast/contract/phone';
 import { addressLabel } from '../address-label';
 import { countryAt } from '../country';
 import { fitText } from '../fit-text';
 import { anchorOf, roundDegrees, valuesOf, type MapObject, type OsmTags } from '../map-object';
-import { loadHoursReader } from './weekly-hours';
+import { mainName, otherNames } from './business-names';
+import { mergeTwins } from './twins';
+import { loadHoursReader, type WeeklyHours } from './weekly-hours';
 
 const BREAKFAST_ENDS_HOUR = 11;
 
@@ -27,6 +30,7 @@ const FEATURE_TAGS: [Feature, key: string, values: RegExp][] = [
   ['wifi', 'internet_access', /^(wlan|wifi)$/],
   ['takeaway', 'takeaway', /^(yes|only)$/],
   ['pet-friendly', 'dog', /^(yes|leashed|unleashed)$/],
+  ['step-free', 'wheelchair', /^(yes|designated)$/],
 ];
 
 function sellsBreakfast(tags: OsmTags): boolean {
@@ -38,6 +42,18 @@ function sellsBreakfast(tags: OsmTags): boolean {
 
 function isBar(tags: OsmTags): boolean {
   return valuesOf(tags.amenity).includes('bar');
+}
+
+function hasClosedDown(tags: OsmTags): boolean {
+  return (
+    ['disused', 'abandoned', 'demolished', 'closed', 'vacant'].some((key) => tags[key] === 'yes') ||
+    /^\s*(closed|off)\s*("[^"]*")?\s*$/i.test(tags.opening_hours ?? '')
+  );
+}
+
+function kindOf(tags: OsmTags): ListingKind {
+  const shops = valuesOf(tags.shop);
+  return shops.includes('pastry') ? 'pastry' : shops.includes('bakery') ? 'bakery' : 'cafe';
 }
 
 /** Hours that fit no weekly intervals, such as "18:00+; PH off", still show when the doors open. */
@@ -73,13 +89,13 @@ function categoriesOf(tags: OsmTags, values: string[]): Category[] {
   return CATEGORY_KEYS.filter(([, key]) => values.includes(tags[key] ?? '')).map(([name]) => name);
 }
 
-function toBusiness({ osmId, tags, shape }: MapObject, hours: Interval[]): Business {
+function toBusiness({ osmId, tags, shape }: MapObject, hours: WeeklyHours): Business {
   const point = anchorOf(shape);
   const country = countryAt(point);
   const isRegional = valuesOf(tags.cuisine).includes('regional');
   return {
     osmId,
-    name: fitText(tags.name ?? '', LENGTHS.name.max),
+    name: mainName(tags),
     address: fitText(addressOf(tags, country), LENGTHS.address.max),
     lat: roundDegrees(point.lat),
     lon: roundDegrees(point.lon),
@@ -89,20 +105,23 @@ function toBusiness({ osmId, tags, shape }: MapObject, hours: Interval[]): Busin
     features: FEATURE_TAGS.filter(([, key, values]) =>
       valuesOf(tags[key]).some((value) => values.test(value)),
     ).map(([feature]) => feature),
-    hours,
+    ...hours,
+    kind: kindOf(tags),
+    otherNames: otherNames(tags),
   };
 }
 
 /** Named cafés, bakeries, pastry shops and bars, with nothing that their tags do not say. */
 export async function findBusinesses(objects: MapObject[]): Promise<Business[]> {
   const readHours = await loadHoursReader();
-  const businesses: Business[] = [];
-  for (const object of objects) {
+  const named = objects.filter(
+    ({ tags }) => (sellsBreakfast(tags) || isBar(tags)) && mainName(tags) !== '',
+  );
+  const open = named.filter(({ tags }) => !hasClosedDown(tags));
+  return mergeTwins(open, ({ tags }) => mainName(tags)).flatMap((object) => {
     const { tags } = object;
-    if (!tags.name || tags.disused === 'yes' || !(sellsBreakfast(tags) || isBar(tags))) continue;
-    const hours = readHours(tags.opening_hours);
-    if (!sellsBreakfast(tags) && opensOnlyLate(hours, tags.opening_hours)) continue;
-    businesses.push(toBusiness(object, hours));
-  }
-  return businesses.filter(({ name }) => name !== '');
+    const week = readHours(tags.opening_hours);
+    const isNightBar = !sellsBreakfast(tags) && opensOnlyLate(week.hours, tags.opening_hours);
+    return isNightBar ? [] : toBusiness(object, week);
+  });
 }

@@ -1,11 +1,13 @@
+import { accountDeletionRoutes } from './account-deletion/routes';
 import { accountRoutes } from './accounts/routes';
 import { broadcastRoutes } from './broadcasts/routes';
 import type { Context } from './context';
 import { discoveryRoutes } from './discovery/routes';
+import { figureRoutes } from './figures/routes';
 import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
-import { leavingRoutes } from './leaving/routes';
+import { linkRoutes } from './links/routes';
 import { listingRoutes } from './listings/routes';
 import { offerRoutes } from './offers/routes';
 import { placeRoutes } from './places/routes';
@@ -16,6 +18,7 @@ import { reportRoutes } from './reports/routes';
 import { reviewRoutes } from './reviews/routes';
 import { rewardRoutes } from './rewards/routes';
 import { savedRoutes } from './saved/routes';
+import { tillRoutes } from './tills/routes';
 import { venueRoutes } from './venues/routes';
 import { webAppRoutes } from './web-app/routes';
 
@@ -28,11 +31,14 @@ const AREAS: Routes[] = [
   savedRoutes,
   pointRoutes,
   rewardRoutes,
+  tillRoutes,
+  linkRoutes,
+  figureRoutes,
   reviewRoutes,
   reportRoutes,
   broadcastRoutes,
   offerRoutes,
-  leavingRoutes,
+  accountDeletionRoutes,
   placeRoutes,
   webAppRoutes,
 ];

@@ -11,7 +11,7 @@ import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { follow, unfollow } from './follows';
 import { readInbox } from './inbox';
-import { readOutbox, sendBroadcast } from './outbox';
+import { findBroadcast, readOutbox, sendBroadcast } from './outbox';
 
 export const broadcastRoutes: Routes = (api, { database, push }) => {
   const followSchema = { params: idParamsSchema, response: { 204: noContentSchema } };
@@ -49,13 +49,17 @@ export const broadcastRoutes: Routes = (api, { database, push }) => {
     },
     async (request, reply) => {
       const { caller, params, body } = request;
-      let isNew = false;
-      const { answer } = await writeOnce(database, request, async (tx) => {
-        isNew = true;
-        return { answer: await sendBroadcast(tx, params.id, caller.id, body) };
-      });
+      const { answer, notify } = await writeOnce(
+        database,
+        request,
+        async (tx) => {
+          const sent = await sendBroadcast(tx, params.id, caller.id, body);
+          return { id: sent.id, answer: sent, notify: [params.id] };
+        },
+        (id) => findBroadcast(database.read, Number(id)),
+      );
       // Repeats have no daily limit, and must not wake thousands of phones each.
-      if (isNew) push.notifyFollowers(params.id);
+      if (notify) push.notifyFollowers(params.id);
       return reply.code(201).send(answer);
     },
   );

@@ -6,7 +6,7 @@ import type { VenueRow } from '../db/tables/venues';
 import { toSummary } from '../discovery/summary';
 import { Refusal } from '../http/refusal';
 import { readGallery } from '../photos/gallery';
-import { currentPoints } from '../points/late-refunds';
+import { currentPoints } from '../points/refunds';
 import { isSaved } from '../saved/saved-places';
 import { readClaim } from './claims';
 import { readProducts } from './products';

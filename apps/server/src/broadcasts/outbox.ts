@@ -13,6 +13,7 @@ import { requireActive, venueFor, type VenueStanding } from '../access/venue-acc
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/locks';
+import { nextSerial } from '../db/serials';
 import type { Tables } from '../db/tables';
 import { idBefore, pageOf } from '../http/paging';
 import { Refusal } from '../http/refusal';
@@ -49,7 +50,11 @@ async function insertBroadcast(
 ): Promise<BroadcastRow> {
   // One at a time across all venues, so that ids appear in order and a push cursor skips none.
   await lock(tx, ['broadcasts']);
-  return tx.insertInto('broadcasts').values(row).returningAll().executeTakeFirstOrThrow();
+  return tx
+    .insertInto('broadcasts')
+    .values({ ...row, id: nextSerial(tx, 'broadcasts') })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function sendBroadcast(

@@ -1,4 +1,10 @@
-import type { OwnReviewPage, PageQuery, Review, ReviewPage } from '@breakfast/contract';
+import type {
+  OwnReviewPage,
+  PageQuery,
+  Review,
+  ReviewPage,
+  VenueStatus,
+} from '@breakfast/contract';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { publicName } from '../access/public-name';
 import { venueFor } from '../access/venue-access';
@@ -10,6 +16,7 @@ import { Refusal } from '../http/refusal';
 type ReviewRow = Selectable<Tables['reviews']> & {
   display_name: string | null;
   venue_name: string;
+  venue_status: VenueStatus;
 };
 type ReviewQuery = SelectQueryBuilder<Tables, 'reviews' | 'users' | 'venues', ReviewRow>;
 
@@ -19,7 +26,7 @@ function withNames(db: Handle): ReviewQuery {
     .innerJoin('users', 'users.id', 'reviews.user_id')
     .innerJoin('venues', 'venues.id', 'reviews.venue_id')
     .selectAll('reviews')
-    .select(['users.display_name', publicName.as('venue_name')]);
+    .select(['users.display_name', publicName.as('venue_name'), 'venues.status as venue_status']);
 }
 
 export function toReview(row: ReviewRow, callerId: string | null): Review {
@@ -90,6 +97,7 @@ export async function listOwnReviews(
       ...toReview(row, callerId),
       venueId: row.venue_id,
       venueName: row.venue_name,
+      paused: row.venue_status !== 'approved',
     })),
     next,
   };

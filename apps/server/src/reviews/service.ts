@@ -3,6 +3,7 @@ import type { Review, ReviewInput } from '@breakfast/contract';
 import { anyVenue, may, requireActive, venueFor, type VenueStanding } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
 import type { Handle } from '../db/handle';
+import { nextSerial } from '../db/serials';
 import { Refusal } from '../http/refusal';
 import { newId } from '../random';
 import { findReview, toReview } from './queries';
@@ -52,6 +53,7 @@ export async function writeReview(
   const { id } = await tx
     .insertInto('reviews')
     .values({
+      position: nextSerial(tx, 'reviews', 'position'),
       id: newId(),
       venue_id: venueId,
       user_id: authorId,

@@ -30,7 +30,12 @@ export const reviewPageSchema = z.object({
 });
 export type ReviewPage = z.output<typeof reviewPageSchema>;
 
-const ownReviewSchema = reviewSchema.extend({ venueId: z.string(), venueName: z.string() });
+const ownReviewSchema = reviewSchema.extend({
+  venueId: z.string(),
+  venueName: z.string(),
+  /** Its venue is not live, so the review can be deleted but not edited. */
+  paused: z.boolean(),
+});
 export type OwnReview = z.output<typeof ownReviewSchema>;
 
 export const ownReviewPageSchema = z.object({

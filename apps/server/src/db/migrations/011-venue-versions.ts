@@ -8,7 +8,8 @@ const NEW_CHECK_CODE = {
     "lpad((('x' || left(gen_random_uuid()::text, 8))::bit(32)::bigint % 1000000)::text, 6, '0')",
 };
 
-const APPROVED_COLUMNS = 'address, lat, lon, phone, description, categories, dedicated, features';
+export const APPROVED_COLUMNS =
+  'address, lat, lon, phone, description, categories, dedicated, features';
 
 const hasRowsIn = (table: string): string => `id in (select venue_id from ${table})`;
 
@@ -25,11 +26,11 @@ const ADOPT_APPROVALS = `
   insert into venue_approvals select id, ${APPROVED_COLUMNS} from venues where approved_version = 1;
 `;
 
-const RECORD_APPROVAL = `
+export const RECORD_APPROVAL = `
   update venues set approved_version = review_version, approved_name = name, held_osm_id = osm_id, needs_review = 0
     where id = new.id;
-  delete from venue_approvals where venue_id = new.id;
-  insert into venue_approvals select id, ${APPROVED_COLUMNS} from venues where id = new.id;
+  insert into venue_approvals select id, ${APPROVED_COLUMNS} from venues where id = new.id
+    on conflict (venue_id) do update set ${APPROVED_COLUMNS.replace(/\w+/g, '$& = excluded.$&')};
 `;
 
 const GOES_LIVE = "new.registered = 1 and new.status = 'approved'";

@@ -98,7 +98,7 @@ function closeReports(dialect: DialectName): string {
 const NEXT_MESSAGE = {
   sqlite: `max(cast((julianday('now') - 2440587.5) * 86400000 as integer) * 1000,
     (select coalesce(max(id), 0) + 1 from broadcasts))`,
-  postgres: "nextval(pg_get_serial_sequence('broadcasts', 'id'))",
+  postgres: "next_serial('broadcasts_id_seq')",
 };
 
 const NOW_MS = {

@@ -1,5 +1,5 @@
 import {
-  businessListSchema,
+  candidateListSchema,
   geocodeQuerySchema,
   geocodeSchema,
   placeQuerySchema,
@@ -13,6 +13,7 @@ import { geocode, reverseGeocode } from '@breakfast/region';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { GUEST } from '../http/sign-in-check';
+import { toCandidates } from '../venues/claims';
 import { Atlas } from './atlas';
 import { serveMapFiles } from './map-routes';
 
@@ -66,12 +67,13 @@ export const placeRoutes: Routes = async (api, context) => {
       schema: {
         summary: "The region's cafés by name, to fill in the registration form",
         querystring: placeQuerySchema,
-        response: { 200: businessListSchema },
+        response: { 200: candidateListSchema },
       },
     },
-    ({ query: { q, near } }) => ({
-      businesses: atlas.fromRegion((region) => region.searchBusinesses(q, near)) ?? [],
-    }),
+    async ({ query: { q, near } }) => {
+      const found = atlas.fromRegion((region) => region.searchBusinesses(q, near)) ?? [];
+      return { businesses: await toCandidates(context.database.read, found, near) };
+    },
   );
 
   api.get(

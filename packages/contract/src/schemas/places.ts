@@ -3,6 +3,7 @@ import { LENGTHS } from '../limits';
 import { pastedPoint } from '../pasted-point';
 import { categoriesSchema, featuresSchema, queryPoint, trimmedText } from './fields';
 import { intervalSchema } from './hours';
+import { listingDetailsSchema } from './summary';
 
 export { pastedPoint };
 
@@ -66,6 +67,7 @@ export const businessSchema = z.object({
   dedicated: categoriesSchema,
   features: featuresSchema,
   hours: z.array(intervalSchema),
+  ...listingDetailsSchema.shape,
 });
 export type Business = z.output<typeof businessSchema>;
 

@@ -101,17 +101,17 @@ test('one box finds a name or a city, and tells namesakes apart', async ({
   // The first lookup loads the world's cities, which on a busy machine outlasts the app's patience.
   await person.get('/geocode?q=Castro');
   const page = await openApp('/discover', { as: person, position: TURIN });
-  await field(page, 'Name or city').fill('BRÌNA');
+  await field(page, 'Name, dish or place').fill('BRÌNA');
   await expect(names(page)).toHaveText(['Bar Brina']);
 
-  await field(page, 'Name or city').fill('Castro');
+  await field(page, 'Name, dish or place').fill('Castro');
   const choices = page.getByRole('group', { name: 'Go to a place' }).getByRole('button');
   await expect(choices.nth(2)).toContainText('Castro');
   expect(new Set(await choices.allTextContents()).size).toBe(await choices.count());
   await expectAccessible(page);
   await choices.nth(1).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Breakfast in Castro');
-  await expect(field(page, 'Name or city')).toHaveValue('');
+  await expect(field(page, 'Name, dish or place')).toHaveValue('');
 
   await button(page, 'Search near me').click();
   await expect(rows(page)).toHaveCount(3);
@@ -261,10 +261,10 @@ test('a position that never comes gives the banner, and a small Italian screen h
   });
   await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
   await page.goto('/app/discover');
-  await expect(field(page, 'Nome o città')).toBeVisible();
+  await expect(field(page, 'Nome, cibo o luogo')).toBeVisible();
   await expect(page.getByText('Non riusciamo a capire dove sei')).toBeVisible();
   await expectAccessible(page);
-  await field(page, 'Nome o città').fill('torino');
+  await field(page, 'Nome, cibo o luogo').fill('torino');
   await page.keyboard.press('Enter');
   await expect(page.getByText('3 locali entro 5 km')).toBeVisible();
 

@@ -71,7 +71,7 @@ export function findsBreakfastIn(city: string) {
     await expectAccessible(page);
 
     const answer = nextSearch(page);
-    await field(page, 'Name or city').fill(city.toLowerCase());
+    await field(page, 'Name, dish or place').fill(city.toLowerCase());
     await page.keyboard.press('Enter');
     await expect(page.getByRole('heading', { level: 1 })).toContainText(`Breakfast in ${city}`);
     await expectListed(page, (await answer).venues);

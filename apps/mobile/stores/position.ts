@@ -7,16 +7,14 @@ import { createAccountStore } from './saved-store';
 /** `blocked` is denied for good: only the settings of the phone or the browser can undo it. */
 export type PositionStatus = 'locating' | 'found' | 'denied' | 'blocked' | 'silent';
 
-export interface Whereabouts {
+export interface PositionState {
   status: PositionStatus;
   /** Where the person is. */
   position: LatLon | null;
-  /** Where Discover is looking, when that is not around the person. */
-  lookedAt: LatLon | null;
 }
 
 // The city search must be on screen within ten seconds.
-const PATIENCE_MS = 9000;
+const FIX_TIMEOUT_MS = 9000;
 
 // A fix wanders by this much on a table, which is no reason to search again.
 const WANDER_KM = 0.03;
@@ -34,10 +32,9 @@ const FIX_OPTIONS = {
 // A new fix can take ten seconds indoors, so the list starts from a recent one.
 const RECENT_FIX = { maxAge: 300_000, requiredAccuracy: ROUGH_METERS };
 
-const useWhereabouts = createAccountStore<Whereabouts & { isRough: boolean }>({
+const usePositionStore = createAccountStore<PositionState & { isRough: boolean }>({
   status: 'locating',
   position: null,
-  lookedAt: null,
   isRough: false,
 });
 
@@ -45,7 +42,7 @@ const search = createAccountStore({ hasAsked: false, isUnderWay: false });
 
 function found({ coords }: Location.LocationObject): void {
   const fix = { lat: coords.latitude, lon: coords.longitude };
-  useWhereabouts.setState(({ position }) => ({
+  usePositionStore.setState(({ position }) => ({
     status: 'found',
     isRough: (coords.accuracy ?? 0) > ROUGH_METERS,
     position: position && distanceKm(position, fix) < WANDER_KM ? position : fix,
@@ -54,20 +51,20 @@ function found({ coords }: Location.LocationObject): void {
 
 function stopWaiting(): void {
   search.setState({ isUnderWay: false });
-  if (useWhereabouts.getState().status === 'locating')
-    useWhereabouts.setState({ status: 'silent' });
+  if (usePositionStore.getState().status === 'locating')
+    usePositionStore.setState({ status: 'silent' });
 }
 
 /** Neither the question nor the fix has a timeout of its own, and a late answer still counts. */
-function patiently<Answer>(answer: Promise<Answer>): Promise<Answer> {
+function withTimeout<Answer>(answer: Promise<Answer>): Promise<Answer> {
   search.setState({ isUnderWay: true });
-  const patience = setTimeout(stopWaiting, PATIENCE_MS);
-  return answer.finally(() => clearTimeout(patience));
+  const timer = setTimeout(stopWaiting, FIX_TIMEOUT_MS);
+  return answer.finally(() => clearTimeout(timer));
 }
 
 async function takeFix(mayAsk: boolean): Promise<void> {
-  if (!useWhereabouts.getState().position) {
-    useWhereabouts.setState({ status: 'locating' });
+  if (!usePositionStore.getState().position) {
+    usePositionStore.setState({ status: 'locating' });
     const recent = await Location.getLastKnownPositionAsync(RECENT_FIX);
     if (recent) found(recent);
   }
@@ -78,19 +75,19 @@ async function takeFix(mayAsk: boolean): Promise<void> {
 }
 
 async function findPosition(mayAsk: boolean): Promise<void> {
-  const { status, canAskAgain } = await patiently(
+  const { status, canAskAgain } = await withTimeout(
     mayAsk
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync(),
   );
-  if (status === Location.PermissionStatus.GRANTED) return patiently(takeFix(mayAsk));
+  if (status === Location.PermissionStatus.GRANTED) return withTimeout(takeFix(mayAsk));
   if (status === Location.PermissionStatus.DENIED) {
     // A browser never asks twice, whatever expo-location reports for it.
     const isForGood = !canAskAgain || Platform.OS === 'web';
-    useWhereabouts.setState({ status: isForGood ? 'blocked' : 'denied', position: null });
-  } else if (useWhereabouts.getState().status === 'blocked') {
+    usePositionStore.setState({ status: isForGood ? 'blocked' : 'denied', position: null });
+  } else if (usePositionStore.getState().status === 'blocked') {
     // The settings now say "Ask next time".
-    useWhereabouts.setState({ status: 'denied' });
+    usePositionStore.setState({ status: 'denied' });
   }
 }
 
@@ -101,28 +98,31 @@ function follow({ mayAsk }: { mayAsk: boolean }): void {
 /** Asks for the permission where that is still possible, and takes a new fix. */
 export function locate(): void {
   search.setState({ hasAsked: true });
-  useWhereabouts.setState(({ status }) => ({ status: status === 'silent' ? 'locating' : status }));
+  usePositionStore.setState(({ status }) => ({
+    status: status === 'silent' ? 'locating' : status,
+  }));
   follow({ mayAsk: true });
 }
 
 /** Whether the position is too vague for the distances shown. */
 export function useIsPositionRough(): boolean {
-  return useWhereabouts(({ status, isRough }) => status === 'found' && isRough);
+  return usePositionStore(({ status, isRough }) => status === 'found' && isRough);
 }
 
-export function setLookedAt(lookedAt: LatLon | null): void {
-  useWhereabouts.setState({ lookedAt });
-}
-
-/** The first screen to use it asks for the permission. A return to the app takes a new fix. */
-export function usePosition(): Whereabouts {
+/**
+ * The first screen that may do so asks for the permission; the others use one that was given.
+ * A return to the app takes a new fix.
+ */
+export function usePosition({ mayAsk = true } = {}): PositionState {
   useEffect(() => {
-    if (!search.getState().hasAsked) locate();
+    const { hasAsked, isUnderWay } = search.getState();
+    if (!hasAsked && mayAsk) locate();
+    else if (!hasAsked && !isUnderWay) follow({ mayAsk });
     const returns = AppState.addEventListener('change', (state) => {
       // Every screen with this hook hears the return, and answering the system's question is one too.
       if (state === 'active' && !search.getState().isUnderWay) follow({ mayAsk: false });
     });
     return () => returns.remove();
-  }, []);
-  return useWhereabouts();
+  }, [mayAsk]);
+  return usePositionStore();
 }

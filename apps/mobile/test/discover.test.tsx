@@ -107,10 +107,10 @@ test('denied once, the banner asks again and a city can be searched', async () =
   setPermission('denied');
   await openApp('/discover', await backstage.person());
   await screen.findByRole('button', { name: 'Allow location' });
-  await fillIn('Name or city', 'roma');
+  await fillIn('Name, dish or place', 'roma');
   await screen.findByText('Go to a place');
   expect(screen.queryByText(/^(Location is off|Type a city)/)).toBeNull();
-  fireEvent(screen.getByLabelText('Name or city'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Name, dish or place'), 'submitEditing');
   await screen.findByText(/^Breakfast in Rom/);
   await expectNames('Bar Alba', 'Bar Brina');
 });

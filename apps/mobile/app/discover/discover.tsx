@@ -2,12 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LocationBanner, SavedBanner } from '@/components/discover/Banners';
-import { FiltersSheet } from '@/components/discover/FiltersSheet';
-import { PlaceChoices } from '@/components/discover/PlaceChoices';
 import { QuickFilters } from '@/components/discover/QuickFilters';
 import { ResultList } from '@/components/discover/ResultList';
-import { ResultMap } from '@/components/discover/ResultMap';
 import { SearchBox } from '@/components/discover/SearchBox';
+import { SearchSuggestions } from '@/components/discover/SearchSuggestions';
 import { useDiscovery } from '@/components/discover/use-discovery';
 import { useSearchBox } from '@/components/discover/use-search-box';
 import { useBottomClearance } from '@/components/shared/clearance';
@@ -15,40 +13,50 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Page } from '@/components/shared/Page';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { countFilters } from '@/lib/discover/filters';
+import { useHasRoom } from '@/lib/use-has-room';
+import { openScreen } from '@/stores/navigation';
 import { locate } from '@/stores/position';
+import { FiltersSheet } from '@/components/discover/FiltersSheet';
+import { ResultMap } from '@/components/discover/ResultMap';
+import { TimeSheet } from '@/components/discover/TimeSheet';
 
 const CAPSULE_ROOM = 56;
 
 export function DiscoverTab(): ReactNode {
   const { t } = useTranslation();
   const discovery = useDiscovery();
-  const { wishes, layout, status, position, results, saved, read, change } = discovery;
-  const spot = saved ? saved.spot : discovery.spot;
+  const { filters, place, layout, status, position, results, isUpdating, saved, read, change } =
+    discovery;
   const box = useSearchBox(discovery);
-  const [areFiltersOpen, setFiltersOpen] = useState(false);
+  const [sheet, setSheet] = useState<'filters' | 'time' | null>(null);
   const [nearMeTaps, setNearMeTaps] = useState(0);
   const clearance = useBottomClearance();
+  const hasRoom = useHasRoom();
 
   function title(): string {
-    if (!spot) return t(position || saved ? 'discover.nearYou' : 'discover.anywhere');
-    return spot.name ? t('discover.nearPlace', { place: spot.name }) : t('discover.inArea');
+    if (!place) return t(position || saved ? 'discover.nearYou' : 'discover.anywhere');
+    if (!place.name) return t('discover.inArea');
+    return t(place.isTown ? 'discover.inTown' : 'discover.nearPlace', { place: place.name });
   }
 
   function searchNearMe(): void {
     locate();
-    change({ spot: null });
+    change({ place: null });
     setNearMeTaps(nearMeTaps + 1);
   }
 
-  const isChoosingPlace = !results?.total && (box.isLookingUp || box.places.length > 0);
+  const isChoosingPlace = !results && (box.isLookingUp || box.places.length > 0);
   const notices = (
     <>
-      <PlaceChoices box={box} hasVenues={Boolean(results?.total)} />
+      <SearchSuggestions box={box} discovery={discovery} />
       {saved && <SavedBanner saved={saved} onRetry={() => void read.refetch()} />}
-      {!saved && !spot && !isChoosingPlace && <LocationBanner status={status} />}
+      {!saved && !place && !isChoosingPlace && <LocationBanner status={status} />}
     </>
   );
-  const body = { discovery, notices, covered: clearance + CAPSULE_ROOM };
+  // With no match, the ways out need the room, and the map's card leads to the list.
+  const hasCapsule = results !== null && (results.total > 0 || (isUpdating && layout === 'map'));
+  const body = { discovery, notices, covered: clearance + (hasCapsule ? CAPSULE_ROOM : 0) };
+  const sheetProps = { discovery, onClose: () => setSheet(null) };
 
   return (
     <Page
@@ -56,16 +64,25 @@ export function DiscoverTab(): ReactNode {
       scroll={false}
       tellsOffline={saved !== null}
       actions={
-        <IconButton icon="navigation" label={t('discover.useLocation')} onPress={searchNearMe} />
+        <>
+          {hasRoom && (
+            <IconButton
+              icon="bookmark"
+              label={t('venue.saved.title')}
+              onPress={() => openScreen('/saved')}
+            />
+          )}
+          <IconButton icon="navigation" label={t('discover.useLocation')} onPress={searchNearMe} />
+        </>
       }
       underTitle={
         <>
           <SearchBox
             box={box}
-            filterCount={countFilters(wishes)}
-            onOpenFilters={() => setFiltersOpen(true)}
+            filterCount={countFilters(filters)}
+            onOpenFilters={() => setSheet('filters')}
           />
-          <QuickFilters {...discovery} />
+          <QuickFilters discovery={discovery} onChooseTime={() => setSheet('time')} />
         </>
       }
     >
@@ -74,7 +91,7 @@ export function DiscoverTab(): ReactNode {
       ) : (
         <ResultList {...body} isChoosingPlace={isChoosingPlace} />
       )}
-      {results && !isChoosingPlace && (
+      {hasCapsule && (
         <View className="absolute self-center" style={{ bottom: clearance + 4 }}>
           <SegmentedControl
             floating
@@ -88,9 +105,8 @@ export function DiscoverTab(): ReactNode {
           />
         </View>
       )}
-      {areFiltersOpen && (
-        <FiltersSheet discovery={discovery} onClose={() => setFiltersOpen(false)} />
-      )}
+      {sheet === 'filters' && <FiltersSheet {...sheetProps} />}
+      {sheet === 'time' && <TimeSheet {...sheetProps} />}
     </Page>
   );
 }

@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/shared/Page';
-import { usableData } from '@/components/shared/ReadBoundary';
-import { VenueFallback } from '@/components/venue/VenueFallback';
 import { Directions } from '@/components/venue/Directions';
-import { venueRead } from '@/lib/api/venues';
-import { useRead } from '@/lib/read';
-import { useParams } from '@/lib/use-params';
+import { useVenue } from '@/components/venue/use-venue';
+import { VenueFallback } from '@/components/venue/VenueFallback';
+import { venueHref } from '@/lib/discover/link';
 
 export function DirectionsPage(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useParams<'id'>();
-  const read = useRead(venueRead(id));
-  const venue = usableData(read);
+  const { read, summary, search, params } = useVenue();
   return (
-    <Page title={t('venue.directions.title')} backTo={`/venue/${id}`} scroll={false}>
-      {venue ? <Directions venue={venue} /> : <VenueFallback read={read} />}
+    <Page
+      title={t('venue.directions.title')}
+      backTo={summary ? venueHref(summary.id, params) : '/discover'}
+      scroll={false}
+    >
+      {summary ? (
+        <Directions venue={summary} place={search.place} />
+      ) : (
+        <VenueFallback read={read} />
+      )}
     </Page>
   );
 }

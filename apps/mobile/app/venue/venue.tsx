@@ -1,50 +1,55 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
-import { PageHeader } from '@/components/shared/PageHeader';
-import { StaleNotice, usableData } from '@/components/shared/ReadBoundary';
+import { StaleNotice } from '@/components/shared/ReadBoundary';
+import { shareVenue } from '@/components/venue/other-apps';
+import { SaveButton } from '@/components/venue/SaveButton';
+import { useVenue } from '@/components/venue/use-venue';
 import { VenueFallback } from '@/components/venue/VenueFallback';
 import { VenueProfile } from '@/components/venue/VenueProfile';
-import { venueRead } from '@/lib/api/venues';
-import { useRead } from '@/lib/read';
-import { useParams } from '@/lib/use-params';
+import { venueHref } from '@/lib/discover/link';
 import { openScreen } from '@/stores/navigation';
-
-/** About how far the page scrolls before the venue's name leaves it. */
-const NAME_DEPTHS = { withPhotos: 280, bare: 72 };
 
 export function VenuePage(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useParams<'id'>();
-  const read = useRead(venueRead(id));
-  const venue = usableData(read);
-  const title = venue?.name ?? t('venue.title');
-  const [isPastName, setPastName] = useState(false);
-  const nameDepth = NAME_DEPTHS[venue?.photos.length ? 'withPhotos' : 'bare'];
+  const { read, venue, summary, search, params } = useVenue();
+  const isPublic = venue ? venue.status === 'approved' : summary !== undefined;
+  const isCutShort = !venue && (read.isPaused || read.errorUpdateCount > 0);
   return (
     <Page
-      title={title}
-      onScroll={(offset) => setPastName(offset > nameDepth)}
-      header={
-        <PageHeader
-          titleLines={1}
-          title={isPastName ? title : t('venue.title')}
-          backTo="/discover"
-        />
+      title={summary?.name ?? t('venue.title')}
+      backTo="/discover"
+      actions={
+        summary &&
+        isPublic && (
+          <IconButton icon="share-2" label={t('venue.share')} onPress={() => shareVenue(summary)} />
+        )
       }
       footer={
-        venue && (
-          <Button
-            icon="navigation"
-            label={t('venue.directions.title')}
-            onPress={() => openScreen(`/venue/${venue.id}/directions`)}
-          />
+        summary && (
+          <View className="flex-row flex-wrap gap-2">
+            {venue && isPublic && <SaveButton venue={venue} />}
+            <Button
+              icon="navigation"
+              label={t('venue.directions.title')}
+              className="grow-[3]"
+              onPress={() => openScreen(venueHref(summary.id, params, '/directions'))}
+            />
+          </View>
         )
       }
     >
       <StaleNotice read={read} />
-      {venue ? <VenueProfile venue={venue} /> : <VenueFallback read={read} />}
+      {summary && isCutShort && <Notice icon="cloud-off" message={t('venue.fromList')} />}
+      {summary ? (
+        <VenueProfile summary={summary} venue={venue} search={search} />
+      ) : (
+        <VenueFallback read={read} />
+      )}
     </Page>
   );
 }

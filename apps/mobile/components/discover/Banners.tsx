@@ -1,3 +1,4 @@
+import { kmToCovered, nearestTown } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
@@ -6,7 +7,6 @@ import { Notice } from '@/components/shared/Notice';
 import { regionRead } from '@/lib/api/venues';
 import { useIsOnline } from '@/lib/connectivity';
 import { momentText } from '@/lib/dates';
-import { kmToRegion } from '@/lib/discover/reach';
 import { useRead } from '@/lib/read';
 import type { SavedResults } from '@/stores/last-results';
 import { locate, useIsPositionRough, type PositionStatus } from '@/stores/position';
@@ -53,8 +53,8 @@ export function SavedBanner({
 }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const place = saved.spot
-    ? (saved.spot.name ?? t('discover.saved.area'))
+  const place = saved.place
+    ? (saved.place.name ?? t('discover.saved.area'))
     : t('discover.saved.nearYou');
   const age = t('discover.saved.age', { age: momentText(saved.savedAt) });
   return (
@@ -68,19 +68,19 @@ export function SavedBanner({
   );
 }
 
-/** Leads to the region that the server has mapped, whenever the search does not reach it. */
-export function RegionOffer({ filters, results, saved, change }: Discovery): ReactNode {
+/** Leads to the nearest town that the server has mapped, whenever the search reaches none. */
+export function RegionOffer({ query, results, saved, change }: Discovery): ReactNode {
   const { t } = useTranslation();
   const region = useRead(regionRead).data;
-  const search = filters ?? results?.filters;
-  if (!region || saved || (search && kmToRegion(region, search) <= search.radius)) return null;
-  const { lat, lon, name } = region;
+  const search = query ?? results?.query;
+  if (!region || saved || (search && kmToCovered(region, search) <= search.radius)) return null;
+  const town = nearestTown(region, search);
   return (
     <Button
       variant={results?.total ? 'tonal' : 'primary'}
       icon="compass"
-      label={t('discover.lookAround', { region: name })}
-      onPress={() => change({ spot: { lat, lon, name }, q: null })}
+      label={t('discover.lookAround', { region: town.name })}
+      onPress={() => change({ place: { ...town, isTown: true }, q: null })}
     />
   );
 }

@@ -1,9 +1,8 @@
-import { tagBits } from '@breakfast/contract';
+import { tagBits, type User } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
 import { CheckRow } from '@/components/shared/CheckRow';
 import { Notice } from '@/components/shared/Notice';
 import { SectionHeading } from '@/components/shared/SectionHeading';
@@ -11,16 +10,17 @@ import { Sheet } from '@/components/shared/Sheet';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { changeProfile } from '@/lib/api/accounts';
-import { NO_FILTERS, tagsOf } from '@/lib/discover/filters';
-import { numberText } from '@/lib/numbers';
+import { ANY_TIME, CLEARED, tagsOf, toggled, type Filters } from '@/lib/discover/filters';
+import { openAtText } from '@/lib/discover/wording';
 import { tagText } from '@/lib/tag-text';
 import { useWrite } from '@/lib/write';
-import { updateUser, useUser } from '@/stores/session';
+import { updateUser, useOptionalUser } from '@/stores/session';
 import { RadiusSlider } from './RadiusSlider';
+import { ShowResults, type SearchSheetProps } from './ShowResults';
 import { SortPicker } from './SortPicker';
 import type { Discovery } from './use-discovery';
 
-function DedicatedChoices({ wishes: { categories, dedicated }, change }: Discovery): ReactNode {
+function DedicatedChoices({ filters: { categories, dedicated }, change }: Discovery): ReactNode {
   const { t } = useTranslation();
   if (categories.length === 0) return null;
   return (
@@ -29,33 +29,24 @@ function DedicatedChoices({ wishes: { categories, dedicated }, change }: Discove
       <AppText variant="caption" tone="muted">
         {t('discover.filters.dedicatedHint')}
       </AppText>
-
       {categories.map((category) => (
         <CheckRow
           key={category}
           label={tagText(category, categories)}
           checked={dedicated.includes(category)}
-          onChange={(checked) =>
-            change({
-              dedicated: checked
-                ? [...dedicated, category]
-                : dedicated.filter((each) => each !== category),
-            })
-          }
+          onChange={(checked) => change({ dedicated: toggled(dedicated, category, checked) })}
         />
       ))}
     </View>
   );
 }
 
-function SavePreferences({ wishes }: Discovery): ReactNode {
+function SavePreferences({ filters, user }: { filters: Filters; user: User }): ReactNode {
   const { t } = useTranslation();
-  const { preferredCategories, preferredFeatures } = useUser();
   const save = useWrite({ send: changeProfile, onSuccess: updateUser });
-  if (tagBits(tagsOf(wishes)) === tagBits([...preferredCategories, ...preferredFeatures])) {
-    return (
-      tagsOf(wishes).length > 0 && <Notice kind="success" message={t('discover.filters.saved')} />
-    );
+  const tags = tagsOf(filters);
+  if (tagBits(tags) === tagBits([...user.preferredCategories, ...user.preferredFeatures])) {
+    return tags.length > 0 && <Notice kind="success" message={t('discover.filters.saved')} />;
   }
   return (
     <SubmitButton
@@ -64,56 +55,50 @@ function SavePreferences({ wishes }: Discovery): ReactNode {
       icon="heart"
       label={t('discover.filters.save')}
       onPress={() =>
-        save.run({ preferredCategories: wishes.categories, preferredFeatures: wishes.features })
+        save.run({ preferredCategories: filters.categories, preferredFeatures: filters.features })
       }
     />
   );
 }
 
 /** Every change applies at once, so the counts are always those of the list behind it. */
-export function FiltersSheet({
-  discovery,
-  onClose,
-}: {
-  discovery: Discovery;
-  onClose: () => void;
-}): ReactNode {
+export function FiltersSheet({ discovery, onClose }: SearchSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { wishes, results, change } = discovery;
-
-  function showLabel(): string {
-    if (!results) return t('common.done');
-    if (results.total === 0) return t('discover.filters.showNone');
-    return t('discover.filters.show', { count: results.total, number: numberText(results.total) });
-  }
-
+  const { filters, counts, change } = discovery;
+  const user = useOptionalUser();
+  const clear = { label: t('discover.filters.clear'), onPress: () => change(CLEARED) };
   return (
     <Sheet
       title={t('discover.filters.title')}
       onClose={onClose}
-      footer={
-        <View className="flex-row flex-wrap gap-x-2">
-          <Button
-            variant="plain"
-            label={t('discover.filters.clear')}
-            className="grow"
-            onPress={() => change(NO_FILTERS)}
-          />
-          <Button label={showLabel()} className="shrink grow-[4]" onPress={onClose} />
-        </View>
-      }
+      footer={<ShowResults discovery={discovery} onClose={onClose} undo={clear} />}
     >
-      <CheckRow
-        label={t('discover.filters.openNow')}
-        note={results?.openNowTotal}
-        checked={wishes.openNow}
-        onChange={(openNow) => change({ openNow })}
-      />
-
-      <RadiusSlider radius={wishes.radius} onChange={(radius) => change({ radius })} />
+      <View className="gap-2">
+        {filters.openAt ? (
+          <CheckRow
+            label={t('discover.when.at', { time: openAtText(filters.openAt) })}
+            checked
+            onChange={() => change(ANY_TIME)}
+          />
+        ) : (
+          <CheckRow
+            label={t('discover.when.now')}
+            note={counts?.openNowTotal}
+            checked={filters.openNow}
+            onChange={(openNow) => change({ openNow })}
+          />
+        )}
+        <CheckRow
+          label={t('discover.filters.registered')}
+          note={counts?.registeredTotal}
+          checked={filters.registered}
+          onChange={(registered) => change({ registered })}
+        />
+      </View>
+      <RadiusSlider radius={filters.radius} onChange={(radius) => change({ radius })} />
       <CategoryChoices
-        chosen={wishes.categories}
-        counts={results?.facets}
+        chosen={filters.categories}
+        counts={counts?.facets}
         onChange={(categories) => change({ categories })}
       />
       <AppText variant="caption" tone="muted">
@@ -121,12 +106,12 @@ export function FiltersSheet({
       </AppText>
       <DedicatedChoices {...discovery} />
       <FeatureChoices
-        chosen={wishes.features}
-        counts={results?.facets}
+        chosen={filters.features}
+        counts={counts?.facets}
         onChange={(features) => change({ features })}
       />
-      <SavePreferences {...discovery} />
-      <SortPicker sort={wishes.sort} onChange={(sort) => change({ sort })} />
+      {user && <SavePreferences filters={filters} user={user} />}
+      <SortPicker sort={filters.sort} onChange={(sort) => change({ sort })} />
     </Sheet>
   );
 }

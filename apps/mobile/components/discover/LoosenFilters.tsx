@@ -1,84 +1,81 @@
-import { isCategory, LIMITS, type Loosening } from '@breakfast/contract';
+import { isCategory, TAGS, type Loosening } from '@breakfast/contract';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import {
-  gentlestFirst,
-  isNarrowed,
-  loosened,
-  NO_FILTERS,
-  tagsOf,
-  type Filters,
-} from '@/lib/discover/filters';
+import { CLEARED, countFilters, gentlestFirst, isNarrowed, loosened } from '@/lib/discover/filters';
+import type { SearchChange } from '@/lib/discover/link';
 import { numberText } from '@/lib/numbers';
-import { tagText } from '@/lib/tag-text';
-import { RegionOffer } from './Banners';
 import type { Discovery } from './use-discovery';
 import type { Results } from './use-results';
 
-function wayText(way: Loosening): string {
-  const places = t('discover.empty.places', { count: way.total, number: numberText(way.total) });
-  if ('radius' in way) return t('discover.empty.radius', { places, radius: way.radius });
-  const { drop } = way;
-  if (drop === 'dedicated' || drop === 'openNow' || drop === 'q') {
-    return t(`discover.empty.${drop}`, { places });
-  }
-  return t(`discover.empty.${isCategory(drop) ? 'category' : 'feature'}`, {
+function placesText(count: number): string {
+  return t('discover.empty.places', { count, number: numberText(count) });
+}
+
+function looseningText(loosening: Loosening): string {
+  const places = placesText(loosening.total);
+  if ('radius' in loosening)
+    return t('discover.empty.radius', { places, radius: loosening.radius });
+  const { drop } = loosening;
+  const tag = TAGS.find((each) => each === drop);
+  if (!tag)
+    return t(`discover.empty.${drop as Exclude<typeof drop, (typeof TAGS)[number]>}`, { places });
+  return t(`discover.empty.${isCategory(tag) ? 'category' : 'feature'}`, {
     places,
-    tag: t(`tags.${drop}`),
+    tag: t(`tags.${tag}`),
   });
 }
 
+/** Each single change that finds something. Only a longer walk comes before the places whose hours nobody knows. */
+function offersOf({ loosen, unknownHoursTotal, query }: Results): [string, SearchChange][] {
+  const offers = gentlestFirst(loosen).map((loosening): [string, SearchChange] => [
+    looseningText(loosening),
+    loosened(query, loosening),
+  ]);
+  if (unknownHoursTotal > 0 && !query.unknownHours) {
+    const text = t('discover.empty.unknownHours', { places: placesText(unknownHoursTotal) });
+    offers.splice(Number(loosen.some((each) => 'radius' in each)), 0, [
+      text,
+      { unknownHours: true },
+    ]);
+  }
+  return offers;
+}
+
 /** Blames the filters only when there are some. */
-export function emptyTitle({ filters }: Results): string {
-  return t(isNarrowed(filters) ? 'discover.empty.title' : 'discover.empty.unfiltered');
+export function emptyTitle({ query }: Results): string {
+  return t(isNarrowed(query) ? 'discover.empty.title' : 'discover.empty.unfiltered');
 }
 
-/** Names what is on, since most of the chips are scrolled out of sight. */
-function filtersText(wishes: Filters): string {
-  return [
-    wishes.q && `“${wishes.q}”`,
-    ...tagsOf(wishes).map((tag) => tagText(tag, wishes.dedicated)),
-    wishes.openNow && t('discover.filters.openNow'),
-  ]
-    .filter(Boolean)
-    .join(' + ');
+interface LoosenFiltersProps extends Pick<Discovery, 'change'> {
+  results: Results;
+  /** How many of the changes there is room for. */
+  most?: number;
 }
 
-/** What an empty result offers: each single change that finds something, and clearing the filters. */
-export function LoosenFilters(discovery: Discovery & { results: Results }): ReactNode {
+export function LoosenFilters({ results, change, most }: LoosenFiltersProps): ReactNode {
   useTranslation();
-  const { results, wishes, saved, change } = discovery;
-  const ways = gentlestFirst(results.loosen ?? []);
-  const isFiltered = isNarrowed(results.filters);
-  const isDeserted = !saved && ways.length === 0;
+  return offersOf(results)
+    .slice(0, most)
+    .map(([label, offer]) => (
+      <Button key={label} compact variant="tonal" label={label} onPress={() => change(offer)} />
+    ));
+}
+
+export function ClearFilters({
+  filters,
+  change,
+}: Pick<Discovery, 'filters' | 'change'>): ReactNode {
+  useTranslation();
+  if (countFilters(filters) === 0 && filters.q === null) return null;
   return (
-    <>
-      {(isFiltered || isDeserted) && (
-        <AppText tone="muted" className="-mt-2 mb-2 text-center">
-          {isFiltered
-            ? filtersText(results.filters)
-            : t('discover.empty.nothingNear', { radius: LIMITS.radiusKm.max })}
-        </AppText>
-      )}
-      {ways.map((way) => (
-        <Button
-          key={wayText(way)}
-          variant="tonal"
-          label={wayText(way)}
-          onPress={() => change(loosened(wishes, way))}
-        />
-      ))}
-      <RegionOffer {...discovery} />
-      {isFiltered && (
-        <Button
-          variant={ways.length > 0 ? 'plain' : 'tonal'}
-          label={t('discover.filters.clear')}
-          onPress={() => change(NO_FILTERS)}
-        />
-      )}
-    </>
+    <Button
+      compact
+      variant="plain"
+      className="grow"
+      label={t('discover.filters.clear')}
+      onPress={() => change(CLEARED)}
+    />
   );
 }

@@ -3,8 +3,8 @@ import Slider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
+import { LiveText } from '@/components/shared/LiveText';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { COLORS } from '@/lib/theme';
 
@@ -24,9 +24,11 @@ export function RadiusSlider({ radius, onChange }: RadiusSliderProps): ReactNode
         icon="map-pin"
         title={t('discover.filters.radius')}
         trailing={
-          <AppText variant="label" tone="action" aria-live="polite">
-            {t('discover.filters.within', { radius: dragged ?? radius })}
-          </AppText>
+          <LiveText
+            variant="label"
+            tone="action"
+            text={t('discover.filters.within', { radius: dragged ?? radius })}
+          />
         }
       />
       <View className="flex-row items-center gap-2 pt-1">

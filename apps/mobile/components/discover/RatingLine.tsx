@@ -22,9 +22,13 @@ export function RatingLine({ rating, ratingCount, detail }: RatingLineProps): Re
         </View>
       )}
       <AppText variant="caption" tone="muted" className="shrink">
-        <AppText variant="captionStrong" tone="soft">
-          {rating === null ? t('discover.new') : numberText(rating, 1)}
-        </AppText>
+        {rating === null ? (
+          t('discover.new')
+        ) : (
+          <AppText variant="captionStrong" tone="soft">
+            {numberText(rating, 1)}
+          </AppText>
+        )}
         {rating !== null && ` (${numberText(ratingCount)})`}
         {detail && ` · ${detail}`}
       </AppText>

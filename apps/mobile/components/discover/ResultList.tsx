@@ -1,53 +1,25 @@
-import { distanceKm, type VenueSummary } from '@breakfast/contract';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import type { VenueSummary } from '@breakfast/contract';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, FlatList, View } from 'react-native';
+import { Dimensions, FlatList, Platform, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ListEnd, usePaging } from '@/components/shared/PagedList';
-import { tagsOf } from '@/lib/discover/filters';
-import { distanceText } from '@/lib/numbers';
-import { openScreen } from '@/stores/navigation';
 import { RegionOffer } from './Banners';
 import { NoResults } from './NoResults';
-import { ResultsHeading } from './ResultsHeading';
+import { ResultRow } from './ResultRow';
+import { ResultsHeading, UnknownHoursLine } from './ResultsHeading';
 import { useBalances } from './use-balances';
 import type { Discovery } from './use-discovery';
-import type { Results } from './use-results';
-import { VenueRow } from './VenueRow';
 
-interface MatchProps {
-  venue: VenueSummary;
-  filters: Results['filters'];
-  points?: number;
-  /** In place of the distance. */
-  howFar?: string;
-}
-
-export const Match = memo(function Match({
-  venue,
-  filters,
-  points,
-  howFar,
-}: MatchProps): ReactNode {
-  useTranslation();
-  return (
-    <VenueRow
-      venue={venue}
-      howFar={howFar ?? distanceText(distanceKm(filters, venue))}
-      wanted={tagsOf(filters)}
-      points={points}
-      onPress={() => openScreen(`/venue/${venue.id}`)}
-    />
-  );
-});
-
-const ROW_HEIGHT = 114;
+const ROW_HEIGHTS = { registered: 112, listing: 78 };
 const HEADER_AND_TAB_BAR = 300;
 
 /** The first paint waits for these rows. The list adds any others once it has measured itself. */
-function rowsInSight(): number {
-  const room = Dimensions.get('window').height - HEADER_AND_TAB_BAR;
-  return Math.max(1, Math.ceil(room / ROW_HEIGHT));
+function rowsInSight(venues: readonly VenueSummary[] = []): number {
+  let room = Dimensions.get('window').height - HEADER_AND_TAB_BAR;
+  let rows = 0;
+  while (room > 0) room -= ROW_HEIGHTS[venues[rows++]?.registered ? 'registered' : 'listing'];
+  return Math.max(1, rows);
 }
 
 interface ResultListProps {
@@ -67,14 +39,14 @@ export function ResultList({
   isChoosingPlace,
 }: ResultListProps): ReactNode {
   const { t } = useTranslation();
-  const { results, saved, read } = discovery;
+  const { results, saved, read, params } = discovery;
   const balances = useBalances();
   const paging = usePaging(read);
   const hasVenues = Boolean(results?.total);
-  const hasMore = !saved && !read.isPlaceholderData && read.hasNextPage;
+  const hasMore = !saved && read.hasNextPage;
 
   const list = useRef<FlatList<VenueSummary>>(null);
-  const search = JSON.stringify(results?.filters);
+  const search = JSON.stringify(results?.query);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   return (
@@ -86,27 +58,31 @@ export function ResultList({
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) =>
         results && (
-          <View className="pb-3">
-            <Match venue={item} filters={results.filters} points={balances.get(item.id)} />
+          <View className="pb-2.5">
+            <ResultRow
+              venue={item}
+              query={results.query}
+              params={params}
+              points={balances.get(item.id)}
+            />
           </View>
         )
       }
-      initialNumToRender={rowsInSight()}
+      initialNumToRender={rowsInSight(results?.venues)}
       windowSize={3}
       ListHeaderComponent={
         <View className={`gap-3 ${hasVenues ? 'pb-2' : ''}`}>
           {notices}
-          {hasVenues && <RegionOffer {...discovery} />}
-          {results?.isStandIn ? (
-            <AppText role="status" variant="captionStrong" tone="muted" className="min-h-7 py-1">
-              {t('discover.saved.updating')}
-            </AppText>
-          ) : (
-            hasVenues && <ResultsHeading {...discovery} />
+          {hasVenues && (
+            <>
+              <RegionOffer {...discovery} />
+              <ResultsHeading {...discovery} />
+              <UnknownHoursLine {...discovery} />
+            </>
           )}
         </View>
       }
-      ListEmptyComponent={isChoosingPlace && !results ? null : <NoResults {...discovery} />}
+      ListEmptyComponent={isChoosingPlace ? null : <NoResults {...discovery} />}
       ListFooterComponent={
         hasMore ? (
           <ListEnd read={read} />
@@ -116,8 +92,9 @@ export function ResultList({
           </AppText>
         ) : null
       }
-      {...(discovery.filters && paging)}
+      {...(discovery.query && paging)}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{
         flexGrow: 1,
         padding: 16,

@@ -1,34 +1,50 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { numberText } from '@/lib/numbers';
+import { TONES } from '@/lib/theme';
 import type { Discovery } from './use-discovery';
 
-export function ResultCount({ results, saved }: Discovery): ReactNode {
+/** How many were found, or that the answer is on its way. `drawn` is how many of them a map has. */
+export function ResultCount({
+  results,
+  saved,
+  isUpdating,
+  drawn,
+}: Discovery & { drawn?: number }): ReactNode {
   const { t } = useTranslation();
-  const text =
-    results &&
-    t(saved ? 'discover.saved.found' : 'discover.found', {
-      count: results.total,
-      number: numberText(results.total),
-      radius: results.filters.radius,
-    });
-  useAnnouncement(text);
+  const count = results?.total ?? 0;
+  const values = { count, number: numberText(count), radius: results?.query.radius };
+  const found =
+    drawn !== undefined && drawn < count
+      ? t('discover.view.someDrawn', { ...values, drawn: numberText(drawn) })
+      : t(saved ? 'discover.saved.found' : 'discover.found', values);
+  useAnnouncement(isUpdating ? null : found);
   return (
-    <AppText role="status" variant="captionStrong" className="shrink">
-      {text}
-    </AppText>
+    <View className="shrink flex-row items-center gap-2">
+      {isUpdating && (
+        <ActivityIndicator aria-label={t('common.loading')} size={16} color={TONES.action} />
+      )}
+      <AppText
+        role="status"
+        variant="captionStrong"
+        tone={isUpdating ? 'muted' : 'ink'}
+        className="shrink"
+      >
+        {isUpdating ? t('discover.updating') : found}
+      </AppText>
+    </View>
   );
 }
 
 /** The count, and one tap between Nearest and Best. */
 export function ResultsHeading(discovery: Discovery): ReactNode {
   const { t } = useTranslation();
-  const { sort } = discovery.wishes;
+  const { sort } = discovery.filters;
   const name = t(`discover.sort.${sort}`);
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
@@ -44,5 +60,27 @@ export function ResultsHeading(discovery: Discovery): ReactNode {
         <Icon name="repeat" size={14} tone="action" />
       </Tap>
     </View>
+  );
+}
+
+/** With a time asked for: how many more might be open, and one tap to list them too. */
+export function UnknownHoursLine({ counts, filters, change }: Discovery): ReactNode {
+  const { t } = useTranslation();
+  const count = counts?.unknownHoursTotal;
+  if (!count || !(filters.openNow || filters.openAt)) return null;
+  const state = filters.unknownHours ? 'shown' : 'hidden';
+  return (
+    <Tap
+      className="flex-row items-center gap-2 rounded-md bg-surface px-3 py-1.5"
+      onPress={() => change({ unknownHours: !filters.unknownHours })}
+    >
+      <Icon name="help-circle" size={15} tone="muted" />
+      <AppText variant="caption" tone="soft" className="flex-1">
+        {t(`discover.unknownHours.${state}`, { count, number: numberText(count) })}
+      </AppText>
+      <AppText variant="captionStrong" tone="action">
+        {t(`discover.unknownHours.${filters.unknownHours ? 'hide' : 'show'}`)}
+      </AppText>
+    </Tap>
   );
 }

@@ -1,4 +1,3 @@
-import { LENGTHS } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -7,6 +6,9 @@ import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { TONES } from '@/lib/theme';
 import type { SearchBoxState } from './use-search-box';
+
+/** A map's link is longer than any name. */
+const MAX_PASTED_LENGTH = 2000;
 
 interface SearchBoxProps {
   box: SearchBoxState;
@@ -28,7 +30,7 @@ export function SearchBox({ box, filterCount, onOpenFilters }: SearchBoxProps): 
         value={box.text}
         onChangeText={box.type}
         onSubmitEditing={box.submit}
-        maxLength={LENGTHS.search.max}
+        maxLength={MAX_PASTED_LENGTH}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.5}
         autoCorrect={false}

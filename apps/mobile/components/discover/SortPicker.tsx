@@ -1,5 +1,4 @@
 import { LIMITS, type Sort } from '@breakfast/contract';
-import { SORTS } from '@breakfast/contract/schemas';
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,8 @@ import { Platform, View, type TextStyle } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { FONTS, TEXT_SIZES, TONES } from '@/lib/theme';
+
+const SORTS: readonly Sort[] = ['distance', 'best'];
 
 const TEXT = { fontFamily: FONTS.regular, fontSize: TEXT_SIZES.lg[0], color: TONES.ink };
 

@@ -9,12 +9,12 @@ const VENUES_IN_VIEW = 5;
 const CLOSEST_VIEW_KM = 0.4;
 
 /** Frames the top of the list and where it is measured from, however wide the search is. */
-export function focusOn({ filters, venues }: Pick<Results, 'filters' | 'venues'>): MapFocus {
-  const points = [filters, ...venues.slice(0, VENUES_IN_VIEW)];
+export function focusOn({ query, venues }: Pick<Results, 'query' | 'venues'>): MapFocus {
+  const points = [query, ...venues.slice(0, VENUES_IN_VIEW)];
   const center = centerOf(targetOf({ points }));
-  if (venues.length === 0) return { center, radiusKm: filters.radius };
-  const reachKm = Math.max(...points.map((point) => distanceKm(center, point)));
-  return { center, radiusKm: Math.max(CLOSEST_VIEW_KM, reachKm * 1.1) };
+  if (venues.length === 0) return { center, radiusKm: query.radius };
+  const farthestKm = Math.max(...points.map((point) => distanceKm(center, point)));
+  return { center, radiusKm: Math.max(CLOSEST_VIEW_KM, farthestKm * 1.1) };
 }
 
 interface MapFocusState {
@@ -37,7 +37,7 @@ export function useMapFocus(
   } | null>(null);
   const pointKey = ({ lat, lon }: LatLon): string =>
     `${focusKey} ${lat.toFixed(5)} ${lon.toFixed(5)}`;
-  const around = pointKey(results.filters);
+  const around = pointKey(results.query);
   const hold = held?.around.includes(around) ? held : null;
   if (held && !hold) setHeld(null);
   const focus = hold?.focus ?? focusOn(results);
@@ -45,10 +45,8 @@ export function useMapFocus(
   function search({ center, radiusKm }: VisibleArea): void {
     const { min, max } = LIMITS.radiusKm;
     setHeld({ focus, around: [around, pointKey(center)], area: null });
-    change({
-      spot: { ...center, name: null },
-      radius: Math.min(max, Math.max(min, Math.ceil(radiusKm))),
-    });
+    const radius = Math.min(max, Math.max(min, Math.ceil(radiusKm)));
+    change({ place: { ...center, name: null, radius } });
   }
 
   const area = hold?.area;

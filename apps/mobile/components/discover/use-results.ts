@@ -1,94 +1,135 @@
-import { findAmong, type LatLon, type VenueFilters, type VenuePage } from '@breakfast/contract';
-import { useEffect, useMemo, useState } from 'react';
+import {
+  findAmong,
+  isOpenNow,
+  MINUTE_MS,
+  selectedDiets,
+  type VenueFilters,
+  type VenuePage,
+} from '@breakfast/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { isRefusal } from '@/lib/api/api-error';
 import { matchesRead } from '@/lib/api/discovery';
 import { useIsOnline } from '@/lib/connectivity';
-import type { Search } from '@/lib/discover/link';
-import type { Filters } from '@/lib/discover/filters';
-import { usePagedRead, type PagedResult } from '@/lib/read';
+import { refreshReads, usePagedRead, type PagedResult } from '@/lib/read';
+import { useDebounced } from '@/lib/use-debounced';
 import { useNow } from '@/lib/use-now';
 import { saveResults, useLastResults, type SavedResults } from '@/stores/last-results';
+import type { LinkedSearch } from './use-search';
 
-/** The venues loaded so far, with the counts of all the matches. */
+/** The venues loaded so far, with the counts of all the matches. Every row fits `query`. */
 export interface Results extends VenuePage {
-  /** What was asked. While a new answer loads, that is still the search before. */
-  filters: VenueFilters;
-  /** From the saved list, until the first answer comes. */
-  isStandIn?: boolean;
+  query: VenueFilters;
 }
 
-interface LiveResults {
+export interface Found {
   read: PagedResult<VenuePage>;
-  filters: VenueFilters | null;
   results: Results | null;
-  /** The list to fall back on, while the server is out of reach. */
+  /** The answer has yet to come, and `results` holds only what an earlier list has for this search. */
+  isUpdating: boolean;
+  /** For the chips. They outlast a short wait, so that no chip moves from under a finger. */
+  counts: Results | null;
+  /** Set when the results come from the phone, because the server is out of reach. */
   saved: SavedResults | null;
 }
 
 const NOWHERE = { lat: 0, lon: 0 };
 
-/** Stays true from a failure until an answer, so that a tap in between narrows the saved list at once. */
-function useIsUnreachable(read: PagedResult<VenuePage>): boolean {
-  const [wasUnreachable, setUnreachable] = useState(false);
-  const hasFailed = read.isError && !isRefusal(read.error) && !read.isFetchNextPageError;
-  const isAnswered = read.isSuccess && read.isFetchedAfterMount && !read.isFetching;
-  const isUnreachable = hasFailed || (wasUnreachable && !isAnswered);
-  if (isUnreachable !== wasUnreachable) setUnreachable(isUnreachable);
-  return !useIsOnline() || isUnreachable;
+/** Narrows an earlier list by the server's own rules. A row's dishes have the diets that it was found with. */
+function narrowed(
+  list: Pick<Results, 'query' | 'venues'>,
+  query: VenueFilters,
+  now: number,
+): Results {
+  const categories = selectedDiets(list.query);
+  const venues = list.venues.map((venue) => ({
+    ...venue,
+    products: venue.dishes.map((name) => ({ name, categories })),
+  }));
+  return { ...findAmong(venues, query, now), query };
 }
 
-export function useLiveResults({ wishes, spot }: Search, position: LatLon | null): LiveResults {
-  const centre = spot ?? position;
-  const filters = useMemo(
-    () => centre && { ...wishes, lat: centre.lat, lon: centre.lon },
-    [wishes, centre],
-  );
-  // Each search has its own place in the cache, so a slow answer cannot land on a newer one.
-  const read = usePagedRead(matchesRead(filters ?? { ...wishes, ...NOWHERE }), {
-    enabled: filters !== null,
-    keepPrevious: true,
-  });
-  const pages = read.isPlaceholderData ? undefined : read.data;
+/** Stays true from a failure until a later answer, so that a tap in between narrows the saved list at once. */
+function useIsUnreachable(read: PagedResult<VenuePage>): boolean {
+  const [lastFailure, setLastFailure] = useState<number | null>(null);
+  const hasFailed = read.isError && !isRefusal(read.error) && !read.isFetchNextPageError;
+  const isAnswered = isRefusal(read.error) || read.dataUpdatedAt > (lastFailure ?? 0);
+  const failedAt = hasFailed ? read.errorUpdatedAt : isAnswered ? null : lastFailure;
+  if (failedAt !== lastFailure) setLastFailure(failedAt);
+  return !useIsOnline() || failedAt !== null;
+}
 
-  const answered = useMemo(() => {
-    if (!filters || !pages?.[0]) return null;
+/** A venue that closes leaves "Open now" at once, and the server is asked for those that opened. */
+function useOpenOnly(answer: Results | null, now: number): Results | null {
+  const screen = useNavigation();
+  const minute = Math.floor(now / MINUTE_MS);
+  const seenMinute = useRef(minute);
+  useEffect(() => {
+    if (minute === seenMinute.current) return;
+    seenMinute.current = minute;
+    const hasTurned = answer?.venues.some((venue) => isOpenNow(venue, now) !== venue.openNow);
+    if (screen.isFocused() && (answer?.query.openNow || hasTurned)) void refreshReads('/venues');
+  }, [minute, answer, now, screen]);
+
+  return useMemo(() => {
+    if (!answer?.query.openNow) return answer;
+    // `now` may be half a minute old, which would drop a venue that has just opened.
+    const time = Math.max(now, Date.now());
+    const venues = answer.venues.filter((venue) => isOpenNow(venue, time) !== false);
+    const closed = answer.venues.length - venues.length;
+    return closed === 0 ? answer : { ...answer, venues, total: answer.total - closed };
+  }, [answer, now]);
+}
+
+export function useResults(
+  { filters, place, params }: LinkedSearch,
+  query: VenueFilters | null,
+  isLocating: boolean,
+): Found {
+  const now = useNow();
+  // Each search has its own place in the cache, so a slow answer cannot land on a newer one.
+  const read = usePagedRead(matchesRead(query ?? { ...filters, ...NOWHERE }), {
+    enabled: query !== null,
+  });
+  const pages = read.data;
+  const answer = useMemo(() => {
+    if (!query || !pages?.[0]) return null;
     // A venue whose rating changed between two requests can come in both pages.
     const byId = new Map(pages.flatMap((page) => page.venues).map((venue) => [venue.id, venue]));
-    return { ...pages[0], venues: [...byId.values()], filters };
-  }, [filters, pages]);
-  const [previous, setPrevious] = useState(answered);
-  if (answered && answered !== previous) setPrevious(answered);
+    return { ...pages[0], venues: [...byId.values()], query };
+  }, [query, pages]);
+  const live = useOpenOnly(answer, now);
+  const [previous, setPrevious] = useState(answer);
+  if (answer && answer !== previous) setPrevious(answer);
 
   const savedAt = read.dataUpdatedAt;
   useEffect(() => {
-    if (answered)
-      void saveResults({ filters: answered.filters, venues: answered.venues, spot, savedAt });
-  }, [answered, spot, savedAt]);
+    if (answer) void saveResults({ query: answer.query, venues: answer.venues, place, savedAt });
+  }, [answer, place, savedAt]);
 
   const isUnreachable = useIsUnreachable(read);
-  const saved = useLastResults((last) => (isUnreachable ? last.saved : null));
-  const isAwaited = filters !== null && !read.isError && !isUnreachable;
-  return { read, filters, saved, results: answered ?? (isAwaited ? previous : null) };
-}
+  const isUpdating = !answer && !isUnreachable && (query ? !read.isError : isLocating);
+  const last = useLastResults(({ saved }) => (isUnreachable || isUpdating ? saved : null));
+  // An answer to this very search, such as one by name, says more than the saved list.
+  const saved = useMemo(
+    () => (!isUnreachable ? null : answer ? { ...answer, place, savedAt } : last),
+    [isUnreachable, answer, place, savedAt, last],
+  );
 
-/** What the saved list has for a search whose answer, or whose position, has yet to come. */
-export function useStandIn(
-  wishes: Filters,
-  filters: VenueFilters | null,
-  isWaiting: boolean,
-): Results | null {
-  const last = useLastResults(({ saved }) => (isWaiting ? saved : null));
-  // Until the position is known, the person is taken to be where they last searched around themselves.
-  const found = useSavedResults(filters || !last?.spot ? last : null, filters ?? wishes);
-  return useMemo(() => (found?.total ? { ...found, isStandIn: true } : null), [found]);
-}
+  const standIn = useMemo(() => {
+    // An app that starts offline shows the saved list whole, with the chips that made it.
+    const isUntouched = Object.keys(params).length === 0;
+    if (saved) return narrowed(saved, { ...saved.query, ...(!isUntouched && filters) }, now);
+    const earlier = isUpdating && (previous ?? last);
+    if (!earlier) return null;
+    if (query) return narrowed(earlier, query, now);
+    // Until the position is known, the person is taken to be where they last searched around themselves.
+    const guess = last && !last.place && narrowed(last, { ...last.query, ...filters }, now);
+    return guess && guess.total > 0 ? guess : null;
+  }, [saved, isUpdating, previous, last, query, filters, params, now]);
 
-/** Narrows the saved list by the server's own rules. */
-export function useSavedResults(saved: SavedResults | null, wishes: Filters): Results | null {
-  const now = useNow();
-  return useMemo(() => {
-    if (!saved) return null;
-    const filters = { ...saved.filters, ...wishes };
-    return { ...findAmong(saved.venues, filters, now), filters };
-  }, [saved, wishes, now]);
+  const results = standIn ?? live;
+  const isSlow = useDebounced(isUpdating);
+  const counts = isUpdating ? (isSlow ? null : previous) : results;
+  return { read, results, isUpdating, counts, saved };
 }

@@ -1,21 +1,26 @@
-import { foldText, type Geocode, type Place } from '@breakfast/contract';
+import { foldText, LIMITS, type Geocode, type Place, type VenueSummary } from '@breakfast/contract';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isRefusal } from '@/lib/api/api-error';
+import { matchesRead } from '@/lib/api/discovery';
 import { addressRead } from '@/lib/api/registration';
-import { shortName } from '@/lib/discover/filters';
+import { DEFAULT_FILTERS, shortName } from '@/lib/discover/filters';
+import { asNameSearch } from '@/lib/discover/link';
 import { useRead } from '@/lib/read';
 import { useDebounced } from '@/lib/use-debounced';
 import { useStableCallback } from '@/lib/use-stable-callback';
 import type { Discovery } from './use-discovery';
 
 const MIN_PLACE_LETTERS = 2;
+const HIDDEN_VENUES = 3;
 
 export interface SearchBoxState {
   text: string;
   type: (text: string) => void;
   submit: () => void;
-  /** The places that the text may mean. */
+  /** Venues of that name which the filters or the distance keep out of the list. */
+  hiddenVenues: VenueSummary[];
+  /** The places that the text may mean, the nearby ones first. */
   places: Place[];
   isLookingUp: boolean;
   isUnknownPlace: boolean;
@@ -30,16 +35,10 @@ function hasNamesakes({ label, alternatives }: Geocode): boolean {
   );
 }
 
-/** One text narrows the venues by name and offers the places that it may mean. */
-export function useSearchBox({
-  wishes,
-  spot,
-  filters,
-  results,
-  saved,
-  change,
-}: Discovery): SearchBoxState {
-  const [text, setText] = useState(wishes.q ?? '');
+/** One text narrows the venues by name or dish, and offers the places that it may mean. */
+export function useSearchBox(discovery: Discovery): SearchBoxState {
+  const { filters, place, query, results, isUpdating, saved, change } = discovery;
+  const [text, setText] = useState(filters.q ?? '');
   const [isSubmitted, setSubmitted] = useState(false);
   const [picked, setPicked] = useState<Geocode | null>(null);
   const typed = text.trim();
@@ -47,46 +46,54 @@ export function useSearchBox({
   const isSettled = settled === typed;
 
   // The text leads the link, unless something else changed the link, such as "Clear filters".
-  const agreed = useRef(wishes.q ?? '');
+  const agreed = useRef(filters.q);
   useEffect(() => {
-    const linked = wishes.q ?? '';
-    if (linked !== agreed.current) setText(linked);
-    agreed.current = linked;
-  }, [wishes.q]);
+    if (filters.q !== agreed.current) setText(filters.q ?? '');
+    agreed.current = filters.q;
+  }, [filters.q]);
   useEffect(() => {
-    if (settled === agreed.current) return;
-    agreed.current = settled;
-    change({ q: settled || null });
+    const q = asNameSearch(settled);
+    if (q === agreed.current) return;
+    agreed.current = q;
+    change({ q });
   }, [settled, change]);
 
   const canBePlace = typed.length >= MIN_PLACE_LETTERS && !saved;
-  const geocode = useRead(addressRead(settled, filters), {
+  const geocode = useRead(addressRead(settled, query), {
     enabled: canBePlace && isSettled,
     keepPrevious: true,
   });
-  const best = canBePlace && geocode.data ? geocode.data : null;
+  const best = canBePlace && geocode.data && !geocode.error ? geocode.data : null;
 
-  function goTo({ lat, lon, label }: Place): void {
+  const isListed = filters.q === asNameSearch(typed) && !isUpdating;
+  const findsNone = filters.q !== null && isListed && results?.total === 0 && !saved;
+  const { lat = 0, lon = 0 } = query ?? {};
+  const anyNamed = { ...DEFAULT_FILTERS, lat, lon, radius: LIMITS.radiusKm.max, q: filters.q };
+  const named = useRead(matchesRead(anyNamed, HIDDEN_VENUES), { enabled: findsNone });
+  const withName = (findsNone && named.data?.venues) || [];
+
+  function goTo({ lat, lon, label, precision }: Place): void {
     Keyboard.dismiss();
     setText('');
     setPicked(null);
-    change({ spot: { lat, lon, name: shortName(label) }, q: null });
+    change({ place: { lat, lon, name: shortName(label), isTown: precision === 'city' }, q: null });
   }
 
-  // The search key goes to the place only when no venue here has that name.
-  const areNamesKnown = filters === null || results?.filters.q === typed;
+  // The search key leaves for a place only when no venue around here has that name or dish.
+  const areNamesKnown = query === null || (isListed && !(findsNone && named.isPending));
   const isDecided = isSubmitted && isSettled && !geocode.isFetching && areNamesKnown;
-  const followSubmit = useStableCallback((place: Geocode | null) => {
+  const followSubmit = useStableCallback<void>(() => {
     setSubmitted(false);
-    if (!place || results?.total) return;
-    goTo(place);
-    setPicked(place);
+    const hasVenues = filters.q !== null && query !== null && Boolean(results?.total);
+    if (!best || best.ambiguous || hasVenues || withName.length > 0) return;
+    goTo(best);
+    setPicked(best);
   });
   useEffect(() => {
-    if (isDecided) followSubmit(best);
-  }, [isDecided, best, followSubmit]);
+    if (isDecided) followSubmit();
+  }, [isDecided, followSubmit]);
 
-  const isAtPicked = picked !== null && spot?.name === shortName(picked.label) && typed === '';
+  const isAtPicked = picked !== null && place?.name === shortName(picked.label) && typed === '';
   return {
     text,
     type: (next) => {
@@ -94,6 +101,7 @@ export function useSearchBox({
       setSubmitted(false);
     },
     submit: () => setSubmitted(canBePlace),
+    hiddenVenues: withName.filter(({ dishCount }) => dishCount === 0),
     places: best ? [best, ...best.alternatives] : [],
     isLookingUp: canBePlace && geocode.isFetching && !best,
     isUnknownPlace: canBePlace && isSettled && isRefusal(geocode.error, 'not_found'),

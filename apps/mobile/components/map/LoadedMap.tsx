@@ -1,15 +1,8 @@
-import type { LatLon } from '@breakfast/contract';
+import { isCovered, type LatLon } from '@breakfast/contract';
 import type { Feature } from 'geojson';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { CameraMove, CanvasHandle, MapEngine } from './canvas-props';
-import {
-  centerOf,
-  isWithin,
-  targetOf,
-  visibleArea,
-  type CameraTarget,
-  type MapView,
-} from './geometry';
+import { centerOf, targetOf, visibleArea, type CameraTarget, type MapView } from './geometry';
 import type { StreetMapProps } from './map-props';
 import { MapControls } from './MapControls';
 import { useOverlays } from './overlays';
@@ -96,8 +89,8 @@ export function LoadedMap({ Canvas, files, onFail, ...props }: LoadedMapProps): 
       />
       <MapControls
         bottom={bottom}
-        hasDetail={files.region !== null && isWithin(files.region.bounds, center)}
-        onZoom={zoom}
+        hasDetail={files.archives.some((archive) => isCovered(archive, center))}
+        onZoom={props.hidesZoom ? undefined : zoom}
       />
     </>
   );

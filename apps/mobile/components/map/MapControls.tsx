@@ -12,7 +12,7 @@ const ROOM_FOR_ZOOM = 132;
 interface MapControlsProps {
   bottom: number;
   hasDetail: boolean;
-  onZoom: (steps: number) => void;
+  onZoom?: (steps: number) => void;
 }
 
 export function MapControls({ bottom, hasDetail, onZoom }: MapControlsProps): ReactNode {
@@ -29,7 +29,7 @@ export function MapControls({ bottom, hasDetail, onZoom }: MapControlsProps): Re
           {t('map.credit')}
         </AppText>
       </View>
-      {!hasDetail && (
+      {!hasDetail && height - bottom >= ROOM_FOR_ZOOM && (
         <View
           className="pointer-events-none absolute left-3 right-16 flex-row"
           style={{ bottom: bottom + 12 }}
@@ -46,7 +46,7 @@ export function MapControls({ bottom, hasDetail, onZoom }: MapControlsProps): Re
           </View>
         </View>
       )}
-      {height - bottom >= ROOM_FOR_ZOOM && (
+      {onZoom && height - bottom >= ROOM_FOR_ZOOM && (
         <View
           className="absolute right-3 rounded-md bg-white"
           style={[SHADOWS.float, { bottom: bottom + 12 }]}

@@ -37,7 +37,7 @@ async function unpackGlyphs(glyphs: BundledRegion['glyphs']): Promise<string> {
   folder.create({ intermediates: true, idempotent: true });
   for (const [name, assetId] of Object.entries(glyphs)) {
     const file = new File(folder, name);
-    if (!file.exists) new File(await fileOf(assetId)).copy(file);
+    if (!file.exists) await new File(await fileOf(assetId)).copy(file);
   }
   return `${root.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`;
 }
@@ -48,5 +48,5 @@ export async function unpackRegion(region: BundledRegion): Promise<MapFiles> {
     fileOf(region.world),
     unpackGlyphs(region.glyphs),
   ]);
-  return { world, glyphs, region: { tiles, bounds: region.bounds } };
+  return { world, glyphs, archives: [{ name: 'bundled', tiles, bounds: region.bounds }] };
 }

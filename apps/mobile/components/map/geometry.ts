@@ -64,10 +64,6 @@ export function centerOf(target: CameraTarget): LatLon {
   return toLatLon([(west + east) / 2, (south + north) / 2]);
 }
 
-export function isWithin([west, south, east, north]: Bounds, { lat, lon }: LatLon): boolean {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
-}
-
 export function visibleArea({ center, bounds: [, , east, north] }: MapView): VisibleArea {
   const toSide = distanceKm(center, { ...center, lon: east });
   const toTop = distanceKm(center, { ...center, lat: north });

@@ -23,6 +23,13 @@ export interface VisibleArea {
   radiusKm: number;
 }
 
+export interface WalkLines {
+  /** Along streets and paths. */
+  onPath: readonly LatLon[];
+  /** The straight stretches to and from it, which nobody has mapped. */
+  offPath: readonly (readonly LatLon[])[];
+}
+
 export interface StreetMapProps {
   /** The map's name for screen readers. */
   label: string;
@@ -44,8 +51,12 @@ export interface StreetMapProps {
   onMoved?: (area: VisibleArea) => void;
   /** Where the person is. */
   position?: LatLon | null;
-  /** A walk, drawn dotted. */
-  route?: readonly LatLon[] | null;
+  /** Where a search or a walk starts, when that is not the person. */
+  origin?: LatLon | null;
+  /** Keep the same object between renders. */
+  walk?: WalkLines | null;
+  /** Leaves the map to a card that lies over it. */
+  hidesZoom?: boolean;
   draggablePin?: LatLon | null;
   onDragEnd?: (point: LatLon) => void;
 }

@@ -13,7 +13,7 @@ import { toLngLat, ZOOMS } from './geometry';
 import type { Pin, StreetMapProps } from './map-props';
 
 /** From the bottom up. */
-export const OVERLAYS = ['route', 'position', 'pins', 'selected'] as const;
+export const OVERLAYS = ['offPath', 'route', 'origin', 'position', 'pins', 'selected'] as const;
 export type Overlay = (typeof OVERLAYS)[number];
 export type OverlayData = Record<Overlay, FeatureCollection>;
 
@@ -63,6 +63,14 @@ function byCount(radius: number): CirclePaint['circle-radius'] {
 }
 
 export const OVERLAY_LAYERS: Record<Overlay, LayerSpecification[]> = {
+  offPath: [
+    {
+      id: 'off-path-dashes',
+      type: 'line',
+      source: 'offPath',
+      paint: { 'line-color': COLORS.oat[30], 'line-width': 2, 'line-dasharray': [2, 2] },
+    },
+  ],
   route: [
     {
       id: 'route-ground',
@@ -79,6 +87,14 @@ export const OVERLAY_LAYERS: Record<Overlay, LayerSpecification[]> = {
       paint: { 'line-color': COLORS.roast[40], 'line-width': 5, 'line-dasharray': [0.01, 1.8] },
     },
   ],
+  origin: [
+    circle('origin', 'ring', {
+      'circle-radius': 5,
+      'circle-color': COLORS.white,
+      'circle-stroke-color': COLORS.oat[20],
+      'circle-stroke-width': 4,
+    }),
+  ],
   position: [
     circle('position', 'halo', {
       'circle-radius': 21,
@@ -92,8 +108,8 @@ export const OVERLAY_LAYERS: Record<Overlay, LayerSpecification[]> = {
     circle('pins', 'disc', {
       'circle-radius': byCount(17),
       'circle-color': COLORS.white,
-      'circle-stroke-color': COLORS.roast[80],
-      'circle-stroke-width': 1,
+      'circle-stroke-color': COLORS.roast[50],
+      'circle-stroke-width': 1.5,
     }),
     {
       id: 'pins-cup',
@@ -141,7 +157,19 @@ function single(geometry: Geometry | null | undefined): FeatureCollection {
   return collection(geometry ? [{ type: 'Feature', geometry, properties: {} }] : []);
 }
 
-function useSpot(point: LatLon | null | undefined): FeatureCollection {
+function lines(all: readonly (readonly LatLon[])[]): FeatureCollection {
+  return collection(
+    all
+      .filter((points) => points.length > 1)
+      .map((points) => ({
+        type: 'Feature',
+        geometry: { type: 'LineString', coordinates: points.map(toLngLat) },
+        properties: {},
+      })),
+  );
+}
+
+function usePoint(point: LatLon | null | undefined): FeatureCollection {
   const { lat, lon } = point ?? {};
   return useMemo(
     () =>
@@ -161,19 +189,14 @@ function pinFeature([id, lat, lon]: Pin): Feature {
 }
 
 /** Each part keeps its identity until it changes, so that selecting a pin clusters nothing anew. */
-export function useOverlays({ pins, selectedPin, position, route }: StreetMapProps): OverlayData {
+export function useOverlays(props: StreetMapProps): OverlayData {
+  const { pins, selectedPin, position, origin, walk } = props;
   return {
-    route: useMemo(
-      () =>
-        single(
-          route && route.length > 1
-            ? { type: 'LineString', coordinates: route.map(toLngLat) }
-            : null,
-        ),
-      [route],
-    ),
-    position: useSpot(position),
+    offPath: useMemo(() => lines(walk?.offPath ?? []), [walk]),
+    route: useMemo(() => lines(walk ? [walk.onPath] : []), [walk]),
+    origin: usePoint(origin),
+    position: usePoint(position),
     pins: useMemo(() => collection(pins?.map(pinFeature) ?? []), [pins]),
-    selected: useSpot(selectedPin && { lat: selectedPin[1], lon: selectedPin[2] }),
+    selected: usePoint(selectedPin && { lat: selectedPin[1], lon: selectedPin[2] }),
   };
 }

@@ -5,12 +5,12 @@ import { toLatLon, toLngLat, ZOOMS, type CameraTarget } from './geometry';
 
 export type Pressed = { pinId: string } | { zoomTo: CameraTarget };
 
-function spotOf({ geometry }: Feature): LatLon {
+function pointOf({ geometry }: Feature): LatLon {
   return toLatLon(geometry.type === 'Point' ? geometry.coordinates : []);
 }
 
 export function nearestFeature(features: readonly Feature[], point: LatLon): Feature | undefined {
-  const away = (feature: Feature): number => distanceKm(point, spotOf(feature));
+  const away = (feature: Feature): number => distanceKm(point, pointOf(feature));
   return [...features].sort((one, other) => away(one) - away(other))[0];
 }
 
@@ -24,7 +24,7 @@ export async function meaningOfPress(
   if (clusterId === undefined) return { pinId: id };
   const zoom = await canvas.splitZoom(clusterId);
   if (zoom === undefined) return undefined;
-  if (zoom <= ZOOMS.max) return { zoomTo: { center: toLngLat(spotOf(feature)), zoom } };
+  if (zoom <= ZOOMS.max) return { zoomTo: { center: toLngLat(pointOf(feature)), zoom } };
 
   const members = (await canvas.members(clusterId, count)) ?? [];
   const ids = members.map(({ properties }) => String(properties?.id)).sort();

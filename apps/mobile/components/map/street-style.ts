@@ -10,15 +10,26 @@ import { COLORS } from '@/lib/theme';
 import { widened } from './geometry';
 import type { Bounds } from './map-props';
 
+/** One file of street tiles, and where it has any. */
+interface Archive {
+  name: string;
+  tiles: string;
+  bounds: Bounds;
+  areas?: Bounds[];
+}
+
 /** Full addresses, on the server or on the phone. */
 export interface MapFiles {
   world: string;
   glyphs: string;
-  region: { tiles: string; bounds: Bounds } | null;
+  archives: Archive[];
 }
 
 const LAND = COLORS.oat[95];
 const WATER = COLORS.water;
+const PARK = '#DCEBB8';
+const BUILDING = '#E4D6C8';
+const STATION = '#1F5A85';
 const GROUND_MARGIN_KM = 30;
 
 type Width = NonNullable<LineLayerSpecification['paint']>['line-width'];
@@ -28,8 +39,9 @@ function width(far: number, middle: number, near: number): Width {
   return ['interpolate', ['exponential', 1.5], ['zoom'], 10, far, 14, middle, 19, near];
 }
 
+/** The source is filled in for each archive. */
 function from(layer: TileLayer): { source: string; 'source-layer': string } {
-  return { source: 'region', 'source-layer': layer };
+  return { source: '', 'source-layer': layer };
 }
 
 function ofKind(kind: string): FilterSpecification {
@@ -66,23 +78,20 @@ const WORLD_LAYERS: LayerSpecification[] = [
   { id: 'borders', type: 'line', source: 'world', paint: { 'line-color': COLORS.oat[80] } },
 ];
 
-const REGION_LAYERS: LayerSpecification[] = [
-  // The world's coast is kilometres off, and would put a seaside town's streets in the water.
-  {
-    id: 'ground',
-    type: 'fill',
-    source: 'ground',
-    paint: {
-      'fill-color': LAND,
-      'fill-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0, 10.5, 1],
-    },
+// The world's coast is kilometres off, and would put a seaside town's streets in the water.
+const GROUND_LAYER: LayerSpecification = {
+  id: 'ground',
+  type: 'fill',
+  source: 'ground',
+  paint: {
+    'fill-color': LAND,
+    'fill-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0, 10.5, 1],
   },
-  {
-    id: 'parks',
-    type: 'fill',
-    ...from('parks'),
-    paint: { 'fill-color': COLORS.pistachio[90], 'fill-opacity': 0.45 },
-  },
+};
+
+/** All opaque, so that where two archives hold the same place it looks no different. */
+const STREET_LAYERS: LayerSpecification[] = [
+  { id: 'parks', type: 'fill', ...from('parks'), paint: { 'fill-color': PARK } },
   { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': WATER } },
   {
     id: 'waterways',
@@ -95,16 +104,41 @@ const REGION_LAYERS: LayerSpecification[] = [
     type: 'fill',
     ...from('buildings'),
     paint: {
-      'fill-color': COLORS.oat[90],
-      'fill-outline-color': COLORS.oat[80],
-      'fill-opacity': ['interpolate', ['linear'], ['zoom'], 14, 0.35, 17, 0.9],
+      'fill-color': ['interpolate', ['linear'], ['zoom'], 13, COLORS.oat[90], 16, BUILDING],
+      'fill-outline-color': [
+        'interpolate',
+        ['linear'],
+        ['zoom'],
+        14,
+        COLORS.oat[90],
+        17,
+        COLORS.oat[70],
+      ],
     },
   },
+  { ...street('path-edges', 'path', COLORS.oat[80], width(0, 2, 12)), minzoom: 14 },
   street('paths', 'path', COLORS.white, width(0, 0.8, 9)),
-  street('minor-edges', 'minor', COLORS.oat[90], width(0.6, 4.5, 39)),
-  street('major-edges', 'major', COLORS.honey[90], width(2.5, 8, 52)),
-  street('minor-streets', 'minor', COLORS.white, width(0.3, 3, 36)),
-  street('major-streets', 'major', COLORS.white, width(1, 5.5, 48)),
+  street('minor-edges', 'minor', COLORS.oat[70], width(0.5, 4.5, 39)),
+  street('major-edges', 'major', COLORS.honey[70], width(2.2, 7.5, 51)),
+  street('minor-streets', 'minor', COLORS.white, width(0.3, 3.3, 36)),
+  street('major-streets', 'major', COLORS.honey[90], width(1.2, 5.8, 48)),
+  {
+    id: 'railways',
+    type: 'line',
+    ...from('railways'),
+    paint: {
+      'line-color': ['match', ['get', 'kind'], 'rail', COLORS.oat[50], COLORS.oat[70]],
+      'line-width': width(0.8, 1.4, 5),
+    },
+  },
+  {
+    id: 'sleepers',
+    type: 'line',
+    ...from('railways'),
+    filter: ofKind('rail'),
+    minzoom: 14,
+    paint: { 'line-color': COLORS.white, 'line-width': width(0, 0.6, 3), 'line-dasharray': [5, 5] },
+  },
   names(
     {
       id: 'street-names',
@@ -115,7 +149,7 @@ const REGION_LAYERS: LayerSpecification[] = [
         'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 18, 13],
       },
     },
-    COLORS.oat[40],
+    COLORS.oat[30],
     COLORS.white,
   ),
   names(
@@ -135,6 +169,32 @@ const REGION_LAYERS: LayerSpecification[] = [
     COLORS.oat[40],
     LAND,
   ),
+  {
+    id: 'stations',
+    type: 'circle',
+    ...from('stations'),
+    paint: {
+      'circle-radius': ['interpolate', ['linear'], ['zoom'], 11, 3.5, 16, 7],
+      'circle-color': STATION,
+      'circle-stroke-color': COLORS.white,
+      'circle-stroke-width': 2,
+    },
+  },
+  names(
+    {
+      id: 'station-names',
+      ...from('stations'),
+      minzoom: 12,
+      layout: {
+        'text-size': 12,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.8],
+        'text-max-width': 9,
+      },
+    },
+    STATION,
+    COLORS.white,
+  ),
   names(
     {
       id: 'city-names',
@@ -148,30 +208,52 @@ const REGION_LAYERS: LayerSpecification[] = [
   ),
 ];
 
-function groundOf(bounds: Bounds): GeoJSON.Polygon {
-  const [west, south, east, north] = widened(bounds, GROUND_MARGIN_KM);
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: 'Polygon', coordinates: [ring] };
+function groundOf(archives: Archive[]): GeoJSON.FeatureCollection {
+  const features = archives
+    .flatMap(({ bounds, areas = [bounds] }) => areas)
+    .map((area): GeoJSON.Feature => {
+      const [west, south, east, north] = widened(area, GROUND_MARGIN_KM);
+      const ring = [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ];
+      return {
+        type: 'Feature',
+        geometry: { type: 'Polygon', coordinates: [ring] },
+        properties: {},
+      };
+    });
+  return { type: 'FeatureCollection', features };
+}
+
+function holds([west, south, east, north]: Bounds, inner: Bounds): boolean {
+  return west <= inner[0] && south <= inner[1] && east >= inner[2] && north >= inner[3];
+}
+
+/** A phone draws its bundled area with no network, and reads whatever lies beyond it from the server. */
+export function combinedFiles(bundled?: MapFiles | null, served?: MapFiles): MapFiles | undefined {
+  if (!bundled) return served;
+  const beyond = (served?.archives ?? []).filter(
+    (archive) => !bundled.archives.some(({ bounds }) => holds(bounds, archive.bounds)),
+  );
+  return { ...bundled, archives: [...beyond, ...bundled.archives] };
 }
 
 /** The one style of phones and browsers. */
-export function streetStyle({ world, glyphs, region }: MapFiles): StyleSpecification {
-  return {
-    version: 8,
-    glyphs,
-    sources: {
-      world: { type: 'geojson', data: world, maxzoom: TILE_ZOOMS.min },
-      ...(region && {
-        ground: { type: 'geojson', data: groundOf(region.bounds), maxzoom: TILE_ZOOMS.min },
-        region: { type: 'vector', url: `pmtiles://${region.tiles}` },
-      }),
-    },
-    layers: region ? [...WORLD_LAYERS, ...REGION_LAYERS] : WORLD_LAYERS,
+export function streetStyle({ world, glyphs, archives }: MapFiles): StyleSpecification {
+  const sources: StyleSpecification['sources'] = {
+    world: { type: 'geojson', data: world, maxzoom: TILE_ZOOMS.min },
   };
+  if (archives.length === 0) return { version: 8, glyphs, sources, layers: WORLD_LAYERS };
+
+  sources.ground = { type: 'geojson', data: groundOf(archives), maxzoom: TILE_ZOOMS.min };
+  for (const { name, tiles } of archives)
+    sources[name] = { type: 'vector', url: `pmtiles://${tiles}` };
+  const streets = STREET_LAYERS.flatMap((layer) =>
+    archives.map(({ name }) => ({ ...layer, id: `${name}-${layer.id}`, source: name })),
+  );
+  return { version: 8, glyphs, sources, layers: [...WORLD_LAYERS, GROUND_LAYER, ...streets] };
 }

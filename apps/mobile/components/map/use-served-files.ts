@@ -17,12 +17,12 @@ export function useServedFiles(): MapFiles | undefined {
       world: absoluteUrl(MAP_FILES.world),
       glyphs: absoluteUrl(MAP_FILES.glyphs),
       // The time keeps a cached range of an older archive from being mixed with a newer one.
-      region: region
-        ? {
-            tiles: absoluteUrl(`${MAP_FILES.region}?built=${region.builtAt}`),
-            bounds: region.bounds,
-          }
-        : null,
+      archives: (region ? [region] : []).map(({ builtAt, bounds, areas }) => ({
+        name: 'region',
+        tiles: absoluteUrl(`${MAP_FILES.region}?built=${builtAt}`),
+        bounds,
+        areas,
+      })),
     };
   }, [isKnown, region]);
 }

@@ -3,10 +3,12 @@ import { Asset } from 'expo-asset';
 import {
   addProtocol,
   Map as WebMap,
+  type GeoJSONSource,
   type LayerSpecification,
   type MapGeoJSONFeature,
   type Point,
   type StyleSpecification,
+  type VectorTileSource,
 } from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
 import { MOVE_MS, type CameraMove, type CanvasProps } from './canvas-props';
@@ -14,10 +16,36 @@ import { toLatLon, ZOOMS, type MapView } from './geometry';
 import { CLUSTERING, MAP_IMAGES, OVERLAY_LAYERS, OVERLAYS, PIN_DISCS } from './overlays';
 
 /** Around the pointer, which brings a pin's target to 44 px. */
-const REACH = 5;
+const TAP_MARGIN = 5;
 const MOST_PADDED = 0.75;
 
-addProtocol('pmtiles', new Protocol().tile);
+const RETRY_MS = 4000;
+
+/** The reader remembers an archive's header, also one that it failed to get. */
+function startReader(): void {
+  addProtocol('pmtiles', new Protocol().tile);
+}
+
+/** MapLibre GL JS never asks again for a file that did not come, so each failed source is loaded anew. */
+function retryFailedSources(map: WebMap, style: CanvasProps['mapStyle']): void {
+  const failed = new Set<string>();
+  map.on('error', (event) => {
+    if ('sourceId' in event) failed.add(String(event.sourceId));
+    else if (navigator.onLine) console.error(event.error);
+  });
+  const timer = setInterval(() => {
+    if (failed.size === 0 || !navigator.onLine) return;
+    startReader();
+    for (const name of failed) {
+      const source = style.sources[name];
+      if (source?.type === 'vector')
+        map.getSource<VectorTileSource>(name)?.setUrl(source.url ?? '');
+      if (source?.type === 'geojson') void map.getSource<GeoJSONSource>(name)?.setData(source.data);
+    }
+    failed.clear();
+  }, RETRY_MS);
+  map.on('remove', () => clearInterval(timer));
+}
 
 /** MapLibre does not move at all when the padding leaves no room, as in a very low window. */
 function fittingPadding(map: WebMap, padding: CameraMove['padding']): CameraMove['padding'] {
@@ -44,8 +72,8 @@ export function viewOf(map: WebMap): MapView {
 
 export function pinsAt(map: WebMap, { x, y }: Point): MapGeoJSONFeature[] {
   const box: [[number, number], [number, number]] = [
-    [x - REACH, y - REACH],
-    [x + REACH, y + REACH],
+    [x - TAP_MARGIN, y - TAP_MARGIN],
+    [x + TAP_MARGIN, y + TAP_MARGIN],
   ];
   return map.queryRenderedFeatures(box, { layers: [PIN_DISCS] });
 }
@@ -56,6 +84,7 @@ export function createWebMap(
   { mapStyle, start }: Pick<CanvasProps, 'mapStyle' | 'start'>,
 ): WebMap | null {
   let map: WebMap;
+  startReader();
   try {
     map = new WebMap({
       container,
@@ -73,8 +102,7 @@ export function createWebMap(
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   moveCamera(map, start, false);
-  // Offline, the map keeps what it has, and the page's banner says why the rest is missing.
-  map.on('error', ({ error }) => navigator.onLine && console.error(error));
+  retryFailedSources(map, mapStyle);
   return map;
 }
 

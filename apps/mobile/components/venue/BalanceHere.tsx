@@ -5,18 +5,24 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { openScreen } from '@/stores/navigation';
+import { useOptionalUser } from '@/stores/session';
 
 export function BalanceHere({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
+  const isGuest = useOptionalUser() === null;
   return (
     <View className="gap-1 rounded-lg bg-action-deep p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
-          <AppText variant="captionStrong" tone="inverse">
-            {t('venue.balance')}
-          </AppText>
-          <AppText variant="title" tone="glow">
-            {t('common.points', { count: venue.myPoints })}
+          {!isGuest && (
+            <AppText variant="captionStrong" tone="inverse">
+              {t('venue.balance')}
+            </AppText>
+          )}
+          <AppText variant={isGuest ? 'heading' : 'title'} tone="glow">
+            {isGuest
+              ? t('discover.filters.registered')
+              : t('common.points', { count: venue.myPoints })}
           </AppText>
         </View>
         <Button
@@ -27,9 +33,14 @@ export function BalanceHere({ venue }: { venue: Venue }): ReactNode {
           onPress={() => openScreen(`/venue/${venue.id}/rewards`)}
         />
       </View>
+      {venue.earning ? (
+        <AppText variant="captionStrong" tone="inverse">
+          {venue.earning}
+        </AppText>
+      ) : null}
       {venue.myPoints === 0 && (
         <AppText variant="caption" tone="inverse">
-          {t('venue.earn')}
+          {t(isGuest ? 'venue.earnAsGuest' : 'venue.earn')}
         </AppText>
       )}
     </View>

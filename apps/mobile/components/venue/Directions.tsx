@@ -1,15 +1,17 @@
-import type { Venue } from '@breakfast/contract';
+import type { VenueSummary } from '@breakfast/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { VenueTile } from '@/components/discover/VenueTile';
 import type { MapFocus } from '@/components/map/map-props';
 import { StreetMap } from '@/components/map/StreetMap';
-import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { useBottomClearance } from '@/components/shared/clearance';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
-import { PhotoTile } from '@/components/shared/PhotoTile';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import type { SearchPlace } from '@/lib/discover/filters';
+import { placeName } from '@/lib/discover/wording';
 import { SHADOWS } from '@/lib/theme';
 import { locate, usePosition } from '@/stores/position';
 import { openInMapsApp } from './other-apps';
@@ -18,33 +20,36 @@ import { WalkStatus } from './WalkStatus';
 
 const ZOOMS = { street: 16, country: 5 };
 
-export function Directions({ venue }: { venue: Venue }): ReactNode {
+interface DirectionsProps {
+  venue: VenueSummary;
+  /** Where the search started. The walk starts there too, until the person says otherwise. */
+  place: SearchPlace | null;
+}
+
+export function Directions({ venue, place }: DirectionsProps): ReactNode {
   const { t } = useTranslation();
   const clearance = useBottomClearance();
+  const [chosen, setChosen] = useState<'place' | 'me'>('place');
+  const origin = chosen === 'place' ? place : null;
+  const startsAtMe = origin === null;
   // The last fix may be from before the person set out.
-  useEffect(() => locate(), []);
-  const { position, lookedAt, status } = usePosition();
+  useEffect(() => {
+    if (startsAtMe) locate();
+  }, [startsAtMe]);
+  const { position, status } = usePosition({ mayAsk: startsAtMe });
   const isMapped = useIsMapped();
-  const [startsAtSearch, setStartsAtSearch] = useState(false);
   const [refits, setRefits] = useState(0);
-  const start = startsAtSearch ? lookedAt : position;
+  const start = origin ?? position;
   const state = useWalk(start, venue);
 
-  const route = state.kind === 'found' ? state.points : null;
+  const lines = state.kind === 'found' ? state.lines : null;
   const focus: MapFocus =
-    route && start
-      ? { points: [start, ...route, venue] }
+    lines && start
+      ? { points: [start, ...lines.onPath, venue] }
       : { center: venue, zoom: isMapped(venue) === false ? ZOOMS.country : ZOOMS.street };
-  // Someone planning a trip is in another city, or has not said where.
-  const couldStartAtSearch =
-    !startsAtSearch &&
-    (state.kind === 'noPosition' || state.kind === 'outside') &&
-    lookedAt !== null &&
-    isMapped(lookedAt) &&
-    isMapped(venue);
 
   function showAll(): void {
-    locate();
+    if (startsAtMe) locate();
     setRefits(refits + 1);
   }
 
@@ -56,10 +61,11 @@ export function Directions({ venue }: { venue: Venue }): ReactNode {
           focus={focus}
           focusKey={refits}
           selectedPin={[venue.id, venue.lat, venue.lon]}
-          position={start}
-          route={route}
+          position={position}
+          origin={origin}
+          walk={lines}
         />
-        {route && (
+        {lines && (
           <IconButton
             variant="floating"
             icon="crosshair"
@@ -72,26 +78,28 @@ export function Directions({ venue }: { venue: Venue }): ReactNode {
       <View className="max-h-[60%] bg-white" style={[SHADOWS.float, { paddingBottom: clearance }]}>
         <ScrollView tabIndex={0}>
           <View className="gap-2 p-4">
-            <WalkStatus state={state} positionStatus={status} />
-            {startsAtSearch && (
-              <AppText variant="caption" tone="muted">
-                {t('venue.directions.fromSearch')}
-              </AppText>
+            {place && (
+              <SegmentedControl
+                label={t('venue.directions.start')}
+                options={[
+                  {
+                    value: 'place',
+                    label: t('venue.directions.fromPlace', { place: placeName(place) }),
+                  },
+                  { value: 'me', label: t('venue.directions.fromMe'), icon: 'navigation' },
+                ]}
+                value={chosen}
+                onChange={setChosen}
+              />
             )}
+            <WalkStatus state={state} positionStatus={status} />
             <ListRow
               title={venue.name}
               subtitle={venue.address}
-              leading={<PhotoTile name={venue.name} photoUrl={venue.photoUrl} size={44} />}
+              leading={<VenueTile venue={venue} size={44} />}
             />
-            {couldStartAtSearch && (
-              <Button
-                icon="map-pin"
-                label={t('venue.directions.startAtSearch')}
-                onPress={() => setStartsAtSearch(true)}
-              />
-            )}
             <Button
-              variant={route || couldStartAtSearch ? 'tonal' : 'primary'}
+              variant={lines ? 'tonal' : 'primary'}
               icon="external-link"
               label={t('venue.directions.openMaps')}
               onPress={() => openInMapsApp(venue)}

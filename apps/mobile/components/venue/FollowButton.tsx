@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/shared/Button';
 import { setFollowing } from '@/lib/api/broadcasts';
+import { myPlacesRead } from '@/lib/api/discovery';
 import { venueRead } from '@/lib/api/venues';
 import { failureText } from '@/lib/i18n/failure-text';
-import { putAnswer } from '@/lib/read';
+import { changeAnswer } from '@/lib/read';
 import { useWrite } from '@/lib/write';
 import { showToast } from '@/stores/toast';
+import { useWithAccount } from './use-with-account';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'className' | 'compact'> {
   venue: Venue;
@@ -19,9 +21,9 @@ export function FollowButton({ venue, ...button }: FollowButtonProps): ReactNode
   const read = venueRead(venue.id);
   const write = useWrite({
     send: (following: boolean) => setFollowing(venue.id, following),
-    refreshes: [read.path],
+    refreshes: [read.path, myPlacesRead.path],
     onSuccess: (_, following) => {
-      putAnswer(read, { ...venue, following });
+      changeAnswer(read, (old) => ({ ...old, following }));
       showToast({
         message: t(following ? 'community.follow.started' : 'community.follow.stopped', {
           venue: venue.name,
@@ -30,6 +32,7 @@ export function FollowButton({ venue, ...button }: FollowButtonProps): ReactNode
     },
     onError: (error) => showToast({ message: failureText(error), icon: 'alert-circle' }),
   });
+  const follow = useWithAccount(`follow ${venue.id}`, () => write.run(true));
 
   if (!venue.registered || venue.status !== 'approved') return null;
   return (
@@ -39,7 +42,7 @@ export function FollowButton({ venue, ...button }: FollowButtonProps): ReactNode
       label={t(venue.following ? 'community.follow.stop' : 'community.follow.start')}
       loading={write.isPending}
       disabled={write.isOffline}
-      onPress={() => write.run(!venue.following)}
+      onPress={venue.following ? () => write.run(false) : follow}
       {...button}
     />
   );

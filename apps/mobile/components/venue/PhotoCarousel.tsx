@@ -8,8 +8,8 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
+import { LiveText } from '@/components/shared/LiveText';
 import { VenuePhoto } from './VenuePhoto';
 
 /** A swipe up or down still scrolls the page. */
@@ -18,7 +18,12 @@ function onlySideways(gesture: CarouselPanGesture): void {
   gesture.config.touchAction = 'pan-y';
 }
 
-export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
+interface PhotoCarouselProps {
+  photos: Photo[];
+  onShow?: (index: number) => void;
+}
+
+export function PhotoCarousel({ photos, onShow }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);
@@ -32,7 +37,10 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
         renderWindowSize={3}
         style={{ width: '100%', height: '100%' }}
         onConfigurePanGesture={onlySideways}
-        onSnapToItem={setShown}
+        onSnapToItem={(index) => {
+          setShown(index);
+          onShow?.(index);
+        }}
         renderItem={({ item, index }) => (
           <VenuePhoto photo={item} index={index} total={photos.length} />
         )}
@@ -44,9 +52,7 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
           label={t('venue.photos.previous')}
           onPress={() => carousel.current?.prev()}
         />
-        <AppText variant="captionStrong" aria-live="polite">
-          {`${shown + 1} / ${photos.length}`}
-        </AppText>
+        <LiveText variant="captionStrong" text={`${shown + 1} / ${photos.length}`} />
         <IconButton
           variant="plain"
           icon="chevron-right"

@@ -1,65 +1,77 @@
-import type { Venue } from '@breakfast/contract';
+import { isCategory, type Tag, type VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { tagsOf } from '@/lib/discover/filters';
 import { tagText } from '@/lib/tag-text';
 
 const PILLS = {
-  dedicated: { fill: 'bg-good-tint', tone: 'good' },
+  strict: { fill: 'bg-good-tint', tone: 'good' },
   category: { fill: 'bg-action-tint', tone: 'action' },
   feature: { fill: 'bg-surface', tone: 'soft' },
 } as const;
 
-interface TagPill {
-  kind: keyof typeof PILLS;
-  text: string;
-}
-
-function Pills({ pills }: { pills: TagPill[] }): ReactNode {
+function TagPills({ tags, venue }: { tags: Tag[]; venue: VenueSummary }): ReactNode {
+  useTranslation();
   return (
     <View role="list" className="flex-row flex-wrap gap-2">
-      {pills.map(({ kind, text }) => (
-        <View
-          key={text}
-          role="listitem"
-          className={`shrink rounded-full px-3 py-1.5 ${PILLS[kind].fill}`}
-        >
-          <AppText variant="captionStrong" tone={PILLS[kind].tone}>
-            {text}
-          </AppText>
-        </View>
-      ))}
+      {tags.map((tag) => {
+        const isStrict =
+          tag === 'gluten-kept-apart' || venue.dedicated.some((each) => each === tag);
+        const { fill, tone } =
+          PILLS[isStrict ? 'strict' : isCategory(tag) ? 'category' : 'feature'];
+        return (
+          <View key={tag} role="listitem" className={`shrink rounded-full px-3 py-1.5 ${fill}`}>
+            <AppText variant="captionStrong" tone={tone}>
+              {tagText(tag, venue.dedicated)}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-export function TagSections({ venue }: { venue: Venue }): ReactNode {
+/** What a registered venue declares. How it handles gluten stands with the diets. */
+export function DeclaredTags({ venue }: { venue: VenueSummary }): ReactNode {
   const { t } = useTranslation();
-  const styles = venue.categories.map((category): TagPill => ({
-    kind: venue.dedicated.includes(category) ? 'dedicated' : 'category',
-    text: tagText(category, venue.dedicated),
-  }));
-  const features = venue.features.map((feature): TagPill => ({
-    kind: 'feature',
-    text: t(`tags.${feature}`),
-  }));
-  const source = venue.registered ? 'venue.declared' : 'venue.mapped';
+  const isOfDiet = (tag: Tag): boolean => isCategory(tag) || tag === 'gluten-kept-apart';
+  const features = venue.features.filter((tag) => !isOfDiet(tag));
   return (
     <Card className="gap-3">
       <SectionHeading icon="coffee" title={t('common.categories')} />
-      {styles.length > 0 && <Pills pills={styles} />}
+      <TagPills venue={venue} tags={tagsOf(venue).filter(isOfDiet)} />
       <AppText variant="caption" tone="muted">
-        {t(styles.length > 0 ? source : 'venue.noDiets')}
+        {t('venue.declared')}
       </AppText>
       {features.length > 0 && (
         <>
           <SectionHeading icon="sun" title={t('common.features')} />
-          <Pills pills={features} />
+          <TagPills venue={venue} tags={features} />
         </>
       )}
     </Card>
   );
+}
+
+/** A listing's tags, each under the source that it comes from. */
+export function ListingTags({ venue }: { venue: VenueSummary }): ReactNode {
+  const { t } = useTranslation();
+  const isReported = (tag: Tag): boolean => venue.listing?.reported.includes(tag) ?? false;
+  return (['mapped', 'reported'] as const).map((source) => {
+    const tags = tagsOf(venue).filter((tag) => isReported(tag) === (source === 'reported'));
+    if (tags.length === 0) return null;
+    return (
+      <View key={source} className="gap-1.5">
+        <TagPills venue={venue} tags={tags} />
+        <AppText variant="caption" tone="muted">
+          {t(`venue.${source}`)}
+          {tags.some(isCategory) && ` ${t('venue.askStaff')}`}
+        </AppText>
+      </View>
+    );
+  });
 }

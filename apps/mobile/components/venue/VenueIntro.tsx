@@ -1,67 +1,120 @@
-import { distanceKm, LIMITS, type Venue } from '@breakfast/contract';
+import { distanceKm, type LatLon, type Venue, type VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openScreen } from '@/stores/navigation';
-import { FollowButton } from './FollowButton';
+import { IconLine } from '@/components/discover/IconLine';
 import { OpeningLine } from '@/components/discover/OpeningLine';
 import { RatingLine } from '@/components/discover/RatingLine';
+import { VenueTile } from '@/components/discover/VenueTile';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Icon } from '@/components/shared/Icon';
-import { PhotoTile } from '@/components/shared/PhotoTile';
+import type { SearchPlace } from '@/lib/discover/filters';
+import type { Search } from '@/lib/discover/link';
+import { placeName } from '@/lib/discover/wording';
 import { distanceText } from '@/lib/numbers';
+import { isTextLarge } from '@/lib/text-scale';
+import { usePhoneRules } from '@/lib/use-phone-rules';
+import { openScreen } from '@/stores/navigation';
 import { usePosition } from '@/stores/position';
+import { FollowButton } from './FollowButton';
 import { Gallery } from './Gallery';
+import { callPhone } from './other-apps';
+import { TodaysHours } from './WeekHours';
 
-/** From the person, unless they are looking around another city. */
-function useHowFar(venue: Venue): string | undefined {
+/** The header has room for about this much of a name. */
+const LONG_NAME = 30;
+
+/** From where the search started, as in the list. */
+function useHowFar(venue: LatLon, place: SearchPlace | null): string | undefined {
   const { t } = useTranslation();
-  const { position, lookedAt } = usePosition();
-  const km = position && distanceKm(position, venue);
-  if (lookedAt && (km === null || km > LIMITS.radiusKm.max)) {
-    return t('venue.fromSearch', { distance: distanceText(distanceKm(lookedAt, venue)) });
-  }
-  return km === null ? undefined : t('venue.away', { distance: distanceText(km) });
+  // Someone who was sent this page came to read it, not to be asked for their location.
+  const { position } = usePosition({ mayAsk: false });
+  const origin = place ?? position;
+  if (!origin) return undefined;
+  const distance = distanceText(distanceKm(origin, venue));
+  return place
+    ? t('venue.fromPlace', { distance, place: placeName(place) })
+    : t('venue.away', { distance });
 }
 
-export function VenueIntro({ venue }: { venue: Venue }): ReactNode {
+function CallButton({ phone }: { phone: string }): ReactNode {
   const { t } = useTranslation();
-  const howFar = useHowFar(venue);
+  const shown = usePhoneRules()?.phoneText(phone) ?? phone;
+  return (
+    <Button
+      compact
+      variant="tonal"
+      icon="phone"
+      label={t('venue.call', { phone: shown })}
+      className="grow"
+      onPress={() => callPhone(phone)}
+    />
+  );
+}
+
+interface VenueIntroProps {
+  summary: VenueSummary;
+  venue: Venue | undefined;
+  search: Search;
+  isOwn: boolean;
+  /** What else a listing's one card holds. */
+  children?: ReactNode;
+}
+
+export function VenueIntro({
+  summary,
+  venue,
+  search,
+  isOwn,
+  children,
+}: VenueIntroProps): ReactNode {
+  const { t } = useTranslation();
+  const howFar = useHowFar(summary, search.place);
+  const { name, address, listing, registered } = summary;
+  const { openAt } = search.filters;
+  const kind = listing && t(`discover.kinds.${listing.kind}`);
   return (
     <Card padding="none">
-      <Gallery photos={venue.photos} />
+      {venue && (
+        <Gallery
+          key={venue.photos.map(({ id }) => id).join()}
+          photos={venue.photos}
+          isOwn={isOwn}
+        />
+      )}
       <View className="gap-3 p-4">
-        <View className="gap-0.5">
-          <View className="flex-row items-center gap-3 pb-1">
-            {venue.photos.length === 0 && <PhotoTile name={venue.name} size={64} />}
-            <AppText variant="title" level={2} className="flex-1">
-              {venue.name}
-            </AppText>
+        {name.length > LONG_NAME && <AppText variant="heading">{name}</AppText>}
+        <View className="flex-row items-center gap-3">
+          {!venue?.photos.length && !isTextLarge() && <VenueTile venue={summary} size={64} />}
+          <View className="flex-1 gap-0.5">
+            {kind && <AppText variant="label">{kind}</AppText>}
+            <RatingLine rating={summary.rating} ratingCount={summary.ratingCount} detail={howFar} />
+            {openAt && <OpeningLine venue={summary} openAt={openAt} hidesUnknown />}
+            <OpeningLine venue={summary} />
+            <TodaysHours venue={summary} />
+            {address !== '' && (
+              <IconLine icon="map-pin" selectable>
+                {address}
+              </IconLine>
+            )}
           </View>
-          <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
-          <OpeningLine hours={venue.hours} timeZone={venue.timeZone} />
-          {venue.address !== '' && (
-            <View className="flex-row items-baseline gap-1">
-              <Icon name="map-pin" size={13} tone="muted" />
-              <AppText selectable variant="caption" tone="muted" className="flex-1">
-                {venue.address}
-              </AppText>
-            </View>
-          )}
         </View>
-        {venue.registered && (
+        {children}
+        {venue && (registered || venue.phone !== null) && (
           <View className="flex-row flex-wrap gap-2">
             <FollowButton compact venue={venue} className="grow" />
-            <Button
-              compact
-              variant="tonal"
-              icon="star"
-              label={t('venue.reviews')}
-              className="grow"
-              onPress={() => openScreen(`/venue/${venue.id}/reviews`)}
-            />
+            {registered && (
+              <Button
+                compact
+                variant="tonal"
+                icon="star"
+                label={t('venue.reviews')}
+                className="grow"
+                onPress={() => openScreen(`/venue/${venue.id}/reviews`)}
+              />
+            )}
+            {venue.phone && <CallButton phone={venue.phone} />}
           </View>
         )}
       </View>

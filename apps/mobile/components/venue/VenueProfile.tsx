@@ -1,16 +1,17 @@
-import type { Venue } from '@breakfast/contract';
+import type { Venue, VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { LongText } from '@/components/shared/LongText';
 import { Notice } from '@/components/shared/Notice';
 import { SectionHeading } from '@/components/shared/SectionHeading';
-import { useUser } from '@/stores/session';
+import type { Search } from '@/lib/discover/link';
+import { useOptionalUser } from '@/stores/session';
 import { BalanceHere } from './BalanceHere';
-import { CallCard } from './CallCard';
 import { ListingNote } from './ListingNote';
-import { ProductShelf } from './ProductShelf';
-import { TagSections } from './TagSections';
+import { FittingProducts, OtherProducts } from './ProductShelf';
+import { ReportButton } from './ReportButton';
+import { DeclaredTags, ListingTags } from './TagSections';
 import { VenueIntro } from './VenueIntro';
 import { WeekHours } from './WeekHours';
 
@@ -27,30 +28,49 @@ function OwnerNotice({ status }: Pick<Venue, 'status'>): ReactNode {
   );
 }
 
-export function VenueProfile({ venue }: { venue: Venue }): ReactNode {
+interface VenueProfileProps {
+  summary: VenueSummary;
+  /** Missing while only a list's row is known. */
+  venue: Venue | undefined;
+  search: Search;
+}
+
+export function VenueProfile(props: VenueProfileProps): ReactNode {
   const { t } = useTranslation();
-  const isOwn = useUser().venueId === venue.id;
-  const { phone } = venue;
-  // A regular looks for the points first, and a stranger for the diets.
-  const isRegular = venue.myPoints > 0;
-  const balance = venue.registered && <BalanceHere venue={venue} />;
+  const { summary, venue, search } = props;
+  const isOwn = useOptionalUser()?.venueId === summary.id;
+  if (!summary.registered) {
+    return (
+      <>
+        <VenueIntro {...props} isOwn={isOwn}>
+          <ListingTags venue={summary} />
+        </VenueIntro>
+        <WeekHours venue={summary} />
+        <ListingNote listing={summary} />
+      </>
+    );
+  }
+  // A regular looks for the points first, and a stranger for what to eat.
+  const isRegular = Boolean(venue?.myPoints);
+  const balance = venue && <BalanceHere venue={venue} />;
+  const menu = { products: venue?.products ?? [], filters: search.filters };
   return (
     <>
-      {isOwn && <OwnerNotice status={venue.status} />}
-      <VenueIntro venue={venue} />
+      {isOwn && venue && <OwnerNotice status={venue.status} />}
+      <VenueIntro {...props} isOwn={isOwn} />
       {isRegular && balance}
-      <TagSections venue={venue} />
+      <FittingProducts {...menu} />
+      <DeclaredTags venue={summary} />
       {!isRegular && balance}
-      {venue.description !== '' && (
+      {venue?.description ? (
         <Card className="gap-2">
           <SectionHeading icon="info" title={t('venue.about')} />
-          <AppText tone="soft">{venue.description}</AppText>
+          <LongText>{venue.description}</LongText>
         </Card>
-      )}
-      <ProductShelf products={venue.products} />
-      <WeekHours hours={venue.hours} timeZone={venue.timeZone} />
-      {phone && <CallCard phone={phone} />}
-      {!venue.registered && <ListingNote listingId={venue.id} />}
+      ) : null}
+      <OtherProducts {...menu} />
+      <WeekHours venue={summary} />
+      {venue && !isOwn && <ReportButton kind="venue" id={venue.id} />}
     </>
   );
 }

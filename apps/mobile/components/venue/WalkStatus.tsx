@@ -5,25 +5,34 @@ import { Linking, Platform, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { useAnnouncement } from '@/components/shared/use-announcement';
+import { walkTimeText } from '@/lib/discover/wording';
 import { failureText } from '@/lib/i18n/failure-text';
 import { distanceText } from '@/lib/numbers';
 import { locate, type PositionStatus } from '@/stores/position';
 import type { WalkState } from './use-walk';
 
-function WalkLength({ minutes, meters }: Walk): ReactNode {
+/** A shorter stretch is the way across a pavement or a forecourt. */
+const NOTABLE_OFF_PATH_METERS = 50;
+
+function WalkLength({ minutes, meters, offPath }: Walk): ReactNode {
   const { t } = useTranslation();
-  const hours = Math.floor(minutes / 60);
-  const time =
-    hours === 0
-      ? t('venue.directions.minutes', { minutes })
-      : t('venue.directions.hours', { hours, minutes: minutes % 60 });
+  const time = walkTimeText(minutes);
   useAnnouncement(time);
   return (
-    <View role="status" className="flex-row flex-wrap items-baseline gap-x-2">
-      <AppText variant="title">{time}</AppText>
-      <AppText variant="strong" tone="muted">
-        {distanceText(meters / 1000)}
-      </AppText>
+    <View role="status">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <AppText variant="title">{time}</AppText>
+        <AppText variant="strong" tone="muted">
+          {distanceText(meters / 1000)}
+        </AppText>
+      </View>
+      {(['start', 'end'] as const)
+        .filter((end) => offPath[end] > NOTABLE_OFF_PATH_METERS)
+        .map((end) => (
+          <AppText key={end} variant="caption" tone="muted">
+            {t(`venue.directions.offPath.${end}`, { distance: distanceText(offPath[end] / 1000) })}
+          </AppText>
+        ))}
     </View>
   );
 }

@@ -1,11 +1,13 @@
-import type { Venue } from '@breakfast/contract';
+import type { VenueSummary } from '@breakfast/contract';
 import { openURL } from 'expo-linking';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
+import { absoluteUrl } from '@/lib/api/client';
+import { shareText } from '@/lib/share';
 import { showToast } from '@/stores/toast';
 
 /** The link holds the venue alone: the maps app finds the person by itself. */
-function mapsLink({ name, lat, lon }: Venue): string {
+function mapsLink({ name, lat, lon }: VenueSummary): string {
   const point = `${lat.toFixed(6)},${lon.toFixed(6)}`;
   // Android reads the label from between brackets, which encodeURIComponent leaves as they are.
   const label = encodeURIComponent(name.replace(/[()]/g, ''));
@@ -17,10 +19,15 @@ function mapsLink({ name, lat, lon }: Venue): string {
 }
 
 // In a browser, React Native opens a new tab, and Expo replaces the page.
-export function openInMapsApp(venue: Venue): void {
+export function openInMapsApp(venue: VenueSummary): void {
   Linking.openURL(mapsLink(venue)).catch(() =>
     showToast({ message: t('venue.directions.cannotOpen'), icon: 'alert-circle' }),
   );
+}
+
+/** The link holds the venue alone: a search can tell of a diet, and of where someone is staying. */
+export function shareVenue({ id, name }: VenueSummary): void {
+  void shareText(`${name}\n${absoluteUrl(`/app/venue/${id}`)}`, t('venue.linkCopied'));
 }
 
 export function callPhone(phone: string): void {

@@ -1,14 +1,21 @@
-import type { LatLon, Walk } from '@breakfast/contract';
+import { isCovered, type LatLon, type Walk } from '@breakfast/contract';
 import { useMemo } from 'react';
-import { isWithin, routePoints } from '@/components/map/geometry';
+import { routePoints } from '@/components/map/geometry';
+import type { WalkLines } from '@/components/map/map-props';
 import { usableData } from '@/components/shared/ReadBoundary';
 import { isRefusal } from '@/lib/api/api-error';
 import { regionRead, walkRead } from '@/lib/api/venues';
 import { useIsOnline } from '@/lib/connectivity';
 import { useRead } from '@/lib/read';
 
+export interface FoundWalk {
+  kind: 'found';
+  walk: Walk;
+  lines: WalkLines;
+}
+
 export type WalkState =
-  | { kind: 'found'; walk: Walk; points: LatLon[] }
+  | FoundWalk
   | { kind: 'failed'; error: unknown; retry: () => void }
   | { kind: 'noPosition' | 'searching' | 'offline' | 'outside' | 'noRoute' };
 
@@ -16,7 +23,7 @@ export type WalkState =
 export function useIsMapped(): (point: LatLon) => boolean | undefined {
   const read = useRead(regionRead);
   const region = usableData(read);
-  return (point) => (isRefusal(read.error) ? false : region && isWithin(region.bounds, point));
+  return (point) => (isRefusal(read.error) ? false : region && isCovered(region, point));
 }
 
 export function useWalk(from: LatLon | null, to: LatLon): WalkState {
@@ -24,10 +31,15 @@ export function useWalk(from: LatLon | null, to: LatLon): WalkState {
   const isMapped = useIsMapped();
   const read = useRead(walkRead(from ?? to, to), { enabled: from !== null });
   const walk = usableData(read);
-  const points = useMemo(() => routePoints(walk?.polyline ?? ''), [walk]);
+  const { lat, lon } = to;
+  const lines = useMemo((): WalkLines => {
+    const onPath = routePoints(walk?.polyline ?? '');
+    const start = from ? [from, ...onPath.slice(0, 1)] : [];
+    return { onPath, offPath: [start, [...onPath.slice(-1), { lat, lon }]] };
+  }, [walk, from, lat, lon]);
 
   if (!from) return { kind: 'noPosition' };
-  if (walk) return { kind: 'found', walk, points };
+  if (walk) return { kind: 'found', walk, lines };
   if (isRefusal(read.error, 'no_route')) {
     return { kind: [from, to].map(isMapped).includes(false) ? 'outside' : 'noRoute' };
   }

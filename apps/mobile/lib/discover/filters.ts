@@ -1,6 +1,7 @@
 import {
   isCategory,
   LIMITS,
+  NO_FILTERS,
   TAGS,
   type Feature,
   type LatLon,
@@ -13,24 +14,20 @@ import {
 export type Filters = Omit<VenueFilters, 'lat' | 'lon'>;
 
 /** A place to search around, other than the person's position. An area of the map has no name. */
-export interface Spot extends LatLon {
+export interface SearchPlace extends LatLon {
   name: string | null;
+  /** Breakfast is "in" a town, and "near" a station or a street. */
+  isTown?: boolean;
+  /** How far an area of the map reaches. It replaces the chosen radius for as long as the area is searched. */
+  radius?: number;
 }
 
-/** What "Clear filters" leaves. The radius and the order stay as they are. */
-export const NO_FILTERS: Omit<Filters, 'radius' | 'sort'> = {
-  categories: [],
-  dedicated: [],
-  features: [],
-  openNow: false,
-  q: null,
-};
+/** What "Clear filters" leaves. The order stays as it is. */
+export const CLEARED: Omit<Filters, 'sort'> = { ...NO_FILTERS, radius: LIMITS.radiusKm.default };
 
-export const DEFAULT_FILTERS: Filters = {
-  ...NO_FILTERS,
-  radius: LIMITS.radiusKm.default,
-  sort: 'distance',
-};
+export const DEFAULT_FILTERS: Filters = { ...CLEARED, sort: 'distance' };
+
+export const ANY_TIME = { openNow: false, openAt: null, unknownHours: false } as const;
 
 export function tagsOf({ categories, features }: Pick<Filters, 'categories' | 'features'>): Tag[] {
   return [...categories, ...features];
@@ -45,40 +42,49 @@ export function splitTags(tags: readonly string[]): Pick<Filters, 'categories' |
   };
 }
 
-export function withTag(wishes: Filters, tag: Tag, isWanted: boolean): Partial<Filters> {
-  const others = tagsOf(wishes).filter((each) => each !== tag);
-  return splitTags(isWanted ? [...others, tag] : others);
+export function toggled<Item>(items: readonly Item[], item: Item, isWanted: boolean): Item[] {
+  const others = items.filter((each) => each !== item);
+  return isWanted ? [...others, item] : others;
 }
 
-export function countFilters(wishes: Filters): number {
-  return tagsOf(wishes).length + wishes.dedicated.length + Number(wishes.openNow);
+export function withTag(filters: Filters, tag: Tag, isWanted: boolean): Partial<Filters> {
+  return splitTags(toggled(tagsOf(filters), tag, isWanted));
 }
 
-/** Whether "Clear filters" has anything to clear. */
-export function isNarrowed(wishes: Filters): boolean {
-  return countFilters(wishes) > 0 || wishes.q !== null;
+export function asksTime({ openNow, openAt }: Filters): boolean {
+  return openNow || openAt !== null;
 }
 
-export function loosened(wishes: Filters, way: Loosening): Partial<Filters> {
-  if ('radius' in way) return { radius: way.radius };
-  const { drop } = way;
-  if (drop === 'dedicated' || drop === 'openNow' || drop === 'q')
-    return { [drop]: NO_FILTERS[drop] };
-  return withTag(wishes, drop, false);
+/** The number on the Filters button. The typed text has the box to show it. */
+export function countFilters(filters: Filters): number {
+  const switches = [asksTime(filters), filters.registered, filters.radius !== CLEARED.radius];
+  return tagsOf(filters).length + filters.dedicated.length + switches.filter(Boolean).length;
 }
 
-function sacrifice(way: Loosening): number {
-  if ('radius' in way) return 0;
-  if (way.drop === 'dedicated') return 2;
-  return isCategory(way.drop) ? 3 : 1;
+/** Whether anything but the distance keeps a venue out. */
+export function isNarrowed(filters: Filters): boolean {
+  return countFilters({ ...filters, radius: CLEARED.radius }) > 0 || filters.q !== null;
+}
+
+export function loosened(filters: Filters, loosening: Loosening): Partial<Filters> {
+  if ('radius' in loosening) return { radius: loosening.radius };
+  const { drop } = loosening;
+  const tag = TAGS.find((each) => each === drop);
+  return tag ? withTag(filters, tag, false) : { [drop]: CLEARED[drop as keyof typeof CLEARED] };
+}
+
+function costOf(loosening: Loosening): number {
+  if ('radius' in loosening) return 0;
+  if (loosening.drop === 'dedicated' || loosening.drop === 'gluten-kept-apart') return 2;
+  return isCategory(loosening.drop) ? 3 : 1;
 }
 
 /** A longer walk is offered first and giving up a diet last, however many places each would find. */
-export function gentlestFirst(ways: readonly Loosening[]): Loosening[] {
-  return [...ways].sort((a, b) => sacrifice(a) - sacrifice(b));
+export function gentlestFirst(loosenings: readonly Loosening[]): Loosening[] {
+  return [...loosenings].sort((a, b) => costOf(a) - costOf(b));
 }
 
-/** "Bolzano" of "Bolzano, Trentino-Alto Adige, Italy". */
+/** "Bolzano" of "Bolzano, Trentino-Alto Adige, Italy". A pasted position stays whole. */
 export function shortName(label: string): string {
-  return label.split(',')[0] ?? label;
+  return /^[-\d.]+, [-\d.]+$/.test(label) ? label : (label.split(',')[0] ?? label);
 }

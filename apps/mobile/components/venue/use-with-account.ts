@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { askToSignUp } from '@/stores/navigation';
+import { useStage } from '@/stores/session';
+
+/** What a guest tapped before signing up. It is no account's, so it outlasts the start of one. */
+let wanted: string | null = null;
+
+/** An action that needs an account. A guest signs up first, and it is done for them on their return. */
+export function useWithAccount(key: string, action: () => void): () => void {
+  const screen = useNavigation();
+  const hasAccount = useStage() === 'ready';
+  const resume = useStableCallback<void>(() => {
+    if (wanted !== key || !screen.isFocused()) return;
+    // Coming back still a guest is a change of mind.
+    wanted = null;
+    if (hasAccount) action();
+  });
+  useEffect(() => {
+    if (hasAccount) resume();
+    return screen.addListener('focus', () => resume());
+  }, [screen, hasAccount, resume]);
+
+  return () => {
+    if (hasAccount) return action();
+    wanted = key;
+    askToSignUp();
+  };
+}

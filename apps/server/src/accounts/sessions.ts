@@ -16,7 +16,7 @@ export interface Caller {
 }
 
 /** Whom keys and limits are counted for: each till apart from its owner. */
-export function actorOf({ id, tillId }: Caller): string {
+export function actorOf({ id, tillId }: Pick<Caller, 'id' | 'tillId'>): string {
   return tillId ?? id;
 }
 
@@ -27,7 +27,7 @@ const findSession = prepared((db, values: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['users.id', 'users.display_name', 'sessions.last_used_at'])
+    .select(['users.id', 'users.display_name', 'sessions.last_used_at', 'till_id'])
     .where('token_hash', '=', values.tokenHash),
 );
 
@@ -52,18 +52,30 @@ export function callerFinder(context: Context): (token: string) => Promise<Calle
     const now = Date.now();
     return asked.map(({ tokenHash }, at) => {
       const session = sessions[at]?.[0];
-      if (!session || now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
+      if (!session) return null;
+      // A till stays paired until it is removed.
+      if (!session.till_id && now - session.last_used_at >= LIMITS.tokenIdleMs) return null;
       if (now - session.last_used_at >= NOTE_USE_AFTER_MS) noteUse(context, tokenHash, now);
-      return { id: session.id, displayName: session.display_name, tokenHash, tillId: null };
+      return {
+        id: session.id,
+        displayName: session.display_name,
+        tokenHash,
+        tillId: session.till_id,
+      };
     });
   });
 }
 
-export async function startSession(tx: Handle, userId: string): Promise<string> {
+export async function startSession(tx: Handle, userId: string, tillId?: string): Promise<string> {
   const token = newToken();
   await tx
     .insertInto('sessions')
-    .values({ token_hash: digest(token), user_id: userId, last_used_at: Date.now() })
+    .values({
+      token_hash: digest(token),
+      user_id: userId,
+      till_id: tillId,
+      last_used_at: Date.now(),
+    })
     .execute();
   return token;
 }
@@ -76,7 +88,11 @@ async function endWhere(
   await tx
     .updateTable('users')
     .set({ push_token: null })
-    .where('id', 'in', tx.selectFrom('sessions').select('user_id').where(isEnding))
+    .where(
+      'id',
+      'in',
+      tx.selectFrom('sessions').select('user_id').where(isEnding).where('till_id', 'is', null),
+    )
     .execute();
   await tx.deleteFrom('sessions').where(isEnding).execute();
 }
@@ -91,5 +107,5 @@ export function endSessions(tx: Handle, userId: string, exceptTokenHash = ''): P
 
 export function forgetIdleSessions(tx: Handle): Promise<void> {
   const idleSince = Date.now() - LIMITS.tokenIdleMs;
-  return endWhere(tx, (eb) => eb('last_used_at', '<=', idleSince));
+  return endWhere(tx, (eb) => eb('last_used_at', '<=', idleSince).and('till_id', 'is', null));
 }

@@ -16,14 +16,13 @@ export interface AccountTables {
     push_token: string | null;
     created_at: number;
   };
-  sessions: { token_hash: string; user_id: string; last_used_at: number };
+  sessions: { token_hash: string; user_id: string; till_id: string | null; last_used_at: number };
   failed_guesses: { guesser: string; counts_until: number };
   idempotency_keys: {
     user_id: string;
     key: string;
     request_hash: string;
-    answer: string;
-    /** The other person whom the answer tells of, so that it can be blanked when they leave. */
-    other_user_id: string | null;
+    /** The id of what the write made, from which its answer is rebuilt. */
+    result_id: string;
   };
 }

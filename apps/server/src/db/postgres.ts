@@ -3,6 +3,7 @@ import type { QueryResult } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailable, LOCK_WAIT_MS, type Database, type Work } from './database';
 import { Handle, type Connection } from './handle';
+import { SERVICE_NAME } from './migrations/guards/service-mark';
 import { selectEach } from './postgres-select-each';
 
 const CONNECT_WAIT_MS = 5000;
@@ -73,7 +74,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     types,
-    application_name: 'breakfast-bar-finder',
+    application_name: SERVICE_NAME,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_IDLE_AFTER_MS,
     connectionTimeoutMillis: CONNECT_WAIT_MS,

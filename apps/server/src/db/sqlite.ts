@@ -2,12 +2,13 @@ import Sqlite from 'better-sqlite3';
 import type { Database } from './database';
 import { GroupCommit } from './group-commit';
 import { Handle } from './handle';
+import { markAsService } from './migrations/guards/service-mark';
 import { SqliteConnection } from './sqlite-connection';
 
 export const IN_MEMORY = ':memory:';
 
 export function openSqlite(file: string): Database {
-  const writer = new SqliteConnection(new Sqlite(file));
+  const writer = new SqliteConnection(markAsService(new Sqlite(file)));
   // Under WAL the default is NORMAL, which can lose an answered write in a power cut.
   // A transfer touches several scattered pages, so small pages and rare checkpoints write far less.
   writer.script(`

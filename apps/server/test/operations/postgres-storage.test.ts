@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test,
 import { moveToPostgres } from '../../src/commands/move-to-postgres';
 import { withDatabase } from '../../src/commands/with-database';
 import type { Database } from '../../src/db/database';
+import { markAsService } from '../../src/db/migrations/guards/service-mark';
 import { movedMark, openDatabase, openExistingDatabase, sqliteFile } from '../../src/db/open';
 import { OperatorError } from '../../src/operator-error';
 import { auditLedger } from '../../src/points/audit';
@@ -135,7 +136,7 @@ describe.skipIf(!POSTGRES_BIN)('PostgreSQL', () => {
     ])('leaves both sides as they were on %s', async (_name, damage, message) => {
       const { onSqlite, settings, file } = await storage();
       await withDatabase(readSettings(onSqlite), addCounter);
-      new Sqlite(file).exec(damage).close();
+      markAsService(new Sqlite(file)).exec(damage).close();
 
       await expect(moveToPostgres(settings)).rejects.toThrow(message);
       await expect(openExistingDatabase(settings)).rejects.toThrow('There is no data');

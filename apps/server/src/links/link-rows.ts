@@ -1,4 +1,4 @@
-import { LIMITS, type OwnPointLink, type PointLink } from '@breakfast/contract';
+import { LIMITS, type NewPointLink, type OwnPointLink, type PointLink } from '@breakfast/contract';
 import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { publicName } from '../access/public-name';
 import { isActive } from '../access/venue-access';
@@ -7,7 +7,7 @@ import type { Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { OPEN } from '../points/redemption-rows';
 import { goalsFor } from '../points/wallet';
-import { digest } from '../random';
+import { digest, newCode, newId } from '../random';
 import { listRewards } from '../rewards/catalogue';
 
 export type LinkRow = Tables['point_links'];
@@ -27,6 +27,18 @@ export function findLink(db: Handle, by: { id: string } | { code: string }): Pro
       'id' in by ? link('id', '=', by.id) : link('code_hash', '=', digest(by.code)),
     )
     .executeTakeFirstOrThrow(() => new Refusal('id' in by ? 'not_found' : 'unknown_code'));
+}
+
+export async function insertLink(
+  tx: Handle,
+  link: Omit<LinkRow, 'id' | 'code_hash' | 'status' | 'expires_at'>,
+): Promise<NewPointLink> {
+  const [id, code, expiresAt] = [newId(), newCode('link'), Date.now() + LIMITS.linkMs];
+  await tx
+    .insertInto('point_links')
+    .values({ ...link, id, code_hash: digest(code), status: 'open', expires_at: expiresAt })
+    .execute();
+  return { id, code, expiresAt };
 }
 
 /** Of writes that race for a link, the row's own lock lets one through. Tells whether it was still open. */

@@ -11,8 +11,8 @@ import { award } from '../points/awards';
 import { selectHistory, toMovement } from '../points/history';
 import { currentPoints } from '../points/refunds';
 import { transfer } from '../points/transfers';
-import { digest, newCode, newId } from '../random';
-import { changeIfOpen, endedRefusal, findLink, selectOpenLinks } from './link-rows';
+import { digest, newCode } from '../random';
+import { changeIfOpen, endedRefusal, findLink, insertLink, selectOpenLinks } from './link-rows';
 
 /** The token may have ended since it was checked, and a link made now would outlive what ended it. */
 async function requireSignedIn(tx: Handle, { tokenHash }: Caller): Promise<void> {
@@ -53,23 +53,9 @@ export async function makeLink(
     throw new Refusal('limit_reached', { message });
   }
 
-  const [id, code, expiresAt] = [newId(), newCode('link'), Date.now() + LIMITS.linkMs];
-  await tx
-    .insertInto('point_links')
-    .values({
-      id,
-      code_hash: digest(code),
-      kind,
-      venue_id: venue.id,
-      maker_id: caller.id,
-      till_id: caller.tillId,
-      amount,
-      note,
-      status: 'open',
-      expires_at: expiresAt,
-    })
-    .execute();
-  return { id, answer: { id, code, expiresAt } };
+  const maker = { maker_id: caller.id, till_id: caller.tillId };
+  const link = await insertLink(tx, { kind, venue_id: venue.id, amount, note, ...maker });
+  return { id: link.id, answer: link };
 }
 
 /** For a repeat of `makeLink`: the first code was never stored, so it gives way to a fresh one. */

@@ -3,7 +3,6 @@ import {
   awardInputSchema,
   awardResultSchema,
   customerSchema,
-  friendListSchema,
   idParamsSchema,
   idSchema,
   movementSchema,
@@ -24,7 +23,7 @@ import { answerAndNotify, countingMisses } from './answers';
 import { award, describeCustomer, recallAward } from './awards';
 import { findTransaction, toMovement } from './history';
 import { refundOverdueCodes } from './hold-wallets';
-import { listFriends, transfer } from './transfers';
+import { transfer } from './transfers';
 import { undoAward } from './undo';
 import { readWallet } from './wallet';
 
@@ -112,17 +111,6 @@ export const pointRoutes: Routes = (api, context) => {
       );
       return reply.code(201).send(await answerAndNotify(context, caller, write));
     },
-  );
-
-  api.get(
-    '/me/friends',
-    {
-      schema: {
-        summary: 'Those whom you sent points by code',
-        response: { 200: friendListSchema },
-      },
-    },
-    ({ caller }) => listFriends(database.read, caller.id),
   );
 
   api.get(

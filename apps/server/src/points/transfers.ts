@@ -1,4 +1,4 @@
-import type { FriendList, Movement, TransferInput } from '@breakfast/contract';
+import type { Movement, TransferInput } from '@breakfast/contract';
 import { sql } from 'kysely';
 import { requireActive } from '../access/venue-access';
 import type { Context } from '../context';
@@ -67,27 +67,4 @@ export async function transfer(
     answer: toMovement({ ...row, ...names }),
     notify: [senderId, received.user_id],
   };
-}
-
-const FRIENDS = { listed: 20, withinRows: 5000 };
-
-/** Read from the history. A gift by link makes no friend, since its giver never had the code. */
-export async function listFriends(db: Handle, userId: string): Promise<FriendList> {
-  const recent = db
-    .selectFrom('point_history')
-    .select(['id', 'type', 'counterpart_id', 'source_id'])
-    .where('user_id', '=', userId)
-    .orderBy('id', 'desc')
-    .limit(FRIENDS.withinRows);
-  const friends = await db
-    .selectFrom(recent.as('recent'))
-    .innerJoin('users', 'users.id', 'counterpart_id')
-    .select(['public_code as code', 'display_name as displayName'])
-    .where('type', '=', 'transfer_out')
-    .where('source_id', 'is', null)
-    .groupBy(['public_code', 'display_name'])
-    .orderBy(({ fn }) => fn.max('recent.id'), 'desc')
-    .limit(FRIENDS.listed)
-    .execute();
-  return { friends };
 }

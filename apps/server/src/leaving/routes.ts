@@ -1,1 +1,0 @@
-export { accountDeletionRoutes as leavingRoutes } from '../account-deletion/routes';

@@ -1,1 +1,0 @@
-export { currentPoints } from './refunds';

@@ -8,4 +8,9 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'sqlite' },
+    // The flows that depend on push or on a lost answer, where the two databases differ most.
+    ...(process.env.TEST_DATABASE_URL ? [{ name: 'postgres', grep: /@postgres/ }] : []),
+  ],
 });

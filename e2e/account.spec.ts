@@ -53,11 +53,11 @@ test('a newcomer signs up, and later gets back in with the recovery code', async
 
 test('a link survives signing in, and its back button works', async ({ openApp, backstage }) => {
   const { email } = await backstage.person();
-  const page = await openApp('/credits');
+  const page = await openApp('/my-reviews');
   await signIn(page, email, 'not the password');
   await expect(page.getByRole('alert')).toContainText('The e-mail or password is wrong.');
   await signIn(page, email);
-  await expect(page).toHaveTitle('Credits · Breakfast Bar Finder');
+  await expect(page).toHaveTitle('My reviews · Breakfast Bar Finder');
   await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Account' })).toHaveAttribute('aria-selected', 'true');

@@ -1,5 +1,5 @@
-import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { SCREEN_NAMES } from '../apps/mobile/lib/screens';
 import type { Backstage, Person } from './support/backstage';
 import { addReward, award } from './support/counter';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -9,17 +9,18 @@ const TRIESTE = { lat: 45.6495, lon: 13.7768 };
 
 /** Each route of the app, under the one who opens it. */
 const ROUTES = {
-  stranger: ['/', '/sign-in', '/sign-up', '/recover', '/+not-found'],
+  stranger: ['/', '/sign-in', '/sign-up', '/recover', '/not-found'],
   newcomer: ['/welcome'],
   traveller: [
     '/discover',
-    '/venue/[id]',
-    '/venue/[id]/directions',
-    '/venue/[id]/reviews',
+    '/venue/:id',
+    '/venue/:id/directions',
+    '/venue/:id/reviews',
     '/inbox',
     '/account',
     '/preferences',
     '/my-reviews',
+    '/blocked',
     '/credits',
     '/delete-account',
   ],
@@ -27,8 +28,8 @@ const ROUTES = {
     '/wallet',
     '/my-code',
     '/transfer',
-    '/venue/[id]/rewards',
-    '/redemption/[code]',
+    '/venue/:id/rewards',
+    '/redemption/:code',
     '/register-venue',
   ],
   owner: [
@@ -75,7 +76,7 @@ async function setStage(backstage: Backstage) {
   };
   return {
     people,
-    pathOf: (route: string) => route.replace('[id]', owner.venueId).replace('[code]', code),
+    pathOf: (route: string) => route.replace(':id', owner.venueId).replace(':code', code),
   };
 }
 
@@ -95,10 +96,8 @@ function textsOffScreen(page: Page) {
   });
 }
 
-test('every route file has an entry here', () => {
-  const routes = readdirSync('apps/mobile/app', { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => `/${file.replaceAll('\\', '/').replace(/\(\w+\)\/|\/?index\.tsx|\.tsx/g, '')}`);
+test('every screen has an entry here', () => {
+  const routes = ['', ...SCREEN_NAMES].map((name) => `/${name}`);
   expect(routes.sort()).toEqual(Object.values(ROUTES).flat().sort());
 });
 

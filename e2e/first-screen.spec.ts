@@ -1,43 +1,49 @@
 import type { Page } from '@playwright/test';
 import { rows } from './support/discover';
 import { button, expect, ROME, test } from './support/fixtures';
-import { fetchedScripts } from './support/scripts';
+import { fetchedFiles } from './support/fetched-files';
 import { openTab } from './support/wallet';
 
-const BUDGET_KB = 600;
+const BUDGET_KB = 420;
 const MAP = /WebCanvas-/;
 const SCANNER = /CameraFeed-|zxing/;
-
-async function expectLight(page: Page) {
-  const { names, kilobytes } = await fetchedScripts(page);
-  expect(kilobytes, names).toBeGreaterThan(0);
-  expect(kilobytes, names).toBeLessThan(BUDGET_KB);
-  expect(names).not.toMatch(MAP);
-  expect(names).not.toMatch(SCANNER);
-}
+const MERCHANT = /merchant-|till-/;
 
 function expectFetched(page: Page, script: RegExp) {
-  return expect.poll(async () => (await fetchedScripts(page)).names).toMatch(script);
+  return expect.poll(async () => (await fetchedFiles(page)).names).toMatch(script);
 }
 
-test('Sign-in needs under 600 KB of script', async ({ openApp }) => {
-  const page = await openApp('/');
-  await expect(button(page, 'Create an account')).toBeVisible();
-  await expectLight(page);
-});
-
-test('Discover’s list needs under 600 KB, and the map and the scanner come when used', async ({
+test('a first visit takes under 420 KB in all, to sign in or to take points', async ({
   openApp,
   backstage,
 }) => {
-  const page = await openApp('/discover', { as: await backstage.merchant(), position: ROME });
-  await expect(rows(page).first()).toBeVisible();
-  await expectLight(page);
+  const owner = await backstage.merchant();
+  const { code } = await owner.post('/point-links', { kind: 'award', amount: 20 });
+  for (const path of ['/', `/link#${code}`]) {
+    const page = await openApp(path);
+    await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+    const { names, kilobytes } = await fetchedFiles(page, 'before the first screen');
+    expect(kilobytes, names).toBeGreaterThan(100);
+    expect(kilobytes, names).toBeLessThan(BUDGET_KB);
+  }
+});
 
+test('a customer fetches nothing of the merchant’s, and the map and the scanner come when used', async ({
+  openApp,
+  backstage,
+}) => {
+  const owner = await backstage.merchant();
+  const page = await openApp('/discover', { as: await backstage.person(), position: ROME });
+  await expect(rows(page).first()).toBeVisible();
+  await expectFetched(page, /wallet-/);
+  const { names } = await fetchedFiles(page);
+  for (const unused of [MAP, SCANNER, MERCHANT]) expect(names).not.toMatch(unused);
   await page.getByRole('radio', { name: 'Map' }).click();
   await expectFetched(page, MAP);
-  await page.goto('/app/my-venue');
-  await expectLight(page);
-  await openTab(page, 'Scan');
-  await expectFetched(page, SCANNER);
+
+  const till = await openApp('/my-venue', { as: owner });
+  await expect(button(till, /^Photos/)).toBeVisible();
+  expect((await fetchedFiles(till)).names).not.toMatch(SCANNER);
+  await openTab(till, 'Scan');
+  await expectFetched(till, SCANNER);
 });

@@ -25,8 +25,9 @@ export const test = base.extend<
   world: ['empty', { scope: 'worker', option: true }],
 
   backstage: [
-    async ({ world }, use) => {
-      const server = await startServer(world);
+    async ({ world }, use, { project }) => {
+      const postgresUrl = project.name === 'postgres' ? process.env.TEST_DATABASE_URL : '';
+      const server = await startServer(world, {}, postgresUrl);
       await use(server.backstage);
       await server.stop();
     },

@@ -1,8 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import pg from 'pg';
 import { createBackstage } from './backstage';
+import { scratchStorage } from '../../apps/server/test/support/databases';
 import { runProgram, startProgram } from '../../apps/server/test/support/program';
 
 /** What the server holds at the start. A city has its map and listings; a demo is `npm start`. */
@@ -16,24 +16,34 @@ function bolzanoExtract() {
   throw new Error('Bolzano needs OSM_EXTRACTS. Skip the flow without BOLZANO_EXTRACT.');
 }
 
-async function buildCity(world: 'montevideo' | 'bolzano', dataDir: string) {
+async function buildCity(world: 'montevideo' | 'bolzano', storage: { DATA_DIR: string }) {
   const { buildRegion, MONTEVIDEO } = await import('@breakfast/region');
   const source = world === 'bolzano' ? bolzanoExtract() : MONTEVIDEO;
-  await buildRegion({ source, directory: join(dataDir, 'region') });
-  const { code, stderr } = await runProgram(['listings'], { DATA_DIR: dataDir });
+  await buildRegion({ source, directory: join(storage.DATA_DIR, 'region') });
+  const { code, stderr } = await runProgram(['listings'], storage);
   if (code !== 0) throw new Error(stderr);
 }
 
-export async function startServer(world: World, environment = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'breakfast-flow-'));
-  if (world === 'montevideo' || world === 'bolzano') await buildCity(world, dataDir);
+/** On SQLite, unless it is given a PostgreSQL server. The demo always keeps its own file. */
+export async function startServer(world: World, environment = {}, postgresUrl = '') {
   const isDemo = world === 'demo' || world === 'bolzano-demo';
-  const program = await startProgram({ ...environment, DATA_DIR: dataDir, HOST: '127.0.0.1' }, [
-    isDemo ? 'demo' : 'serve',
-    ...(world === 'bolzano-demo' ? ['--region', bolzanoExtract()] : []),
-  ]);
+  const storage = await scratchStorage(isDemo ? '' : postgresUrl);
+  const { DATA_DIR: dataDir, DATABASE_URL: databaseUrl } = storage.environment;
+  if (world === 'montevideo' || world === 'bolzano') await buildCity(world, storage.environment);
+  const program = await startProgram(
+    { ...environment, ...storage.environment, HOST: '127.0.0.1' },
+    [
+      isDemo ? 'demo' : 'serve',
+      ...(world === 'bolzano-demo' ? ['--region', bolzanoExtract()] : []),
+    ],
+  );
 
   async function operator(sql: string) {
+    if (databaseUrl) {
+      const client = new pg.Client(databaseUrl);
+      await client.connect();
+      return (await client.query(sql).finally(() => client.end())).rows;
+    }
     const database = new Sqlite(join(dataDir, isDemo ? 'demo' : '', 'breakfast.db'), {
       timeout: 30_000,
     });
@@ -49,7 +59,7 @@ export async function startServer(world: World, environment = {}) {
     backstage: createBackstage(program.url, operator),
     async stop() {
       await program.stop();
-      rmSync(dataDir, { recursive: true, force: true });
+      await storage.remove();
     },
   };
 }

@@ -25,6 +25,7 @@ const AFTER_FIRST_SCREEN_MS = 1500;
 /** Fetches the other screens while there is a network. Returns the way to call that off. */
 export function prepareOtherScreens(): () => void {
   const timer = setTimeout(() => {
+    performance.mark('fetching-ahead');
     prepareOfflineStart();
     const isOwner = Boolean(useSession.getState().user?.venueId);
     const areas = isOwner ? (Object.keys(AREAS) as Area[]) : CUSTOMER_AREAS;

@@ -8,7 +8,9 @@ import type {
 import { isRefusal } from './api/api-error';
 
 /** Raise this when a saved answer changes shape. Older answers are then fetched again. */
-const SAVED_VERSION = '1';
+const SAVED_VERSION = '2';
+/** These are needed offline at the counter, so their answers only ever gain fields, and are kept. */
+const KEPT_ON_UPGRADE: unknown[] = ['wallet', 'inbox'];
 
 // Android reads at most 2 MB from one storage entry.
 const MAX_SAVED_READS = 30;
@@ -54,12 +56,21 @@ function serialize(saved: PersistedClient): string {
   return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
 }
 
+function deserialize(text: string): PersistedClient {
+  const saved = JSON.parse(text) as PersistedClient;
+  const queries = saved.clientState.queries.filter(
+    ({ queryKey }) => saved.buster === SAVED_VERSION || KEPT_ON_UPGRADE.includes(queryKey[0]),
+  );
+  return { ...saved, buster: SAVED_VERSION, clientState: { mutations: [], queries } };
+}
+
 export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'breakfast.reads',
     throttleTime: 250,
     serialize,
+    deserialize,
   }),
   buster: SAVED_VERSION,
   maxAge: Infinity,

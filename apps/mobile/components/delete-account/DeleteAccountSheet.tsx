@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { TextField } from '@/components/shared/TextField';
-import { deleteAccount } from '@/lib/api/account-deletion';
+import { deleteAccount, forfeitRead } from '@/lib/api/account-deletion';
 import { profileRead } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
 import { leavesDoubt } from '@/lib/outcome';
@@ -30,7 +30,7 @@ export function DeleteAccountSheet({ forfeit, onClose }: DeleteAccountSheetProps
     }),
     send: deleteAccount,
     // After a lost answer, this read tells whether the account is still there.
-    refreshes: [profileRead.path],
+    refreshes: [profileRead.path, forfeitRead.path],
     refusalFields: { wrong_credentials: 'password' },
     refusalTexts: {
       wrong_credentials: t('account.deletion.wrongPassword'),

@@ -13,6 +13,10 @@ import { returnTo } from '@/stores/navigation';
 export function SuspensionNotice({ venue }: { venue: Forfeit['ownVenue'] }): ReactNode {
   const { t } = useTranslation();
   if (!venue) return null;
+  if (!venue.wasApproved) {
+    const title = t('account.deletion.venueErased', { venue: venue.name });
+    return <Notice kind="warning" title={title} message={t('account.deletion.venueErasedHint')} />;
+  }
   const points = t('common.points', { count: venue.points });
   const customers = t('account.deletion.customers', { count: venue.customers, points });
   return (

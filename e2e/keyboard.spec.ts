@@ -58,7 +58,7 @@ test('the keyboard alone leads from signing up to reviewing a venue', async ({
   await tabTo(page, chip(page, 'Gluten-free'), 'Space');
   await tabTo(page, button(page, 'Save and discover'), 'Enter');
 
-  await typeIn(page, 'Name or city', 'Cagliari\n');
+  await typeIn(page, 'Name, dish or place', 'Cagliari\n');
   await expect(announced(page, 'status', '1 place within 5 km')).toBeVisible();
 
   const filters = button(page, 'Filters, 1 on');

@@ -21,6 +21,11 @@ export function dateText(time: number, now = Date.now()): string {
   return inLanguage(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "August 2027". */
+export function monthText(time: number): string {
+  return inLanguage(time, 'LLLL yyyy');
+}
+
 /** When something happened: "today 08:12", "yesterday", "Monday", "2 Jan". */
 export function momentText(time: number, now = Date.now()): string {
   const daysAgo = differenceInCalendarDays(now, time);

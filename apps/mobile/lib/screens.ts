@@ -20,9 +20,11 @@ export const SCREENS = {
   recover: { area: 'auth', access: 'signed-out' },
   welcome: { area: 'auth', access: 'newcomer' },
 
-  discover: { area: 'discover', access: 'account', isTab: true },
-  'venue/:id': { area: 'venue', access: 'account' },
-  'venue/:id/directions': { area: 'venue', access: 'account' },
+  discover: { area: 'discover', access: 'anyone', isTab: true },
+  saved: { area: 'venue', access: 'account' },
+  'venue/:id': { area: 'venue', access: 'anyone' },
+  'venue/:id/suggest': { area: 'venue', access: 'account' },
+  'venue/:id/directions': { area: 'venue', access: 'anyone' },
   'venue/:id/reviews': { area: 'venue', access: 'anyone' },
 
   wallet: { area: 'wallet', access: 'account', isTab: true },

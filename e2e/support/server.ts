@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { createBackstage } from './backstage';
+import { markAsService } from '../../apps/server/src/db/migrations/guards/service-mark';
 import { scratchStorage } from '../../apps/server/test/support/databases';
 import { runProgram, startProgram } from '../../apps/server/test/support/program';
 
@@ -48,7 +49,8 @@ export async function startServer(world: World, environment = {}, postgresUrl = 
       timeout: 30_000,
     });
     try {
-      const statement = database.prepare(sql);
+      // The flows also stage what the console may not, such as a rating without its reviews.
+      const statement = markAsService(database).prepare(sql);
       return statement.reader ? statement.all() : [statement.run()];
     } finally {
       database.close();

@@ -50,6 +50,7 @@ export function AccountPage(): ReactNode {
           subtitle={preferences.join(' · ') || t('account.preferences.none')}
           onPress={() => openScreen('/preferences')}
         />
+        <ListRow icon="bookmark" title={t('account.saved')} onPress={() => openScreen('/saved')} />
         <ListRow
           icon="star"
           title={t('account.myReviews')}

@@ -4,6 +4,7 @@ import { broadcastRoutes } from './broadcasts/routes';
 import type { Context } from './context';
 import { discoveryRoutes } from './discovery/routes';
 import { figureRoutes } from './figures/routes';
+import { friendRoutes } from './friends/routes';
 import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
 import { healthRoutes } from './http/health';
@@ -33,6 +34,7 @@ const AREAS: Routes[] = [
   rewardRoutes,
   tillRoutes,
   linkRoutes,
+  friendRoutes,
   figureRoutes,
   reviewRoutes,
   reportRoutes,

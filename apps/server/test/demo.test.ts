@@ -5,7 +5,9 @@ import { afterAll, expect, test } from 'vitest';
 import { buildApp } from '../src/app';
 import { withDatabase } from '../src/commands/with-database';
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from '../src/demo/cast';
+import { offerDemoGift } from '../src/demo/gift';
 import { prepareDemo } from '../src/demo/prepare';
+import { describeLink } from '../src/links/link-rows';
 import { createLog } from '../src/log';
 import { auditLedger } from '../src/points/audit';
 import { readSettings } from '../src/settings';
@@ -81,3 +83,13 @@ test('a demo of another city whose map is unusable asks for its extract, and kee
   );
   expect(existsSync(join(settings.dataDir, 'breakfast.db'))).toBe(true);
 });
+
+test('the demo has a paired till, and one open gift whose code each start can print', () =>
+  withDatabase(settings, async (database) => {
+    const code = await database.write((tx) => offerDemoGift(tx, DEMO_SIGN_INS.customer.email));
+    expect(await describeLink(database.read, code!)).toMatchObject({ status: 'open', amount: 10 });
+    const statuses = (table: 'tills' | 'point_links') =>
+      database.read.selectFrom(table).select('status').execute();
+    expect(await statuses('tills')).toEqual([{ status: 'paired' }]);
+    expect(await statuses('point_links')).toEqual([{ status: 'open' }]);
+  }));

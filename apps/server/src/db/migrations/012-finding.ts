@@ -50,7 +50,7 @@ function savedPlaces(dialect: DialectName): string {
 const AS_JSON = `'{"categories":' || categories || ',"features":' || features
   || ',"without":' || "without" || ',"hours":' || hours || '}'`;
 
-function acceptedAt(dialect: DialectName, venueId: string): string {
+export function acceptedAt(dialect: DialectName, venueId: string): string {
   const accepted = `from suggestions where venue_id = ${venueId} and status = 'accepted'`;
   return dialect === 'sqlite'
     ? `select '[' || group_concat(json) || ']' from (select ${AS_JSON} as json ${accepted} order by created_at, id)`

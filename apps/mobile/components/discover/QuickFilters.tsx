@@ -11,8 +11,11 @@ import type { Discovery } from './use-discovery';
 /** What people cannot do without comes first. */
 const CHIP_ORDER = [...new Set<Tag>([...DIETS, ...TAGS])];
 
+/** In sight for someone who starts with no tag. */
+const USUAL_LEADERS: Tag[] = ['vegan', 'gluten-free'];
+
 // With the two for the time, these fill the widest column. The rest follow once the screen is painted.
-const CHIPS_IN_SIGHT = 4;
+const CHIPS_IN_SIGHT = 3;
 
 /** Each chip shows how many places a tap on it would leave. */
 export function QuickFilters({
@@ -26,7 +29,10 @@ export function QuickFilters({
   const chosen = tagsOf(filters);
   // Chosen tags come first, but a chip never moves away from under the finger that tapped it.
   const [ledWhenTapped, setLedWhenTapped] = useState<Partial<Record<Tag, boolean>>>({});
-  const leads = (tag: Tag): boolean => ledWhenTapped[tag] ?? chosen.includes(tag);
+  const leadsByChoice = chosen.some((tag) => ledWhenTapped[tag] === undefined);
+  const [usualLeaders] = useState(chosen.length === 0 ? USUAL_LEADERS : []);
+  const leads = (tag: Tag): boolean =>
+    ledWhenTapped[tag] ?? (chosen.includes(tag) || (!leadsByChoice && usualLeaders.includes(tag)));
   const drawn = useDeferredValue<number>(Infinity, CHIPS_IN_SIGHT);
 
   function tagChip(tag: Tag): ReactNode {

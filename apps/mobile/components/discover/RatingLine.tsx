@@ -15,7 +15,7 @@ interface RatingLineProps extends Pick<VenueSummary, 'rating' | 'ratingCount'> {
 export function RatingLine({ rating, ratingCount, detail }: RatingLineProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       {rating !== null && (
         <View role="img" aria-label={t('discover.rating')}>
           <Star filled size={14} />

@@ -1,4 +1,4 @@
-import { distanceKm, LIMITS, type LatLon, type Place } from '@breakfast/contract';
+import { distanceKm, type LatLon, type Place } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -44,11 +44,9 @@ function SuggestionTile({ icon, title, subtitle, onPress }: Omit<Suggestion, 'ke
   );
 }
 
-/** A place nearby is told by its distance, and any other by its province and country. */
-function whereText(place: Place, origin: LatLon | null): string {
-  const around = place.label.slice(shortName(place.label).length + 1).trim();
-  const km = origin ? distanceKm(origin, place) : Infinity;
-  return [km <= LIMITS.radiusKm.max && distanceText(km), around].filter(Boolean).join(' · ');
+/** The town, province and country, which tell namesakes apart. */
+function surroundings({ label }: Place): string {
+  return label.slice(shortName(label).length + 1).trim();
 }
 
 /** What else the box's text may mean. Beside results it takes one line, so that it hides none of them. */
@@ -78,23 +76,28 @@ export function SearchSuggestions({
   if (!results && box.isLookingUp)
     return <Notice icon="search" message={t('discover.search.lookingUp')} />;
 
+  const howFar = (to: LatLon): string => distanceText(distanceKm(query ?? to, to));
+  const ofPlace = (place: Place): Suggestion => ({
+    key: `${place.lat},${place.lon},${place.label}`,
+    icon: 'map-pin',
+    title: shortName(place.label),
+    subtitle: [box.isNearby(place) && howFar(place), surroundings(place)]
+      .filter(Boolean)
+      .join(' · '),
+    onPress: () => box.goTo(place),
+  });
+  const nearby = box.places.filter(box.isNearby).map(ofPlace);
   const suggestions = [
+    ...nearby.slice(0, 1),
     ...box.hiddenVenues.map((venue): Suggestion => ({
       key: venue.id,
       icon: 'coffee',
       title: venue.name,
-      subtitle: t('discover.search.hidden', {
-        distance: distanceText(distanceKm(query ?? venue, venue)),
-      }),
+      subtitle: t('discover.search.hidden', { distance: howFar(venue) }),
       onPress: () => openVenue(venue, params),
     })),
-    ...box.places.map((place): Suggestion => ({
-      key: `${place.lat},${place.lon},${place.label}`,
-      icon: 'map-pin',
-      title: shortName(place.label),
-      subtitle: whereText(place, query),
-      onPress: () => box.goTo(place),
-    })),
+    ...nearby.slice(1),
+    ...box.places.filter((place) => !box.isNearby(place)).map(ofPlace),
   ];
   if (suggestions.length === 0) return null;
   const title = t('discover.search.places');

@@ -28,7 +28,7 @@ import { dayAndDateText } from '@/lib/discover/wording';
 import { ShowResults, type SearchSheetProps } from './ShowResults';
 
 const BREAKFAST_MINUTE = 8 * 60;
-const USUAL_HOURS = [6, 7, 8, 9, 10];
+const USUAL_HOURS = [7, 8, 9, 10];
 const STEP_MINUTES = 30;
 const DAYS_OFFERED = 7;
 

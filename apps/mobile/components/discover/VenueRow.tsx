@@ -72,15 +72,7 @@ function shortfalls({ lacks, misses, registered }: CloseVenue, { q }: Filters): 
   ];
 }
 
-function Badge({ venue, points }: Pick<VenueRowProps, 'venue' | 'points'>): ReactNode {
-  if (points) return <PointsPill points={points} />;
-  if (!venue.registered) {
-    return (
-      <AppText variant="tiny" tone="muted" className="pt-0.5">
-        {t('discover.new')}
-      </AppText>
-    );
-  }
+function GivesPoints(): ReactNode {
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-points-tint px-2 py-0.5">
       <Icon name="gift" size={11} tone="points" />
@@ -118,13 +110,21 @@ export function VenueRow({
           <AppText variant="heading" numberOfLines={2} className="min-w-0 max-w-full shrink grow">
             {venue.name}
           </AppText>
-          <Badge venue={venue} points={points} />
+          {points ? <PointsPill points={points} /> : null}
+          {!registered && (
+            <AppText variant="tiny" tone="muted" className="pt-0.5">
+              {t('discover.new')}
+            </AppText>
+          )}
         </View>
         {registered ? (
-          <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <RatingLine rating={venue.rating} ratingCount={venue.ratingCount} detail={howFar} />
+            {!points && <GivesPoints />}
+          </View>
         ) : (
           <AppText variant="caption" tone="muted" numberOfLines={isLarge ? 2 : 1}>
-            {[howFar, kind, venue.address.split(',')[0]].filter(Boolean).join(' · ')}
+            {[howFar, kind, venue.address.split(/,| - /)[0]].filter(Boolean).join(' · ')}
           </AppText>
         )}
         <OpeningLine

@@ -1,4 +1,11 @@
-import { foldText, LIMITS, type Geocode, type Place, type VenueSummary } from '@breakfast/contract';
+import {
+  distanceKm,
+  foldText,
+  LIMITS,
+  type Geocode,
+  type Place,
+  type VenueSummary,
+} from '@breakfast/contract';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isRefusal } from '@/lib/api/api-error';
@@ -22,6 +29,7 @@ export interface SearchBoxState {
   hiddenVenues: VenueSummary[];
   /** The places that the text may mean, the nearby ones first. */
   places: Place[];
+  isNearby: (place: Place) => boolean;
   isLookingUp: boolean;
   isUnknownPlace: boolean;
   /** The place that the search key went to, when others have the same name. */
@@ -79,13 +87,21 @@ export function useSearchBox(discovery: Discovery): SearchBoxState {
     change({ place: { lat, lon, name: shortName(label), isTown: precision === 'city' }, q: null });
   }
 
-  // The search key leaves for a place only when no venue around here has that name or dish.
+  const isNearby = (found: Place): boolean =>
+    query !== null && distanceKm(query, found) <= LIMITS.radiusKm.max;
+  const isVenue = ({ label }: Place): boolean =>
+    [...withName, ...(results?.venues ?? [])].some(
+      ({ name }) => foldText(name) === foldText(shortName(label)),
+    );
+
+  // The search key stays with what is listed, and never leaves town while a venue here has that name.
   const areNamesKnown = query === null || (isListed && !(findsNone && named.isPending));
   const isDecided = isSubmitted && isSettled && !geocode.isFetching && areNamesKnown;
   const followSubmit = useStableCallback<void>(() => {
     setSubmitted(false);
     const hasVenues = filters.q !== null && query !== null && Boolean(results?.total);
-    if (!best || best.ambiguous || hasVenues || withName.length > 0) return;
+    if (!best || best.ambiguous || hasVenues) return;
+    if (withName.length > 0 && (!isNearby(best) || isVenue(best))) return;
     goTo(best);
     setPicked(best);
   });
@@ -102,7 +118,10 @@ export function useSearchBox(discovery: Discovery): SearchBoxState {
     },
     submit: () => setSubmitted(canBePlace),
     hiddenVenues: withName.filter(({ dishCount }) => dishCount === 0),
-    places: best ? [best, ...best.alternatives] : [],
+    places: (best ? [best, ...best.alternatives] : []).filter(
+      (found) => !(isNearby(found) && isVenue(found)),
+    ),
+    isNearby,
     isLookingUp: canBePlace && geocode.isFetching && !best,
     isUnknownPlace: canBePlace && isSettled && isRefusal(geocode.error, 'not_found'),
     ambiguous: isAtPicked && hasNamesakes(picked) ? picked : null,

@@ -90,8 +90,7 @@ export function VenueIntro({
           <View className="flex-1 gap-0.5">
             {kind && <AppText variant="label">{kind}</AppText>}
             <RatingLine rating={summary.rating} ratingCount={summary.ratingCount} detail={howFar} />
-            {openAt && <OpeningLine venue={summary} openAt={openAt} hidesUnknown />}
-            <OpeningLine venue={summary} />
+            <OpeningLine venue={summary} openAt={openAt} />
             <TodaysHours venue={summary} />
             {address !== '' && (
               <IconLine icon="map-pin" selectable>

@@ -28,7 +28,7 @@ export const discover = defineTexts({
     found_other: '{{number}} places within {{radius}} km',
     when: {
       title: 'Open when?',
-      choose: 'Day and time',
+      choose: 'When',
       now: 'Open now',
       at: 'Open {{time}}',
       any: 'Any time',
@@ -188,7 +188,7 @@ export const discover = defineTexts({
     found_other: '{{number}} locali entro {{radius}} km',
     when: {
       title: 'Aperto quando?',
-      choose: 'Giorno e ora',
+      choose: 'Quando',
       now: 'Aperto ora',
       at: 'Aperto {{time}}',
       any: 'Ogni orario',

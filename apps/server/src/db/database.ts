@@ -19,10 +19,15 @@ export interface Database {
 /** How long a write waits for a lock, such as that of a transaction left open in the console. */
 export const LOCK_WAIT_MS = 3000;
 
+// Node.js's codes for a certificate whose issuer it does not know.
+const UNKNOWN_ISSUER = /SELF_SIGNED_CERT|UNABLE_TO_(VERIFY_LEAF|GET_ISSUER)/;
+
 /** The driver's own words. Failing on each of a host's addresses gives a code and no message. */
 export function reasonOf(error: Error): string {
   if (error instanceof DatabaseUnavailable) return reasonOf(error.cause as Error);
-  return error.message || ((error as NodeJS.ErrnoException).code ?? error.name);
+  const { message, code = error.name } = error as NodeJS.ErrnoException;
+  if (!UNKNOWN_ISSUER.test(code)) return message || code;
+  return `${message}. To trust a private certificate, add sslrootcert=/path/to/ca.pem to DATABASE_URL`;
 }
 
 /** Whether a foreign key refused the statement. */
@@ -36,4 +41,18 @@ export class DatabaseUnavailable extends Error {
   constructor(cause: Error) {
     super(`The database is unavailable: ${reasonOf(cause)}`, { cause });
   }
+}
+
+export interface OpenOptions {
+  /** Writes are refused once the tables are in any other format. Not for migrating. */
+  format?: number;
+  /** For serving: no request may wait long for a PostgreSQL that has gone silent. */
+  withDeadlines?: boolean;
+}
+
+export const READ_FORMAT = 'select version from schema_version';
+
+export function requireFormat(rows: { version: number }[], format: number): void {
+  if (rows[0]?.version === format) return;
+  throw new DatabaseUnavailable(new Error('another release has migrated it. Upgrade this node'));
 }

@@ -1,5 +1,5 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { DatabaseUnavailable, LOCK_WAIT_MS, type Work } from './database';
+import { LOCK_WAIT_MS, type Work } from './database';
 import { Handle } from './handle';
 import type { SqliteConnection } from './sqlite-connection';
 
@@ -10,10 +10,19 @@ interface Job {
   reject(error: unknown): void;
 }
 
+interface BatchSteps {
+  /** First in the transaction. Throws to refuse the whole batch. */
+  check(): void;
+  /** Resolves once the batch is on disk. */
+  commit(): Promise<void>;
+  /** Once the batch is answered, and before the next begins. */
+  afterwards(): Promise<void> | undefined;
+}
+
 const LOCK_RETRY_MS = 10;
 
 // Reads wait while a batch runs, so it is kept short.
-const BATCH_MS = 20;
+const BATCH_MS = 10;
 
 /** SQLite's one writer. Waiting writes share a transaction and its fsync, each under its own savepoint. */
 export class GroupCommit {
@@ -21,7 +30,10 @@ export class GroupCommit {
   private draining: Promise<void> | null = null;
   private readonly tx: Handle;
 
-  constructor(private readonly connection: SqliteConnection) {
+  constructor(
+    private readonly connection: SqliteConnection,
+    private readonly steps: BatchSteps,
+  ) {
     this.tx = new Handle('sqlite', connection);
   }
 
@@ -50,9 +62,12 @@ export class GroupCommit {
   private begin(): boolean {
     try {
       this.connection.command('begin immediate');
+      this.steps.check();
       return true;
     } catch (error) {
-      const patience = error instanceof DatabaseUnavailable ? LOCK_WAIT_MS : 0;
+      const { cause } = error as { cause?: { code?: string } };
+      const patience = cause?.code?.startsWith('SQLITE_BUSY') ? LOCK_WAIT_MS : 0;
+      this.rollBack();
       const oldest = performance.now() - patience;
       for (const job of this.queue) if (job.queuedAt <= oldest) job.reject(error);
       this.queue = this.queue.filter((job) => job.queuedAt > oldest);
@@ -70,14 +85,19 @@ export class GroupCommit {
         answers.push(await this.attempt(job));
         if (performance.now() > endsAt) break;
       }
-      this.connection.command('commit');
+      await this.steps.commit();
       // Refusals wait too: they may rest on an earlier write of this batch.
       for (const answer of answers) answer();
     } catch (error) {
-      if (this.connection.native.inTransaction) this.connection.command('rollback');
+      this.rollBack();
       for (const job of batch) job.reject(error);
     }
     this.queue.splice(0, batch.length);
+    await this.steps.afterwards();
+  }
+
+  private rollBack(): void {
+    if (this.connection.native.inTransaction) this.connection.command('rollback');
   }
 
   private async attempt(job: Job): Promise<() => void> {

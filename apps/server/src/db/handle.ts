@@ -21,8 +21,6 @@ export interface Connection {
     values: readonly unknown[],
     reused?: boolean,
   ): QueryResult<Row> | Promise<QueryResult<Row>>;
-  /** The rows of one select for each list of values. */
-  selectEach<Row>(text: string, valueLists: unknown[][]): Row[][] | Promise<Row[][]>;
   /** Several statements without parameters. */
   script(text: string): void | Promise<void>;
 }

@@ -2,8 +2,8 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import { DatabaseUnavailable, reasonOf, type Database } from './database';
-import { migrate, requireCurrent } from './migrate';
+import { DatabaseUnavailable, reasonOf, type Database, type OpenOptions } from './database';
+import { FORMAT, migrate, requireCurrent } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
@@ -42,17 +42,20 @@ export function existingSqliteFile(dataDir: string): string {
 
 async function open(
   location: Location,
-  prepare: (database: Database) => Promise<void>,
+  options: OpenOptions,
+  prepare?: (database: Database) => Promise<void>,
 ): Promise<Database> {
   const { dataDir, databaseUrl } = location;
   let database: Database | undefined;
   try {
     // It holds e-mails and diets, so other users of the machine stay out.
     if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir));
+    database = databaseUrl
+      ? openPostgres(databaseUrl, options)
+      : openSqlite(sqliteFile(dataDir), options);
     // Only now, since opening the file waits for a move that is under way.
     if (!databaseUrl) refuseIfMoved(dataDir);
-    await prepare(database);
+    await prepare?.(database);
     return database;
   } catch (error) {
     await database?.close();
@@ -65,20 +68,16 @@ async function open(
 }
 
 /** Opens the database that the settings name, and creates its tables or brings them up to date. */
-export function openDatabase(location: Location): Promise<Database> {
-  return open(location, migrate);
+export async function openDatabase(location: Location, options?: OpenOptions): Promise<Database> {
+  // Apart, since a migration changes the format and may take its time.
+  await (await open(location, {}, migrate)).close();
+  return open(location, { ...options, format: FORMAT });
 }
 
 /** Creates and migrates nothing: a mistyped setting is told, and a running older release is safe. */
 export async function openExistingDatabase(location: Location): Promise<Database> {
   if (!location.databaseUrl) existingSqliteFile(location.dataDir);
-  return open(location, ({ read }) => requireCurrent(read, describeLocation(location)));
-}
-
-/** A migration may take its time, but a request must not wait for a PostgreSQL that has gone silent. */
-export async function openForServing(location: Location): Promise<Database> {
-  const database = await openDatabase(location);
-  if (!location.databaseUrl) return database;
-  await database.close();
-  return openPostgres(location.databaseUrl, { withDeadlines: true });
+  return open(location, { format: FORMAT }, ({ read }) =>
+    requireCurrent(read, describeLocation(location)),
+  );
 }

@@ -1,21 +1,29 @@
 import { hash } from 'node:crypto';
 import type { QueryResult } from 'kysely';
 import pg from 'pg';
-import { DatabaseUnavailable, LOCK_WAIT_MS, type Database, type Work } from './database';
+import {
+  DatabaseUnavailable,
+  LOCK_WAIT_MS,
+  READ_FORMAT,
+  requireFormat,
+  type Database,
+  type OpenOptions,
+  type Work,
+} from './database';
 import { Handle, type Connection } from './handle';
 import { SERVICE_NAME } from './migrations/guards/service-mark';
-import { selectEach } from './postgres-select-each';
 
 const CONNECT_WAIT_MS = 5000;
 const PROBE_IDLE_AFTER_MS = 10_000;
 
 // The server gives up first. Our own clock is for when it has stopped answering altogether,
 // and the last deadline frees the locks of a node that has.
-const DEADLINES: pg.ClientConfig = {
-  statement_timeout: 7000,
-  query_timeout: 8000,
-  idle_in_transaction_session_timeout: 10_000,
-};
+const OUR_DEADLINE_MS = 8000;
+const SET_DEADLINES =
+  'set statement_timeout = 7000; set idle_in_transaction_session_timeout = 10000';
+
+// A migration takes this lock whole, so the format holds until the write ends.
+const HOLD_FORMAT = `lock table schema_version in row share mode; ${READ_FORMAT}`;
 
 const DEADLOCK = '40P01';
 
@@ -56,7 +64,6 @@ function handleOn(client: pg.Pool | pg.PoolClient): Handle {
       const result = await client.query({ name, text, values: [...values] }).catch(rethrow);
       return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
     },
-    selectEach: (text, valueLists) => selectEach(connection, text, valueLists),
     async script(text) {
       await client.query(text).catch(rethrow);
     },
@@ -72,27 +79,36 @@ export function connectionSettings(url: string): pg.ClientConfig {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   return {
-    connectionString: url,
+    // The driver means to stop verifying certificates under these modes in its next version.
+    connectionString: url.replace(
+      /([?&]sslmode=)(prefer|require|verify-ca)\b/,
+      url.includes('uselibpqcompat=true') ? '$&' : '$1verify-full',
+    ),
     types,
     application_name: SERVICE_NAME,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_IDLE_AFTER_MS,
     connectionTimeoutMillis: CONNECT_WAIT_MS,
-    lock_timeout: LOCK_WAIT_MS,
   };
 }
 
-function openPool(settings: pg.ClientConfig): pg.Pool {
-  return new pg.Pool({ ...settings, max: 10 })
-    .on('error', ignoreBreak)
-    .on('connect', (client) => client.on('error', ignoreBreak));
+function openPool(url: string, withDeadlines = false): pg.Pool {
+  return new pg.Pool({
+    ...connectionSettings(url),
+    max: 10,
+    query_timeout: withDeadlines ? OUR_DEADLINE_MS : undefined,
+    // Not as start-up parameters, which PgBouncer refuses.
+    onConnect: (client) =>
+      client
+        .on('error', ignoreBreak)
+        .query(`set lock_timeout = ${LOCK_WAIT_MS}; ${withDeadlines ? SET_DEADLINES : ''}`),
+  }).on('error', ignoreBreak);
 }
 
-export function openPostgres(url: string, { withDeadlines = false } = {}): Database {
-  const settings = { ...connectionSettings(url), ...(withDeadlines && DEADLINES) };
+export function openPostgres(url: string, { format, withDeadlines }: OpenOptions = {}): Database {
   // Two pools, so that writes which wait for a lock cannot starve the reads.
-  const readers = openPool(settings);
-  const writers = openPool(settings);
+  const readers = openPool(url, withDeadlines);
+  const writers = openPool(url, withDeadlines);
   const handles = new WeakMap<pg.PoolClient, Handle>();
 
   async function transaction<Result>(
@@ -105,7 +121,11 @@ export function openPostgres(url: string, { withDeadlines = false } = {}): Datab
     handles.set(client, handle);
     let broken = false;
     try {
-      await handle.raw.script(begin);
+      if (pool === readers || format === undefined) await handle.raw.script(begin);
+      else {
+        const results = await client.query(`${begin}; ${HOLD_FORMAT}`).catch(rethrow);
+        requireFormat([results].flat().at(-1)?.rows ?? [], format);
+      }
       const result = await work(handle);
       await handle.raw.script('commit');
       return result;

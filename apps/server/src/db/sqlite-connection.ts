@@ -31,19 +31,6 @@ export class SqliteConnection implements Connection {
     }
   }
 
-  selectEach<Row>(text: string, valueLists: unknown[][]): Row[][] {
-    // Outside a transaction, each run would take and release the file's lock.
-    const runAll = (): Row[][] =>
-      valueLists.map((values) => this.query<Row>(text, values, true).rows);
-    if (this.native.inTransaction || valueLists.length < 3) return runAll();
-    this.command('begin');
-    try {
-      return runAll();
-    } finally {
-      if (this.native.inTransaction) this.command('commit');
-    }
-  }
-
   script(text: string): void {
     try {
       this.native.exec(text);

@@ -19,14 +19,14 @@ export const POSTGRES_BIN = [...debianFolders, ...(process.env.PATH ?? '').split
 export const NO_POSTGRES = "PostgreSQL's server programs (initdb, pg_ctl) are not installed.";
 
 /** PostgreSQL refuses to run as root. */
-function clusterOwner() {
+export function clusterOwner() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']).toString());
   return { uid: id('-u'), gid: id('-g') };
 }
 
 /** Below the range of outgoing connections, so that it is still free after a restart. */
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const port = randomInt(20_000, 32_000);
   const probe = createServer().listen(port, '127.0.0.1');
   try {
@@ -39,7 +39,7 @@ async function freePort(): Promise<number> {
 }
 
 /** A PostgreSQL server of the caller's own, to crash and freeze. It asks for passwords. */
-export async function startCluster() {
+export async function startCluster(serverOptions = '') {
   if (!POSTGRES_BIN) throw new Error(NO_POSTGRES);
   const bin = POSTGRES_BIN;
   const folder = mkdtempSync(join(tmpdir(), 'breakfast-cluster-'));
@@ -57,7 +57,8 @@ export async function startCluster() {
   }
 
   const control = (...args: string[]) => run('pg_ctl', '-D', data, '-l', 'log', ...args);
-  const start = () => control('-o', `-h 127.0.0.1 -p ${port} -k ${folder}`, 'start');
+  const start = () =>
+    control('-o', `-h 127.0.0.1 -p ${port} -k ${folder} ${serverOptions}`, 'start');
   const crash = () => control('-m', 'immediate', 'stop');
 
   /** Connections stay open and nothing answers, as when the network between is cut. */

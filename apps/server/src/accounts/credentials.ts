@@ -1,21 +1,24 @@
-import type {
-  Credentials,
-  PasswordChange,
-  Recovery,
-  Session,
-  SessionWithRecovery,
+import {
+  plainEmail,
+  type Credentials,
+  type PasswordChange,
+  type Recovery,
+  type Session,
+  type SessionWithRecovery,
 } from '@breakfast/contract';
 import type { Context } from '../context';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
-import { passwordGuesser, recordMiss, refuseIfGuessing } from '../http/guess-limit';
+import { lock } from '../db/locks';
+import { forgetMisses, recordMiss, refuseIfGuessing, secretGuesser } from '../http/guess-limit';
 import { Refusal } from '../http/refusal';
-import { digest, newCode } from '../random';
+import { digest } from '../random';
 import { hashPassword, passwordMatches } from './passwords';
+import { renewRecoveryCode } from './recovery-codes';
 import { endSessions, startSession, type Caller } from './sessions';
-import { findSecrets, insertUser, readUser, type Secrets } from './users';
+import { findByEmail, findSecrets, insertUser, readUser, type Secrets } from './users';
 
 interface Claim {
+  secret: 'password' | 'recovery code';
   email: string;
   address: string;
   holds(secrets: Secrets | undefined): Promise<boolean>;
@@ -25,21 +28,22 @@ interface Claim {
 /** Checks a password or a recovery code, and slows whoever keeps getting it wrong. */
 async function prove(context: Context, claim: Claim): Promise<Secrets> {
   const { read } = context.database;
-  const guesser = passwordGuesser(claim.email, claim.address);
+  const guesser = secretGuesser(claim.secret, plainEmail(claim.email), claim.address);
   await refuseIfGuessing(context, read, guesser);
-  const secrets = await findSecrets(read, 'email', claim.email);
+  const secrets = await findByEmail(read, claim.email);
   if (!(await claim.holds(secrets)) || !secrets) {
     await recordMiss(context, guesser);
     throw new Refusal('wrong_credentials', { message: claim.failure });
   }
   // Wrong guesses sent together with this one have been counted by now.
   await refuseIfGuessing(context, read, guesser);
+  if (secrets.barred) throw new Refusal('account_barred');
   return secrets;
 }
 
 /** Hashing happens outside the write, so the secrets may have changed since they were proved. */
 export async function lockIfUnchanged(tx: Handle, proved: Secrets): Promise<void> {
-  await lock(tx, proved.id);
+  await lock(tx, ['account', proved.id]);
   const current = await findSecrets(tx, 'id', proved.id);
   if (
     current?.password_hash !== proved.password_hash ||
@@ -56,15 +60,12 @@ async function openSession(tx: Handle, userId: string): Promise<Session> {
 export async function signUp(
   { database }: Context,
   { email, password }: Credentials,
+  address: string,
 ): Promise<SessionWithRecovery> {
-  const passwordHash = await hashPassword(password);
-  const recoveryCode = newCode('recovery');
+  const passwordHash = await hashPassword(password, { address, signingUp: true });
   return database.write(async (tx) => {
-    const userId = await insertUser(tx, {
-      email,
-      passwordHash,
-      recoveryHash: digest(recoveryCode),
-    });
+    const userId = await insertUser(tx, { email, passwordHash, recoveryHash: '' });
+    const recoveryCode = await renewRecoveryCode(tx, userId);
     return { ...(await openSession(tx, userId)), recoveryCode };
   });
 }
@@ -75,9 +76,10 @@ export async function signIn(
   address: string,
 ): Promise<Session> {
   const secrets = await prove(context, {
+    secret: 'password',
     email,
     address,
-    holds: (found) => passwordMatches(found?.password_hash, password),
+    holds: (found) => passwordMatches(found?.password_hash, password, { address }),
   });
   return context.database.write(async (tx) => {
     await lockIfUnchanged(tx, secrets);
@@ -91,15 +93,17 @@ export async function recover(
   address: string,
 ): Promise<SessionWithRecovery> {
   const secrets = await prove(context, {
+    secret: 'recovery code',
     email: recovery.email,
     address,
     holds: async (found) => found?.recovery_hash === digest(recovery.recoveryCode),
     failure: 'The e-mail or recovery code is wrong.',
   });
-  const passwordHash = await hashPassword(recovery.password);
+  const passwordHash = await hashPassword(recovery.password, { address });
   return context.database.write(async (tx) => {
     await lockIfUnchanged(tx, secrets);
     await replacePassword(tx, secrets.id, passwordHash);
+    await forgetMisses(tx, secretGuesser('password', plainEmail(secrets.email), address));
     const recoveryCode = await renewRecoveryCode(tx, secrets.id);
     return { ...(await openSession(tx, secrets.id)), recoveryCode };
   });
@@ -115,9 +119,10 @@ export async function provePassword(
   const account = await findSecrets(context.database.read, 'id', caller.id);
   if (!account) throw new Refusal('not_signed_in');
   return prove(context, {
+    secret: 'password',
     email: account.email,
     address,
-    holds: (found) => passwordMatches(found?.password_hash, password),
+    holds: (found) => passwordMatches(found?.password_hash, password, { address }),
     failure: 'The password is wrong.',
   });
 }
@@ -129,14 +134,14 @@ export async function changePassword(
   address: string,
 ): Promise<void> {
   const secrets = await provePassword(context, caller, change.oldPassword, address);
-  const passwordHash = await hashPassword(change.password);
+  const passwordHash = await hashPassword(change.password, { address });
   await context.database.write(async (tx) => {
     await lockIfUnchanged(tx, secrets);
     await replacePassword(tx, caller.id, passwordHash, caller.tokenHash);
   });
 }
 
-async function replacePassword(
+export async function replacePassword(
   tx: Handle,
   userId: string,
   passwordHash: string,
@@ -150,12 +155,15 @@ async function replacePassword(
   await endSessions(tx, userId, keptTokenHash);
 }
 
-export async function renewRecoveryCode(tx: Handle, userId: string): Promise<string> {
-  const code = newCode('recovery');
-  await tx
-    .updateTable('users')
-    .set({ recovery_hash: digest(code) })
-    .where('id', '=', userId)
-    .execute();
-  return code;
+export async function replaceRecoveryCode(
+  context: Context,
+  caller: Caller,
+  password: string,
+  address: string,
+): Promise<string> {
+  const secrets = await provePassword(context, caller, password, address);
+  return context.database.write(async (tx) => {
+    await lockIfUnchanged(tx, secrets);
+    return renewRecoveryCode(tx, caller.id);
+  });
 }

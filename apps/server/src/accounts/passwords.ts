@@ -1,16 +1,13 @@
-import { availableParallelism } from 'node:os';
 import argon2 from 'argon2';
-import { workQueue } from '../http/work-queue';
+import { inTurn, type Asker } from '../limits/password-queue';
 import { newToken } from '../random';
 
 // OWASP's minimum for Argon2id: 19 MiB, two passes, one lane.
 const COST = { type: argon2.argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 } as const;
 
-const hashing = workQueue({ atOnce: availableParallelism() > 2 ? 2 : 1, waiting: 500 });
-
 // Keyboards differ in whether they send an accent apart from its letter.
-export function hashPassword(password: string): Promise<string> {
-  return hashing(() => argon2.hash(password.normalize(), COST));
+export function hashPassword(password: string, asker?: Asker): Promise<string> {
+  return inTurn(asker, () => argon2.hash(password.normalize(), COST));
 }
 
 let decoy: Promise<string> | undefined;
@@ -19,7 +16,8 @@ let decoy: Promise<string> | undefined;
 export async function passwordMatches(
   hash: string | undefined,
   password: string,
+  asker?: Asker,
 ): Promise<boolean> {
   const expected = hash || (await (decoy ??= argon2.hash(newToken(), COST)));
-  return hashing(() => argon2.verify(expected, password.normalize()));
+  return inTurn(asker, () => argon2.verify(expected, password.normalize()));
 }

@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@breakfast/contract';
 import {
+  newRecoveryCodeSchema,
   noContentSchema,
   passwordChangeSchema,
   profileChangeSchema,
+  recoveryCodeRequestSchema,
   recoverySchema,
+  seenRecoveryCodeSchema,
   sessionSchema,
   sessionWithRecoverySchema,
   signInSchema,
@@ -14,7 +17,8 @@ import type { Routes } from '../http/api';
 import { forgetOldMisses } from '../http/guess-limit';
 import { repeatWhileServing } from '../http/repeat';
 import { NAMELESS, PUBLIC, TILLS } from '../http/sign-in-check';
-import { changePassword, recover, signIn, signUp } from './credentials';
+import { changePassword, recover, replaceRecoveryCode, signIn, signUp } from './credentials';
+import { noteRecoveryCodeSeen } from './recovery-codes';
 import { endSession, forgetIdleSessions } from './sessions';
 import { changeProfile, readUser } from './users';
 
@@ -31,7 +35,7 @@ export const accountRoutes: Routes = (api, context) => {
         response: { 201: sessionWithRecoverySchema },
       },
     },
-    async ({ body }, reply) => reply.code(201).send(await signUp(context, body)),
+    async ({ body, ip }, reply) => reply.code(201).send(await signUp(context, body, ip)),
   );
 
   api.post(
@@ -101,6 +105,39 @@ export const accountRoutes: Routes = (api, context) => {
       await changePassword(context, request.caller, request.body, request.ip);
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/me/recovery-code',
+    {
+      config: NAMELESS,
+      schema: {
+        summary: 'Get a new recovery code, which ends the old one',
+        body: recoveryCodeRequestSchema,
+        response: { 201: newRecoveryCodeSchema },
+      },
+    },
+    async ({ caller, body, ip }, reply) => {
+      const recoveryCode = await replaceRecoveryCode(context, caller, body.password, ip);
+      return reply.code(201).send({ recoveryCode });
+    },
+  );
+
+  api.post(
+    '/me/recovery-code/seen',
+    {
+      config: NAMELESS,
+      schema: {
+        summary: 'Say that you have kept this recovery code',
+        body: seenRecoveryCodeSchema,
+        response: { 200: userSchema },
+      },
+    },
+    ({ caller, body }) =>
+      database.write(async (tx) => {
+        await noteRecoveryCodeSeen(tx, caller.id, body.recoveryCode);
+        return readUser(tx, caller.id);
+      }),
   );
 
   repeatWhileServing(api, 15 * MINUTE_MS, () =>

@@ -3,7 +3,7 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Context } from '../context';
 import { inBatches } from '../db/batches';
 import type { Handle } from '../db/handle';
-import { prepared } from '../db/prepared';
+import { isAnyOf, preparedQuery, type Param } from '../db/prepared-query';
 import type { Tables } from '../db/tables';
 import { digest, newToken } from '../random';
 
@@ -23,12 +23,13 @@ export function actorOf({ id, tillId }: Pick<Caller, 'id' | 'tillId'>): string {
 // Noting every use would make every read a write.
 const NOTE_USE_AFTER_MS = 60 * MINUTE_MS;
 
-const findSession = prepared((db, values: { tokenHash: string }) =>
+const findSessions = preparedQuery((db, param: Param<{ hashes: string[] }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['users.id', 'users.display_name', 'sessions.last_used_at', 'till_id'])
-    .where('token_hash', '=', values.tokenHash),
+    .select(['token_hash', 'users.id', 'users.display_name', 'sessions.last_used_at', 'till_id'])
+    .where(isAnyOf(db, 'token_hash', param('hashes')))
+    .where('users.barred', '=', 0),
 );
 
 /** Not awaited: reads go on while the database takes no writes. */
@@ -47,11 +48,12 @@ function noteUse({ database, log }: Context, tokenHash: string, now: number): vo
 /** Tells whose a token is. Requests that come together share one read. */
 export function callerFinder(context: Context): (token: string) => Promise<Caller | null> {
   return inBatches(async (tokens: readonly string[]) => {
-    const asked = tokens.map((token) => ({ tokenHash: digest(token) }));
-    const sessions = await findSession.each(context.database.read, asked);
+    const hashes = tokens.map(digest);
+    const rows = await findSessions(context.database.read, { hashes });
+    const sessions = new Map(rows.map((row) => [row.token_hash, row]));
     const now = Date.now();
-    return asked.map(({ tokenHash }, at) => {
-      const session = sessions[at]?.[0];
+    return hashes.map((tokenHash) => {
+      const session = sessions.get(tokenHash);
       if (!session) return null;
       // A till stays paired until it is removed.
       if (!session.till_id && now - session.last_used_at >= LIMITS.tokenIdleMs) return null;

@@ -1,6 +1,12 @@
-import type { Category, Feature, ProfileChange, User } from '@breakfast/contract';
+import {
+  plainEmail,
+  type Category,
+  type Feature,
+  type ProfileChange,
+  type User,
+} from '@breakfast/contract';
 import type { Handle } from '../db/handle';
-import { lock } from '../db/lock';
+import { lock } from '../db/locks';
 import { Refusal } from '../http/refusal';
 import { newCode, newId } from '../random';
 
@@ -38,6 +44,7 @@ export interface Secrets {
   email: string;
   password_hash: string;
   recovery_hash: string;
+  barred: 0 | 1;
 }
 
 export function findSecrets(
@@ -47,9 +54,14 @@ export function findSecrets(
 ): Promise<Secrets | undefined> {
   return db
     .selectFrom('users')
-    .select(['id', 'email', 'password_hash', 'recovery_hash'])
+    .select(['id', 'email', 'password_hash', 'recovery_hash', 'barred'])
     .where(by, '=', value)
     .executeTakeFirst();
+}
+
+/** As typed first: release 1.0.0 let two e-mails differ by an invisible character alone. */
+export async function findByEmail(db: Handle, typed: string): Promise<Secrets | undefined> {
+  return (await findSecrets(db, 'email', typed)) ?? findSecrets(db, 'email', plainEmail(typed));
 }
 
 export async function readUser(db: Handle, id: string): Promise<User> {
@@ -57,7 +69,7 @@ export async function readUser(db: Handle, id: string): Promise<User> {
     .selectFrom('users')
     .leftJoin('venues', 'venues.owner_id', 'users.id')
     .select(['display_name', 'public_code', 'preferred_categories', 'preferred_features'])
-    .select(['users.created_at', 'venues.id as venue_id'])
+    .select(['recovery_code_seen', 'users.created_at', 'venues.id as venue_id'])
     .where('users.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_signed_in'));
   return {
@@ -67,13 +79,14 @@ export async function readUser(db: Handle, id: string): Promise<User> {
     preferredCategories: JSON.parse(row.preferred_categories) as Category[],
     preferredFeatures: JSON.parse(row.preferred_features) as Feature[],
     venueId: row.venue_id,
+    recoveryCodeSeen: row.recovery_code_seen === 1,
     createdAt: row.created_at,
   };
 }
 
 /** Keeps the account from being deleted until the write ends, or refuses when it just was. */
 export async function lockAccount(tx: Handle, id: string): Promise<void> {
-  await lock(tx, id);
+  await lock(tx, ['account', id]);
   if (!(await findSecrets(tx, 'id', id))) throw new Refusal('not_signed_in');
 }
 

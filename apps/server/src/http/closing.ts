@@ -1,6 +1,6 @@
 import type { Socket } from 'node:net';
 import type { Api } from './api';
-import { Refusal } from './refusal';
+import { unavailable } from './refusal';
 
 const SWEEP_MS = 50;
 const FINISH_WITHIN_MS = 15_000;
@@ -16,7 +16,7 @@ export function closeGracefully(api: Api): void {
   });
 
   api.addHook('onRequest', (_request, _reply, done) => {
-    done(closing ? new Refusal('unavailable', { retryAfterSeconds: 2 }) : undefined);
+    done(closing ? unavailable() : undefined);
   });
 
   api.addHook('preClose', async () => {

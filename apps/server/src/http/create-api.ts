@@ -4,11 +4,14 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { spareTheTill } from '../limits/overload';
+import { limitRates } from '../limits/rates';
 import type { Api } from './api';
 import { readJsonBodies } from './bodies';
 import { closeGracefully } from './closing';
 import { answerBrokenRequest, answerError } from './errors';
 import { setHeaders } from './headers';
+import { stopWhenSuperseded } from './health';
 import { serveOpenApi } from './openapi';
 import { invalid, Refusal } from './refusal';
 import { requireSignIn } from './sign-in-check';
@@ -45,16 +48,20 @@ export async function createApi(context: Context): Promise<Api> {
   });
   // The route's pattern, never the address: that holds codes, positions and diets.
   api.addHook('onResponse', (request, reply, done) => {
-    const { method, routeOptions } = request;
-    const ms = Math.round(reply.elapsedTime);
-    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms });
+    const { method, routeOptions, waitedUnseenMs, waitedInLineMs } = request;
+    const ms = Math.round(waitedUnseenMs + reply.elapsedTime);
+    const waitMs = Math.round(waitedUnseenMs + waitedInLineMs);
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, waitMs });
     done();
   });
 
   readJsonBodies(api);
   await setHeaders(api);
   closeGracefully(api);
+  stopWhenSuperseded(api, context);
+  await spareTheTill(api);
   requireSignIn(api, context);
+  if (context.settings.rateLimits) await limitRates(api);
   await serveOpenApi(api);
   return api;
 }

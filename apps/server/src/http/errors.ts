@@ -2,15 +2,14 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../db/database';
-import { invalid, Refusal } from './refusal';
+import { invalid, Refusal, unavailable } from './refusal';
 
 const unreadable = (): Refusal =>
   new Refusal('invalid', { message: 'The request could not be read.' });
 
 function asRefusal(error: Error): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable)
-    return new Refusal('unavailable', { retryAfterSeconds: 2 });
+  if (error instanceof DatabaseUnavailable) return unavailable();
   const { statusCode = 500, code } = error as FastifyError;
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode === 415) return new Refusal('unsupported_type');
@@ -24,7 +23,9 @@ function asRefusal(error: Error): Refusal {
 /** The one place where a failure becomes an answer. */
 export function answerError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error, route: request.routeOptions.url });
+  // Our own 503s have no cause to tell, and under overload their stacks would add to it.
+  if (refusal.status >= 500 && refusal !== error)
+    request.log.error({ err: error, route: request.routeOptions.url });
   const { retryAfterSeconds } = refusal.details;
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   void reply.code(refusal.status).send(refusal.body);

@@ -26,9 +26,9 @@ export class Refusal extends Error {
   }
 
   get body(): RefusalBody {
-    const { problems } = this.details;
+    const { problems, retryAfterSeconds } = this.details;
     const fields = this.code === 'invalid' ? fieldTexts(problems ?? {}) : undefined;
-    return { error: this.code, message: this.message, fields, problems };
+    return { error: this.code, message: this.message, fields, problems, retryAfterSeconds };
   }
 }
 
@@ -41,4 +41,15 @@ function fieldTexts(problems: FieldProblems): Record<string, string> {
 export function invalid(problems: FieldProblems): Refusal {
   const faults = Object.entries(fieldTexts(problems)).map(([field, text]) => `${field}: ${text}.`);
   return new Refusal('invalid', { problems, message: `Check ${faults.join(' Check ')}` });
+}
+
+export function unavailable(): Refusal {
+  return new Refusal('unavailable', { retryAfterSeconds: 2 });
+}
+
+export function slowDown(waitMs: number): Refusal {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const [count, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
+  const message = `Too many tries. Try again in ${count} ${unit}${count === 1 ? '' : 's'}.`;
+  return new Refusal('slow_down', { message, retryAfterSeconds: seconds });
 }

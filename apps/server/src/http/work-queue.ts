@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { Refusal } from './refusal';
+import { slowDown } from './refusal';
 
 export type WorkQueue = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
@@ -7,7 +7,7 @@ export type WorkQueue = <Result>(work: () => Promise<Result>) => Promise<Result>
 export function workQueue({ atOnce, waiting }: { atOnce: number; waiting: number }): WorkQueue {
   const limit = pLimit(atOnce);
   return async (work) => {
-    if (limit.pendingCount >= waiting) throw new Refusal('slow_down', { retryAfterSeconds: 5 });
+    if (limit.pendingCount >= waiting) throw slowDown(5000);
     return limit(work);
   };
 }

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { LENGTHS } from '../limits';
+import { failsWith } from '../problems';
+import { plainEmail } from '../text';
 import {
+  boundedText,
   categoriesSchema,
   countedText,
   featuresSchema,
@@ -11,12 +14,23 @@ import {
   typedCodeSchema,
 } from './fields';
 
-export const emailSchema = storableText
+const EMAIL_LENGTH = 254;
+const typedEmail = boundedText(EMAIL_LENGTH, 2 * EMAIL_LENGTH);
+
+export const emailSchema = typedEmail
+  .overwrite(plainEmail)
+  .max(EMAIL_LENGTH)
+  .check(z.email({ pattern: z.regexes.unicodeEmail }));
+
+/** Keeps invisible characters, by which alone two accounts of release 1.0.0 may differ. */
+export const typedEmailSchema = typedEmail
   .trim()
   .toLowerCase()
   .normalize()
-  .max(254)
-  .check(z.email({ pattern: z.regexes.unicodeEmail }));
+  .refine(
+    (typed) => [typed, plainEmail(typed)].some((email) => z.regexes.unicodeEmail.test(email)),
+    failsWith('email'),
+  );
 
 const newPasswordSchema = countedText(LENGTHS.password);
 
@@ -32,15 +46,20 @@ export const userSchema = z.object({
   preferredCategories: categoriesSchema,
   preferredFeatures: featuresSchema,
   venueId: z.string().nullable(),
+  /** False from when a recovery code is made until someone says that they have kept it. */
+  recoveryCodeSeen: z.boolean(),
   createdAt: timestampSchema,
 });
 export type User = z.output<typeof userSchema>;
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
-export const signInSchema = z.object({ email: emailSchema, password: typedPasswordSchema });
+export const signInSchema = z.object({ email: typedEmailSchema, password: typedPasswordSchema });
 export type Credentials = z.output<typeof signInSchema>;
 
-export const recoverySchema = signUpSchema.extend({ recoveryCode: typedCodeSchema });
+export const recoverySchema = signUpSchema.extend({
+  email: typedEmailSchema,
+  recoveryCode: typedCodeSchema,
+});
 export type Recovery = z.output<typeof recoverySchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
@@ -63,3 +82,8 @@ export const passwordChangeSchema = z.object({
   password: newPasswordSchema,
 });
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const recoveryCodeRequestSchema = z.object({ password: typedPasswordSchema });
+export const newRecoveryCodeSchema = z.object({ recoveryCode: z.string() });
+export type NewRecoveryCode = z.output<typeof newRecoveryCodeSchema>;
+export const seenRecoveryCodeSchema = z.object({ recoveryCode: typedCodeSchema });

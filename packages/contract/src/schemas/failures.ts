@@ -14,5 +14,7 @@ export const refusalSchema = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   /** The same faults as `fields`, as keys that a client can translate. */
   problems: z.record(z.string(), problemSchema).optional(),
+  /** As the `Retry-After` header. */
+  retryAfterSeconds: z.int().optional(),
 });
 export type RefusalBody = z.infer<typeof refusalSchema>;

@@ -4,38 +4,62 @@ import type { LatLon } from '../distance';
 import { LIMITS, type Range } from '../limits';
 import { failsWith } from '../problems';
 import { CATEGORIES, FEATURES } from '../tags';
-import { countCharacters } from '../text';
+import { cleanText, countCharacters } from '../text';
 
 // PostgreSQL refuses NUL, and half a surrogate pair has no UTF-8 form.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-// The longest emoji takes 15 code units. The bound stops one letter from carrying thousands of accents.
+// The longest emoji takes 15 code units.
 const MAX_UNITS_PER_CHARACTER = 16;
 
-export const storableText = z
-  .string()
-  .refine((text) => !UNSTORABLE.test(text), failsWith('unreadable'));
+/** Size comes first and ends the checks, since normalising a long run of accents takes seconds. */
+export function boundedText(characters: number, units = characters): z.ZodString {
+  return z
+    .string()
+    .refine((text) => text.length <= units, {
+      ...failsWith('too_long', { limit: characters }),
+      abort: true,
+    })
+    .refine((text) => !UNSTORABLE.test(text), { ...failsWith('unreadable'), abort: true });
+}
+
+/** For ids, codes and tokens. What people read is `trimmedText`. */
+export const storableText = boundedText(1000).refine(
+  (text) => !/\p{Cc}/u.test(text),
+  failsWith('unreadable'),
+);
 
 /** Text of a length that is counted as a person counts it. */
-export function countedText({ min, max }: Range, base = storableText): z.ZodString {
+export function countedText({ min, max }: Range, tidy = (text: string) => text): z.ZodString {
   const tooShort = min === 1 ? failsWith('required') : failsWith('too_short', { limit: min });
-  const fits = (text: string): boolean =>
-    text.length <= max ||
-    (text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= max);
-  return base
+  return boundedText(max, max * MAX_UNITS_PER_CHARACTER)
+    .overwrite(tidy)
     .refine((text) => min === 0 || countCharacters(text) >= min, tooShort)
-    .refine(fits, failsWith('too_long', { limit: max }))
+    .refine((text) => fitsIn(text, max), failsWith('too_long', { limit: max }))
     .meta({ description: `${min} to ${max} characters` });
+}
+
+function fitsIn(text: string, characters: number): boolean {
+  return text.length <= characters || countCharacters(text) <= characters;
 }
 
 // Besides controls and formatting marks: variation selectors, and the Hangul and Braille blanks.
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\ufe00-\ufe0f\u115f\u1160\u2800\u3164\uffa0]/u;
 
-/** Text of which nothing shows, such as zero-width spaces, is blank. */
+// No script stacks this many, and such a stack is drawn over the lines around it.
+const STACKED_ACCENTS = /\p{M}(?:\p{Cf}*\p{M}){10}/u;
+
+/** Cleaned and trimmed. Text of which nothing shows, such as zero-width spaces, is blank. */
 export function trimmedText(length: Range): z.ZodString {
-  return countedText(
-    length,
-    storableText.overwrite((text) => (VISIBLE.test(text) ? text.trim() : '')),
+  const { max, multiline } = length;
+  return (
+    countedText(length, (text) => (VISIBLE.test(text) ? cleanText(text, multiline).trim() : ''))
+      .refine((text) => !STACKED_ACCENTS.test(text), { ...failsWith('unreadable'), abort: true })
+      // One character can stand for a whole phrase, as U+FDFA does, and searching unfolds it.
+      .refine(
+        (text) => fitsIn(text.normalize('NFKC'), 3 * max),
+        failsWith('too_long', { limit: max }),
+      )
   );
 }
 
@@ -65,8 +89,7 @@ export const timestampSchema = z.int().meta({ description: 'Milliseconds since 1
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export const typedCodeSchema = storableText
-  .max(100)
+export const typedCodeSchema = boundedText(100)
   .overwrite(normalizeCode)
   .refine((code) => code !== '', failsWith('required'));
 
@@ -105,8 +128,7 @@ export function queryList<Item>(schema: z.ZodType<Item[]>): z.ZodType<Item[]> {
 
 const latLonPair = z.tuple([latitudeSchema, longitudeSchema]);
 
-export const queryPoint: z.ZodType<LatLon, string> = z
-  .string()
+export const queryPoint: z.ZodType<LatLon, string> = boundedText(100)
   .meta({ description: 'latitude,longitude' })
   .transform((text, context) => {
     const pair = latLonPair.safeParse(text.split(',').map(readDecimal));

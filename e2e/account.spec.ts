@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { fetchedFiles } from './support/fetched-files';
 import { button, expect, expectAccessible, field, PASSWORD, test } from './support/fixtures';
 
 async function signIn(page: Page, email: string, password = PASSWORD) {
@@ -117,7 +118,7 @@ test('offline, screens still open and signing out clears the phone', async ({
 }) => {
   const person = await backstage.person();
   const page = await openApp('/account', { as: person });
-  await expect(button(page, 'Credits')).toBeVisible();
+  await expect.poll(async () => (await fetchedFiles(page)).names).toMatch(/auth-/);
   await page.context().setOffline(true);
   await button(page, 'Credits').click();
   await expect(page.getByText('GeoNames')).toBeVisible();

@@ -17,8 +17,10 @@ export async function fetchedFiles(page: Page, when?: 'before the first screen')
         bytes: (entry as PerformanceResourceTiming).encodedBodySize,
       }));
   }, Boolean(when));
+  // A script is read twice, the second time from the cache.
+  const sizes = new Map(fetched.map(({ name, bytes }) => [name, bytes]));
   return {
-    names: fetched.map(({ name }) => name).join(' '),
-    kilobytes: fetched.reduce((sum, { bytes }) => sum + bytes, 0) / 1000,
+    names: [...sizes.keys()].join(' '),
+    kilobytes: [...sizes.values()].reduce((sum, bytes) => sum + bytes, 0) / 1000,
   };
 }

@@ -20,7 +20,7 @@ export async function prepareFirstScreen(): Promise<RootState> {
   return stack;
 }
 
-const AFTER_FIRST_SCREEN_MS = 1500;
+const AFTER_FIRST_SCREEN_MS = 500;
 
 /** Fetches the other screens while there is a network. Returns the way to call that off. */
 export function prepareOtherScreens(): () => void {

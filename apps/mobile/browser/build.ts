@@ -3,10 +3,11 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { fetchBeforeImports, urlOf, withImports } from './chunks';
 import { BASE, DIST, PROJECT } from './folders';
 import { writeInstallFiles } from './install-files';
 import { subsetFonts, tailwind, withoutZodLocales, worklets } from './plugins';
-import { withImports, writeServiceWorker } from './service-worker';
+import { writeServiceWorker } from './service-worker';
 
 const CODE = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
 
@@ -44,7 +45,11 @@ const [entry, { cssBundle = '' }] = outputs.find(
   ([, { entryPoint }]) => entryPoint === 'index.ts',
 ) as (typeof outputs)[number];
 const fonts = outputs.map(([file]) => file).filter((file) => file.endsWith('.woff2'));
-const urlOf = (file: string): string => file.replace(/^dist/, BASE);
+
+for (const [file] of outputs.filter(([name]) => name.endsWith('.js'))) {
+  const code = await readFile(join(PROJECT, file), 'utf8');
+  await writeFile(join(PROJECT, file), fetchBeforeImports(metafile, file, code));
+}
 
 // Named in the page, the entry's imports and the fonts come with it and not one after the other.
 const head = [

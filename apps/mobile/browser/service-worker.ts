@@ -2,18 +2,8 @@ import { join } from 'node:path';
 import type { Metafile } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { CUSTOMER_AREAS } from '../lib/screens';
+import { withImports } from './chunks';
 import { BASE, DIST } from './folders';
-
-/** These files and all that loads with them. What they fetch on demand is left out. */
-export function withImports({ outputs }: Metafile, files: string[]): string[] {
-  const found = new Set(files);
-  for (const file of found) {
-    for (const { path, kind } of outputs[file]?.imports ?? []) {
-      if (kind !== 'dynamic-import' && path in outputs) found.add(path);
-    }
-  }
-  return [...found];
-}
 
 /** Keeps the customer's screens from the first visit, and other files once they are used. No API answer. */
 export async function writeServiceWorker(metafile: Metafile): Promise<void> {

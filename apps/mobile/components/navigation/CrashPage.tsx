@@ -18,7 +18,7 @@ export function CrashPage({ retry }: { retry: () => void }): ReactNode {
       >
         <Button
           label={t('common.retry')}
-          // A browser remembers a script that failed, so only a reload fetches it again.
+          // After a new release the old scripts are gone, and only a reload gets the new ones.
           onPress={Platform.OS === 'web' && isOnline ? () => window.location.reload() : retry}
         />
       </BlankState>

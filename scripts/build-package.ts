@@ -14,7 +14,8 @@ const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'ut
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: root,
-  entryPoints: ['apps/server/src/main.ts'],
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/disk/disk-worker.js'],
+  entryNames: '[name]',
   outdir,
   bundle: true,
   // Keeps each subcommand's code apart. Every piece stays in `outdir`, whose depth settings.ts relies on.

@@ -85,8 +85,8 @@ export async function applyMigrations(tx: Handle): Promise<void> {
       insert into schema_version values (0);
     `);
   } else if (tx.dialect === 'postgres') {
-    // Every write reads this table first, so none of an older node can straddle the migration.
-    await tx.raw.script('lock table schema_version');
+    // Every write shares this lock, so none of an older node can straddle the migration.
+    await tx.raw.script('lock table schema_version in exclusive mode');
   }
   for (const migration of MIGRATIONS.slice(version)) {
     await tx.raw.script(migration(SPELLINGS[tx.dialect]));

@@ -27,3 +27,11 @@ export async function amountsOf(person: Person) {
   const wallet: Wallet = await person.get('/wallet');
   return wallet.transactions.map(({ amount }) => amount).reverse();
 }
+
+export function makeGift(from: Person, venueId: string, amount: number, note?: string) {
+  return from.post('/point-links', { kind: 'gift', venueId, amount, note });
+}
+
+export async function redeem(customer: Person, reward: { id: string }): Promise<string> {
+  return (await customer.post('/redemptions', { rewardId: reward.id })).redemption.code;
+}

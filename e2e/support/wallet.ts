@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect } from './fixtures';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+import { button, expect, field, PASSWORD } from './fixtures';
 
 /** Tabs that are not in front stay in the page. */
 export function shown(page: Page, text: string | RegExp) {
@@ -30,4 +33,29 @@ export function loseNextReply(page: Page, path: string) {
     },
     { times: 1 },
   );
+}
+
+export async function lookUp(till: Page, code: string) {
+  await field(till, 'Or type the code').fill(code);
+  await button(till, 'Look up the code').click();
+}
+
+/** What a phone's own camera makes of the QR code on a screen: the path within the app. */
+export async function scannedPath(page: Page) {
+  const { data, info } = await sharp(await screenWithCode(page))
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { pathname, search, hash } = new URL(
+    jsQR(new Uint8ClampedArray(data), info.width, info.height)!.data,
+  );
+  return pathname.replace(/^\/app/, '') + search + hash;
+}
+
+/** Signs up on a link's page: three fields, each with its tap, and the button. */
+export async function joinAs(phone: Page, name: string, email = `${randomUUID()}@example.com`) {
+  await field(phone, 'Display name').fill(name);
+  await field(phone, 'E-mail').fill(email);
+  await field(phone, 'Password').fill(PASSWORD);
+  await button(phone, /^Sign up and take/).click();
 }

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityEntry } from '@/components/activity/ActivityEntry';
 import { ActivityTotals } from '@/components/activity/ActivityTotals';
 import { dayEdges } from '@/components/activity/days';
-import { useUndo } from '@/components/activity/use-undo';
+import { UndoSheet } from '@/components/activity/UndoSheet';
 import { Redirect } from '@/components/navigation/Redirect';
 import { UnconfirmedList } from '@/components/points/UnconfirmedCard';
 import { BlankState } from '@/components/shared/BlankState';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { Card } from '@/components/shared/Card';
+import { ListRow } from '@/components/shared/ListRow';
 import { Page } from '@/components/shared/Page';
 import { PagedList } from '@/components/shared/PagedList';
+import { linksOfKind, openLinksRead } from '@/lib/api/point-links';
 import { activityRead } from '@/lib/api/points';
-import { usePagedRead } from '@/lib/read';
+import { usePagedRead, useRead } from '@/lib/read';
+import { openScreen } from '@/stores/navigation';
 import { TOPICS } from '@/stores/point-writes';
 import { useServerNow } from '@/stores/server-clock';
 import { useUser } from '@/stores/session';
@@ -21,36 +24,13 @@ function rowsOf(page: Activity): ActivityRow[] {
   return page.transactions;
 }
 
-interface UndoSheetProps {
-  award: ActivityRow;
-  onClose: () => void;
-}
-
-function UndoSheet({ award, onClose }: UndoSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const undo = useUndo(award.venueId, onClose);
-  return (
-    <ConfirmSheet
-      title={t('points.activity.undoQuestion')}
-      message={t('points.pointsTo', {
-        count: award.amount,
-        name: award.customerName ?? t('points.activity.formerCustomer'),
-      })}
-      confirmLabel={t('points.activity.undoConfirm')}
-      cancelLabel={t('points.activity.keep')}
-      write={undo}
-      onConfirm={() => undo.run(award.id)}
-      onClose={onClose}
-    />
-  );
-}
-
 function VenueActivity({ venueId }: { venueId: string }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow(5000);
   const activity = usePagedRead(activityRead(venueId));
   const edges = useMemo(() => dayEdges(activity.data ?? []), [activity.data]);
   const totals = activity.data?.[0]?.totals;
+  const waiting = linksOfKind(useRead(openLinksRead).data, 'award').length;
   const [undoing, setUndoing] = useState<ActivityRow | null>(null);
 
   return (
@@ -63,6 +43,22 @@ function VenueActivity({ venueId }: { venueId: string }): ReactNode {
           <>
             <UnconfirmedList topics={[TOPICS.till]} />
             {totals && <ActivityTotals totals={totals} />}
+            <Card padding="rows">
+              <ListRow
+                icon="bar-chart-2"
+                title={t('points.figures.title')}
+                subtitle={t('points.figures.menuHint')}
+                onPress={() => openScreen('/figures')}
+              />
+              {waiting > 0 && (
+                <ListRow
+                  icon="link"
+                  title={t('points.newcomer.listTitle')}
+                  subtitle={t('points.newcomer.waiting', { count: waiting })}
+                  onPress={() => openScreen('/award-links')}
+                />
+              )}
+            </Card>
           </>
         }
         renderItem={(row, place) => (
@@ -75,7 +71,7 @@ function VenueActivity({ venueId }: { venueId: string }): ReactNode {
         )}
         empty={
           <BlankState
-            icon="bar-chart-2"
+            icon="list"
             title={t('points.activity.empty')}
             message={t('points.activity.emptyHint')}
           />

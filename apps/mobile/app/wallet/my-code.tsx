@@ -1,21 +1,23 @@
-import type { Transaction } from '@breakfast/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { useFocusEffect } from '@react-navigation/native';
+import { spaceCode, type Transaction } from '@breakfast/contract';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { arrivalText } from '@/components/points/arrival';
 import { ArrivalBanner } from '@/components/points/ArrivalBanner';
 import { CodePicture } from '@/components/points/CodePicture';
-import { shareCode } from '@/components/points/share-code';
+import { useMarkSeen, useUnseen } from '@/components/points/use-unseen';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Page } from '@/components/shared/Page';
 import { BalanceRow } from '@/components/wallet/BalanceRow';
+import { FollowOffer } from '@/components/wallet/FollowOffer';
 import { balancesRead } from '@/lib/api/wallet';
+import { treatLinks } from '@/lib/code-links';
 import { feelSuccess } from '@/lib/haptics';
 import { usePushEvents } from '@/lib/push-channel';
 import { useRead } from '@/lib/read';
+import { shareText } from '@/lib/share';
 import { openScreen } from '@/stores/navigation';
 import { useUser } from '@/stores/session';
 
@@ -34,6 +36,14 @@ export function MyCodePage(): ReactNode {
     if (event.transaction.amount > 0) feelSuccess();
   });
   useFocusEffect(useCallback(() => () => setArrival(null), []));
+  // The banner shows one arrival, so it clears the badge only when nothing else waits.
+  const isOnlyNews = useUnseen('transactions').length === 1;
+  useMarkSeen('transactions', arrival && isOnlyNews ? [arrival] : []);
+
+  function share(): void {
+    const words = { code: spaceCode(publicCode), ...treatLinks(publicCode) };
+    void shareText(t('points.code.invitation', words), t('points.code.copied'));
+  }
 
   return (
     <Page title={t('points.code.title')}>
@@ -50,12 +60,8 @@ export function MyCodePage(): ReactNode {
           onPress={() => openScreen(`/venue/${balance.venueId}/rewards`)}
         />
       )}
-      <Button
-        variant="tonal"
-        icon="share-2"
-        label={t('points.code.share')}
-        onPress={() => void shareCode(publicCode)}
-      />
+      {arrival?.type === 'award' && <FollowOffer venueId={arrival.venueId} />}
+      <Button variant="tonal" icon="share-2" label={t('points.code.share')} onPress={share} />
     </Page>
   );
 }

@@ -1,42 +1,44 @@
-import type { Movement } from '@breakfast/contract';
+import type { Movement, TransferInput } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outcome } from '@/components/points/Outcome';
-import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
+import { UnconfirmedCard } from '@/components/points/UnconfirmedCard';
 import { Page } from '@/components/shared/Page';
+import { TransferDone } from '@/components/transfer/TransferDone';
 import { TransferForm } from '@/components/transfer/TransferForm';
+import type { TransferResult, TransferStart } from '@/components/transfer/use-transfer';
 import { feelSuccess } from '@/lib/haptics';
 import { useParams } from '@/lib/use-params';
-import { returnTo } from '@/stores/navigation';
+import { TOPICS } from '@/stores/point-writes';
+import { showToast } from '@/stores/toast';
+import { useUnconfirmed } from '@/stores/unconfirmed';
 
-function TransferFlow({ to, venueId }: { to?: string; venueId?: string }): ReactNode {
+function TransferFlow(start: TransferStart): ReactNode {
   const { t } = useTranslation();
-  const [sent, setSent] = useState<Movement | null>(null);
+  const [result, setResult] = useState<TransferResult | null>(null);
+  const [refused, setRefused] = useState<TransferInput | null>(null);
+  const [kept] = useUnconfirmed(TOPICS.transfer);
+  if (kept && refused) setRefused(null);
 
-  function finish(movement: Movement): void {
+  function finish(next: TransferResult): void {
     feelSuccess();
-    setSent(movement);
+    setResult(next);
   }
 
-  if (!sent) return <TransferForm start={{ to, venueId }} onSent={finish} />;
-  const { amount, counterpartName, venueName } = sent.transaction;
+  if (result) return <TransferDone result={result} onChange={finish} />;
+  // The form is gone until the last transfer is settled. Only a refusal brings it back filled in.
+  if (!kept)
+    return <TransferForm key={String(!refused)} start={refused ?? start} onDone={finish} />;
   return (
-    <Page
-      title={t('points.transfer.title')}
-      leading="close"
-      backTo="/wallet"
-      footer={<Button label={t('common.done')} onPress={() => returnTo('/wallet')} />}
-    >
-      <Card>
-        <Outcome
-          title={t('points.transfer.sent', {
-            count: -amount,
-            name: counterpartName ?? t('points.aFriend'),
-          })}
-          message={t('points.transfer.left', { count: sent.balance, venue: venueName })}
-        />
-      </Card>
+    <Page title={t('points.transfer.title')} backTo="/wallet">
+      <UnconfirmedCard
+        kept={kept}
+        onConfirmed={(sent: Movement) => finish({ sent })}
+        onRefused={(reason) => {
+          setRefused(kept.body as TransferInput);
+          const message = t('points.refused', { summary: kept.summary, reason });
+          showToast({ message, icon: 'alert-circle' });
+        }}
+      />
     </Page>
   );
 }
@@ -44,5 +46,5 @@ function TransferFlow({ to, venueId }: { to?: string; venueId?: string }): React
 export function TransferPage(): ReactNode {
   const { to, venueId } = useParams();
   // Another friend's link, opened while this screen is in front, starts afresh.
-  return <TransferFlow key={to} to={to} venueId={venueId} />;
+  return <TransferFlow key={to} toCode={to} venueId={venueId} />;
 }

@@ -1,7 +1,9 @@
 import type { Transaction, Wallet } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenLinks } from '@/components/links/OpenLinks';
 import { UnconfirmedList } from '@/components/points/UnconfirmedCard';
+import { useMarkSeen } from '@/components/points/use-unseen';
 import { OpenCodes } from '@/components/rewards/OpenCodes';
 import { BlankState } from '@/components/shared/BlankState';
 import { Button } from '@/components/shared/Button';
@@ -10,7 +12,10 @@ import { Page } from '@/components/shared/Page';
 import { PagedList } from '@/components/shared/PagedList';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { BalanceList } from '@/components/wallet/BalanceList';
+import { ScanButton } from '@/components/wallet/ScanButton';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
+import { WalletTips } from '@/components/wallet/WalletTips';
+import { linksOfKind, openLinksRead } from '@/lib/api/point-links';
 import { balancesRead, historyRead } from '@/lib/api/wallet';
 import { usePagedRead, useRead } from '@/lib/read';
 import { openScreen } from '@/stores/navigation';
@@ -28,17 +33,23 @@ export function WalletPage(): ReactNode {
   const history = usePagedRead(historyRead);
   // Each read carries the balances. Pulling the list down renews only the history.
   const wallet = history.dataUpdatedAt > balances.dataUpdatedAt ? history.data?.[0] : balances.data;
+  const latest = history.data?.[0]?.transactions;
+  const newIds = useMarkSeen('transactions', latest);
+  const gifts = linksOfKind(useRead(openLinksRead).data, 'gift');
 
   return (
     <Page
       title={t('points.wallet.title')}
       scroll={false}
       actions={
-        <IconButton
-          icon="send"
-          label={t('points.wallet.sendPoints')}
-          onPress={() => openScreen('/transfer')}
-        />
+        <>
+          <ScanButton />
+          <IconButton
+            icon="send"
+            label={t('points.wallet.sendPoints')}
+            onPress={() => openScreen('/transfer')}
+          />
+        </>
       }
     >
       <PagedList
@@ -50,13 +61,21 @@ export function WalletPage(): ReactNode {
             <UnconfirmedList topics={[TOPICS.wallet]} />
             <OpenCodes redemptions={wallet?.openRedemptions ?? []} />
             <BalanceList balances={wallet?.balances ?? []} />
+            <WalletTips transactions={latest ?? []} />
+            {gifts.length > 0 && <SectionHeading icon="heart" title={t('points.gift.open')} />}
+            <OpenLinks links={gifts} />
             {Boolean(wallet?.transactions.length) && (
               <SectionHeading icon="clock" title={t('points.history.title')} />
             )}
           </>
         }
         renderItem={(transaction, place) => (
-          <TransactionRow transaction={transaction} now={now} {...place} />
+          <TransactionRow
+            transaction={transaction}
+            now={now}
+            isNew={newIds.includes(transaction.id)}
+            {...place}
+          />
         )}
         empty={
           <BlankState

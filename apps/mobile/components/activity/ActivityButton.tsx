@@ -7,7 +7,7 @@ export function ActivityButton(): ReactNode {
   const { t } = useTranslation();
   return (
     <IconButton
-      icon="bar-chart-2"
+      icon="list"
       label={t('points.activity.title')}
       onPress={() => openScreen('/activity')}
     />

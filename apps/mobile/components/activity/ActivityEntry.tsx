@@ -8,7 +8,15 @@ import { HistoryRow } from '@/components/points/HistoryRow';
 import { Button } from '@/components/shared/Button';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { dateText, weekdayText } from '@/lib/dates';
+import { useUndoneAwards } from '@/stores/undone-awards';
 import type { DayEdges } from './days';
+
+const STATUS_ICONS = {
+  waiting: 'clock',
+  handed_over: 'check',
+  refunded: 'rotate-ccw',
+  undone: 'slash',
+} as const;
 
 interface ActivityEntryProps extends DayEdges {
   row: ActivityRow;
@@ -18,7 +26,10 @@ interface ActivityEntryProps extends DayEdges {
 
 export function ActivityEntry({ row, now, onUndo, ...edges }: ActivityEntryProps): ReactNode {
   const { t } = useTranslation();
-  const { type, amount, note, createdAt, undoableUntil } = row;
+  const { type, amount, note, status, tillName, createdAt, undoableUntil } = row;
+  const isUndone = useUndoneAwards((undone) => undone[row.id]) ?? status === 'undone';
+  const state = isUndone ? 'undone' : status;
+  const what = t(state ? `points.activity.statuses.${state}` : `points.activity.types.${type}`);
   const name = row.customerName ?? t('points.activity.formerCustomer');
   const day = isSameDay(createdAt, now)
     ? t('points.activity.today')
@@ -33,10 +44,12 @@ export function ActivityEntry({ row, now, onUndo, ...edges }: ActivityEntryProps
       <HistoryRow
         {...edges}
         type={type}
+        icon={state ? STATUS_ICONS[state] : undefined}
         amount={amount}
         title={name}
-        lines={[note, `${t(`points.activity.types.${type}`)} · ${format(createdAt, 'HH:mm')}`]}
+        lines={[note, [what, format(createdAt, 'HH:mm'), tillName].filter(Boolean).join(' · ')]}
         action={
+          !isUndone &&
           now < (undoableUntil ?? 0) && (
             <Button
               compact

@@ -18,17 +18,21 @@ const ICONS: Record<TransactionType, IconName> = {
 
 interface HistoryRowProps {
   type: TransactionType;
+  /** In place of the type's own. */
+  icon?: IconName;
   amount: number;
   title: string;
   lines: (string | null)[];
   /** The rows of a virtualised list together draw one card. */
   isFirst: boolean;
   isLast: boolean;
+  /** Under the amount: a button or a mark. */
   action?: ReactNode;
 }
 
 export function HistoryRow({
   type,
+  icon = ICONS[type],
   amount,
   title,
   lines,
@@ -41,7 +45,7 @@ export function HistoryRow({
       className={`bg-white px-4 ${isFirst ? 'rounded-t-lg pt-1.5' : ''} ${isLast ? 'rounded-b-lg pb-1.5' : ''}`}
     >
       <ListRow
-        icon={ICONS[type]}
+        icon={icon}
         title={title}
         subtitle={lines.filter(Boolean).join('\n')}
         trailing={

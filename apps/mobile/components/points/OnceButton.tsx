@@ -19,14 +19,24 @@ export function OnceButton<Answer>({
   ...button
 }: OnceButtonProps<Answer>): ReactNode {
   const [kept] = useUnconfirmed(topic);
-  const [refusal, setRefusal] = useState<string | null>(null);
-  if (kept) return <UnconfirmedCard kept={kept} onConfirmed={onConfirmed} onRefused={setRefusal} />;
+  // Once the card has taken over, the first try's "try again" is no longer true.
+  const [retried, setRetried] = useState<{ failure: string | null } | null>(null);
+  if (kept && !retried) setRetried({ failure: null });
+  if (kept) {
+    return (
+      <UnconfirmedCard
+        kept={kept}
+        onConfirmed={onConfirmed}
+        onRefused={(failure) => setRetried({ failure })}
+      />
+    );
+  }
   return (
     <SubmitButton
       {...button}
-      write={{ ...write, failure: refusal ?? write.failure }}
+      write={{ ...write, ...retried }}
       onPress={() => {
-        setRefusal(null);
+        setRetried(null);
         onPress?.();
       }}
     />

@@ -38,9 +38,9 @@ export function PointsSum({ held, spent, label }: PointsSumProps): ReactNode {
   const points = (count: number): string => t('common.points', { count });
   return (
     <View className="gap-2 rounded-md bg-points-tint px-4 py-3">
-      <Line label={t('points.reckoning.held')} figure={points(held)} />
+      <Line label={t('points.sum.held')} figure={points(held)} />
       <Line label={label} figure={`−${points(spent)}`} />
-      <Line isTotal label={t('points.reckoning.left')} figure={points(held - spent)} />
+      <Line isTotal label={t('points.sum.left')} figure={points(held - spent)} />
     </View>
   );
 }

@@ -34,15 +34,16 @@ export function UnconfirmedCard<Answer>({
   useAnnouncement(t('points.unconfirmed.title'));
   const retry = useWrite({
     send: () => retryWrite<Answer>(kept),
-    onSuccess: (answer) => {
-      if (onConfirmed) onConfirmed(answer);
-      else showToast({ message: t('points.unconfirmed.confirmed', { summary }) });
+    onSuccess: ({ answer, since }) => {
+      if (onConfirmed) return onConfirmed(answer);
+      const message = t(`points.unconfirmed.${since ?? 'confirmed'}`, { summary });
+      showToast({ message, icon: since && 'rotate-ccw' });
     },
     onError: (error) => {
       if (!isRefusal(error)) return;
       const reason = failureText(error);
       if (onRefused) onRefused(reason);
-      else showToast({ message: `${summary}: ${reason}`, icon: 'alert-circle' });
+      else showToast({ message: t('points.refused', { summary, reason }), icon: 'alert-circle' });
     },
   });
 

@@ -1,8 +1,13 @@
-import { useEffect } from 'react';
+import type { Unseen } from '@breakfast/contract';
+import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
+import { unseenRead } from '@/lib/api/unseen';
 import { balancesRead } from '@/lib/api/wallet';
+// Loaded from the start, it catches the browser's offer to install the app.
+import '@/lib/phone-browser';
 import { pushChannel, usePushEvents } from '@/lib/push-channel';
-import { refreshReads, useRead } from '@/lib/read';
-import { currentScreen } from '@/stores/navigation';
+import { changeAnswer, refreshReads, useRead } from '@/lib/read';
+import { currentScreen, openScreen } from '@/stores/navigation';
 import { walletPaths } from '@/stores/point-writes';
 // Loaded from the start, it learns the server's time before any countdown needs it.
 import '@/stores/server-clock';
@@ -10,10 +15,33 @@ import { useSettings } from '@/stores/settings';
 import { showToast } from '@/stores/toast';
 import { arrivalText } from './arrival';
 
+/** Tells the newest of what came while the app was closed. The tabs' badges count the rest. */
+function tellUnseen({ transactions: [points], messages }: Unseen): void {
+  const tab = points ? 'wallet' : 'inbox';
+  const message = points
+    ? arrivalText(points)
+    : messages[0] &&
+      t('points.unseen.messages', { count: messages.length, venue: messages[0].venueName });
+  if (!message || currentScreen() === tab || !useSettings.getState().notifications) return;
+  showToast({
+    message,
+    icon: points ? 'plus-circle' : 'bell',
+    action: { label: t('points.unseen.see'), onPress: () => openScreen(`/${tab}`) },
+  });
+}
+
 /** Keeps the push channel open and the wallet current, for as long as someone is signed in. */
 export function WalletUpdates(): null {
   // Read from here, the balances and open codes are on the phone before it goes offline.
   useRead(balancesRead);
+
+  const unseen = useRead(unseenRead).data;
+  const hasTold = useRef(false);
+  useEffect(() => {
+    if (!unseen || hasTold.current) return;
+    hasTold.current = true;
+    tellUnseen(unseen);
+  }, [unseen]);
 
   useEffect(() => {
     pushChannel.register();
@@ -21,9 +49,16 @@ export function WalletUpdates(): null {
   }, []);
 
   usePushEvents((event) => {
-    if (event.type === 'message') return;
+    // A broadcast wakes every follower at once, so it is counted without a request.
+    if (event.type === 'message') {
+      const { message } = event;
+      return changeAnswer(unseenRead, (old) => ({
+        ...old,
+        messages: [message, ...old.messages.filter(({ id }) => id !== message.id)],
+      }));
+    }
     const { venueId } = event.type === 'transaction' ? event.transaction : event.redemption;
-    void refreshReads(...walletPaths(venueId));
+    void refreshReads(...walletPaths(venueId), unseenRead.path);
 
     // My Code has its own banner.
     if (event.type !== 'transaction' || currentScreen() === 'my-code') return;

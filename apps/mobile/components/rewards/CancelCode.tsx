@@ -1,8 +1,9 @@
-import type { Redemption } from '@breakfast/contract';
+import type { Redemption, RedemptionWithHolder } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { request } from '@/lib/api/client';
 import { cancelRedemption, redemptionRead } from '@/lib/api/rewards';
 import { putAnswer } from '@/lib/read';
 import { useWrite } from '@/lib/write';
@@ -12,8 +13,11 @@ export function CancelCode({ redemption }: { redemption: Redemption }): ReactNod
   const { t } = useTranslation();
   const { code, cost, venueId } = redemption;
   const [isAsking, setAsking] = useState(false);
-  const cancel = useWrite({
+  const cancel = useWrite<string, { redemption: Redemption }>({
     send: cancelRedemption,
+    afterLostAnswer: {
+      code_expired: () => request<RedemptionWithHolder>('GET', redemptionRead(code).path),
+    },
     refreshes: walletPaths(venueId),
     onSuccess: (answer) => putAnswer(redemptionRead(code), { ...answer, customerName: null }),
   });

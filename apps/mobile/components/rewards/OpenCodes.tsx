@@ -12,6 +12,9 @@ import { useTimeLeft } from './use-time-left';
 function OpenCode({ redemption }: { redemption: Redemption }): ReactNode {
   const { t } = useTranslation();
   const left = useTimeLeft(redemption);
+  const standing = redemption.paused
+    ? t('points.wallet.paused')
+    : t('points.redemption.left', { time: countdownText(left) });
   return (
     <Tap
       onPress={() => openScreen(`/redemption/${redemption.code}`)}
@@ -26,9 +29,7 @@ function OpenCode({ redemption }: { redemption: Redemption }): ReactNode {
           {redemption.venueName}
         </AppText>
         <AppText variant="captionStrong" tone="points" style={{ fontVariant: ['tabular-nums'] }}>
-          {left > 0
-            ? t('points.redemption.left', { time: countdownText(left) })
-            : t('points.redemption.timeUp')}
+          {left > 0 ? standing : t('points.redemption.timeUp')}
         </AppText>
       </View>
       <Icon name="chevron-right" size={18} tone="points" />

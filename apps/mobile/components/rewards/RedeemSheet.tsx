@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE_MS, type RedemptionWithBalance, type Reward } from '@breakfast/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GiftWarning } from '@/components/links/GiftWarning';
 import { OnceButton } from '@/components/points/OnceButton';
 import { PointsSum } from '@/components/points/PointsSum';
 import { AppText } from '@/components/shared/AppText';
@@ -14,7 +15,7 @@ import { openScreen } from '@/stores/navigation';
 import { redeemReward, TOPICS } from '@/stores/point-writes';
 
 export function showNewCode({ redemption }: RedemptionWithBalance): void {
-  feelSuccess();
+  if (redemption.status === 'open') feelSuccess();
   putAnswer(redemptionRead(redemption.code), { redemption, customerName: null });
   openScreen(`/redemption/${redemption.code}`);
 }
@@ -36,11 +37,13 @@ export function RedeemSheet({
   onClose,
 }: RedeemSheetProps): ReactNode {
   const { t } = useTranslation();
-  // A price that changes under the thumb is not charged: it takes a tap of its own to accept it.
+  // A price or a title that changes under the thumb is not charged: it takes a tap of its own to accept it.
   const [seen, setSeen] = useState(tapped);
   // Fixed on opening: the wallet can show the charge before the answer closes this sheet.
   const [held] = useState(points);
-  const repriced = current && current.cost !== seen.cost ? current : null;
+  const isSame = current?.cost === seen.cost && current.title === seen.title;
+  const changed = current && !isSame ? current : null;
+  const isRenamed = changed !== null && changed.title !== seen.title;
 
   function finish(redeemed: RedemptionWithBalance): void {
     onClose();
@@ -52,12 +55,13 @@ export function RedeemSheet({
   return (
     <Sheet
       title={seen.title}
+      isBusy={redeem.isPending}
       onClose={onClose}
       footer={
         <OnceButton
           topic={TOPICS.redeem(venueId)}
-          write={repriced ? { ...redeem, failure: null } : redeem}
-          disabled={repriced !== null}
+          write={changed ? { ...redeem, failure: null } : redeem}
+          disabled={changed !== null}
           label={t('points.rewards.redeemFor', { count: seen.cost })}
           onPress={() => redeem.run()}
           onConfirmed={finish}
@@ -65,20 +69,24 @@ export function RedeemSheet({
       }
     >
       {held >= seen.cost && (
-        <PointsSum held={held} spent={seen.cost} label={t('points.reckoning.reward')} />
+        <PointsSum held={held} spent={seen.cost} label={t('points.sum.reward')} />
       )}
+      <GiftWarning venueId={venueId} left={held - seen.cost} />
       <AppText variant="caption" tone="soft">
         {t('points.rewards.terms', { minutes: LIMITS.redemptionMs / MINUTE_MS })}
       </AppText>
-      {repriced && (
+      {changed && (
         <Notice
           kind="error"
-          message={t('points.rewards.repriced', { count: repriced.cost })}
+          message={t(`points.rewards.${isRenamed ? 'renamed' : 'repriced'}`, {
+            count: changed.cost,
+            title: changed.title,
+          })}
           action={{
-            label: t('points.rewards.acceptPrice'),
+            label: t(`points.rewards.${isRenamed ? 'acceptChange' : 'acceptPrice'}`),
             onPress: () => {
               redeem.clearError();
-              setSeen(repriced);
+              setSeen(changed);
             },
           }}
         />

@@ -1,17 +1,20 @@
-import { LENGTHS, LIMITS, type Reward, type RewardInput } from '@breakfast/contract';
+import { LENGTHS, LIMITS, type Reward } from '@breakfast/contract';
 import { rewardInputSchema } from '@breakfast/contract/schemas';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/shared/Chip';
 import { ChoiceGroup } from '@/components/shared/ChoiceGroup';
 import { FormSheet } from '@/components/shared/FormSheet';
+import { Notice } from '@/components/shared/Notice';
 import { SwitchRow } from '@/components/shared/SwitchRow';
 import { TextField } from '@/components/shared/TextField';
-import { rewardsRead, saveReward } from '@/lib/api/rewards';
+import { rewardsRead } from '@/lib/api/rewards';
+import { venueRead } from '@/lib/api/venues';
 import { useForm } from '@/lib/form';
 import { typedNumber } from '@/lib/numbers';
-import { useSaveOnce } from '@/lib/use-save-once';
-import { useLastAward } from '@/stores/last-award';
+import { useRead } from '@/lib/read';
+import { presetAmounts, useNextAward } from '@/stores/last-award';
+import { useRewardSave, type RewardConflict } from './use-reward-save';
 
 const IDEAS = [
   { name: 'coffee', visits: 5 },
@@ -26,24 +29,51 @@ interface RewardEditorProps {
   onClose: () => void;
 }
 
+function typedValues(reward?: Reward): { title: string; cost: string; active: boolean } {
+  return {
+    title: reward?.title ?? '',
+    cost: String(reward?.cost ?? ''),
+    active: reward?.active ?? true,
+  };
+}
+
+function ConflictNotice({ stored, changed }: RewardConflict): ReactNode {
+  const { t } = useTranslation();
+  const lines = {
+    title: t('points.editor.changed.title', { title: stored.title }),
+    cost: t('points.editor.changed.cost', { count: stored.cost }),
+    active: t(`points.editor.changed.${stored.active ? 'offered' : 'withdrawn'}`),
+  };
+  return (
+    <Notice
+      kind="warning"
+      title={t('points.editor.changed.heading')}
+      message={[...changed.map((name) => lines[name]), t('points.editor.changed.kept')].join('\n')}
+    />
+  );
+}
+
 export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): ReactNode {
   const { t } = useTranslation();
-  const perVisit = useLastAward((last) => last.points);
-  const { save } = useSaveOnce({ id: reward?.id ?? null }, (id, input: RewardInput, key) =>
-    saveReward(venueId, id, input, key),
-  );
+  const venue = useRead(venueRead(venueId)).data;
+  const perVisit = useNextAward(presetAmounts(venue?.awardPresets)).points;
+  const saving = useRewardSave(venueId, reward);
+  const [conflict, setConflict] = useState<RewardConflict | null>(null);
   const form = useForm({
     schema: rewardInputSchema,
-    initial: {
-      title: reward?.title ?? '',
-      cost: String(reward?.cost ?? ''),
-      active: reward?.active ?? true,
-    },
+    initial: typedValues(reward),
     toInput: (values) => ({ ...values, cost: typedNumber(values.cost) }),
-    send: save,
+    send: saving.save,
     refreshes: [rewardsRead(venueId).path],
     refusalTexts: { limit_reached: t('points.editor.full', { limit: LIMITS.rewardsPerVenue }) },
     onSuccess: onClose,
+    onError: () => {
+      const found = saving.conflict();
+      if (!found) return;
+      setConflict(found);
+      const stored = typedValues(found.stored);
+      form.change(Object.fromEntries(found.untouched.map((name) => [name, stored[name]])));
+    },
   });
   const cost = rewardInputSchema.shape.cost.safeParse(typedNumber(form.values.cost)).data;
 
@@ -54,6 +84,7 @@ export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): R
       submitLabel={t('common.save')}
       onClose={onClose}
     >
+      {conflict && <ConflictNotice {...conflict} />}
       <TextField
         {...form.field('title')}
         label={t('points.editor.name')}
@@ -87,7 +118,7 @@ export function RewardEditor({ venueId, reward, onClose }: RewardEditorProps): R
           })}
         </ChoiceGroup>
       )}
-      {reward && (
+      {(reward || conflict) && (
         <SwitchRow
           title={t('points.editor.active')}
           subtitle={t('points.editor.activeHint')}

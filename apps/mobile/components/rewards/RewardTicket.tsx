@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/shared/ProgressBar';
 import { countdownText, momentText } from '@/lib/dates';
 import { feelSuccess } from '@/lib/haptics';
 import { useServerNow } from '@/stores/server-clock';
-import { endingOf } from './ending';
+import { closedStatusOf } from './closed-status';
 import { useTimeLeft } from './use-time-left';
 
 function LiveCode({ redemption }: { redemption: Redemption }): ReactNode {
@@ -22,6 +22,15 @@ function LiveCode({ redemption }: { redemption: Redemption }): ReactNode {
         icon="clock"
         title={t('points.redemption.timeUp')}
         message={t('points.redemption.timeUpHint')}
+      />
+    );
+  }
+  if (redemption.paused) {
+    return (
+      <Outcome
+        icon="pause"
+        title={t('points.wallet.paused')}
+        message={t('points.redemption.pausedHint')}
       />
     );
   }
@@ -47,16 +56,16 @@ function LiveCode({ redemption }: { redemption: Redemption }): ReactNode {
   );
 }
 
-function Ending({ redemption }: { redemption: Redemption }): ReactNode {
+function ClosedCode({ redemption }: { redemption: Redemption }): ReactNode {
   const { t } = useTranslation();
-  const { ending, at } = endingOf(redemption);
+  const { status, at } = closedStatusOf(redemption);
   const when = momentText(at, useServerNow());
   return (
     <Outcome
-      icon={ending === 'used' ? undefined : 'rotate-ccw'}
-      title={t(`points.redemption.${ending}`)}
+      icon={status === 'used' ? undefined : 'rotate-ccw'}
+      title={t(`points.redemption.${status}`)}
       message={
-        ending === 'used'
+        status === 'used'
           ? t('points.redemption.enjoy', { when })
           : t('points.redemption.refunded', { count: redemption.cost })
       }
@@ -85,7 +94,7 @@ export function RewardTicket({ redemption }: { redemption: Redemption }): ReactN
       {status === 'open' ? (
         <LiveCode redemption={redemption} />
       ) : (
-        <Ending redemption={redemption} />
+        <ClosedCode redemption={redemption} />
       )}
     </Card>
   );

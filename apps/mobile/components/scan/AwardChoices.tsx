@@ -8,13 +8,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { TextField } from '@/components/shared/TextField';
 import type { Form } from '@/lib/form';
-
-const AMOUNTS = ['5', '10', '20', '50'];
-const REASONS = ['breakfast', 'coffee', 'pastries'] as const;
-
-interface ChoicesProps {
-  form: Form<{ points: string; reason: string }>;
-}
+import { presetReasons } from '@/stores/last-award';
 
 interface AmountTileProps {
   label: string;
@@ -35,22 +29,44 @@ function AmountTile({ label, isChosen, ...tap }: AmountTileProps): ReactNode {
   );
 }
 
-export function AmountChoices({ form }: ChoicesProps): ReactNode {
+interface AmountChoicesProps {
+  amounts: number[];
+  label: string;
+  field: ReturnType<Form<{ amount: string }>['field']>;
+  /** While its form is being sent. */
+  isLocked: boolean;
+  onTyping?: (isTyping: boolean) => void;
+  onSubmit: () => void;
+}
+
+export function AmountChoices({
+  amounts,
+  label,
+  field,
+  isLocked,
+  onTyping,
+  onSubmit,
+}: AmountChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const { points } = form.values;
-  const [isTyping, setTyping] = useState(!AMOUNTS.includes(points));
+  const [wantsOther, setWantsOther] = useState(false);
+  const isTyping = wantsOther || !amounts.map(String).includes(field.value);
+
+  function choose(amount: number | null): void {
+    if (isLocked) return;
+    setWantsOther(amount === null);
+    onTyping?.(amount === null);
+    field.onChangeText(String(amount ?? ''));
+  }
+
   return (
     <>
-      <ChoiceGroup label={t('points.amount')}>
-        {AMOUNTS.map((amount) => (
+      <ChoiceGroup label={label}>
+        {amounts.map((amount) => (
           <AmountTile
             key={amount}
-            label={t('common.points', { count: Number(amount) })}
-            isChosen={!isTyping && amount === points}
-            onPress={() => {
-              setTyping(false);
-              form.change({ points: amount });
-            }}
+            label={t('common.points', { count: amount })}
+            isChosen={!isTyping && String(amount) === field.value}
+            onPress={() => choose(amount)}
           >
             <AppText variant="title" maxFontSizeMultiplier={1.4} className="pt-0.5">
               {amount}
@@ -60,32 +76,32 @@ export function AmountChoices({ form }: ChoicesProps): ReactNode {
         <AmountTile
           label={t('points.scan.otherAmount')}
           isChosen={isTyping}
-          onPress={() => {
-            setTyping(true);
-            form.change({ points: '' });
-            form.focus('points');
-          }}
+          onPress={() => choose(null)}
         >
           <Icon name="edit-2" size={18} tone="ink" />
         </AmountTile>
       </ChoiceGroup>
       {isTyping && (
         <TextField
-          {...form.field('points')}
+          {...field}
           label={t('points.scan.amountField', LIMITS.awardPoints)}
           inputMode="numeric"
-          autoFocus={points === ''}
-          onSubmitEditing={form.submit}
+          autoFocus={field.value === ''}
+          onSubmitEditing={onSubmit}
         />
       )}
     </>
   );
 }
 
-export function ReasonChoices({ form }: ChoicesProps): ReactNode {
+export function ReasonChoices({
+  form,
+}: {
+  form: Form<{ points: string; reason: string }>;
+}): ReactNode {
   const { t } = useTranslation();
   const { reason } = form.values;
-  const presets: string[] = REASONS.map((name) => t(`points.scan.reasons.${name}`));
+  const presets = presetReasons();
   const [isTyping, setTyping] = useState(reason !== '' && !presets.includes(reason));
   return (
     <>

@@ -3,48 +3,54 @@ import { awardInputSchema } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';
+import { UnconfirmedCard } from '@/components/points/UnconfirmedCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { customerRead } from '@/lib/api/points';
 import { useForm } from '@/lib/form';
 import { typedNumber } from '@/lib/numbers';
-import { useRead } from '@/lib/read';
-import { useLastAward } from '@/stores/last-award';
+import { useFreshRead } from '@/lib/read';
+import { rememberAward, useNextAward } from '@/stores/last-award';
 import { givePoints, TOPICS } from '@/stores/point-writes';
-import { useUser } from '@/stores/session';
+import { useOptionalUser } from '@/stores/session';
 import { useUnconfirmed } from '@/stores/unconfirmed';
+import { useUndoneAwards } from '@/stores/undone-awards';
 import { AmountChoices, ReasonChoices } from './AwardChoices';
-import { freshData, LookupSheet } from './LookupSheet';
-import type { TillSheetProps } from './served';
+import type { CodeSheetProps } from './counter';
+import { LookupSheet } from './LookupSheet';
 import { useLateRefusal } from './use-late-refusal';
 
-export function AwardSheet({ code, venueId, onServed, onClose }: TillSheetProps): ReactNode {
+export function AwardSheet({ code, counter, onDone, onClose }: CodeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const read = useRead(customerRead(code));
-  const customer = freshData(read);
+  const read = useFreshRead(customerRead(code));
+  const customer = read.data;
   const name = customer?.displayName ?? spaceCode(code);
-  const isOwnCode = useUser().publicCode === code;
-  const isInDoubt = useUnconfirmed(TOPICS.award(code)).length > 0;
-  const last = useLastAward();
+  const isOwnCode = useOptionalUser()?.publicCode === code;
+  const [kept] = useUnconfirmed(TOPICS.award(code));
+  const isInDoubt = kept !== undefined;
+  const next = useNextAward(counter.amounts);
 
   function finish(award: AwardResult): void {
-    const { amount, note } = award.transaction;
-    useLastAward.setState({ points: amount, reason: note ?? '' });
-    onServed({ name, award });
+    const { transaction } = award;
+    if (!useUndoneAwards.getState()[transaction.id]) rememberAward(transaction, counter.amounts);
+    onDone({ kind: 'award', name, award });
   }
 
   const form = useForm({
     schema: awardInputSchema,
-    initial: { points: String(last.points), reason: last.reason },
+    initial: { points: String(next.points), reason: next.reason },
     toInput: (values) => ({ ...values, customerCode: code, points: typedNumber(values.points) }),
-    send: (input) => givePoints(venueId, input, name),
+    send: (input) => givePoints(counter.venueId, input, name),
     onSuccess: finish,
     onError: useLateRefusal(name),
   });
 
   const frame = { code, read, onClose };
-  if (!customer) return <LookupSheet {...frame} />;
+  if (!customer) {
+    const card = kept && <UnconfirmedCard kept={kept} onConfirmed={finish} />;
+    return <LookupSheet {...frame} unconfirmed={card} />;
+  }
 
   const { points = 0, awardsLeftToday = LIMITS.awardsPerDay } = customer;
   const isBarred = !isInDoubt && !form.isPending && (isOwnCode || awardsLeftToday === 0);
@@ -64,7 +70,13 @@ export function AwardSheet({ code, venueId, onServed, onClose }: TillSheetProps)
       )}
       {!isBarred && !isInDoubt && (
         <>
-          <AmountChoices form={form} />
+          <AmountChoices
+            amounts={counter.amounts}
+            label={t('points.amount')}
+            field={form.field('points')}
+            isLocked={form.isPending}
+            onSubmit={form.submit}
+          />
           <ReasonChoices form={form} />
         </>
       )}

@@ -8,23 +8,24 @@ import { CameraFailure, CameraMessage } from './CameraMessage';
 
 interface CameraFeedProps {
   /** Called over and over while a code is in view. */
-  onSighting: (text: string) => void;
+  onScan: (text: string) => void;
   /** Drawn over the picture. */
   children: ReactNode;
 }
 
 /** The only module that imports expo-camera, so that a browser loads it when first used. */
-export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode {
+export function CameraFeed({ onScan, children }: CameraFeedProps): ReactNode {
   const { t } = useTranslation();
   const [permission, ask, check] = useCameraPermissions();
   const [hasFailed, setFailed] = useState(false);
+  const [returns, setReturns] = useState(0);
   // Android reports an expired "Only this time" as denied for good. Asking tells the two apart,
   // and shows nothing when it really is.
   const isWorthAsking =
     permission?.status === PermissionStatus.UNDETERMINED ||
     (permission?.granted === false && !permission.canAskAgain);
   // On the web the camera keeps the first callback that it was given.
-  const report = useStableCallback(({ data }: { data: string }) => onSighting(data));
+  const report = useStableCallback(({ data }: { data: string }) => onScan(data));
 
   useEffect(() => {
     if (isWorthAsking) void ask();
@@ -35,6 +36,8 @@ export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode
     const watch = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       setFailed(false);
+      // A phone's camera resumes by itself. A browser may have ended the stream, which is not reopened.
+      if (Platform.OS === 'web') setReturns((count) => count + 1);
       void check();
     });
     return () => watch.remove();
@@ -62,6 +65,7 @@ export function CameraFeed({ onSighting, children }: CameraFeedProps): ReactNode
   return (
     <>
       <CameraView
+        key={returns}
         facing="back"
         barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
         onBarcodeScanned={report}

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { useIsOnline } from '@/lib/connectivity';
-import { codeIn } from '@/lib/treat-link';
+import { codeIn } from '@/lib/code-links';
 import { useLoaded } from '@/lib/use-loaded';
 import { CameraFailure, CameraMessage } from './CameraMessage';
 import { loadCamera } from './load-camera';
-import { useSightings } from './use-sightings';
+import { useScannedCodes } from './use-scanned-codes';
 
 interface CodeScannerProps {
   kinds: CodeKind[];
@@ -28,9 +28,9 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
     if (isWanted(text)) onCode(codeIn(text));
   }
 
-  const { see, lingering } = useSightings(report, isPaused);
+  const { see, stillInView } = useScannedCodes(report, isPaused);
   const camera = useLoaded('camera', loadCamera);
-  const held = isPaused ? null : lingering;
+  const held = isPaused ? null : stillInView;
 
   if (!useIsOnline()) {
     return (
@@ -44,7 +44,7 @@ function Viewfinder({ kinds, hint, isPaused = false, onCode }: CodeScannerProps)
   if (!camera.data)
     return camera.isError && <CameraFailure onRetry={() => void camera.refetch()} />;
   return (
-    <camera.data.CameraFeed onSighting={see}>
+    <camera.data.CameraFeed onScan={see}>
       <View className="flex-1 items-center justify-center gap-3 p-4">
         <View className="aspect-square max-h-60 flex-1 rounded-xl border-[3px] border-points-bright" />
         <View className="min-h-11 max-w-full justify-center">

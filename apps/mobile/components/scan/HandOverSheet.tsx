@@ -1,41 +1,54 @@
-import type { Redemption, RedemptionWithHolder } from '@breakfast/contract';
+import type { Confirmation, Redemption, RedemptionWithHolder } from '@breakfast/contract';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnceButton } from '@/components/points/OnceButton';
-import { endingOf } from '@/components/rewards/ending';
+import { UnconfirmedCard } from '@/components/points/UnconfirmedCard';
+import { closedStatusOf } from '@/components/rewards/closed-status';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Notice } from '@/components/shared/Notice';
 import { redemptionRead } from '@/lib/api/rewards';
 import { dateText } from '@/lib/dates';
-import { useRead } from '@/lib/read';
+import { useFreshRead } from '@/lib/read';
 import { useWrite } from '@/lib/write';
 import { confirmRedemption, TOPICS } from '@/stores/point-writes';
 import { useUnconfirmed } from '@/stores/unconfirmed';
-import { freshData, LookupSheet } from './LookupSheet';
-import type { TillSheetProps } from './served';
+import type { CodeSheetProps } from './counter';
+import { LookupSheet } from './LookupSheet';
 import { useLateRefusal } from './use-late-refusal';
 
-function Rejection({ redemption }: { redemption: Redemption }): ReactNode {
+function Rejection({
+  redemption,
+  venueId,
+}: {
+  redemption: Redemption;
+  venueId: string;
+}): ReactNode {
   const { t } = useTranslation();
   if (redemption.status === 'open') {
-    return <Notice kind="error" message={t('points.scan.otherVenue')} />;
+    const isHere = redemption.venueId === venueId;
+    return (
+      <Notice kind="error" message={t(`points.scan.${isHere ? 'suspended' : 'otherVenue'}`)} />
+    );
   }
-  const { ending, at } = endingOf(redemption);
+  const { status, at } = closedStatusOf(redemption);
   const when = { date: dateText(at), time: format(at, 'HH:mm') };
-  return <Notice kind="error" message={t(`points.scan.ended.${ending}`, when)} />;
+  return <Notice kind="error" message={t(`points.scan.ended.${status}`, when)} />;
 }
 
 /** A reward's code: what to hand over and to whom. Only Confirm spends it. */
-export function HandOverSheet({ code, venueId, onServed, onClose }: TillSheetProps): ReactNode {
+export function HandOverSheet({ code, counter, onDone, onClose }: CodeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const read = useRead(redemptionRead(code));
-  const answer = freshData(read);
-  const name = answer?.customerName ?? t('points.activity.formerCustomer');
-  const isInDoubt = useUnconfirmed(TOPICS.confirm(code)).length > 0;
-  const finish = (reward: RedemptionWithHolder): void => onServed({ name, reward });
+  const read = useFreshRead(redemptionRead(code));
+  const answer = read.data;
+  const nameOf = (holder?: RedemptionWithHolder): string =>
+    holder?.customerName ?? t('points.activity.formerCustomer');
+  const name = nameOf(answer);
+  const [kept] = useUnconfirmed(TOPICS.confirm(code));
+  const finish = (confirmation: Confirmation): void =>
+    onDone({ kind: 'reward', name: nameOf(confirmation), confirmation });
   const confirm = useWrite({
     send: (redemption: Redemption) => confirmRedemption(redemption, name),
     onSuccess: finish,
@@ -43,12 +56,16 @@ export function HandOverSheet({ code, venueId, onServed, onClose }: TillSheetPro
   });
 
   const frame = { code, read, onClose };
-  if (!answer) return <LookupSheet {...frame} />;
+  if (!answer) {
+    const card = kept && <UnconfirmedCard kept={kept} onConfirmed={finish} />;
+    return <LookupSheet {...frame} unconfirmed={card} />;
+  }
 
   const { redemption } = answer;
   // An owner can also read a code that they hold as a customer somewhere else.
-  const isDue = redemption.status === 'open' && redemption.venueId === venueId;
-  const canConfirm = isDue || isInDoubt || confirm.isPending;
+  const isDue =
+    redemption.status === 'open' && redemption.venueId === counter.venueId && !redemption.paused;
+  const canConfirm = isDue || kept !== undefined || confirm.isPending;
   const body = (
     <>
       <View
@@ -66,7 +83,7 @@ export function HandOverSheet({ code, venueId, onServed, onClose }: TillSheetPro
           {t('points.scan.holder', { name, count: redemption.cost })}
         </AppText>
       </View>
-      {!canConfirm && <Rejection redemption={redemption} />}
+      {!canConfirm && <Rejection redemption={redemption} venueId={counter.venueId} />}
     </>
   );
   const footer = canConfirm ? (

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { isRefusal } from '@/lib/api/api-error';
 import { failureText } from '@/lib/i18n/failure-text';
@@ -14,6 +15,9 @@ export function useLateRefusal(name: string): (error: Error) => void {
   }, []);
   return (error) => {
     if (isOpen.current || !isRefusal(error)) return;
-    showToast({ message: `${name}: ${failureText(error)}`, icon: 'alert-circle' });
+    showToast({
+      message: t('points.refused', { summary: name, reason: failureText(error) }),
+      icon: 'alert-circle',
+    });
   };
 }

@@ -1,28 +1,34 @@
 import type { Balance } from '@breakfast/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
+import { Notice } from '@/components/shared/Notice';
 import { PhotoTile } from '@/components/shared/PhotoTile';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 
 interface BalancePickerProps {
   balances: Balance[];
-  chosen: Balance;
+  chosenId: string | undefined;
   onChange: (venueId: string) => void;
 }
 
-export function BalancePicker({ balances, chosen, onChange }: BalancePickerProps): ReactNode {
+export function BalancePicker({ balances, chosenId, onChange }: BalancePickerProps): ReactNode {
   const { t } = useTranslation();
   const label = t('points.transfer.from');
+  // New points reorder the wallet, but no row moves under the thumb.
+  const [order] = useState(() => balances.map(({ venueId }) => venueId));
+  const place = ({ venueId }: Balance): number =>
+    order.includes(venueId) ? order.indexOf(venueId) : order.length;
+  const rows = [...balances].sort((one, other) => place(one) - place(other));
   return (
     <>
       <SectionHeading icon="credit-card" title={label} />
       <Card padding="rows" role="radiogroup" aria-label={label}>
-        {balances.map(({ venueId, venueName, points }) => {
-          const isChosen = venueId === chosen.venueId;
+        {rows.map(({ venueId, venueName, points }) => {
+          const isChosen = venueId === chosenId;
           return (
             <ListRow
               key={venueId}
@@ -43,6 +49,7 @@ export function BalancePicker({ balances, chosen, onChange }: BalancePickerProps
           );
         })}
       </Card>
+      {!chosenId && <Notice kind="warning" message={t('points.transfer.chooseVenue')} />}
     </>
   );
 }

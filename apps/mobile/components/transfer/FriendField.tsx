@@ -3,20 +3,21 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { CodeField } from '@/components/points/CodeField';
-import { CodeScanner } from '@/components/scan/CodeScanner';
+import { ScanSheet } from '@/components/scan/ScanSheet';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Chip } from '@/components/shared/Chip';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { PhotoTile } from '@/components/shared/PhotoTile';
-import { Sheet } from '@/components/shared/Sheet';
 import { useAnnouncement } from '@/components/shared/use-announcement';
+import { friendsRead } from '@/lib/api/points';
 import { useIsOnline } from '@/lib/connectivity';
-import { feelSuccess } from '@/lib/haptics';
+import { useRead } from '@/lib/read';
 import { TONES } from '@/lib/theme';
-import { useRecentFriends } from '@/stores/recent-friends';
 import type { Friend } from './use-friend';
+
+const MOST_FRIENDS = 6;
 
 interface FriendFieldProps extends Omit<ComponentProps<typeof CodeField>, 'label'> {
   friend: Friend;
@@ -28,7 +29,7 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isScanning, setScanning] = useState(false);
-  const { friends } = useRecentFriends();
+  const friends = useRead(friendsRead).data?.friends.slice(0, MOST_FRIENDS) ?? [];
   const close = (): void => setScanning(false);
   useAnnouncement(friend.name);
 
@@ -60,11 +61,11 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
           aria-label={t('points.transfer.recent')}
           className="flex-row flex-wrap gap-2"
         >
-          {friends.map(({ code, name }) => (
+          {friends.map(({ code, displayName }) => (
             <Chip
               key={code}
               icon="user"
-              label={name}
+              label={displayName ?? spaceCode(code)}
               onPress={() => field.onChangeText(spaceCode(code))}
             />
           ))}
@@ -81,24 +82,18 @@ export function FriendField({ friend, ...field }: FriendFieldProps): ReactNode {
           </View>
         </View>
       )}
-      <Sheet
-        visible={isScanning}
-        title={t('points.transfer.scan')}
-        onClose={close}
-        footer={<Button variant="tonal" label={t('points.transfer.typeInstead')} onPress={close} />}
-      >
-        <View className="h-80 overflow-hidden rounded-lg">
-          <CodeScanner
-            kinds={['person']}
-            hint={t('points.transfer.scanHint')}
-            onCode={(code) => {
-              feelSuccess();
-              field.onChangeText(spaceCode(code));
-              close();
-            }}
-          />
-        </View>
-      </Sheet>
+      {isScanning && (
+        <ScanSheet
+          title={t('points.transfer.scan')}
+          hint={t('points.transfer.scanHint')}
+          kinds={['person']}
+          footer={
+            <Button variant="tonal" label={t('points.transfer.typeInstead')} onPress={close} />
+          }
+          onCode={(code) => field.onChangeText(spaceCode(code))}
+          onClose={close}
+        />
+      )}
     </View>
   );
 }

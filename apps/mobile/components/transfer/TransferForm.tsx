@@ -1,7 +1,5 @@
-import type { Movement } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnconfirmedCard } from '@/components/points/UnconfirmedCard';
 import { BlankState } from '@/components/shared/BlankState';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -10,48 +8,46 @@ import { SubmitButton } from '@/components/shared/SubmitButton';
 import { balancesRead } from '@/lib/api/wallet';
 import { useRead } from '@/lib/read';
 import { returnTo } from '@/stores/navigation';
-import { TOPICS } from '@/stores/point-writes';
-import { useUnconfirmed } from '@/stores/unconfirmed';
 import { TransferFields } from './TransferFields';
-import { useTransfer, type TransferStart } from './use-transfer';
+import { useTransfer, type TransferResult, type TransferStart } from './use-transfer';
 
 interface TransferFormProps {
   start: TransferStart;
-  onSent: (sent: Movement) => void;
+  onDone: (result: TransferResult) => void;
 }
 
-export function TransferForm({ start, onSent }: TransferFormProps): ReactNode {
+export function TransferForm({ start, onDone }: TransferFormProps): ReactNode {
   const { t } = useTranslation();
   const wallet = useRead(balancesRead);
   const balances =
     wallet.data?.balances.filter(({ paused, points }) => !paused && points > 0) ?? [];
-  const transfer = useTransfer(balances, start, onSent);
+  const transfer = useTransfer(balances, start, onDone);
   const { balance, amount, form } = transfer;
-  const [unconfirmed] = useUnconfirmed(TOPICS.transfer);
-  const frame = { title: t('points.transfer.title'), backTo: '/wallet' } as const;
+  const isLink = transfer.delivery === 'link';
+  const hasPoints = balances.length > 0 || balance !== undefined;
+  const title = t('points.transfer.title');
+  const sendLabel = amount ? t('points.transfer.action', { count: amount }) : title;
 
-  // The form waits until the last transfer is settled, so that it is not entered a second time.
-  if (unconfirmed) {
-    return (
-      <Page {...frame}>
-        <UnconfirmedCard kept={unconfirmed} onConfirmed={onSent} />
-      </Page>
-    );
-  }
-  const label = amount ? t('points.transfer.action', { count: amount }) : frame.title;
   return (
     <Page
-      {...frame}
+      title={title}
+      backTo="/wallet"
       footer={
-        balance && (
-          <SubmitButton write={form} icon="send" label={label} onPress={transfer.startReview} />
+        hasPoints && (
+          <SubmitButton
+            write={form}
+            disabled={!balance}
+            icon={isLink ? 'link' : 'send'}
+            label={isLink ? t('points.gift.make') : sendLabel}
+            onPress={transfer.proceed}
+          />
         )
       }
     >
       <ReadBoundary read={wallet}>
         {() =>
-          balance ? (
-            <TransferFields transfer={transfer} balances={balances} balance={balance} />
+          hasPoints ? (
+            <TransferFields transfer={transfer} balances={balances} />
           ) : (
             <BlankState
               icon="send"

@@ -1,4 +1,3 @@
-import type { Balance } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +9,12 @@ const MOST_TREATS = 4;
 
 /** Shortcuts to an amount: the prices of the rewards that the balance covers, and all of it. */
 export function TreatChoices({
-  balance: { venueId, points },
+  venueId,
+  points,
   onPick,
 }: {
-  balance: Balance;
+  venueId: string;
+  points: number;
   onPick: (amount: number) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +26,9 @@ export function TreatChoices({
       {treats.map(({ id, title, cost }) => (
         <Chip key={id} icon="gift" label={title} count={cost} onPress={() => onPick(cost)} />
       ))}
-      <Chip label={t('points.transfer.all')} count={points} onPress={() => onPick(points)} />
+      {points > 0 && (
+        <Chip label={t('points.transfer.all')} count={points} onPress={() => onPick(points)} />
+      )}
     </View>
   );
 }

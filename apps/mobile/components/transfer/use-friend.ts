@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/lib/api/api-error';
 import { customerRead } from '@/lib/api/points';
 import { failureText } from '@/lib/i18n/failure-text';
-import { useRead } from '@/lib/read';
+import { useFreshRead } from '@/lib/read';
 import { useUser } from '@/stores/session';
 
 export interface Friend {
@@ -24,14 +24,14 @@ export function useFriend(typed: string): Friend {
   const code = normalizeCode(typed);
   const isOwn = code === useUser().publicCode;
   const isWellFormed = codeKind(code) === 'person';
-  const { data, error, isFetching, refetch } = useRead(customerRead(code), {
+  const { data, error, isFetching, refetch } = useFreshRead(customerRead(code), {
     enabled: isWellFormed && !isOwn,
   });
 
   function problem(): string | null {
     if (isOwn) return t('refusals.self_transfer');
     if (!isWellFormed) return t('points.transfer.notACode', { length: CODE_LENGTHS.person });
-    return error && (isRefusal(error) || !data) ? failureText(error) : null;
+    return error && failureText(error);
   }
 
   const found = problem();

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { openScreen } from '@/stores/navigation';
+import { useParams } from '@/lib/use-params';
+import { openScreen, setParams } from '@/stores/navigation';
 import { BalanceCard } from './BalanceCard';
 import { BalanceRow } from './BalanceRow';
 
@@ -39,9 +40,11 @@ function BalanceActions({ balance: { venueId, points } }: { balance: Balance }):
 /** A card for each venue. One is open, and a tap opens another in its place. */
 export function BalanceList({ balances }: { balances: Balance[] }): ReactNode {
   const { t } = useTranslation();
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosenId = useParams().venueId;
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? balances : balances.slice(0, SHOWN_AT_FIRST);
+  const shown = showsAll
+    ? balances
+    : balances.filter(({ venueId }, index) => index < SHOWN_AT_FIRST || venueId === chosenId);
   const open =
     shown.find(({ venueId }) => venueId === chosenId) ??
     shown.find(({ paused, points }) => !paused && points > 0) ??
@@ -57,7 +60,7 @@ export function BalanceList({ balances }: { balances: Balance[] }): ReactNode {
           <BalanceRow
             key={balance.venueId}
             balance={balance}
-            onPress={() => setChosenId(balance.venueId)}
+            onPress={() => setParams({ venueId: balance.venueId })}
           />
         ),
       )}

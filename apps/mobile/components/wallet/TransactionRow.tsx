@@ -2,16 +2,23 @@ import type { Transaction } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryRow } from '@/components/points/HistoryRow';
+import { AppText } from '@/components/shared/AppText';
 import { momentText } from '@/lib/dates';
 
 interface TransactionRowProps {
   transaction: Transaction;
   now: number;
+  isNew: boolean;
   isFirst: boolean;
   isLast: boolean;
 }
 
-export function TransactionRow({ transaction, now, ...place }: TransactionRowProps): ReactNode {
+export function TransactionRow({
+  transaction,
+  now,
+  isNew,
+  ...place
+}: TransactionRowProps): ReactNode {
   const { t } = useTranslation();
   const { type, amount, note, venueName, counterpartName, createdAt } = transaction;
   const happening = t(`points.history.${type}`, { name: counterpartName ?? t('points.aFriend') });
@@ -23,6 +30,13 @@ export function TransactionRow({ transaction, now, ...place }: TransactionRowPro
       type={type}
       amount={amount}
       title={isNamedByNote ? note : happening}
+      action={
+        isNew && (
+          <AppText variant="tinyStrong" tone="action">
+            {t('points.unseen.new')}
+          </AppText>
+        )
+      }
       lines={[isNamedByNote ? null : note, `${venueName} · ${momentText(createdAt, now)}`]}
     />
   );

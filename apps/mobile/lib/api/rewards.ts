@@ -2,8 +2,8 @@ import type {
   RedemptionWithBalance,
   RedemptionWithHolder,
   Reward,
-  RewardInput,
   RewardList,
+  RewardUpdate,
 } from '@breakfast/contract';
 import type { Read } from '@/lib/read';
 import { request } from './client';
@@ -16,7 +16,7 @@ export function rewardsRead(venueId: string): Read<RewardList> {
 export function saveReward(
   venueId: string,
   id: string | null,
-  body: RewardInput,
+  body: RewardUpdate,
   idempotencyKey: string,
 ): Promise<Reward> {
   const { path } = rewardsRead(venueId);

@@ -1,6 +1,8 @@
 import { defineTexts } from '@/lib/i18n/define-texts';
+import { linkTexts } from './points/links';
 import { rewardTexts } from './points/rewards';
 import { tillTexts } from './points/till';
+import { pairingTexts } from './points/tills';
 import { walletTexts } from './points/wallet';
 
 export const points = defineTexts({
@@ -8,14 +10,27 @@ export const points = defineTexts({
     ...walletTexts.en,
     ...rewardTexts.en,
     ...tillTexts.en,
+    ...pairingTexts.en,
+    ...linkTexts.en,
     amount: 'Points',
     unit_one: 'point',
     unit_other: 'points',
     pointsTo_one: '{{count}} point to {{name}}',
     pointsTo_other: '{{count}} points to {{name}}',
+    pointsAt_one: '{{count}} point at {{venue}}',
+    pointsAt_other: '{{count}} points at {{venue}}',
+    refused: '{{summary}}: {{reason}}',
     undo: 'Undo',
     aFriend: 'a friend',
-    reckoning: { held: 'You have', left: 'You keep', reward: 'Reward', treat: 'Your treat' },
+    unseen: {
+      new: 'New',
+      see: 'See',
+      badge_one: '{{count}} new',
+      badge_other: '{{count}} new',
+      messages_one: 'A new message from {{venue}}',
+      messages_other: '{{count}} new messages',
+    },
+    sum: { held: 'You have', left: 'You keep', reward: 'Reward', treat: 'Your treat' },
     arrival: {
       award_one: '+{{count}} point at {{venue}}',
       award_other: '+{{count}} points at {{venue}}',
@@ -25,11 +40,15 @@ export const points = defineTexts({
       refund_other: '{{count}} points refunded at {{venue}}',
       transfer_in_one: '+{{count}} point at {{venue}} from {{name}}',
       transfer_in_other: '+{{count}} points at {{venue}} from {{name}}',
+      gift_taken_one: 'Your gift of {{count}} point was taken by {{name}}',
+      gift_taken_other: 'Your gift of {{count}} points was taken by {{name}}',
     },
     unconfirmed: {
       title: 'Not confirmed yet',
       message: 'No answer came back. Trying again is safe: it counts only once.',
       confirmed: 'Confirmed: {{summary}}',
+      undone: '{{summary}}: it went through, and was undone since',
+      refunded: '{{summary}}: the code is no longer valid, and the points are back',
       dismiss: 'Dismiss',
       dismissTitle: 'Dismiss without knowing?',
       dismissMessage: 'It may have gone through. If you enter it again, it may count twice.',
@@ -42,14 +61,27 @@ export const points = defineTexts({
     ...walletTexts.it,
     ...rewardTexts.it,
     ...tillTexts.it,
+    ...pairingTexts.it,
+    ...linkTexts.it,
     amount: 'Punti',
     unit_one: 'punto',
     unit_other: 'punti',
     pointsTo_one: '{{count}} punto a {{name}}',
     pointsTo_other: '{{count}} punti a {{name}}',
+    pointsAt_one: '{{count}} punto da {{venue}}',
+    pointsAt_other: '{{count}} punti da {{venue}}',
+    refused: '{{summary}}: {{reason}}',
     undo: 'Annulla',
     aFriend: 'un amico',
-    reckoning: { held: 'Hai', left: 'Ti restano', reward: 'Premio', treat: 'Offri' },
+    unseen: {
+      new: 'Nuovo',
+      see: 'Vedi',
+      badge_one: '{{count}} novità',
+      badge_other: '{{count}} novità',
+      messages_one: 'Un nuovo messaggio da {{venue}}',
+      messages_other: '{{count}} nuovi messaggi',
+    },
+    sum: { held: 'Hai', left: 'Ti restano', reward: 'Premio', treat: 'Offri' },
     arrival: {
       award_one: '+{{count}} punto da {{venue}}',
       award_other: '+{{count}} punti da {{venue}}',
@@ -59,11 +91,15 @@ export const points = defineTexts({
       refund_other: '{{count}} punti restituiti da {{venue}}',
       transfer_in_one: '+{{count}} punto per {{venue}} da {{name}}',
       transfer_in_other: '+{{count}} punti per {{venue}} da {{name}}',
+      gift_taken_one: 'Il tuo regalo di {{count}} punto è arrivato a {{name}}',
+      gift_taken_other: 'Il tuo regalo di {{count}} punti è arrivato a {{name}}',
     },
     unconfirmed: {
       title: 'Non ancora confermato',
       message: 'Non è arrivata risposta. Puoi riprovare: conta una volta sola.',
       confirmed: 'Confermato: {{summary}}',
+      undone: '{{summary}}: era andato a buon fine, poi è stato annullato',
+      refunded: '{{summary}}: il codice non è più valido e i punti sono stati restituiti',
       dismiss: 'Ignora',
       dismissTitle: 'Ignorare senza saperlo?',
       dismissMessage:

@@ -12,11 +12,13 @@ export const walletTexts = defineTexts({
       invitation:
         'Treat me to breakfast? Send me points on Breakfast Bar Finder: my code is {{code}}.\n\nThis link fills it in: {{web}}\n\nOr, if you have the app: {{app}}',
       copied: 'Link copied. Paste it to a friend.',
-      copyFailed: 'The link could not be copied. Give your friend the code.',
     },
     wallet: {
       title: 'Wallet',
       sendPoints: 'Send points to a friend',
+      scan: 'Scan a code',
+      scanHint: 'Point at a link’s or a friend’s code',
+      notALink: 'Paste a link to points, or type a friend’s code',
       treat: 'Treat a friend',
       moreFor: '{{count}} more for {{title}}',
       enoughFor: 'Enough for {{title}}',
@@ -36,9 +38,30 @@ export const walletTexts = defineTexts({
       transfer_in: 'Received from {{name}}',
       forfeit: 'Points forfeited',
     },
+    tips: {
+      dismiss: 'No thanks: {{title}}',
+      follow: 'Follow {{venue}}?',
+      followHint: 'Get its news and offers in your Inbox.',
+      welcome: 'Keep your points safe',
+      welcomeHint:
+        'Save your recovery code, in case you forget your password, and choose what you like for breakfast.',
+      welcomeAction: 'Finish signing up',
+      home: 'Add it to your home screen',
+      homeAction: 'Add to home screen',
+      homeHint: {
+        prompt: 'Your code is then one tap away, also offline.',
+        android:
+          'In the browser’s menu, choose “Add to Home screen”. Your code is then one tap away.',
+        ios: 'Tap Share, then “Add to Home Screen”, and sign in there once. Safari signs you out after a week without a visit.',
+      },
+    },
     transfer: {
       title: 'Transfer',
       from: 'From your points at',
+      chooseVenue: 'The points that you chose are no longer available. Choose a venue.',
+      delivery: 'How to send them',
+      byCode: 'By their code',
+      byLink: 'Send a link',
       treat: 'Your treat',
       code: 'Friend’s code',
       codeHint: 'Type it, scan it, or paste their link',
@@ -73,11 +96,13 @@ export const walletTexts = defineTexts({
       invitation:
         'Mi offri la colazione? Mandami dei punti su Breakfast Bar Finder: il mio codice è {{code}}.\n\nCon questo link è già inserito: {{web}}\n\nOppure, se hai l’app: {{app}}',
       copied: 'Link copiato. Incollalo a un amico.',
-      copyFailed: 'Impossibile copiare il link. Dai il codice al tuo amico.',
     },
     wallet: {
       title: 'I tuoi punti',
       sendPoints: 'Invia punti a un amico',
+      scan: 'Scansiona un codice',
+      scanHint: 'Inquadra un link o il codice di un amico',
+      notALink: 'Incolla un link con dei punti, o scrivi il codice di un amico',
       treat: 'Offri a un amico',
       moreFor: 'Ancora {{count}} per {{title}}',
       enoughFor: 'Bastano per {{title}}',
@@ -97,9 +122,30 @@ export const walletTexts = defineTexts({
       transfer_in: 'Ricevuti da {{name}}',
       forfeit: 'Punti persi',
     },
+    tips: {
+      dismiss: 'No, grazie: {{title}}',
+      follow: 'Vuoi seguire {{venue}}?',
+      followHint: 'Ricevi le sue novità e offerte tra i messaggi.',
+      welcome: 'Tieni al sicuro i tuoi punti',
+      welcomeHint:
+        'Salva il codice di recupero, se dimentichi la password, e scegli cosa ti piace a colazione.',
+      welcomeAction: 'Completa la registrazione',
+      home: 'Aggiungila alla schermata Home',
+      homeAction: 'Aggiungi alla Home',
+      homeHint: {
+        prompt: 'Avrai il tuo codice a un tocco, anche offline.',
+        android:
+          'Nel menu del browser scegli “Aggiungi a schermata Home”. Avrai il tuo codice a un tocco.',
+        ios: 'Tocca Condividi, poi “Aggiungi alla schermata Home”, e accedi lì una volta. Safari ti fa uscire dopo una settimana senza visite.',
+      },
+    },
     transfer: {
       title: 'Trasferisci',
       from: 'Dai tuoi punti presso',
+      chooseVenue: 'I punti che avevi scelto non sono più disponibili. Scegli un locale.',
+      delivery: 'Come inviarli',
+      byCode: 'Con il codice',
+      byLink: 'Invia un link',
       treat: 'Offri tu',
       code: 'Codice dell’amico',
       codeHint: 'Scrivilo, scansionalo o incolla il suo link',

@@ -7,9 +7,16 @@ export function treatLinks(code: string): { web: string; app: string } {
   return { web: absoluteUrl(`/app/${path}`), app: `breakfast://${path}` };
 }
 
+/** The address of a point link or a pairing. Its code is in the fragment, which no server sees. */
+export function secretUrl(screen: 'link' | 'pair', code: string): string {
+  return absoluteUrl(`/app/${screen}#${code}`);
+}
+
+const CODE_IN_LINK = /(?:transfer\?(?:\S*?&)?to=|\/(?:link|pair)(?:#|\?code=))([a-z\d]+)/i;
+
 /** The code in a pasted link, or in a whole shared message. Other text stays as typed. */
 export function withoutLink(text: string): string {
-  return /transfer\?(?:\S*?&)?to=([a-z\d]+)/i.exec(text)?.[1] ?? text;
+  return CODE_IN_LINK.exec(text)?.[1] ?? text;
 }
 
 export function codeIn(text: string): string {

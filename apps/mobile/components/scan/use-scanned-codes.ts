@@ -3,26 +3,26 @@ import { useEffect, useRef, useState } from 'react';
 /** How long a code has to be out of sight before it counts as shown anew. */
 const GONE_MS = 3000;
 
-interface Sightings {
+interface ScannedCodes {
   see: (text: string) => void;
   /** What the camera still sees, although it has been reported. */
-  lingering: string | null;
+  stillInView: string | null;
 }
 
 /**
- * Turns the camera's stream of sightings into one report for each time that a code is shown.
+ * Turns the camera's stream of scans into one report for each time that a code is shown.
  * While paused, nothing new is reported and nothing counts as gone: a merchant tilts the phone to tap.
  */
-export function useSightings(onShown: (text: string) => void, isPaused: boolean): Sightings {
+export function useScannedCodes(onShown: (text: string) => void, isPaused: boolean): ScannedCodes {
   // A ref, since the camera can report a code many times before the next render.
   const reported = useRef(new Map<string, ReturnType<typeof setTimeout> | undefined>());
-  const [lingering, setLingering] = useState<string | null>(null);
+  const [stillInView, setStillInView] = useState<string | null>(null);
 
   function forgetLater(text: string): void {
     clearTimeout(reported.current.get(text));
     const timer = setTimeout(() => {
       reported.current.delete(text);
-      setLingering((current) => (current === text ? null : current));
+      setStillInView((current) => (current === text ? null : current));
     }, GONE_MS);
     reported.current.set(text, timer);
   }
@@ -38,9 +38,9 @@ export function useSightings(onShown: (text: string) => void, isPaused: boolean)
     if (isPaused) return;
     const isNew = !reported.current.has(text);
     forgetLater(text);
-    setLingering(isNew ? null : text);
+    setStillInView(isNew ? null : text);
     if (isNew) onShown(text);
   }
 
-  return { see, lingering };
+  return { see, stillInView };
 }

@@ -44,7 +44,11 @@ export const subsetFonts: Plugin = {
     }));
     build.onLoad({ filter: /\.woff2$/ }, async ({ path }) => {
       const whole = await readFile(path.replace(/woff2$/, 'ttf'));
-      const contents = await subsetFont(whole, KEPT_CHARACTERS, { targetFormat: 'woff2' });
+      const contents = await subsetFont(whole, KEPT_CHARACTERS, {
+        targetFormat: 'woff2',
+        keepFeatures: ['kern'],
+        noHinting: true,
+      });
       return { contents, loader: 'file' };
     });
   },

@@ -31,7 +31,8 @@ export const SCREENS = {
   'my-code': { area: 'wallet', access: 'account', isTab: true },
   transfer: { area: 'wallet', access: 'account' },
   'redemption/:code': { area: 'wallet', access: 'account' },
-  'venue/:id/rewards': { area: 'wallet', access: 'account' },
+  'venue/:id/rewards': { area: 'wallet', access: 'anyone' },
+  link: { area: 'link', access: 'anyone' },
 
   inbox: { area: 'account', access: 'account', isTab: true },
   account: { area: 'account', access: 'account', isTab: true },
@@ -54,6 +55,12 @@ export const SCREENS = {
   scan: { area: 'till', access: 'owner', isTab: true },
   'my-rewards': { area: 'till', access: 'owner', isTab: true },
   activity: { area: 'till', access: 'account' },
+  'award-links': { area: 'till', access: 'owner' },
+  figures: { area: 'till', access: 'owner' },
+  tills: { area: 'till', access: 'owner' },
+  pair: { area: 'till', access: 'anyone' },
+  till: { area: 'till', access: 'till' },
+  'till-awards': { area: 'till', access: 'till' },
 } as const satisfies Record<string, Screen>;
 
 export type ScreenName = keyof typeof SCREENS;

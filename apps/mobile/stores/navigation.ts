@@ -32,8 +32,9 @@ export function mayOpen(name: ScreenName, session = useSession.getState()): bool
 }
 
 function homeOf(session: SessionState): Target {
-  const entrance = (['sign-in', 'welcome'] as const).find((name) => mayOpen(name, session));
-  return { name: entrance ?? (modeOf(session) === 'merchant' ? 'my-venue' : 'discover') };
+  const entrance = (['sign-in', 'welcome', 'till'] as const).find((name) => mayOpen(name, session));
+  const customersHome = session.defersWelcome ? 'wallet' : 'discover';
+  return { name: entrance ?? (modeOf(session) === 'merchant' ? 'my-venue' : customersHome) };
 }
 
 function isWorthReturningTo({ name }: Target): boolean {

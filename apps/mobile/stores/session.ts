@@ -113,6 +113,11 @@ export async function startSession({
   });
 }
 
+/** Ends the putting off of the first steps. They then open over the screen in front. */
+export function resumeWelcome(): void {
+  useSession.setState({ defersWelcome: false });
+}
+
 /** Records a change to the account that the server has confirmed. */
 export function updateUser(changes: Partial<User>): void {
   const current = useSession.getState().user;

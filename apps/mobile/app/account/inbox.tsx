@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FindVenueButton } from '@/components/shared/FindVenueButton';
 import { inOwnLanguage, openMessage } from '@/components/inbox/inbox-messages';
 import { MessageEntry } from '@/components/inbox/MessageEntry';
+import { useMarkSeen } from '@/components/points/use-unseen';
 import { BlankState } from '@/components/shared/BlankState';
 import { Page } from '@/components/shared/Page';
 import { PagedList } from '@/components/shared/PagedList';
@@ -17,6 +18,7 @@ function messagesOf(page: Inbox): InboxMessage[] {
 export function InboxPage(): ReactNode {
   const { t } = useTranslation();
   const inbox = usePagedRead(inboxRead);
+  useMarkSeen('messages', inbox.data?.[0]?.messages);
   return (
     <Page title={t('common.tabs.inbox')} scroll={false}>
       <PagedList

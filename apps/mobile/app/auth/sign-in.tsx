@@ -66,6 +66,11 @@ export function SignInPage(): ReactNode {
           subtitle={t('account.signIn.runABarHint')}
           onPress={() => askToSignUp('/register-venue')}
         />
+        <ListRow
+          icon="tablet"
+          title={t('account.signIn.pairTill')}
+          onPress={() => openScreen('/pair')}
+        />
       </Card>
       <Benefits />
       <PublicPageLinks />

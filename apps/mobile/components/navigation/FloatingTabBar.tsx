@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UnseenBadge } from '@/components/points/UnseenBadge';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
@@ -59,6 +60,8 @@ function TabButton({ name, isRaised, isSelected, onPress }: TabButtonProps): Rea
       >
         {t(`common.tabs.${name}`)}
       </AppText>
+      {name === 'wallet' && <UnseenBadge kind="transactions" />}
+      {name === 'inbox' && <UnseenBadge kind="messages" />}
     </Tap>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TabBarHeight } from '@/components/shared/clearance';
-import { setMode } from '@/stores/session';
+import { resumeWelcome, setMode } from '@/stores/session';
 import { TAB_BAR_HEIGHT } from './FloatingTabBar';
 import { modeOfTab } from './tabs';
 
@@ -14,6 +14,11 @@ export function TabScene({ name, children }: { name: string; children: ReactNode
   useEffect(() => {
     if (isFocused && mode) setMode(mode);
   }, [isFocused, mode]);
+
+  // Discover starts from the preferences, so whoever put them off is asked now.
+  useEffect(() => {
+    if (isFocused && name === 'discover') resumeWelcome();
+  }, [isFocused, name]);
 
   return (
     // In a browser the other tabs stay in the page, where the keyboard must not reach them.

@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { Plugin } from 'esbuild';
 import postcss from 'postcss';
 import subsetFont from 'subset-font';
@@ -19,21 +20,40 @@ export const tailwind: Plugin = {
   },
 };
 
-/** Latin with its European accents, punctuation, the euro, the minus, and Feather's icons. */
-const KEPT_CHARACTERS = (
+/** A library's styles come with its script. esbuild would add them to the first download. */
+export const libraryStyles: Plugin = {
+  name: 'library-styles',
+  setup(build) {
+    build.onLoad({ filter: /node_modules.*\.css$/ }, async ({ path }) => ({
+      contents: `document.head.appendChild(document.createElement('style')).textContent = ${JSON.stringify(await readFile(path, 'utf8'))}`,
+    }));
+  },
+};
+
+/** Latin with its European accents, punctuation, the euro and the minus. */
+const LETTERS = (
   [
     [0x20, 0x17f],
     [0x218, 0x21b],
     [0x2010, 0x203a],
     [0x20ac, 0x20ac],
     [0x2212, 0x2212],
-    [0xf100, 0xf2ff],
   ] as const
-)
-  .flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, step) => String.fromCodePoint(first + step)),
-  )
-  .join('');
+).flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, step) => first + step));
+
+/** The icons whose names stand in quotes anywhere in the app. */
+async function usedIcons(): Promise<number[]> {
+  const folders = ['app', 'components', 'stores', 'lib'].map((folder) => join(PROJECT, folder));
+  const entries = await Promise.all(
+    folders.map((folder) => readdir(folder, { recursive: true, withFileTypes: true })),
+  );
+  const files = entries.flat().filter((entry) => entry.isFile());
+  const sources = await Promise.all(
+    files.map(({ parentPath, name }) => readFile(join(parentPath, name), 'utf8')),
+  );
+  const words = new Set(sources.join('').match(/(?<=['"])[a-z0-9-]+(?=['"])/g));
+  return Object.entries(icons).flatMap(([name, character]) => (words.has(name) ? character : []));
+}
 
 /** Any other letter is drawn in the system's font. */
 export const subsetFonts: Plugin = {
@@ -44,7 +64,8 @@ export const subsetFonts: Plugin = {
     }));
     build.onLoad({ filter: /\.woff2$/ }, async ({ path }) => {
       const whole = await readFile(path.replace(/woff2$/, 'ttf'));
-      const contents = await subsetFont(whole, KEPT_CHARACTERS, {
+      const kept = path.endsWith('Feather.woff2') ? await usedIcons() : LETTERS;
+      const contents = await subsetFont(whole, String.fromCodePoint(...kept), {
         targetFormat: 'woff2',
         keepFeatures: ['kern'],
         noHinting: true,

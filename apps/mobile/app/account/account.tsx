@@ -14,7 +14,7 @@ import { SectionHeading } from '@/components/shared/SectionHeading';
 import { profileRead } from '@/lib/api/accounts';
 import { useRead } from '@/lib/read';
 import { openScreen } from '@/stores/navigation';
-import { useSession, useUser } from '@/stores/session';
+import { resumeWelcome, useSession, useUser } from '@/stores/session';
 
 export function AccountPage(): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +35,7 @@ export function AccountPage(): ReactNode {
           message={t('account.recoveryCode.missing')}
           action={{
             label: t('account.recoveryCode.get'),
-            onPress: () =>
-              hasCodeWaiting
-                ? useSession.setState({ defersWelcome: false })
-                : setSheet('recovery-code'),
+            onPress: () => (hasCodeWaiting ? resumeWelcome() : setSheet('recovery-code')),
           }}
         />
       )}

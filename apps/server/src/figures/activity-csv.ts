@@ -7,7 +7,7 @@ import { lateRefundsAt, NOT_A_TRANSFER, toActivityRows } from '../points/activit
 import { selectHistory, type NamedRow } from '../points/history';
 import { instantsOf } from './calendar';
 
-const ROWS_PER_READ = 1000;
+const ROWS_PER_READ = 250;
 
 // What a spreadsheet set to Italian expects. The mark at the start tells Excel that it is UTF-8.
 const DIALECT = { delimiter: ';', record_delimiter: 'windows', quoted_string: true } as const;

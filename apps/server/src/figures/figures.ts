@@ -1,54 +1,57 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Figures, Period } from '@breakfast/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { VenueStanding } from '../access/venue-access';
 import type { Handle } from '../db/handle';
 import { dateOf, dayOf, instantsOf } from './calendar';
 
-// SQLite reads on the request thread, so a long period is read a month at a time.
-const DAYS_PER_READ = 31;
+// SQLite reads on the request thread, so other requests get their turn after each week.
+const DAYS_PER_READ = 7;
 
-// An undo bears its award's day and the opposite amount, so sums are net of undos.
-const NET_AWARDS = sql<number>`sum(case when amount > 0 then 1 else -1 end)`;
-const NET_POINTS = sql<number>`sum(amount)`;
 const COUNT = sql<number>`count(*)`;
 
+/** As one text, since a row for each would take longer than all the rest. */
+function customersWhere(condition: string): RawBuilder<string | null> {
+  return sql`string_agg(case when ${sql.raw(condition)} then user_id end, ' ')`;
+}
+
+/** An undo bears its award's day and the opposite amount. */
 async function readVisits(
   db: Handle,
   venueId: string,
   [from, to]: [number, number],
 ): Promise<Pick<Figures, 'byDay' | 'customers'>> {
-  const awardsFrom = (day: number, last = to) =>
-    db
-      .selectFrom('point_history')
-      .where('venue_id', '=', venueId)
-      .where('local_day', '>=', day)
-      .where('local_day', '<=', Math.min(last, to));
-  const nextBusyDay = async (day: number): Promise<number | null> => {
-    const query = awardsFrom(day).select('local_day').orderBy('local_day').limit(1);
-    return (await query.executeTakeFirst())?.local_day ?? null;
-  };
+  const rows = db
+    .selectFrom('point_history')
+    .select('local_day')
+    .where('venue_id', '=', venueId)
+    .orderBy('local_day')
+    .$narrowType<{ local_day: number }>();
+  const nextBusyDay = async (day: number): Promise<number> =>
+    (await rows.where('local_day', '>=', day).limit(1).executeTakeFirst())?.local_day ?? Infinity;
 
   const byDay: Figures['byDay'] = [];
-  const customers = new Set<string>();
-  for (
-    let day = await nextBusyDay(from);
-    day !== null;
-    day = await nextBusyDay(day + DAYS_PER_READ)
-  ) {
-    const month = awardsFrom(day, day + DAYS_PER_READ - 1).having(NET_POINTS, '>', 0);
-    const days = await month
-      .select(['local_day', NET_AWARDS.as('awards'), NET_POINTS.as('awarded')])
+  const awardsOf = new Map<string, number>();
+  function tally(customers: string | null, each: number): number {
+    const ids = customers?.split(' ') ?? [];
+    for (const id of ids) awardsOf.set(id, (awardsOf.get(id) ?? 0) + each);
+    return ids.length * each;
+  }
+  for (let day = await nextBusyDay(from); day <= to; day = await nextBusyDay(day + DAYS_PER_READ)) {
+    const days = await rows
+      .select([customersWhere('amount > 0').as('given'), customersWhere('amount < 0').as('undone')])
+      .select(sql<number>`sum(amount)`.as('awarded'))
+      .where('local_day', '>=', day)
+      .where('local_day', '<=', Math.min(day + DAYS_PER_READ - 1, to))
       .groupBy('local_day')
-      .orderBy('local_day')
-      .$narrowType<{ local_day: number }>()
       .execute();
-    for (const { local_day, ...sums } of days) byDay.push({ date: dateOf(local_day), ...sums });
-    for (const { user_id } of await month.select('user_id').groupBy('user_id').execute())
-      customers.add(user_id);
+    for (const { local_day, given, undone, awarded } of days) {
+      const awards = tally(given, 1) + tally(undone, -1);
+      if (awards > 0) byDay.push({ date: dateOf(local_day), awards, awarded });
+    }
     await setImmediate();
   }
-  return { byDay, customers: customers.size };
+  return { byDay, customers: [...awardsOf.values()].filter((awards) => awards > 0).length };
 }
 
 async function countNewCustomers(

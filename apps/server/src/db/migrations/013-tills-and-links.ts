@@ -116,7 +116,6 @@ export const tillsAndLinks: Migration = ({ dialect, keyOrdered }) => `
     primary key (venue_id, user_id)
   ) ${keyOrdered};
   ${firstVisits('true')}
-  create index first_visits_by_day on first_visits (venue_id, local_day);
 
   drop index awards_by_day;
   create index awards_by_day on point_history (venue_id, local_day, user_id, amount) where local_day is not null;

@@ -66,7 +66,9 @@ test('a product outlasts a page that is ended behind the gallery', async ({
   await chooser;
 
   await page.goto('/app/my-venue');
-  await expect(page.getByText('The app closed before your product was saved.')).toBeVisible();
+  await expect(
+    page.getByText('The app closed while you were editing your products.'),
+  ).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Finish it').click();
   await expect(field(page, 'Name')).toHaveValue('Strudel');

@@ -12,7 +12,7 @@ import { readProductDraft } from './product-draft';
 import { createAccountStore } from './saved-store';
 
 export interface PhotoUpload {
-  /** Its Idempotency-Key and its name on the shelf. It starts with the venue, and sorts as chosen. */
+  /** Its Idempotency-Key and its name among the unsent photos. It starts with the venue, and sorts as chosen. */
   key: string;
   venueId: string;
   uri: string;
@@ -21,7 +21,7 @@ export interface PhotoUpload {
   error: unknown;
 }
 
-const useUploads = createAccountStore({ uploads: [] as PhotoUpload[], hasReadShelf: false });
+const useUploads = createAccountStore({ uploads: [] as PhotoUpload[], hasReadUnsent: false });
 
 // One at a time keeps the chosen order, and one decoded photo in memory.
 let lastInLine = Promise.resolve();
@@ -57,10 +57,11 @@ async function upload(key: string): Promise<void> {
     );
     changeAnswer(read, (venue) => ({
       ...venue,
-      // A retry can answer with a photo that the venue shows already.
-      photos: venue.photos.some(({ id }) => id === added.id)
-        ? venue.photos
-        : [...venue.photos, added],
+      // A retry can answer with a photo that the venue shows already, or that has been deleted.
+      photos:
+        'url' in added && !venue.photos.some(({ id }) => id === added.id)
+          ? [...venue.photos, added]
+          : venue.photos,
     }));
   } catch (error) {
     // A used key means that an earlier try arrived, and that this one's JPEG came out differently.
@@ -75,9 +76,9 @@ export function sendUpload(key: string): void {
   lastInLine = lastInLine.then(() => upload(key));
 }
 
-type ShelvedPhoto = Pick<PhotoUpload, 'key' | 'uri'>;
+type KeptPhoto = Pick<PhotoUpload, 'key' | 'uri'>;
 
-function shelve(venueId: string, uris: string[]): ShelvedPhoto[] {
+function keep(venueId: string, uris: string[]): KeptPhoto[] {
   const now = Date.now();
   return uris.map((uri, index) => {
     const key = `${venueId}.${now + index}.${randomKey()}`;
@@ -85,7 +86,7 @@ function shelve(venueId: string, uris: string[]): ShelvedPhoto[] {
   });
 }
 
-function list(venueId: string, photos: ShelvedPhoto[], error: unknown): void {
+function addToList(venueId: string, photos: KeptPhoto[], error: unknown): void {
   const added = photos
     .filter(({ key }) => !findUpload(key))
     .map((photo) => ({ ...photo, venueId, share: 0, error }));
@@ -93,25 +94,25 @@ function list(venueId: string, photos: ShelvedPhoto[], error: unknown): void {
 }
 
 export function startUploads(venueId: string, uris: string[]): void {
-  const photos = shelve(venueId, uris);
-  list(venueId, photos, null);
+  const photos = keep(venueId, uris);
+  addToList(venueId, photos, null);
   photos.forEach(({ key }) => sendUpload(key));
 }
 
-async function readShelf(venueId: string): Promise<void> {
-  if (useUploads.getState().hasReadShelf) return;
-  useUploads.setState({ hasReadShelf: true });
+async function readUnsent(venueId: string): Promise<void> {
+  if (useUploads.getState().hasReadUnsent) return;
+  useUploads.setState({ hasReadUnsent: true });
   const photos = (await unsentPhotos())
     .filter(({ name }) => name.startsWith(`${venueId}.`))
     .map(({ name, uri }) => ({ key: name, uri }))
     .sort((one, other) => (one.key < other.key ? -1 : 1));
-  list(venueId, photos, new InterruptedUpload());
+  addToList(venueId, photos, new InterruptedUpload());
 }
 
 async function collectFromPicker(venueId: string): Promise<void> {
   // Then the photo is that product's.
-  if (await readProductDraft()) return;
-  list(venueId, shelve(venueId, await takePendingPhotos()), new InterruptedUpload());
+  if ((await readProductDraft())?.isPicking) return;
+  addToList(venueId, keep(venueId, await takePendingPhotos()), new InterruptedUpload());
 }
 
 /**
@@ -120,7 +121,7 @@ async function collectFromPicker(venueId: string): Promise<void> {
  */
 export function usePhotoUploads(venueId: string | null): PhotoUpload[] {
   useEffect(() => {
-    if (venueId) void Promise.allSettled([readShelf(venueId), collectFromPicker(venueId)]);
+    if (venueId) void Promise.allSettled([readUnsent(venueId), collectFromPicker(venueId)]);
   }, [venueId]);
   return useUploads(({ uploads }) => uploads);
 }

@@ -1,17 +1,18 @@
-// The picker, the decoder and the upload are native, so this checks what the app asks of them.
+// The picker and the decoder are native, and stand-ins here. The upload goes to the real route.
+import { storedSize } from './support/uploads';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Venue } from '@breakfast/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
-import { ApiError } from '@/lib/api/api-error';
-import { addVenuePhoto, setProductPhoto } from '@/lib/api/registration';
-import { keepProductDraft } from '@/stores/product-draft';
+import { useProductDrafts } from '@/stores/product-draft';
 import { clearAccountStores } from '@/stores/saved-store';
-import { backstage, fillIn, openApp, press, type Person } from './support/app';
+import { backstage, fillIn, openApp, press, type Merchant, type Person } from './support/app';
 import { files, origins } from './support/files';
-import { interceptNext, loseNextReply } from './support/network';
+import { interceptNext, loseNextReply, requestsTo, stopNextRequest } from './support/network';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -19,12 +20,6 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-file-system', () => jest.requireActual('./support/files'));
-jest.mock('@/lib/api/registration', () => ({
-  ...jest.requireActual('@/lib/api/registration'),
-  addVenuePhoto: jest.fn(),
-  setProductPhoto: jest.fn(),
-}));
-globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 const SIZES: Record<string, { width: number; height: number }> = {
   'file:///cake.heic': { width: 3024, height: 4032 },
@@ -32,19 +27,15 @@ const SIZES: Record<string, { width: number; height: number }> = {
   'file:///small.png': { width: 640, height: 480 },
 };
 
-const upload = jest.mocked(addVenuePhoto);
 let bitmapsHeld = 0;
 
 beforeEach(() => {
-  upload.mockReset().mockImplementation(async (_, { idempotencyKey: id = '' }) => ({
-    id,
-    url: `/photos/${id}`,
-    thumbUrl: `/photos/${id}`,
-  }));
   files.clear();
   jest.mocked(Picker.launchImageLibraryAsync).mockReset();
   jest.mocked(ImageManipulator.manipulate).mockImplementation((uri) => {
-    let size = SIZES[origins.get(uri as string) ?? (uri as string)];
+    let size = files.has(uri as string)
+      ? SIZES[origins.get(uri as string) ?? (uri as string)]
+      : undefined;
     const context = {
       release() {},
       resize: (to: typeof size) => ((size = to), context),
@@ -83,19 +74,31 @@ async function restart(path: string, owner: Person) {
   await openApp(path, owner);
 }
 
-const keysSent = () => upload.mock.calls.map(([, { idempotencyKey }]) => idempotencyKey);
+const keysSent = () => requestsTo('/photos').map(({ headers }) => headers['Idempotency-Key']);
 
-const partsSent = () =>
-  upload.mock.calls.flatMap(([, { body }]) => (body as { getParts(): object[] }).getParts());
+const venueOf = (owner: Merchant): Promise<Venue> => owner.get(`/venues/${owner.venueId}`);
+
+const sizesAt = async (owner: Merchant) =>
+  Promise.all((await venueOf(owner)).photos.map(({ url }) => storedSize(url)));
+
+const seesPhotos = (count: number) =>
+  screen.findByRole('button', { name: `Photo ${count} of ${count}` });
 
 test('HEIC and large photos go out as JPEGs of at most 1,600 px, in the chosen order', async () => {
-  await openApp('/photos', await backstage.merchant());
+  const owner = await backstage.merchant();
+  await openApp('/photos', owner);
   await choose(...Object.keys(SIZES));
-  await waitFor(() => expect([upload.mock.calls.length, ...files]).toEqual([3]));
-  const jpegs = ['1200x1600', '1600x1200', '640x480'].map((size) => `file:///cache/${size}.jpeg`);
-  expect(partsSent()).toMatchObject(
-    jpegs.map((uri) => ({ uri, fieldName: 'photo', headers: { 'content-type': 'image/jpeg' } })),
+  await seesPhotos(3);
+  const sizes = ['1200x1600', '1600x1200', '640x480'];
+  expect(requestsTo('/photos').flatMap(({ data }) => data.getParts())).toMatchObject(
+    sizes.map((size) => ({
+      uri: `file:///cache/${size}.jpeg`,
+      fieldName: 'photo',
+      headers: { 'content-type': 'image/jpeg' },
+    })),
   );
+  expect(await sizesAt(owner)).toEqual(sizes);
+  await waitFor(() => expect([...files]).toEqual([]));
   expect(bitmapsHeld).toBe(0);
   expect(Picker.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
@@ -104,24 +107,40 @@ test('HEIC and large photos go out as JPEGs of at most 1,600 px, in the chosen o
 
 test('an upload shows its progress, and after a failure goes again under the same key', async () => {
   let fail = () => {};
-  upload.mockImplementationOnce((_, { onProgress }) => {
-    onProgress!(0.4);
-    return new Promise((_, reject) => (fail = () => reject(new ApiError('no_answer'))));
+  interceptNext('/photos', (_send, { onUploadProgress }) => {
+    onUploadProgress!({ progress: 0.4 } as never);
+    return new Promise((_, reject) => (fail = () => reject(new AxiosError('Network Error'))));
   });
-  await openApp('/photos', await backstage.merchant());
+  const owner = await backstage.merchant();
+  await openApp('/photos', owner);
   await choose('file:///small.png');
   await screen.findByRole('progressbar', { value: { now: 40 } });
   fail();
   await press('Try again');
-  await screen.findByText('No photos yet');
+  await seesPhotos(1);
+  expect(await sizesAt(owner)).toEqual(['640x480']);
   const [first, second] = keysSent();
   expect([first, second]).toEqual([expect.any(String), first]);
 });
 
+test('a retry does not bring back a photo that was deleted after its answer was lost', async () => {
+  const owner = await backstage.merchant();
+  loseNextReply('/photos');
+  await openApp('/photos', owner);
+  await choose('file:///small.png');
+  await screen.findByRole('button', { name: 'Try again' });
+  const [photo] = (await venueOf(owner)).photos;
+  await owner.delete(`/venues/${owner.venueId}/photos/${photo!.id}`);
+  interceptNext(`/venues/${owner.venueId}`, () => new Promise(() => {}));
+  await press('Try again');
+  await screen.findByText('No photos yet');
+  expect(await sizesAt(owner)).toEqual([]);
+});
+
 test('failed photos outlast a restart, and go on a tap in their order under the same keys', async () => {
   const owner = await backstage.merchant();
-  upload.mockRejectedValueOnce(new ApiError('no_answer'));
-  upload.mockRejectedValueOnce(new ApiError('no_connection'));
+  loseNextReply('/photos');
+  stopNextRequest('/photos');
   await openApp('/photos', owner);
   await choose('file:///cake.heic', 'file:///small.png');
   await screen.findByRole('button', { name: 'Send them all again' });
@@ -129,14 +148,15 @@ test('failed photos outlast a restart, and go on a tap in their order under the 
 
   await restart('/my-venue', owner);
   expect(await screen.findAllByText(/when the app closed/)).toHaveLength(2);
-  expect(upload).toHaveBeenCalledTimes(2);
+  expect(keysSent()).toHaveLength(2);
   await press('Send them all again');
   await waitFor(() => expect([keysSent(), ...files]).toEqual([[...keys, ...keys]]));
+  expect(await sizesAt(owner)).toEqual(['1200x1600', '640x480']);
 });
 
 test('another owner never sees them, and signing out warns and then deletes them', async () => {
   const owner = await backstage.merchant();
-  upload.mockRejectedValue(new ApiError('no_answer'));
+  stopNextRequest('/photos');
   await openApp('/photos', owner);
   await choose('file:///small.png');
   await screen.findByRole('button', { name: 'Try again' });
@@ -153,10 +173,12 @@ test('another owner never sees them, and signing out warns and then deletes them
 
 test('a photo taken while Android ended the app is offered at the next start', async () => {
   jest.mocked(Picker.getPendingResultAsync).mockResolvedValueOnce(picked('file:///counter.jpg'));
-  await openApp('/my-venue', await backstage.merchant());
+  const owner = await backstage.merchant();
+  await openApp('/my-venue', owner);
   await screen.findByText(/when the app closed/);
   await press('Try again');
-  await waitFor(() => expect(partsSent()).toMatchObject([{ uri: 'file:///cache/1600x1200.jpeg' }]));
+  await screen.findByText('1 of 20');
+  expect(await sizesAt(owner)).toEqual(['1600x1200']);
 });
 
 test('a double tap opens one picker', async () => {
@@ -171,7 +193,7 @@ test('a file that cannot be read says so, and the others still go', async () => 
   await openApp('/photos', await backstage.merchant());
   await choose('file:///broken.jpg', 'file:///small.png');
   await screen.findByText(/This file cannot be read here/);
-  await waitFor(() => expect(upload).toHaveBeenCalledTimes(1));
+  await seesPhotos(1);
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
@@ -179,8 +201,8 @@ test('no more than 20 are sent, even from a picker that ignores the limit', asyn
   await openApp('/photos', await backstage.merchant());
   await choose(...Array(22).fill('file:///small.png'));
   await screen.findByText('2 photos were left out: a venue can have 20.');
-  await screen.findByText('No photos yet');
-  expect(upload).toHaveBeenCalledTimes(20);
+  await seesPhotos(20);
+  expect(keysSent()).toHaveLength(20);
 });
 
 test('a denied camera offers the settings, and works once allowed', async () => {
@@ -195,11 +217,11 @@ test('a denied camera offers the settings, and works once allowed', async () => 
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   await press('Camera');
-  await waitFor(() => expect(upload).toHaveBeenCalledTimes(1));
+  await seesPhotos(1);
 });
 
 test('a product whose photo fails is not added twice', async () => {
-  jest.mocked(setProductPhoto).mockRejectedValueOnce(new ApiError('no_answer'));
+  stopNextRequest('/photo');
   const owner = await backstage.merchant();
   await openApp('/products', owner);
   await press('Add a product');
@@ -211,8 +233,10 @@ test('a product whose photo fails is not added twice', async () => {
   await fillIn('Name', 'Apple strudel');
   await press('Save');
   await screen.findByRole('button', { name: /Apple strudel/ });
-  expect((await owner.get(`/venues/${owner.venueId}`)).products).toHaveLength(1);
-  await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(2));
+  await waitFor(() => expect([...files]).toEqual([]));
+  const { products } = await venueOf(owner);
+  expect(products).toHaveLength(1);
+  expect(await storedSize(products[0]!.photoUrl!)).toBe('1200x1600');
 });
 
 /** Leaves the form open on "Strudel", while the server holds "Strudl". */
@@ -239,25 +263,22 @@ test('a product outlasts the app ending behind the camera, gets the photo and is
   const owner = await renameAfterLostAnswer();
   jest.mocked(Picker.launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
   await press('Camera');
+  await waitFor(() => expect(useProductDrafts.getState().draft?.isPicking).toBe(true));
 
   const onDisk = await AsyncStorage.getItem('breakfast.account.product-draft');
   await screen.unmountAsync();
-  keepProductDraft(JSON.parse(onDisk!).state.draft);
+  useProductDrafts.setState(JSON.parse(onDisk!).state);
   jest.mocked(Picker.getPendingResultAsync).mockResolvedValueOnce(picked('file:///counter.jpg'));
-  jest
-    .mocked(setProductPhoto)
-    .mockReset()
-    .mockResolvedValue({} as never);
   await openApp('/my-venue', owner);
   await press('Finish it');
   await screen.findByText('Remove photo');
   await press('Save');
   await screen.findByRole('button', { name: /Strudel/ });
-  await waitFor(() => expect(setProductPhoto).toHaveBeenCalledTimes(1));
-  expect((await owner.get(`/venues/${owner.venueId}`)).products).toMatchObject([
-    { name: 'Strudel' },
-  ]);
-  expect(upload).not.toHaveBeenCalled();
+  await waitFor(() => expect([...files]).toEqual([]));
+  expect(await venueOf(owner)).toMatchObject({
+    products: [{ name: 'Strudel', photoUrl: expect.any(String) }],
+    photos: [],
+  });
 });
 
 test('the Venue tab shows a photo on its way, and counts it though the venue cannot be loaded again', async () => {
@@ -265,8 +286,8 @@ test('the Venue tab shows a photo on its way, and counts it though the venue can
   await openApp('/my-venue', owner);
   await press(/^Add photos/);
   let arrive = () => {};
-  const photo = { id: 'a', url: '/photos/a', thumbUrl: '/photos/a' };
-  upload.mockReturnValueOnce(new Promise((resolve) => (arrive = () => resolve(photo))));
+  const held = new Promise<void>((resolve) => (arrive = resolve));
+  interceptNext('/photos', (send) => held.then(send));
   await choose('file:///small.png');
   await press('Back');
   await screen.findByText('0 of 20');

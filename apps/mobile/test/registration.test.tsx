@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { t } from 'i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { StreetMap } from '@/components/map/StreetMap';
 import { BLANK_VENUE } from '@/lib/venue-form/venue-values';
-import { useVenueDraft, type RegistrationStep } from '@/stores/venue-draft';
+import type { RegistrationStep } from '@/lib/venue-form/steps';
+import { useVenueDraft } from '@/stores/venue-draft';
 import { backstage, fillIn, openApp, press, ROME, setAirplaneMode } from './support/app';
+import { interceptNext, loseNextReply } from './support/network';
 
 jest.mock('@/components/map/StreetMap', () => ({ StreetMap: jest.fn(() => null) }));
 jest.mock('expo-location');
@@ -15,6 +18,7 @@ const FILLED = {
   ...ROME,
   name: 'Bar Prova',
   address: 'Via dei Tigli 8',
+  pinnedAddress: 'Via dei Tigli 8',
   categories: ['vegan' as const],
 };
 
@@ -41,6 +45,8 @@ test('an owner registers by city and pin, and sees the approval without a restar
   await press(/^Forlì/);
   await press('Next: opening hours');
   expect(await screen.findByText(/We found only the town/)).toBeOnTheScreen();
+  const hint = Platform.OS === 'ios' ? /^Press and hold the pin/ : /^Drag the pin/;
+  expect(screen.getByText(hint)).toBeOnTheScreen();
   const door = { lat: 44.2225, lon: 12.0408 };
   jest.mocked(StreetMap).mock.lastCall![0].onDragEnd!(door);
   await fillIn('Phone (optional)', '0543 123456');
@@ -119,6 +125,22 @@ test('a registration whose answer was lost ends at the venue, not at an error', 
   await owner.post('/venues', { ...FILLED, hours: [] });
   await press('Send for approval');
   expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+test('what is typed after a lost answer to registering goes on in Edit Venue', async () => {
+  const owner = await openDraft('preview');
+  await screen.findByText('What customers will see');
+  loseNextReply('/venues');
+  interceptNext('/me', () => new Promise(() => {}));
+  await press('Send for approval');
+  await screen.findByText(t('common.noAnswer'));
+  await fillIn('Contact name (optional)', 'Elena');
+  await press('Send for approval');
+  await press('Go on editing');
+  await screen.findByDisplayValue('Elena');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect((await ownVenue(owner)).contactName).toBe('Elena');
 });
 
 test('a registered venue of that name nearby is pointed out', async () => {

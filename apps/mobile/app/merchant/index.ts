@@ -4,8 +4,10 @@ import { BroadcastPage } from './messages';
 import { MyVenuePage } from './my-venue';
 import { PartnerOffersPage } from './partner-offers';
 import { PhotosPage } from './photos';
+import { PosterPage } from './poster';
 import { ProductsPage } from './products';
 import { RegisterVenuePage } from './register-venue';
+import { SpecialDaysPage } from './special-days';
 import { VenueReviewsPage } from './venue-reviews';
 
 export const PAGES: PagesOf<'merchant'> = {
@@ -15,6 +17,8 @@ export const PAGES: PagesOf<'merchant'> = {
   'edit-venue': EditVenuePage,
   photos: PhotosPage,
   products: ProductsPage,
+  'special-days': SpecialDaysPage,
+  poster: PosterPage,
   'venue-reviews': VenueReviewsPage,
   'partner-offers': PartnerOffersPage,
 };

@@ -1,5 +1,4 @@
 import type { Broadcast, Outbox } from '@breakfast/contract';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BroadcastForm } from '@/components/broadcasts/BroadcastForm';
@@ -21,10 +20,8 @@ function broadcastsOf(page: Outbox): Broadcast[] {
 export function BroadcastPage(): ReactNode {
   const { t } = useTranslation();
   const venueId = useUser().venueId ?? '';
-  // The tab stays mounted, and this reads afresh each time that it is opened.
-  const whileShown = { enabled: useIsFocused() };
-  const venue = useRead(venueRead(venueId), whileShown).data;
-  const outbox = usePagedRead(outboxRead(venueId), whileShown);
+  const venue = useRead(venueRead(venueId)).data;
+  const outbox = usePagedRead(outboxRead(venueId));
   const counts = outbox.data?.[0];
 
   return (
@@ -46,7 +43,10 @@ export function BroadcastPage(): ReactNode {
                 </AppText>
               )
             )}
-            <BroadcastForm venueId={venueId} />
+            <BroadcastForm
+              venueId={venueId}
+              canSend={venue?.status === 'approved' && counts?.broadcastsLeftToday !== 0}
+            />
             <SectionHeading icon="send" title={t('community.broadcast.sent')} />
           </>
         }

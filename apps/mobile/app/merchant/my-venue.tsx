@@ -1,18 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VenueFigures } from '@/components/activity/VenueFigures';
-import { UnsavedProduct } from '@/components/products/UnsavedProduct';
-import { UploadList } from '@/components/photos/UploadList';
 import { NextSteps } from '@/components/my-venue/NextSteps';
+import { OwnerCheck } from '@/components/my-venue/OwnerCheck';
+import { TodayCard } from '@/components/my-venue/TodayCard';
+import { UnsavedWork } from '@/components/my-venue/UnsavedWork';
 import { VenueMenu } from '@/components/my-venue/VenueMenu';
 import { VenueStatus } from '@/components/my-venue/VenueStatus';
 import { Page } from '@/components/shared/Page';
 import { ReadBoundary } from '@/components/shared/ReadBoundary';
 import { venueRead } from '@/lib/api/venues';
 import { useRead } from '@/lib/read';
-import { usePhotoUploads } from '@/stores/photo-uploads';
 import { useUser } from '@/stores/session';
 
 const POLL_MS = 5000;
@@ -21,7 +20,6 @@ export function MyVenuePage(): ReactNode {
   const { t } = useTranslation();
   const { venueId } = useUser();
   const read = useRead(venueRead(venueId ?? ''), { enabled: venueId !== null });
-  const uploads = usePhotoUploads(venueId);
   const isFocused = useIsFocused();
   const { refetch } = read;
   const isWaiting = read.data !== undefined && read.data.status !== 'approved';
@@ -30,7 +28,6 @@ export function MyVenuePage(): ReactNode {
   useFocusEffect(
     useCallback(() => {
       const ask = (): void => void refetch({ cancelRefetch: false });
-      ask();
       const timer = isWaiting ? setInterval(ask, POLL_MS) : undefined;
       return () => clearInterval(timer);
     }, [isWaiting, refetch]),
@@ -42,11 +39,16 @@ export function MyVenuePage(): ReactNode {
         {(venue) => (
           <>
             <VenueStatus venue={venue} />
-            {isFocused && <UnsavedProduct />}
-            {isFocused && <UploadList uploads={uploads} />}
+            {isFocused && <UnsavedWork venue={venue} />}
+            {venue.status === 'approved' ? (
+              <TodayCard venue={venue} />
+            ) : (
+              <OwnerCheck venue={venue} />
+            )}
             <VenueFigures venueId={venue.id} />
             <NextSteps venue={venue} />
             <VenueMenu venue={venue} />
+            {venue.status === 'approved' && <OwnerCheck venue={venue} />}
           </>
         )}
       </ReadBoundary>

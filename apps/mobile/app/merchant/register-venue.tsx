@@ -9,7 +9,7 @@ import { useParams } from '@/lib/use-params';
 import { returnTo } from '@/stores/navigation';
 import { useIsRestored } from '@/stores/saved-store';
 import { useUser } from '@/stores/session';
-import { BLANK_DRAFT, useVenueDraft } from '@/stores/venue-draft';
+import { closeVenueDraft, useVenueDraft } from '@/stores/venue-draft';
 
 function openOwnVenue(): void {
   returnTo('/my-venue');
@@ -19,14 +19,15 @@ export function RegisterVenuePage(): ReactNode {
   const { t } = useTranslation();
   const { listing } = useParams();
   const isRestored = useIsRestored(useVenueDraft);
-  const isOwner = useUser().venueId !== null;
+  const { venueId } = useUser();
+  const isOwner = venueId !== null;
   const [wasOwner] = useState(isOwner);
 
   useEffect(() => {
-    if (!isOwner || wasOwner) return;
-    useVenueDraft.setState(BLANK_DRAFT);
-    openOwnVenue();
-  }, [isOwner, wasOwner]);
+    if (venueId === null) return;
+    void closeVenueDraft(venueId);
+    if (!wasOwner) openOwnVenue();
+  }, [venueId, wasOwner]);
 
   if (isRestored && !isOwner) return <RegistrationSteps listingId={listing} />;
   return (

@@ -1,6 +1,7 @@
 import { LENGTHS, type Broadcast, type BroadcastInput } from '@breakfast/contract';
 import { BROADCAST_KINDS, broadcastInputSchema } from '@breakfast/contract/schemas';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnceButton } from '@/components/points/OnceButton';
 import { Card } from '@/components/shared/Card';
@@ -8,13 +9,20 @@ import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { TextField } from '@/components/shared/TextField';
 import { outboxRead } from '@/lib/api/broadcasts';
 import { useForm } from '@/lib/form';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { showToast } from '@/stores/toast';
 import { sendOnce } from '@/stores/unconfirmed';
 
 const TOPIC = 'broadcast';
 const BLANK: BroadcastInput = { kind: 'news', title: '', body: '' };
 
-export function BroadcastForm({ venueId }: { venueId: string }): ReactNode {
+interface BroadcastFormProps {
+  venueId: string;
+  /** As far as the screen knows. The server decides. */
+  canSend: boolean;
+}
+
+export function BroadcastForm({ venueId, canSend }: BroadcastFormProps): ReactNode {
   const { t } = useTranslation();
   const { path } = outboxRead(venueId);
   const form = useForm({
@@ -25,6 +33,13 @@ export function BroadcastForm({ venueId }: { venueId: string }): ReactNode {
     refusalTexts: { venue_not_active: t('community.broadcast.notActive') },
     onSuccess: finish,
   });
+
+  // The tab stays mounted for days. A refusal ends when it is left, or when its reason has gone.
+  const isFocused = useIsFocused();
+  const clearRefusal = useStableCallback(form.change);
+  useEffect(() => {
+    if (!isFocused || canSend) clearRefusal({});
+  }, [clearRefusal, isFocused, canSend]);
 
   function finish(sent: Broadcast): void {
     // After a late confirmation, the form may hold the next message already.
@@ -55,6 +70,7 @@ export function BroadcastForm({ venueId }: { venueId: string }): ReactNode {
         maxCharacters={LENGTHS.broadcastBody.max}
       />
       <OnceButton
+        key={String(isFocused)}
         topic={TOPIC}
         write={form}
         icon="send"

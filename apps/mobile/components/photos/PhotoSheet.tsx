@@ -11,6 +11,7 @@ import { absoluteUrl } from '@/lib/api/client';
 import { deleteVenuePhoto, orderPhotos } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';
 import { putAnswer } from '@/lib/read';
+import { useWriteQueue } from '@/lib/use-write-queue';
 import { useWrite } from '@/lib/write';
 import { Picture } from './Picture';
 
@@ -25,14 +26,17 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactNod
   const { t } = useTranslation();
   const [isDeleting, setDeleting] = useState(false);
   const ids = venue.photos.map(({ id }) => id);
-  const place = ids.indexOf(photo.id);
   const others = ids.filter((id) => id !== photo.id);
 
-  const move = useWrite({
-    send: (to: number) => orderPhotos(venue.id, [...others.slice(0, to), photo.id]),
+  const move = useWriteQueue({
+    send: async (to: number) =>
+      putAnswer(
+        venueRead(venue.id),
+        await orderPhotos(venue.id, [...others.slice(0, to), photo.id]),
+      ),
     refreshes: ['/venues'],
-    onSuccess: (moved) => putAnswer(venueRead(venue.id), moved),
   });
+  const place = move.waiting.at(-1) ?? ids.indexOf(photo.id);
   const remove = useWrite({
     send: () => deleteVenuePhoto(venue.id, photo.id),
     refreshes: ['/venues'],
@@ -46,11 +50,11 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactNod
       footer={
         <>
           <SubmitButton
-            write={move}
+            write={{ ...move, isPending: move.isPending && place === 0 }}
             icon="star"
             disabled={place === 0}
             label={t(place === 0 ? 'registration.photos.isCover' : 'registration.photos.makeCover')}
-            onPress={() => move.run(0)}
+            onPress={() => move.add(0)}
           />
           <Button
             variant="tonal"
@@ -66,14 +70,14 @@ export function PhotoSheet({ venue, photo, onClose }: PhotoSheetProps): ReactNod
           icon="arrow-left"
           label={t('registration.photos.earlier')}
           disabled={place === 0 || move.isOffline}
-          onPress={() => move.run(place - 1)}
+          onPress={() => move.add(place - 1)}
         />
         <Picture uri={absoluteUrl(photo.thumbUrl)} className="aspect-[4/3] flex-1" />
         <IconButton
           icon="arrow-right"
           label={t('registration.photos.later')}
           disabled={place === others.length || move.isOffline}
-          onPress={() => move.run(place + 1)}
+          onPress={() => move.add(place + 1)}
         />
       </View>
       <ConfirmSheet

@@ -5,77 +5,89 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { BlankState } from '@/components/shared/BlankState';
 import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
-import { Icon } from '@/components/shared/Icon';
 import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
-import { PhotoTile } from '@/components/shared/PhotoTile';
+import { useHasRoom } from '@/lib/use-has-room';
 import { useStableCallback } from '@/lib/use-stable-callback';
-import { takeProductDraft, type ResumedProduct } from '@/stores/product-draft';
+import { resumeProductDraft, useProductDrafts, type ProductDraft } from '@/stores/product-draft';
+import { DietOffer, useOfferedDiet } from './DietOffer';
+import { MenuSheet } from './MenuSheet';
+import { ProductRow } from './ProductRow';
 import { ProductSheet } from './ProductSheet';
 
 const limit = LIMITS.productsPerVenue;
 
-interface Editing {
-  product: Product | null;
-  resumed?: ResumedProduct;
-}
+type Editing = { product: Product | null; resumed?: ProductDraft } | 'menu';
 
 export function ProductManager({ venue }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<Editing | null>(null);
-  const resume = useStableCallback((resumed: ResumedProduct | null) => {
-    if (!resumed) return;
-    const product = venue.products.find(({ id }) => id === resumed.progress.id) ?? null;
-    setEditing({ product, resumed });
+  const resume = useStableCallback((resumed: ProductDraft | null) => {
+    const product = venue.products.find(({ id }) => id === resumed?.progress.id) ?? null;
+    if (resumed) setEditing({ product, resumed });
+    else if (useProductDrafts.getState().menu.trim() !== '') setEditing('menu');
   });
-  useEffect(() => void takeProductDraft().then(resume), [resume]);
+  useEffect(() => void resumeProductDraft().then(resume), [resume]);
   const isFull = venue.products.length >= limit;
-  // A slow save can end when another product's sheet is already open.
-  const close = (): void => setEditing((open) => (open === editing ? null : open));
+  const close = (): void => setEditing(null);
+
+  // In the footer it is seen from anywhere in a long list, and moves no row under the thumb.
+  const isOfferPinned = useHasRoom();
+  const diet = useOfferedDiet(venue);
+  const offer = diet && <DietOffer key={diet} venue={venue} diet={diet} />;
+
   return (
     <Page
       title={t('registration.products.title')}
       backTo="/my-venue"
       footer={
         <>
-          {isFull && <Notice message={t('registration.products.full', { limit })} />}
-          <Button
-            icon="plus"
-            label={t('registration.products.add')}
-            disabled={isFull}
-            onPress={() => setEditing({ product: null })}
-          />
+          {isOfferPinned && offer}
+          {isFull ? (
+            <Notice message={t('registration.products.full', { limit })} />
+          ) : (
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                variant="tonal"
+                className="grow"
+                label={t('registration.menu.title')}
+                onPress={() => setEditing('menu')}
+              />
+              <Button
+                className="grow"
+                label={t('registration.products.add')}
+                onPress={() => setEditing({ product: null })}
+              />
+            </View>
+          )}
         </>
       }
     >
-      {venue.products.map((product) => (
-        <Card
-          key={product.id}
-          padding="tight"
-          className="flex-row items-center gap-3"
-          onPress={() => setEditing({ product })}
-        >
-          <PhotoTile name={product.name} photoUrl={product.thumbUrl} size={64} />
-          <View className="flex-1">
-            <AppText variant="strong">{product.name}</AppText>
-            {product.description !== '' && (
-              <AppText variant="caption" tone="muted" numberOfLines={2}>
-                {product.description}
-              </AppText>
-            )}
-          </View>
-          <Icon name="edit-2" size={18} tone="muted" />
-        </Card>
-      ))}
-      {venue.products.length === 0 && (
+      {venue.products.length === 0 ? (
         <BlankState
           icon="coffee"
           title={t('registration.products.none')}
           message={t('registration.products.noneHint')}
         />
+      ) : (
+        <AppText variant="caption" tone="muted">
+          {t('registration.products.dietsHint')}
+        </AppText>
       )}
-      {editing && <ProductSheet venueId={venue.id} {...editing} onClose={close} />}
+      {venue.products.map((product) => (
+        <ProductRow
+          key={product.id}
+          venueId={venue.id}
+          product={product}
+          onEdit={() => setEditing({ product })}
+        />
+      ))}
+      {!isOfferPinned && offer}
+      {editing === 'menu' ? (
+        <MenuSheet venue={venue} onClose={close} />
+      ) : (
+        editing && <ProductSheet venueId={venue.id} {...editing} onClose={close} />
+      )}
     </Page>
   );
 }

@@ -1,8 +1,9 @@
-import { LENGTHS, type Product, type ProductInput } from '@breakfast/contract';
-import { productInputSchema } from '@breakfast/contract/schemas';
-import { useEffect, useState, type ReactNode } from 'react';
+import { LENGTHS } from '@breakfast/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PhotoSources } from '@/components/photos/PhotoSources';
+import { Picture } from '@/components/photos/Picture';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
@@ -10,96 +11,40 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { TextField } from '@/components/shared/TextField';
 import { absoluteUrl } from '@/lib/api/client';
-import {
-  deleteProduct,
-  deleteProductPhoto,
-  saveProduct,
-  setProductPhoto,
-} from '@/lib/api/registration';
-import { useForm } from '@/lib/form';
-import { photoFailureText } from '@/lib/photos/photo-errors';
-import { sendPhoto } from '@/lib/photos/send-photo';
-import { useSaveOnce } from '@/lib/use-save-once';
+import { deleteProduct } from '@/lib/api/registration';
 import { useWrite } from '@/lib/write';
-import { keepProductDraft, type ResumedProduct } from '@/stores/product-draft';
-import { PhotoSources } from '@/components/photos/PhotoSources';
-import { Picture } from '@/components/photos/Picture';
+import { forgetProductPhoto, keepProductPhoto, type ProductValues } from '@/stores/product-draft';
+import { DietChips, withDiet } from './DietChips';
+import { useProductForm, type ProductFormOptions } from './use-product-form';
 
-interface ProductSheetProps {
-  venueId: string;
-  /** Null adds one. */
-  product: Product | null;
-  resumed?: ResumedProduct;
-  onClose: () => void;
-}
-
-export function ProductSheet({ venueId, product, resumed, onClose }: ProductSheetProps): ReactNode {
+export function ProductSheet(options: ProductFormOptions): ReactNode {
   const { t } = useTranslation();
-  const [share, setShare] = useState<number | null>(null);
-  const [photoError, setPhotoError] = useState<unknown>(null);
+  const { venueId, product } = options;
+  const { form, share, discardMessage, setPicking, close } = useProductForm(options);
   const [isDeleting, setDeleting] = useState(false);
-  const storedPhoto = product?.thumbUrl ? absoluteUrl(product.thumbUrl) : null;
-  const refreshes = [`/venues/${venueId}`];
-
-  const texts = useSaveOnce(
-    resumed?.progress ?? { id: product?.id ?? null },
-    (id, input: ProductInput, key) => saveProduct(venueId, id, input, key),
-  );
-
-  async function savePhoto(id: string, uri: string | null): Promise<void> {
-    if (uri === null) return deleteProductPhoto(venueId, id);
-    setShare(0);
-    try {
-      await sendPhoto(uri, (body) => setProductPhoto(venueId, id, { body, onProgress: setShare }));
-    } catch (error) {
-      setPhotoError(error);
-      throw error;
-    } finally {
-      setShare(null);
-    }
-  }
-
-  const form = useForm({
-    schema: productInputSchema,
-    initial: {
-      name: product?.name ?? '',
-      description: product?.description ?? '',
-      photo: storedPhoto,
-    },
-    resumed: resumed && {
-      name: resumed.name,
-      description: resumed.description,
-      photo: resumed.photo ?? storedPhoto,
-    },
-    send: async (input: ProductInput): Promise<void> => {
-      setPhotoError(null);
-      const { id } = await texts.save(input);
-      if (form.values.photo !== storedPhoto) await savePhoto(id, form.values.photo);
-    },
-    refreshes,
-    onSuccess: onClose,
-  });
   const remove = useWrite({
     send: (id: string) => deleteProduct(venueId, id),
-    refreshes,
-    onSuccess: onClose,
+    refreshes: [`/venues/${venueId}`],
+    onSuccess: close,
   });
 
-  // A browser may never say that its picker was cancelled.
-  useEffect(() => () => keepProductDraft(null), []);
+  const chosen = form.values.photo;
+  const storedPhoto = chosen === 'stored' && product?.thumbUrl && absoluteUrl(product.thumbUrl);
+  const photo = typeof chosen === 'object' ? chosen.uri : storedPhoto;
+  const diets = form.values.categories ?? product?.categories ?? [];
 
-  const { name, description, photo } = form.values;
-  const failure =
-    form.failure && photoError
-      ? t('registration.products.savedWithoutPhoto', { reason: photoFailureText(photoError) })
-      : form.failure;
+  function setPhoto(next: ProductValues['photo']): void {
+    forgetProductPhoto(chosen);
+    form.change({ photo: next });
+  }
 
   return (
     <FormSheet
       title={t(product ? 'registration.products.edit' : 'registration.products.add')}
-      form={{ ...form, failure }}
+      form={form}
+      discardMessage={discardMessage}
       submitLabel={t('common.save')}
-      onClose={onClose}
+      onClose={close}
     >
       <TextField
         {...form.field('name')}
@@ -113,6 +58,16 @@ export function ProductSheet({ venueId, product, resumed, onClose }: ProductShee
         label={t('registration.description')}
         maxCharacters={LENGTHS.description.max}
       />
+      <View>
+        <AppText variant="captionStrong" tone="soft" aria-hidden>
+          {t('registration.products.diets')}
+        </AppText>
+        <DietChips
+          label={t('registration.products.diets')}
+          chosen={diets}
+          onChange={(...tap) => form.change({ categories: withDiet(diets, ...tap) })}
+        />
+      </View>
       <AppText variant="captionStrong" tone="soft">
         {t('registration.products.photo')}
       </AppText>
@@ -125,7 +80,8 @@ export function ProductSheet({ venueId, product, resumed, onClose }: ProductShee
             icon="x"
             className="shrink"
             label={t('registration.products.removePhoto')}
-            onPress={() => form.change({ photo: null })}
+            disabled={form.isPending}
+            onPress={() => setPhoto('removed')}
           />
         </View>
       )}
@@ -135,10 +91,9 @@ export function ProductSheet({ venueId, product, resumed, onClose }: ProductShee
       <PhotoSources
         quiet
         room={1}
-        onPicking={(isPicking) =>
-          keepProductDraft(isPicking ? { name, description, progress: texts.progress() } : null)
-        }
-        onChosen={([uri]) => form.change({ photo: uri ?? photo })}
+        disabled={form.isPending}
+        onPicking={setPicking}
+        onChosen={([uri]) => uri && setPhoto(keepProductPhoto(uri))}
       />
       {product && (
         <>

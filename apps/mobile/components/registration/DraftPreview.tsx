@@ -1,18 +1,17 @@
 import type { VenueSummary } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClaimCard } from '@/components/claims/ClaimCard';
 import { VenueRow } from '@/components/discover/VenueRow';
 import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
-import { MONDAY_FIRST, weekdaysText } from '@/lib/dates';
-import { hoursOn, isComplete, readHours } from '@/lib/venue-form/typed-hours';
+import { ContactFields } from '@/components/venue-form/ContactFields';
+import { tagText } from '@/lib/tag-text';
+import { STEPS, type RegistrationStep } from '@/lib/venue-form/steps';
+import { isComplete, readHours, weekLines } from '@/lib/venue-form/typed-hours';
 import type { VenueForm } from '@/lib/venue-form/use-venue-form';
 import type { VenueValues } from '@/lib/venue-form/venue-values';
-import { tagText } from '@/lib/tag-text';
-import type { RegistrationStep } from '@/stores/venue-draft';
-import { ClaimNotice } from '@/components/venue-form/ClaimNotice';
-import { STEPS } from './steps';
 
 function asSummary(values: VenueValues): VenueSummary {
   return {
@@ -29,19 +28,11 @@ function asSummary(values: VenueValues): VenueSummary {
     openNow: null,
     registered: true,
     photoUrl: null,
+    specialDays: [],
+    listing: null,
+    dishes: [],
+    dishCount: 0,
   };
-}
-
-/** Each set of hours, under the days that share it. */
-function weekLines({ hours }: VenueSummary): string[] {
-  const daysByTimes = new Map<string, number[]>();
-  for (const day of MONDAY_FIRST) {
-    const times = hoursOn(hours, day)
-      .map(({ open, close }) => `${open}–${close}`)
-      .join(', ');
-    if (times) daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), day]);
-  }
-  return [...daysByTimes].map(([times, days]) => `${weekdaysText(days)}\n${times}`);
 }
 
 interface DraftPreviewProps {
@@ -59,7 +50,7 @@ export function DraftPreview({ form, onEdit }: DraftPreviewProps): ReactNode {
   const parts = [
     { step: 'find', lines: [venue.name] },
     { step: 'place', lines: [values.address, values.phone] },
-    { step: 'hours', lines: weekLines(venue) },
+    { step: 'hours', lines: weekLines(venue.hours, '\n') },
     { step: 'offer', lines: [tags.join(' · '), values.description] },
   ] as const;
 
@@ -77,7 +68,8 @@ export function DraftPreview({ form, onEdit }: DraftPreviewProps): ReactNode {
           />
         ))}
       </Card>
-      <ClaimNotice form={form} />
+      <ClaimCard form={form} />
+      <ContactFields form={form} />
       <Notice icon="clock" message={t('registration.preview.next')} />
     </>
   );

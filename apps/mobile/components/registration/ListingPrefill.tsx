@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TakenNotice } from '@/components/claims/TakenNotice';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { Notice } from '@/components/shared/Notice';
 import { venueRead } from '@/lib/api/venues';
-import { useRead } from '@/lib/read';
-import { hasDetails, valuesOf, type VenueValues } from '@/lib/venue-form/venue-values';
+import { useFreshRead } from '@/lib/read';
+import { hasDetails, valuesOfBar, type VenueValues } from '@/lib/venue-form/venue-values';
 import { useStableCallback } from '@/lib/use-stable-callback';
 import { setParams } from '@/stores/navigation';
 
@@ -41,22 +42,25 @@ function forgetListing(): void {
 /** Fills the form from a listing, and asks first when that would replace another draft. */
 export function ListingPrefill({ listingId, draft, onFill }: ListingPrefillProps): ReactNode {
   const { t } = useTranslation();
-  const { data: listing, error } = useRead(venueRead(listingId));
+  // The listing may have been registered since its page was read.
+  const { data: listing, error } = useFreshRead(venueRead(listingId));
   const isOffered = listing?.registered === false && listing.osmId !== draft.osmId;
 
   function fill(): void {
-    if (listing) onFill(valuesOf(listing));
+    if (listing?.osmId) onFill(valuesOfBar({ ...listing, osmId: listing.osmId }));
     forgetListing();
   }
 
   const settle = useStableCallback((isLoaded: boolean) => {
-    if (!isLoaded) return;
+    if (!isLoaded || listing?.registered) return;
     if (!isOffered) forgetListing();
     else if (!hasDetails(draft)) fill();
   });
   useEffect(() => settle(listing !== undefined), [listing, settle]);
 
   if (!listing) return error && <Notice kind="warning" message={t('registration.listingFailed')} />;
+  if (listing.registered)
+    return <TakenNotice bar={{ name: listing.name, osmId: listing.osmId ?? listing.id }} />;
   return (
     isOffered &&
     hasDetails(draft) && (

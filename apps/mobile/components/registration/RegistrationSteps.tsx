@@ -1,8 +1,11 @@
+import type { Venue, VenueInput } from '@breakfast/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { Benefits } from '@/components/account/Benefits';
+import { ClaimCard } from '@/components/claims/ClaimCard';
+import { NearbyBars } from '@/components/claims/NearbyBars';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Page } from '@/components/shared/Page';
@@ -10,24 +13,42 @@ import { SectionHeading } from '@/components/shared/SectionHeading';
 import { StepBar } from '@/components/shared/StepBar';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { useAnnouncement } from '@/components/shared/use-announcement';
-import { registerVenue } from '@/lib/api/registration';
+import { HoursEditor } from '@/components/venue-form/HoursEditor';
+import { PlaceFields } from '@/components/venue-form/PlaceFields';
+import { ProfileFields } from '@/components/venue-form/ProfileFields';
+import { fetchOwnVenue, registerVenue } from '@/lib/api/registration';
+import { leavesDoubt } from '@/lib/outcome';
+import {
+  firstStepWith,
+  REGISTRATION_STEPS,
+  STEPS,
+  type RegistrationStep,
+} from '@/lib/venue-form/steps';
+import { useScrollToTop } from '@/lib/venue-form/use-scroll-to-top';
 import { useVenueForm } from '@/lib/venue-form/use-venue-form';
-import { pinOf, type VenueValues } from '@/lib/venue-form/venue-values';
+import type { VenueValues } from '@/lib/venue-form/venue-values';
 import { updateUser } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { REGISTRATION_STEPS, useVenueDraft, type RegistrationStep } from '@/stores/venue-draft';
+import { useVenueDraft } from '@/stores/venue-draft';
 import { DraftPreview } from './DraftPreview';
 import { FindBar } from './FindBar';
-import { HoursEditor } from '@/components/venue-form/HoursEditor';
 import { ListingPrefill } from './ListingPrefill';
-import { Namesakes } from '@/components/venue-form/Namesakes';
-import { ProfileFields } from '@/components/venue-form/ProfileFields';
-import { PlaceFields } from '@/components/venue-form/PlaceFields';
-import { firstStepWith, STEPS } from './steps';
-import { useFormScroll } from '@/components/venue-form/use-form-scroll';
 
 function goTo(step: RegistrationStep | undefined): void {
   if (step) useVenueDraft.setState({ step });
+}
+
+/** Remembers what an unanswered try carried, to tell it later from what was typed since. */
+async function register(input: VenueInput): Promise<Venue> {
+  const { values, sent } = useVenueDraft.getState();
+  try {
+    const venue = await registerVenue(input);
+    useVenueDraft.setState({ sent: null });
+    return venue;
+  } catch (error) {
+    if (!sent && leavesDoubt(error, false)) useVenueDraft.setState({ sent: values });
+    throw error;
+  }
 }
 
 function useAndroidBack(previous: RegistrationStep | undefined): void {
@@ -49,18 +70,18 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
   const step = useVenueDraft((draft) => draft.step);
   const form = useVenueForm({
     initial: useVenueDraft.getState().values,
-    send: registerVenue,
+    send: register,
+    afterLostAnswer: { already_has_venue: fetchOwnVenue },
     onSuccess: (venue) => updateUser({ venueId: venue.id }),
     onFault: (fields) => goTo(firstStepWith(fields)),
   });
   const { values } = form;
-  const pin = pinOf(values);
   const index = REGISTRATION_STEPS.indexOf(step);
   const [previous, next] = [REGISTRATION_STEPS[index - 1], REGISTRATION_STEPS[index + 1]];
   const title = t(`registration.steps.${step}.title`);
 
   useEffect(() => void useVenueDraft.setState({ values }), [values]);
-  const scroll = useFormScroll(form, step);
+  const scroll = useScrollToTop(step);
   useAnnouncement(title);
   useAndroidBack(previous);
 
@@ -103,8 +124,10 @@ export function RegistrationSteps({ listingId }: { listingId?: string }): ReactN
         }
       />
       {listingId && <ListingPrefill listingId={listingId} draft={values} onFill={fill} />}
-      {pin && (step === 'place' || step === 'preview') && <Namesakes form={form} pin={pin} />}
+      {step === 'place' && <ClaimCard form={form} />}
+      {(step === 'place' || step === 'preview') && <NearbyBars form={form} />}
       {step === 'find' && <FindBar form={form} onFill={fill} onNext={goOn} />}
+      {step === 'find' && <ClaimCard form={form} />}
       {step === 'find' && <Benefits to="owners" />}
       {step === 'place' && <PlaceFields form={form} />}
       {step === 'hours' && (

@@ -10,6 +10,8 @@ import { SectionHeading } from './SectionHeading';
 interface PickerProps<Name extends Tag> {
   chosen: readonly Name[];
   onChange: (chosen: Name[]) => void;
+  /** By default, all of the group. */
+  offered?: readonly Name[];
   /** How many venues each tag would find. */
   counts?: Partial<Record<Tag, number>>;
   error?: string;
@@ -23,6 +25,7 @@ const GROUP_ICONS = { categories: 'coffee', features: 'sun' } as const;
 function TagGroup<Name extends Tag>({
   group,
   tags,
+  offered = tags,
   chosen,
   onChange,
   counts,
@@ -37,7 +40,7 @@ function TagGroup<Name extends Tag>({
       <SectionHeading icon={GROUP_ICONS[group]} title={title} />
       <FieldError message={error} />
       <View className="flex-row flex-wrap justify-between gap-y-2">
-        {tags.map((tag) => (
+        {offered.map((tag) => (
           <CheckRow
             key={tag}
             half={isPaired}

@@ -1,4 +1,5 @@
 import { LENGTHS, type LatLon, type Place } from '@breakfast/contract';
+import { pastedPoint } from '@breakfast/contract/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,6 +14,7 @@ import { useDebounced } from '@/lib/use-debounced';
 import { Suggestions } from './Suggestions';
 
 const MOST_SUGGESTIONS = 4;
+const LINK = /https?:\/\/|www\./i;
 const PLACE_ICONS = { address: 'map-pin', street: 'map', place: 'flag', city: 'globe' } as const;
 
 interface AddressFieldProps {
@@ -33,11 +35,24 @@ export function AddressField({
   const { t } = useTranslation();
   const field = form.field('address');
   const typed = useDebounced(field.value.trim());
-  const isSearching = isSuggesting && typed.length >= 3 && typed.length <= LENGTHS.search.max;
-  const found = useRead(addressRead(typed, near), { enabled: isSearching, keepPrevious: true });
+  const point = pastedPoint(typed);
+  const isBareLink = !point && LINK.test(typed);
+  const sought = point ? `${point.lat.toFixed(7)}, ${point.lon.toFixed(7)}` : typed;
+  const isSearching =
+    (isSuggesting || point !== undefined) &&
+    !isBareLink &&
+    sought.length >= 3 &&
+    sought.length <= LENGTHS.search.max;
+  const found = useRead(addressRead(sought, near), { enabled: isSearching, keepPrevious: true });
   const isOnline = useIsOnline();
-  const places = isSearching && found.data ? [found.data, ...found.data.alternatives] : [];
   const isCurrent = typed === field.value.trim() && !found.isPlaceholderData;
+  const answers = isSearching && found.data ? [found.data, ...found.data.alternatives] : [];
+  // A pasted position needs no server, which adds only the address at it.
+  const pasted: Place | undefined = point && {
+    ...((isCurrent && found.data) || { label: sought, precision: 'place', country: null }),
+    ...point,
+  };
+  const places = pasted ? [pasted] : answers;
 
   function choose(place: Place): void {
     onSuggest(false);
@@ -45,7 +60,13 @@ export function AddressField({
     onChoose(place);
   }
 
+  function noteOn({ precision }: Place): string | undefined {
+    if (pasted) return t('registration.place.pastedPoint');
+    return precision === 'address' ? undefined : t('registration.place.approximate');
+  }
+
   function hint(): string | undefined {
+    if (isBareLink) return t('registration.place.bareLink');
     if (!isSearching || places.length > 0) return undefined;
     if (isRefusal(found.error, 'not_found')) return t('registration.place.notFound');
     return found.error || !isOnline ? t('registration.place.noSearch') : undefined;
@@ -68,7 +89,7 @@ export function AddressField({
           field.onChangeText(text);
         }}
         onSubmitEditing={() => {
-          if (places[0] && isCurrent) choose(places[0]);
+          if (places[0] && isCurrent && !found.data?.ambiguous) choose(places[0]);
         }}
       />
       {places.length > 0 && (
@@ -78,9 +99,7 @@ export function AddressField({
               key={`${place.label} ${place.lat} ${place.lon}`}
               icon={PLACE_ICONS[place.precision]}
               title={place.label}
-              subtitle={
-                place.precision === 'address' ? undefined : t('registration.place.approximate')
-              }
+              subtitle={noteOn(place)}
               onPress={() => choose(place)}
             />
           ))}

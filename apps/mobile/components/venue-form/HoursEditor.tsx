@@ -8,16 +8,29 @@ import { FieldError } from '@/components/shared/FieldError';
 import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { MONDAY_FIRST, weekdayText } from '@/lib/dates';
-import { faultyDay, hoursOn, readHours } from '@/lib/venue-form/typed-hours';
+import {
+  faultyDay,
+  hoursOn,
+  likelyHours,
+  readHours,
+  withHours,
+} from '@/lib/venue-form/typed-hours';
 import { DayEditor } from './DayEditor';
 
 interface HoursEditorProps {
   week: Interval[];
+  /** The hours as they are stored, which a day gets back when it is switched on again. */
+  savedWeek?: Interval[];
   onChange: (week: Interval[]) => void;
   error?: string;
 }
 
-export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactNode {
+export function HoursEditor({
+  week,
+  savedWeek = [],
+  onChange,
+  error,
+}: HoursEditorProps): ReactNode {
   const { t } = useTranslation();
   const [chosenDay, setChosenDay] = useState<number | null>(readHours(week).length > 0 ? null : 1);
   const dayAtFault = error ? faultyDay(week) : undefined;
@@ -29,6 +42,15 @@ export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactN
   }
   const hours = readHours(week);
   const nothing = t(hours.length > 0 ? 'registration.hours.closed' : 'registration.hours.unset');
+
+  const [setAside, setSetAside] = useState(savedWeek);
+
+  function switchDay(day: number, isOpen: boolean): void {
+    if (!isOpen) setSetAside(withHours(setAside, [day], hoursOn(week, day)));
+    const before = hoursOn(setAside, day);
+    const reopened = readHours(before).length > 0 ? before : likelyHours(week, day);
+    onChange(withHours(week, [day], isOpen ? reopened : []));
+  }
 
   return (
     <>
@@ -62,6 +84,7 @@ export function HoursEditor({ week, onChange, error }: HoursEditorProps): ReactN
                   day={day}
                   week={week}
                   onChange={onChange}
+                  onSwitch={(isOpen) => switchDay(day, isOpen)}
                   error={day === dayAtFault ? error : undefined}
                 />
               )}

@@ -1,7 +1,7 @@
 import type { LatLon } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { MapFocus } from '@/components/map/map-props';
 import { StreetMap } from '@/components/map/StreetMap';
 import { AppText } from '@/components/shared/AppText';
@@ -19,11 +19,14 @@ const NUDGES = [
   { way: 'east', icon: 'arrow-right', east: 1, north: 0 },
 ] as const;
 
+// On an iPhone the map's library starts a drag only after a long press.
+const DRAG_HINT = Platform.OS === 'ios' ? 'holdAndDrag' : 'drag';
+
 const WORLD: MapFocus = { center: { lat: 30, lon: 10 }, zoom: 0 };
 const TOWN_ZOOM = 13;
 
 /** Where the map was last sent. `turn` tells one sending from the next to the same spot. */
-export interface Sight {
+export interface MapTarget {
   center: LatLon;
   zoom: number;
   turn: number;
@@ -31,11 +34,11 @@ export interface Sight {
 
 interface PinMapProps {
   pin: LatLon | null;
-  sight: Sight | null;
+  target: MapTarget | null;
   onMove: (pin: LatLon) => void;
 }
 
-export function PinMap({ pin, sight, onMove }: PinMapProps): ReactNode {
+export function PinMap({ pin, target, onMove }: PinMapProps): ReactNode {
   const { t } = useTranslation();
   const region = useRead(regionRead).data;
   const overview = region ? { center: region, zoom: TOWN_ZOOM } : WORLD;
@@ -44,8 +47,8 @@ export function PinMap({ pin, sight, onMove }: PinMapProps): ReactNode {
       <View className="h-64 overflow-hidden rounded-md bg-surface">
         <StreetMap
           label={t('registration.place.map')}
-          focus={sight ?? overview}
-          focusKey={sight?.turn}
+          focus={target ?? overview}
+          focusKey={target?.turn}
           draggablePin={pin}
           onDragEnd={onMove}
           onPress={onMove}
@@ -54,7 +57,7 @@ export function PinMap({ pin, sight, onMove }: PinMapProps): ReactNode {
       <View className="flex-row items-center gap-2">
         <Icon name="move" size={15} tone="muted" />
         <AppText variant="caption" tone="muted" className="flex-1">
-          {t(pin ? 'registration.place.drag' : 'registration.place.tap')}
+          {t(`registration.place.${pin ? DRAG_HINT : 'tap'}`)}
         </AppText>
       </View>
       {pin && (

@@ -6,29 +6,38 @@ import { Card } from '@/components/shared/Card';
 import { FieldError } from '@/components/shared/FieldError';
 import { Notice } from '@/components/shared/Notice';
 import { TextField } from '@/components/shared/TextField';
-import { doorPosition } from '@/lib/venue-form/door-position';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { doorPosition, type DoorFix } from '@/lib/venue-form/door-position';
 import type { VenueForm } from '@/lib/venue-form/use-venue-form';
-import { pinOf, withPlace } from '@/lib/venue-form/venue-values';
+import { pinDoubt, pinOf, withDoorAt, withPlace } from '@/lib/venue-form/venue-values';
 import { AddressField } from './AddressField';
-import { PinMap, type Sight } from './PinMap';
+import { PinMap, type MapTarget } from './PinMap';
 
 const ZOOMS: Record<Precision, number> = { address: 17, street: 16, place: 15, city: 13 };
 
 /** Says what is still wrong with the pin. */
 function PinNotice({ form }: { form: VenueForm }): ReactNode {
   const { t } = useTranslation();
-  const { roughPin, lat } = form.values;
+  const pin = pinOf(form.values);
+  const doubt = pinDoubt(form.values);
   const isRefused = Boolean(form.errors.lat ?? form.errors.lon);
-  if (!roughPin) return isRefused && <FieldError message={t('registration.place.pinMissing')} />;
+  if (doubt === 'pasted' || !pin) {
+    const reason = doubt === 'pasted' ? 'doubt.pasted' : 'pinMissing';
+    return isRefused && <FieldError message={t(`registration.place.${reason}`)} />;
+  }
+  if (!doubt) return null;
   return (
-    <Notice
-      kind={isRefused ? 'error' : 'warning'}
-      message={t(`registration.place.rough.${roughPin}`)}
-      action={{
-        label: t('registration.place.pinIsRight'),
-        onPress: () => form.change({ roughPin: null, lat }),
-      }}
-    />
+    <>
+      <Notice
+        kind="warning"
+        message={t(`registration.place.doubt.${doubt}`)}
+        action={{
+          label: t('registration.place.pinIsRight'),
+          onPress: () => form.change(withDoorAt(form.values, pin)),
+        }}
+      />
+      {isRefused && <FieldError message={t('registration.place.pinUnsettled')} />}
+    </>
   );
 }
 
@@ -48,7 +57,7 @@ function AddressAtPin({ form, onUse }: { form: VenueForm; onUse: () => void }): 
       action={{
         label: t('registration.place.useAddress'),
         onPress: () => {
-          form.change({ address: place.label });
+          form.change({ address: place.label, pinnedAddress: place.label });
           onUse();
         },
       }}
@@ -59,7 +68,7 @@ function AddressAtPin({ form, onUse }: { form: VenueForm; onUse: () => void }): 
 export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
   const { t } = useTranslation();
   const pin = pinOf(form.values);
-  const [sight, setSight] = useState<Sight | null>(
+  const [target, setTarget] = useState<MapTarget | null>(
     pin && { center: pin, zoom: ZOOMS[form.values.roughPin ?? 'address'], turn: 0 },
   );
   const [isSuggesting, setSuggesting] = useState(pin === null);
@@ -70,11 +79,18 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
   useEffect(() => () => void turn.current++, [pin?.lat, pin?.lon]);
 
   function look({ lat, lon }: LatLon, precision: Precision): void {
-    setSight((last) => ({
+    setTarget((last) => ({
       center: { lat, lon },
       zoom: ZOOMS[precision],
       turn: (last?.turn ?? 0) + 1,
     }));
+  }
+
+  // The pin also moves from outside the map: to a claimed bar, or as another device saved it.
+  const [placed, setPlaced] = useState(pin);
+  if (pin && (pin.lat !== placed?.lat || pin.lon !== placed.lon)) {
+    setPlaced(pin);
+    look(pin, form.values.roughPin ?? 'address');
   }
 
   function choose(place: Place): void {
@@ -83,9 +99,15 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
   }
 
   function move(point: LatLon): void {
-    form.change({ ...point, roughPin: null });
+    form.change(withDoorAt(form.values, point));
+    setPlaced(point);
     if (!pin) look(point, 'street');
   }
+
+  // The address may have been typed while the position was awaited.
+  const placePin = useStableCallback(({ point, isExact }: DoorFix) =>
+    form.change({ ...withDoorAt(form.values, point), roughPin: isExact ? null : 'place' }),
+  );
 
   async function pinMyPosition(): Promise<void> {
     setLocating('now');
@@ -95,7 +117,7 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
     setLocating(isWanted && !fix ? 'failed' : 'no');
     if (!isWanted || !fix) return;
     setSuggesting(false);
-    form.change({ ...fix.point, roughPin: fix.isExact ? null : 'place' });
+    placePin(fix);
     look(fix.point, fix.isExact ? 'address' : 'place');
   }
 
@@ -104,7 +126,7 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
       <Card className="gap-3">
         <AddressField
           form={form}
-          near={sight?.center ?? null}
+          near={target?.center ?? null}
           isSuggesting={isSuggesting}
           onSuggest={setSuggesting}
           onChoose={choose}
@@ -121,7 +143,7 @@ export function PlaceFields({ form }: { form: VenueForm }): ReactNode {
           <Notice kind="warning" message={t('registration.place.noPosition')} />
         )}
         <PinNotice form={form} />
-        <PinMap pin={pin} sight={sight} onMove={move} />
+        <PinMap pin={pin} target={target} onMove={move} />
         <AddressAtPin form={form} onUse={() => setSuggesting(false)} />
       </Card>
       <Card>

@@ -1,4 +1,4 @@
-import { LENGTHS } from '@breakfast/contract';
+import { FEATURES, keepsApartWithDiet, LENGTHS } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { SectionHeading } from '@/components/shared/SectionHeading';
 import { CategoryChoices, FeatureChoices } from '@/components/shared/TagPicker';
 import { TextField } from '@/components/shared/TextField';
 import type { VenueForm } from '@/lib/venue-form/use-venue-form';
+import { withCategories } from '@/lib/venue-form/venue-values';
 import { tagText } from '@/lib/tag-text';
 
 function DedicatedChoices({ form }: { form: VenueForm }): ReactNode {
@@ -53,15 +54,22 @@ export function ProfileFields({ form }: { form: VenueForm }): ReactNode {
       <CategoryChoices
         chosen={values.categories}
         error={form.errors.categories}
-        onChange={(categories) =>
-          form.change({
-            categories,
-            dedicated: values.dedicated.filter((category) => categories.includes(category)),
-          })
-        }
+        onChange={(categories) => form.change(withCategories(values, categories))}
       />
       <DedicatedChoices form={form} />
-      <FeatureChoices chosen={values.features} onChange={(features) => form.change({ features })} />
+      <FeatureChoices
+        chosen={values.features}
+        offered={FEATURES.filter((feature) =>
+          keepsApartWithDiet({ ...values, features: [feature] }),
+        )}
+        error={form.errors.features}
+        onChange={(features) => form.change({ features })}
+      />
+      {values.categories.includes('gluten-free') && (
+        <AppText variant="caption" tone="muted">
+          {t('registration.offer.keptApartHint')}
+        </AppText>
+      )}
       <SectionHeading icon="align-left" title={t('registration.offer.about')} />
       <Card>
         <TextField

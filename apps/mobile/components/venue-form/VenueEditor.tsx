@@ -2,6 +2,9 @@ import type { Venue } from '@breakfast/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ClaimCard } from '@/components/claims/ClaimCard';
+import { ClaimSearch } from '@/components/claims/ClaimSearch';
+import { NearbyBars } from '@/components/claims/NearbyBars';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { DiscardGuard } from '@/components/shared/DiscardGuard';
@@ -9,18 +12,17 @@ import { Page } from '@/components/shared/Page';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { TextField } from '@/components/shared/TextField';
-import { saveVenue } from '@/lib/api/registration';
-import { useVenueForm } from '@/lib/venue-form/use-venue-form';
-import { valuesOf } from '@/lib/venue-form/venue-values';
-import { useStableCallback } from '@/lib/use-stable-callback';
+import { firstStepWith } from '@/lib/venue-form/steps';
+import { useScrollToTop } from '@/lib/venue-form/use-scroll-to-top';
 import { goBack } from '@/stores/navigation';
 import { showToast } from '@/stores/toast';
-import { ClaimNotice } from './ClaimNotice';
+import { useVenueEdit } from '@/stores/venue-draft';
+import { ChangedElsewhereSheet } from './ChangedElsewhereSheet';
+import { ContactFields } from './ContactFields';
 import { HoursEditor } from './HoursEditor';
-import { ProfileFields } from './ProfileFields';
 import { PlaceFields } from './PlaceFields';
-import { firstStepWith } from '@/components/registration/steps';
-import { useFormScroll } from './use-form-scroll';
+import { ProfileFields } from './ProfileFields';
+import { useVenueEditing } from './use-venue-editing';
 
 const SECTIONS = ['place', 'hours', 'offer'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -29,28 +31,21 @@ function sectionNamed(name: string | undefined): Section {
   return SECTIONS.find((section) => section === name) ?? 'place';
 }
 
+/** Mount it once the unsaved work has been restored. */
 export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string }): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState(sectionNamed(opensOn));
-
-  const form = useVenueForm({
-    initial: valuesOf(venue),
-    send: (input) => saveVenue(venue.id, input),
-    onSuccess: () => {
-      showToast({ message: t('common.saved') });
-      goBack('/my-venue');
-    },
-    onFault: (fields) => {
-      if (fields.length > 0) setSection(sectionNamed(firstStepWith(fields)));
-    },
+  const { form, isSaved, ...editing } = useVenueEditing(venue, (fields) => {
+    if (fields.length > 0) setSection(sectionNamed(firstStepWith(fields)));
   });
-  const scroll = useFormScroll(form, section);
+  const scroll = useScrollToTop(section);
+  const mayClaim = venue.status === 'pending';
 
-  // The form may have opened on a saved copy, and must not send that back over a newer one.
-  const catchUp = useStableCallback((fresh: Venue) => {
-    if (!form.isDirty) form.reset(valuesOf(fresh));
-  });
-  useEffect(() => catchUp(venue), [catchUp, venue]);
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast({ message: t('common.saved') });
+    goBack('/my-venue');
+  }, [isSaved, t]);
 
   return (
     <Page
@@ -71,27 +66,47 @@ export function VenueEditor({ venue, opensOn }: { venue: Venue; opensOn?: string
     >
       {section === 'place' && (
         <>
-          <Card className="gap-3">
+          <Card>
             <TextField {...form.field('name')} label={t('registration.name')} />
-            {venue.status === 'pending' && <ClaimNotice form={form} />}
           </Card>
-          <PlaceFields form={form} />
-          {venue.status === 'approved' && (
-            <AppText variant="caption" tone="muted">
-              {t('registration.edit.staysLive')}
-            </AppText>
+          {mayClaim && (
+            <>
+              <ClaimCard form={form} />
+              <NearbyBars form={form} ownVenueId={venue.id} />
+              <ClaimSearch form={form} />
+            </>
           )}
+          <PlaceFields form={form} />
+          <ContactFields form={form} />
         </>
       )}
       {section === 'hours' && (
         <HoursEditor
           week={form.values.hours}
+          savedWeek={venue.hours}
           error={form.errors.hours}
           onChange={(hours) => form.change({ hours })}
         />
       )}
       {section === 'offer' && <ProfileFields form={form} />}
-      <DiscardGuard when={form.isDirty && !form.isPending} />
+      {venue.status === 'approved' && section !== 'hours' && (
+        <AppText variant="caption" tone="muted">
+          {t(`registration.edit.staysLive.${section}`)}
+        </AppText>
+      )}
+      {editing.changedElsewhere.length > 0 && (
+        <ChangedElsewhereSheet
+          form={form}
+          stored={editing.base}
+          parts={editing.changedElsewhere}
+          onClose={editing.acknowledge}
+        />
+      )}
+      <DiscardGuard
+        when={editing.hasChanges && !form.isPending}
+        message={editing.isInDoubt ? t('registration.edit.discardInDoubt') : undefined}
+        onDiscard={() => useVenueEdit.setState({ edit: null })}
+      />
     </Page>
   );
 }

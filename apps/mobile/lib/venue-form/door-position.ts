@@ -7,7 +7,7 @@ const DOOR_METERS = 30;
 // Discover makes do with a coarse, recent fix. A door needs a fresh one, as exact as it comes.
 const FIX_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
-interface DoorFix {
+export interface DoorFix {
   point: LatLon;
   isExact: boolean;
 }

@@ -1,7 +1,7 @@
 // The editor's week is a list of intervals whose times are still as they were typed.
-import { clockText, findOverlap, type Interval } from '@breakfast/contract';
+import { clockText, findOverlap, type DayInterval, type Interval } from '@breakfast/contract';
 import { intervalSchema } from '@breakfast/contract/schemas';
-import { MONDAY_FIRST } from '@/lib/dates';
+import { MONDAY_FIRST, weekdaysText } from '@/lib/dates';
 
 const LUNCH_BREAK = { from: '12:30', until: '15:30' };
 const TYPED_TIME = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d\d)|\s*[:.,h])?\s*(?:([ap])\.?m?\.?)?$/;
@@ -66,6 +66,23 @@ export function withBreak(intervals: readonly Interval[], day: number): Interval
     { ...only, close: LUNCH_BREAK.from },
     { ...only, open: LUNCH_BREAK.until },
   ];
+}
+
+export function timesText(intervals: readonly DayInterval[]): string {
+  return intervals
+    .map(({ open, close }) => `${open}–${close}`)
+    .sort()
+    .join(', ');
+}
+
+/** Each set of hours, after the days that share it. */
+export function weekLines(week: readonly Interval[], between: string): string[] {
+  const daysByTimes = new Map<string, number[]>();
+  for (const day of MONDAY_FIRST) {
+    const times = timesText(hoursOn(week, day));
+    if (times) daysByTimes.set(times, [...(daysByTimes.get(times) ?? []), day]);
+  }
+  return [...daysByTimes].map(([times, days]) => weekdaysText(days) + between + times);
 }
 
 /** The first day on which the week is wrong. */

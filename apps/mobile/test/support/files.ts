@@ -18,7 +18,15 @@ export class File extends Entry {
   delete() {
     if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
-  move(to: File) {
+  /** As in the library, the file is there only once the promise has settled. */
+  async move(to: File) {
+    await new Promise((resolve) => setTimeout(resolve));
+    this.moveSync(to);
+  }
+  async base64() {
+    return Buffer.from(this.uri).toString('base64');
+  }
+  moveSync(to: File) {
     this.delete();
     files.add(to.uri);
     origins.set(to.uri, this.uri);
@@ -41,4 +49,4 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { document: 'file:///documents' };
+export const Paths = { document: 'file:///documents', cache: 'file:///cache' };

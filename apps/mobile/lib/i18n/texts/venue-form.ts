@@ -14,24 +14,6 @@ export const venueForm = defineTexts({
       offer: { title: 'What do you serve?', action: 'Next: preview' },
       preview: { title: 'What customers will see', action: 'Send for approval' },
     },
-    find: {
-      intro: 'Type its name. If it is on our map already, we fill in the rest.',
-      results: 'Bars on the map',
-      none: 'Not on our map yet. Go on and add it.',
-      credit: 'Not among these? Go on and add it. Data © OpenStreetMap contributors.',
-      filled: 'Filled in from the map. Please check it.',
-    },
-    claim: {
-      message: 'Once approved, your page replaces this bar’s listing from the map.',
-      undo: 'Not my bar',
-      offer: 'The map already has {{name}} at this spot. If it is yours, your page can replace it.',
-      accept: 'That is my bar',
-    },
-    namesake: {
-      title: '{{name}} is already registered nearby',
-      message:
-        'It is at {{address}}. If that is your bar, ask whoever registered it instead of adding it twice.',
-    },
     replace: {
       title: 'Replace what you entered?',
       message: 'The form starts again with the details of {{name}}.',
@@ -45,8 +27,10 @@ export const venueForm = defineTexts({
     },
     place: {
       address: 'Address',
-      addressExample: 'Street, number and town',
+      addressExample: 'Street and town, or a map’s link',
       suggestions: 'Suggested addresses',
+      pastedPoint: 'Put the pin on the pasted position',
+      bareLink: 'This link holds no position. Open it, and copy the long link or the coordinates.',
       approximate: 'Approximate',
       notFound: 'We do not know this address. Add the town, or place the pin yourself.',
       noSearch: 'Suggestions need a connection. You can still place the pin yourself.',
@@ -55,17 +39,22 @@ export const venueForm = defineTexts({
       map: 'Map with the pin of your venue',
       tap: 'Choose an address, or tap the map to place the pin.',
       drag: 'Drag the pin onto your front door, or nudge it with the arrows.',
+      holdAndDrag:
+        'Press and hold the pin, then drag it onto your front door. Or nudge it with the arrows.',
       nudge: {
         west: 'Move the pin west',
         north: 'Move the pin north',
         south: 'Move the pin south',
         east: 'Move the pin east',
       },
-      rough: {
+      doubt: {
+        newAddress: 'The address has changed, but the pin has not moved.',
+        pasted: 'Tap the position above to put the pin there',
         street: 'We found the street, but not the door. Move the pin onto it.',
         place: 'We found the area, but not the door. Move the pin onto it.',
         city: 'We found only the town. Move the pin, or use your position while you are at the bar.',
       },
+      pinUnsettled: 'Choose a suggested address, move the pin, or say that it is right',
       pinIsRight: 'The pin is right',
       pinMissing: 'Choose a suggested address, or place the pin on the map',
       atPin: 'Nearest address: {{label}}',
@@ -93,8 +82,17 @@ export const venueForm = defineTexts({
     offer: {
       dedicated: 'Is it true of everything you serve?',
       dedicatedHint: 'Choose it only if there is no exception. People with an allergy rely on it.',
+      keptApartHint:
+        '“Gluten kept apart” means that gluten-free food is prepared and stored apart from the rest.',
       about: 'What sets you apart',
       descriptionExample: 'Your own pastries, a sunny terrace, the morning papers…',
+    },
+    contact: {
+      title: 'Only for our check',
+      why: 'These help us to confirm that the bar is yours. Customers never see them.',
+      name: 'Contact name (optional)',
+      number: 'Business number (optional)',
+      numberExample: 'Such as your VAT number',
     },
     preview: {
       find: 'Name',
@@ -117,26 +115,6 @@ export const venueForm = defineTexts({
       offer: { title: 'Cosa offri?', action: 'Avanti: anteprima' },
       preview: { title: 'Cosa vedranno i clienti', action: 'Invia per l’approvazione' },
     },
-    find: {
-      intro: 'Scrivi il nome. Se è già sulla nostra mappa, compiliamo noi il resto.',
-      results: 'Bar sulla mappa',
-      none: 'Non è ancora sulla nostra mappa. Vai avanti e aggiungilo.',
-      credit: 'Non è tra questi? Vai avanti e aggiungilo. Dati © OpenStreetMap contributors.',
-      filled: 'Compilato dalla mappa. Controlla i dati.',
-    },
-    claim: {
-      message:
-        'Dopo l’approvazione, la tua pagina sostituirà la scheda di questo bar presa dalla mappa.',
-      undo: 'Non è il mio bar',
-      offer:
-        'In questo punto la mappa ha già {{name}}. Se è il tuo, la tua pagina può sostituirlo.',
-      accept: 'È il mio bar',
-    },
-    namesake: {
-      title: '{{name}} è già registrato qui vicino',
-      message:
-        'Si trova in {{address}}. Se è il tuo bar, chiedi a chi lo ha registrato invece di aggiungerlo due volte.',
-    },
     replace: {
       title: 'Sostituire quello che hai scritto?',
       message: 'Il modulo ricomincia con i dati di {{name}}.',
@@ -150,8 +128,11 @@ export const venueForm = defineTexts({
     },
     place: {
       address: 'Indirizzo',
-      addressExample: 'Via, numero e città',
+      addressExample: 'Via e città, o link di una mappa',
       suggestions: 'Indirizzi suggeriti',
+      pastedPoint: 'Metti il segnaposto sulla posizione incollata',
+      bareLink:
+        'Questo link non contiene una posizione. Aprilo e copia il link lungo o le coordinate.',
       approximate: 'Approssimativo',
       notFound:
         'Non conosciamo questo indirizzo. Aggiungi la città, oppure metti tu il segnaposto.',
@@ -162,17 +143,22 @@ export const venueForm = defineTexts({
       map: 'Mappa con il segnaposto del tuo locale',
       tap: 'Scegli un indirizzo, oppure tocca la mappa per mettere il segnaposto.',
       drag: 'Trascina il segnaposto sul tuo ingresso, oppure spostalo con le frecce.',
+      holdAndDrag:
+        'Tieni premuto il segnaposto, poi trascinalo sul tuo ingresso. Oppure spostalo con le frecce.',
       nudge: {
         west: 'Sposta il segnaposto a ovest',
         north: 'Sposta il segnaposto a nord',
         south: 'Sposta il segnaposto a sud',
         east: 'Sposta il segnaposto a est',
       },
-      rough: {
+      doubt: {
+        newAddress: 'L’indirizzo è cambiato, ma il segnaposto non si è mosso.',
+        pasted: 'Tocca la posizione qui sopra per metterci il segnaposto',
         street: 'Abbiamo trovato la via, ma non l’ingresso. Spostaci il segnaposto.',
         place: 'Abbiamo trovato la zona, ma non l’ingresso. Spostaci il segnaposto.',
         city: 'Abbiamo trovato solo la città. Sposta il segnaposto, oppure usa la tua posizione quando sei al bar.',
       },
+      pinUnsettled: 'Scegli un indirizzo suggerito, sposta il segnaposto o conferma che è giusto',
       pinIsRight: 'Il segnaposto è giusto',
       pinMissing: 'Scegli un indirizzo suggerito, oppure metti il segnaposto sulla mappa',
       atPin: 'Indirizzo più vicino: {{label}}',
@@ -201,8 +187,17 @@ export const venueForm = defineTexts({
       dedicated: 'Vale per tutto ciò che servi?',
       dedicatedHint:
         'Sceglilo solo se non ci sono eccezioni. Chi ha un’allergia ci fa affidamento.',
+      keptApartHint:
+        '«Glutine separato» significa che i prodotti senza glutine sono preparati e conservati a parte.',
       about: 'Cosa ti distingue',
       descriptionExample: 'Pasticceria propria, una terrazza al sole, i giornali del mattino…',
+    },
+    contact: {
+      title: 'Solo per la verifica',
+      why: 'Ci aiutano a confermare che il bar è tuo. I clienti non li vedono mai.',
+      name: 'Referente (facoltativo)',
+      number: 'Partita IVA (facoltativa)',
+      numberExample: 'O un altro numero d’impresa',
     },
     preview: {
       find: 'Nome',

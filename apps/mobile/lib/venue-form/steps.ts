@@ -1,13 +1,15 @@
 import type { IconName } from '@/lib/icon-name';
-import type { VenueField } from '@/lib/venue-form/venue-values';
-import { REGISTRATION_STEPS, type RegistrationStep } from '@/stores/venue-draft';
+import type { VenueField } from './venue-values';
+
+export const REGISTRATION_STEPS = ['find', 'place', 'hours', 'offer', 'preview'] as const;
+export type RegistrationStep = (typeof REGISTRATION_STEPS)[number];
 
 export const STEPS: Record<RegistrationStep, { icon: IconName; fields: VenueField[] }> = {
-  find: { icon: 'search', fields: ['name'] },
-  place: { icon: 'map-pin', fields: ['address', 'lat', 'lon', 'phone'] },
+  find: { icon: 'search', fields: ['name', 'claim', 'osmId'] },
+  place: { icon: 'map-pin', fields: ['address', 'lat', 'lon', 'phone', 'claim'] },
   hours: { icon: 'clock', fields: ['hours'] },
   offer: { icon: 'heart', fields: ['categories', 'dedicated', 'features', 'description'] },
-  preview: { icon: 'eye', fields: [] },
+  preview: { icon: 'eye', fields: ['contactName', 'businessNumber'] },
 };
 
 export function firstStepWith(fields: string[]): RegistrationStep | undefined {

@@ -30,6 +30,32 @@ function appImports(files, layer, libraries) {
   };
 }
 
+/** The server's areas, in layers. Each may import only from earlier layers. */
+const SERVER_LAYERS = [
+  ['db', 'disk'],
+  ['http', 'limits', 'accounts'],
+  ['access', 'photos'],
+  ['points', 'listings', 'broadcasts', 'reviews', 'reports', 'offers', 'friends'],
+  ['rewards', 'discovery', 'tills', 'figures'],
+  ['links', 'saved', 'push'],
+  ['venues'],
+  ['places', 'account-deletion', 'web-app'],
+  ['demo', 'commands'],
+];
+
+/** The folders of these layers are one part each, and may use each other. */
+const JOINED = ['db', 'http', 'demo'];
+
+function serverImports(layer, index) {
+  const closed = SERVER_LAYERS.slice(JOINED.includes(layer[0]) ? index + 1 : index).flat();
+  const regex = `^(\\.\\./)+(${closed.join('|')})/`;
+  const message = 'An area imports only from the earlier SERVER_LAYERS of eslint.config.js.';
+  return {
+    files: layer.map((area) => `apps/server/src/${area}/**`),
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+  };
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -74,6 +100,7 @@ export default defineConfig(
       ],
     },
   },
+  SERVER_LAYERS.map(serverImports),
   APP_LAYERS.map((layer) => appImports(`${layer}/**`, layer, [MAPLIBRE, AXIOS])),
   appImports('components/map/**', 'components', [AXIOS]),
   appImports('lib/api/client.ts', 'lib', [MAPLIBRE]),

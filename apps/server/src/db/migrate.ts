@@ -1,7 +1,7 @@
 import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 import type { Handle } from './handle';
-import { lock } from './lock';
+import { lock } from './locks';
 import { accounts } from './migrations/001-accounts';
 import { venues } from './migrations/002-venues';
 import { points } from './migrations/003-points';
@@ -76,7 +76,7 @@ export async function applyMigrations(tx: Handle): Promise<void> {
     await requireUnicode(tx);
     // Nodes that start together wait here for the first one, however long it takes.
     await tx.raw.script('set local lock_timeout = 0');
-    await lock(tx, 'migrations');
+    await lock(tx, ['migrations']);
   }
   const version = await storedVersion(tx);
   if (version === 0) {

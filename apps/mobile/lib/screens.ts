@@ -49,6 +49,8 @@ export const SCREENS = {
   'edit-venue': { area: 'merchant', access: 'account' },
   photos: { area: 'merchant', access: 'account' },
   products: { area: 'merchant', access: 'account' },
+  'special-days': { area: 'merchant', access: 'account' },
+  poster: { area: 'merchant', access: 'account' },
   'venue-reviews': { area: 'merchant', access: 'account' },
   'partner-offers': { area: 'merchant', access: 'account' },
 

@@ -134,8 +134,8 @@ describe('with a region that is built while the service runs', () => {
 
   test('one with damaged files is logged once, and cities still work', async () => {
     const { folder } = await town.build(regionDir);
-    writeFileSync(join(folder, 'addresses.bin'), 'damaged');
-    rmSync(join(folder, 'walking.bin'));
+    writeFileSync(join(folder, 'directory.bin'), 'damaged');
+    rmSync(join(folder, 'shelf.bin'));
     expect((await person.get('/geocode?q=Cesena')).status).toBe(200);
     expect(await person.get(walkPath)).toMatchObject(refusal(404, 'no_route'));
     expect(

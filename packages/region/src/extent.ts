@@ -1,64 +1,127 @@
-import type { LatLon, RegionInfo } from '@breakfast/contract';
-import { item, leastBy, mostCommon } from './arrays';
+import { isCovered, type LatLon, type RegionInfo } from '@breakfast/contract';
+import type { Settlement } from './addresses/settlements';
+import { leastBy, remembered } from './arrays';
+import { boxOf, cellAt, holds, overlap, union, widened, type Bounds, type Cell } from './cells';
 import { anchorOf, linesOf, roundDegrees, type MapObject } from './map-object';
 
-export type Bounds = RegionInfo['bounds'];
+/** Cells of 7 km at 45°. */
+const COVERAGE_ZOOM = 12;
+/** An area reaches this far beyond its last street, as a walk does. */
+const FRINGE_METERS = 300;
+const MAX_TOWNS = 1000;
 
-const STRAY_SHARE = 0.01;
-const MIN_MARGIN_DEGREES = 0.02;
-
-export function isWithin([west, south, east, north]: Bounds, { lat, lon }: LatLon): boolean {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
+/** The box around some points in one cell. */
+interface Patch {
+  cell: Cell;
+  box: Bounds;
+  points: number;
 }
 
-/** The lowest, middle and highest value, without those far from all the rest. */
-function spread(values: Float64Array): [low: number, middle: number, high: number] {
-  values.sort();
-  const strays = Math.min(Math.ceil(values.length * STRAY_SHARE), (values.length - 1) >> 2);
-  const low = item(values, strays);
-  const high = item(values, values.length - 1 - strays);
-  const margin = Math.max((high - low) / 4, MIN_MARGIN_DEGREES);
-  const kept = values.filter((value) => value >= low - margin && value <= high + margin);
-  return [item(kept, 0), item(kept, kept.length >> 1), item(kept, kept.length - 1)];
+/** What one piece adds to the region's extent. */
+export interface PieceExtent {
+  streets: Patch[];
+  /** One point of each object. They count only in a region with no streets. */
+  others: Patch[];
+  /** How many addresses name each town. */
+  towns: Map<string, number>;
 }
 
-function largestPlace(objects: MapObject[], kind: string, bounds: Bounds): MapObject | undefined {
-  const places = objects.filter(
-    ({ tags, shape }) => tags.place === kind && tags.name && isWithin(bounds, anchorOf(shape)),
-  );
-  return leastBy(places, ({ tags }) => -(Number.parseInt(tags.population ?? '') || 0));
+class Patches {
+  readonly all = new Map<Cell, Patch>();
+  private current: { patch: Patch; limits: Bounds } | undefined;
+
+  add(lon: number, lat: number): void {
+    if (!this.current || !holds(this.current.limits, lon, lat)) {
+      const cell = cellAt({ lat, lon }, COVERAGE_ZOOM);
+      const patch = remembered(this.all, cell, (): Patch => ({
+        cell,
+        box: [lon, lat, lon, lat],
+        points: 0,
+      }));
+      this.current = { patch, limits: boxOf(cell) };
+    }
+    const { patch } = this.current;
+    patch.box = union(patch.box, [lon, lat, lon, lat]);
+    patch.points++;
+  }
 }
 
-/** A border, coast or river that touches the town may come whole, with hundreds of ways and nodes. */
-function isLocal({ tags, shape }: MapObject): boolean {
-  if (shape.type === 'MultiLineString') return tags.highway !== undefined;
-  return shape.type === 'MultiPolygon' || (tags.name ?? tags['addr:housenumber']) !== undefined;
+export function surveyExtent(objects: MapObject[], own: MapObject[], box: Bounds): PieceExtent {
+  const [streets, others] = [new Patches(), new Patches()];
+  for (const { tags, shape } of objects) {
+    if (!tags.highway) continue;
+    for (const line of linesOf(shape)) {
+      for (const [lon, lat] of line) if (holds(box, lon, lat)) streets.add(lon, lat);
+    }
+  }
+  const towns = new Map<string, number>();
+  for (const { tags, shape } of own) {
+    const town = tags['addr:city'];
+    if (town) towns.set(town, (towns.get(town) ?? 0) + 1);
+    if (streets.all.size > 0) continue;
+    const { lat, lon } = anchorOf(shape);
+    others.add(lon, lat);
+  }
+  return { streets: [...streets.all.values()], others: [...others.all.values()], towns };
 }
 
-/** Extracts carry stray objects from far away, so all of this goes by where most of the data is. */
+function joinedByCell(patches: Patch[]): Patch[] {
+  const cells = new Map<Cell, Patch>();
+  for (const { cell, box, points } of patches) {
+    const known = cells.get(cell);
+    cells.set(cell, {
+      cell,
+      box: union(box, known?.box ?? box),
+      points: points + (known?.points ?? 0),
+    });
+  }
+  return [...cells.values()].sort((a, b) => a.cell - b.cell);
+}
+
+/** Neighbours in a row are joined while their streets nearly touch and reach about as far north and south. */
+function areasOf(patches: Patch[]): Bounds[] {
+  const areas: Bounds[] = [];
+  patches.forEach(({ cell, box }, at) => {
+    const area = widened(box, FRINGE_METERS);
+    const last = areas.at(-1);
+    const isAlike = (side: 1 | 3): boolean => Math.abs(area[side] - (last?.[side] ?? 0)) < 0.015;
+    const goesOn = last && patches[at - 1]?.cell === cell - 1 && overlap(last, area);
+    if (goesOn && isAlike(1) && isAlike(3)) areas[areas.length - 1] = union(last, area);
+    else areas.push(area);
+  });
+  return areas.map((area) => area.map((degrees) => Math.round(degrees * 1000) / 1000) as Bounds);
+}
+
+function middleOf([west, south, east, north]: Bounds): LatLon {
+  return { lat: roundDegrees((south + north) / 2), lon: roundDegrees((west + east) / 2) };
+}
+
+/** Extracts carry stray borders, rivers and cities from far away, so all of this goes by the streets. */
 export function describeExtent(
-  objects: MapObject[],
+  pieces: PieceExtent[],
+  settlements: Settlement[],
   fallbackName: string,
-): Omit<RegionInfo, 'builtAt'> {
-  const local = objects.filter(isLocal);
-  const samples = (local.length > 0 ? local : objects).flatMap(({ shape }) =>
-    shape.type === 'Point'
-      ? [shape.coordinates]
-      : linesOf(shape).flatMap((line) => [item(line, 0), item(line, line.length - 1)]),
+): Omit<RegionInfo, 'builtAt'> | undefined {
+  const streets = pieces.flatMap((piece) => piece.streets);
+  const patches = joinedByCell(
+    streets.length > 0 ? streets : pieces.flatMap(({ others }) => others),
   );
-  const along = (axis: 0 | 1): number[] =>
-    spread(new Float64Array(samples.map((sample) => sample[axis]))).map(roundDegrees);
-  const [west = 0, lon = 0, east = 0] = along(0);
-  const [south = 0, lat = 0, north = 0] = along(1);
-  const bounds: Bounds = [west, south, east, north];
+  const busiest = leastBy(patches, ({ points }) => -points);
+  if (!busiest) return undefined;
+  const bounds = patches.map(({ box }) => box).reduce(union);
+  const areas = areasOf(patches);
 
-  const town = largestPlace(objects, 'city', bounds) ?? largestPlace(objects, 'town', bounds);
-  const name =
-    town?.tags.name ??
-    mostCommon(objects.flatMap(({ tags }) => tags['addr:city'] ?? [])) ??
-    largestPlace(objects, 'village', bounds)?.tags.name ??
-    fallbackName;
-  const centre = town ? anchorOf(town.shape) : { lat, lon };
-  const largest = { name, lat: roundDegrees(centre.lat), lon: roundDegrees(centre.lon) };
-  return { ...largest, bounds, areas: [bounds], towns: [largest] };
+  const covered = settlements
+    .filter((settlement) => isCovered({ bounds, areas }, settlement))
+    .sort((a, b) => b.people - a.people);
+  const towns = covered
+    .filter(({ isVillage }) => !isVillage)
+    .slice(0, MAX_TOWNS)
+    .map(({ name, lat, lon }) => ({ name, lat, lon }));
+  const named = new Map<string, number>();
+  for (const [town, count] of pieces.flatMap((piece) => [...piece.towns])) {
+    named.set(town, (named.get(town) ?? 0) + count);
+  }
+  const name = leastBy(named, ([, count]) => -count)?.[0] ?? covered[0]?.name ?? fallbackName;
+  return { ...(towns[0] ?? { name, ...middleOf(busiest.box) }), bounds, areas, towns };
 }

@@ -1,10 +1,13 @@
-export { buildRegion, MONTEVIDEO } from './build-region';
+export { buildRegion, MONTEVIDEO } from './build/build-region';
+export { isWithin } from './cells';
 export { Cities } from './cities/cities';
 export { areCitiesIndexed } from './cities/table-cache';
 export { countryAt } from './country';
-export { isWithin } from './extent';
 export { fitText } from './fit-text';
 export { geocode, reverseGeocode, type PlaceSources } from './geocode';
 export { glyphFolder, worldGeoJson } from './map-assets';
 export { openRegion, type Region } from './region';
 export { RegionError } from './region-error';
+export type { AnswerTo, DetailsOf, Question, QuestionName, Reply } from './search-thread';
+export { isDraft, manifestStamp } from './storage';
+export { startThreads } from './threads';

@@ -3,49 +3,131 @@ import { dirname, resolve } from 'node:path';
 import { deserialize } from 'node:v8';
 import type { Business, LatLon, RegionInfo, Walk } from '@breakfast/contract';
 import { Addresses } from './addresses/addresses';
-import type { AddressIndex } from './addresses/build-index';
+import { BookSearch } from './addresses/book-search';
+import { Directory } from './addresses/directory';
+import { Settlements } from './addresses/settlements';
+import { Surroundings } from './addresses/surroundings';
+import { remembered } from './arrays';
 import { createBusinessSearch } from './businesses/business-search';
-import { manifestStamp, readManifest, REGION_FILES, unusable, type RegionPart } from './storage';
-import type { WalkingGraph } from './walking/build-graph';
-import { Router } from './walking/router';
+import { boxOf, metersAcross } from './cells';
+import { Pieces } from './pieces';
+import { Shelf } from './shelf';
+import {
+  manifestStamp,
+  readManifest,
+  REGION_FILES,
+  unusable,
+  type PieceIndex,
+  type RegionPart,
+  type ShelvedPiece,
+} from './storage';
+import { PathPiece } from './walking/path-piece';
+import { findWalk } from './walking/router';
 
-/** A built region. Each part is read from disk when it is first used, and throws a `RegionError` if damaged. */
+const MAX_LOADED_BYTES = 96 * 2 ** 20;
+/** How many times its size on disk each part takes in memory, once it has been used. */
+const GROWTH = { paths: 4, surroundings: 2, addresses: 5, businesses: 8 };
+const ONE_TOWN_METERS = 70_000;
+
+/** A built region. Each part is read from disk when it is used, and throws a `RegionError` if damaged. */
 export class Region {
+  readonly #shelf: Shelf;
+  #layout?: { pieces: Pieces<ShelvedPiece>; settlements: Settlements };
+  #directory?: Directory;
   #businesses?: Business[];
-  #searchBusinesses?: ReturnType<typeof createBusinessSearch>;
-  #addresses?: Addresses;
-  #router?: Router;
 
   constructor(
     readonly info: RegionInfo,
     readonly folder: string,
     readonly stamp: string,
-  ) {}
+  ) {
+    this.#shelf = new Shelf(this.fileOf('shelf'), MAX_LOADED_BYTES, (cause) =>
+      unusable(dirname(folder), cause),
+    );
+  }
 
   /** The absolute path of the PMTiles archive. */
   get tilesFile(): string {
     return this.fileOf('tiles');
   }
 
+  /** All of them at once, which is for an import and not for a request. */
   get businesses(): Business[] {
-    return (this.#businesses ??= this.read<Business[]>('businesses', (bytes) =>
-      JSON.parse(bytes.toString()),
+    return (this.#businesses ??= this.directory.books.flatMap((book) =>
+      this.#shelf.read(book.businesses),
     ));
   }
 
   get addresses(): Addresses {
-    this.#addresses ??= new Addresses(this.read<AddressIndex>('addresses', deserialize), this.info);
-    return this.#addresses;
+    const { directory, info } = this;
+    const { pieces, settlements } = this.layout;
+    return new Addresses({
+      centre: info,
+      isOneTown: metersAcross(info.bounds) <= ONE_TOWN_METERS,
+      directory,
+      settlements,
+      open: ({ addresses }) =>
+        this.#shelf.load(
+          addresses,
+          GROWTH.addresses,
+          (book) => new BookSearch(book, directory.commonWords),
+        ),
+      surroundingsAt: (point) => {
+        const slot = pieces.at(point)?.surroundings;
+        return (
+          slot &&
+          this.#shelf.load(
+            slot,
+            GROWTH.surroundings,
+            (packed) => new Surroundings(packed, settlements),
+          )
+        );
+      },
+    });
   }
 
   searchBusinesses(text: string, near: LatLon = this.info): Business[] {
-    this.#searchBusinesses ??= createBusinessSearch(this.businesses);
-    return this.#searchBusinesses(text, near);
+    const books = new Set(Object.values(this.directory.choose(text, near)).flat());
+    const found = [...books].flatMap(({ businesses }) =>
+      this.#shelf.load(businesses, GROWTH.businesses, createBusinessSearch)(text, near),
+    );
+    return createBusinessSearch(found)(text, near);
   }
 
   walk(from: LatLon, to: LatLon): Walk | null {
-    this.#router ??= new Router(this.read<WalkingGraph>('walking', deserialize));
-    return this.#router.walk(from, to);
+    const { pieces } = this.layout;
+    // A long walk keeps its pieces, even if the shelf has let them go.
+    const held = new Map<ShelvedPiece, PathPiece>();
+    const open = (piece: ShelvedPiece): PathPiece =>
+      remembered(held, piece, () =>
+        this.#shelf.load(
+          piece.paths,
+          GROWTH.paths,
+          (packed) => new PathPiece(packed, boxOf(piece.cell)),
+        ),
+      );
+    const at = (point: LatLon): PathPiece | undefined => {
+      const piece = pieces.at(point);
+      return piece && open(piece);
+    };
+    return findWalk({ at, over: (box) => pieces.over(box).map(open) }, from, to);
+  }
+
+  private get directory(): Directory {
+    return (this.#directory ??= this.read(
+      'directory',
+      (bytes) => new Directory(deserialize(bytes)),
+    ));
+  }
+
+  private get layout(): { pieces: Pieces<ShelvedPiece>; settlements: Settlements } {
+    return (this.#layout ??= this.read('pieces', (bytes) => {
+      const { pieces, settlements } = deserialize(bytes) as PieceIndex;
+      return {
+        pieces: new Pieces(new Map(pieces.map((piece) => [piece.cell, piece]))),
+        settlements: new Settlements(settlements),
+      };
+    }));
   }
 
   private fileOf(part: RegionPart): string {

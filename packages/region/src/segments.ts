@@ -1,21 +1,29 @@
-import { distanceKm, RADIANS_PER_DEGREE, EARTH_RADIUS_KM, type LatLon } from '@breakfast/contract';
-import Flatbush from 'flatbush';
-import { item } from './arrays';
-import { toLatLon, type Position } from './map-object';
+import { distanceKm, RADIANS_PER_DEGREE, type LatLon } from '@breakfast/contract';
+import { pointBox, widened } from './cells';
 
-export const METERS_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
+/** Stored positions are whole numbers of these, about a centimetre each. */
+export const UNITS_PER_DEGREE = 1e7;
 
-const UNITS_PER_DEGREE = 1e7;
+export function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+/** `points` holds a longitude and a latitude for each. */
+export function pointAt(points: Int32Array, id: number): LatLon {
+  return {
+    lat: (points[2 * id + 1] as number) / UNITS_PER_DEGREE,
+    lon: (points[2 * id] as number) / UNITS_PER_DEGREE,
+  };
+}
 
 export function metersBetween(from: LatLon, to: LatLon): number {
   return distanceKm(from, to) * 1000;
 }
 
-/** Straight pieces of line, or points, in a form that can be saved. */
-export interface PackedSegments {
-  /** Longitude and latitude of one end, then of the other, in `UNITS_PER_DEGREE`. */
-  ends: Int32Array;
-  tree: ArrayBufferLike | null;
+/** Straight pieces of line. `ends` holds two positions in `points` for each. */
+export interface Segments {
+  points: Int32Array;
+  ends: Uint32Array;
 }
 
 export interface NearSegment {
@@ -25,60 +33,36 @@ export interface NearSegment {
   meters: number;
 }
 
-export function packSegments(segments: readonly (readonly [Position, Position])[]): PackedSegments {
-  const ends = new Int32Array(segments.length * 4);
-  if (segments.length === 0) return { ends, tree: null };
-  const tree = new Flatbush(segments.length, undefined, Float32Array);
-  segments.forEach(([[x1, y1], [x2, y2]], id) => {
-    ends.set(
-      [x1, y1, x2, y2].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
-      id * 4,
-    );
-    tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
-  });
-  tree.finish();
-  return { ends, tree: tree.data };
+function nearestBetween(from: LatLon, to: LatLon, target: LatLon): LatLon {
+  const [dx, dy] = [to.lon - from.lon, to.lat - from.lat];
+  const weight = Math.cos(target.lat * RADIANS_PER_DEGREE) ** 2;
+  const ahead = (target.lon - from.lon) * dx * weight + (target.lat - from.lat) * dy;
+  const share = Math.max(0, Math.min(1, ahead / (dx * dx * weight + dy * dy) || 0));
+  return { lat: from.lat + share * dy, lon: from.lon + share * dx };
 }
 
-export class Segments {
-  private readonly tree: Flatbush | null;
-
-  constructor(private readonly packed: PackedSegments) {
-    this.tree = packed.tree && Flatbush.from(packed.tree);
+/** Those within reach, the nearest first. A piece has so few that reading all beats loading a tree. */
+export function segmentsAround(
+  { points, ends }: Segments,
+  target: LatLon,
+  reachMeters: number,
+): NearSegment[] {
+  const [west = 0, south = 0, east = 0, north = 0] = widened(pointBox(target), reachMeters).map(
+    toUnits,
+  );
+  const found: NearSegment[] = [];
+  for (let at = 0; at < ends.length; at += 2) {
+    const from = ends[at] as number;
+    const to = ends[at + 1] as number;
+    const x1 = points[2 * from] as number;
+    const x2 = points[2 * to] as number;
+    if ((x1 < west && x2 < west) || (x1 > east && x2 > east)) continue;
+    const y1 = points[2 * from + 1] as number;
+    const y2 = points[2 * to + 1] as number;
+    if ((y1 < south && y2 < south) || (y1 > north && y2 > north)) continue;
+    const point = nearestBetween(pointAt(points, from), pointAt(points, to), target);
+    const meters = metersBetween(target, point);
+    if (meters <= reachMeters) found.push({ id: at / 2, point, meters });
   }
-
-  /** End `2 * id` is a segment's first, and the next is its second. */
-  end(index: number): LatLon {
-    const { ends } = this.packed;
-    return {
-      lat: item(ends, 2 * index + 1) / UNITS_PER_DEGREE,
-      lon: item(ends, 2 * index) / UNITS_PER_DEGREE,
-    };
-  }
-
-  /** Those within reach, the nearest first. */
-  around(target: LatLon, reachMeters: number): NearSegment[] {
-    const { lat, lon } = target;
-    const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
-    // The tree's boxes are rounded by up to a metre or two.
-    const north = (reachMeters + 2) / METERS_PER_DEGREE;
-    const east = north / narrowing;
-    return (this.tree?.search(lon - east, lat - north, lon + east, lat + north) ?? [])
-      .map((id) => {
-        const point = toLatLon(this.nearestOn(id, target, narrowing));
-        return { id, point, meters: metersBetween(target, point) };
-      })
-      .filter(({ meters }) => meters <= reachMeters)
-      .sort((a, b) => a.meters - b.meters);
-  }
-
-  private nearestOn(id: number, { lat, lon }: LatLon, narrowing: number): Position {
-    const { lon: x, lat: y } = this.end(2 * id);
-    const far = this.end(2 * id + 1);
-    const [dx, dy] = [far.lon - x, far.lat - y];
-    const weight = narrowing * narrowing;
-    const along = ((lon - x) * dx * weight + (lat - y) * dy) / (dx * dx * weight + dy * dy) || 0;
-    const share = Math.max(0, Math.min(1, along));
-    return [x + share * dx, y + share * dy];
-  }
+  return found.sort((a, b) => a.meters - b.meters);
 }

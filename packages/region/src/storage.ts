@@ -1,24 +1,44 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, statSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { fsyncSync, readFileSync, statSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RegionInfo } from '@breakfast/contract';
 import { regionSchema } from '@breakfast/contract/schemas';
 import { z } from 'zod';
+import type { Settlement } from './addresses/settlements';
+import type { PackedSurroundings } from './addresses/surroundings';
+import type { Cell } from './cells';
+import { withFile } from './files';
 import { RegionError } from './region-error';
+import type { Slot } from './shelf';
+import type { PackedPaths } from './walking/build-paths';
 
 /** Raise it whenever a file's layout changes. */
-const FORMAT = 4;
+const FORMAT = 5;
 const MANIFEST = 'region.json';
 const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
+/** A build under way, with the id of its process. */
+const DRAFT_FOLDER = /^draft-(\d+)-[0-9a-f-]{36}$/;
+const MEGABYTE = 2 ** 20;
 
 export const REGION_FILES = {
   tiles: 'region.pmtiles',
-  businesses: 'businesses.json',
-  addresses: 'addresses.bin',
-  walking: 'walking.bin',
+  shelf: 'shelf.bin',
+  pieces: 'pieces.bin',
+  directory: 'directory.bin',
 } as const;
 export type RegionPart = keyof typeof REGION_FILES;
+
+export interface ShelvedPiece {
+  cell: Cell;
+  paths: Slot<PackedPaths>;
+  surroundings: Slot<PackedSurroundings>;
+}
+
+export interface PieceIndex {
+  pieces: ShelvedPiece[];
+  settlements: Settlement[];
+}
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT),
@@ -27,32 +47,71 @@ const manifestSchema = z.object({
 });
 type Manifest = z.output<typeof manifestSchema>;
 
-/** Each build has a folder of its own, and one rename of the manifest makes it the current one. */
-export async function saveRegion(
-  directory: string,
-  info: RegionInfo,
-  parts: Record<RegionPart, Uint8Array | string>,
-): Promise<void> {
-  const folder = `build-${randomUUID()}`;
-  const manifest: Manifest = { format: FORMAT, folder, info };
-  const write = (name: string, data: Uint8Array | string): Promise<void> =>
-    writeFile(join(directory, folder, name), data, { flush: true });
-  const remove = (name: string): Promise<void> =>
-    rm(join(directory, name), { recursive: true, force: true });
-
-  await mkdir(join(directory, folder), { recursive: true });
+function isRunning(pid: number): boolean {
   try {
-    for (const [part, data] of Object.entries(parts)) {
-      await write(REGION_FILES[part as RegionPart], data);
-    }
-    await write(MANIFEST, JSON.stringify(manifest));
-    await rename(join(directory, folder, MANIFEST), join(directory, MANIFEST));
+    return process.kill(pid, 0);
   } catch (error) {
-    await remove(folder);
-    throw error;
+    return (error as NodeJS.ErrnoException).code === 'EPERM';
   }
-  for (const name of await readdir(directory)) {
-    if (name !== folder && BUILD_FOLDER.test(name)) await remove(name);
+}
+
+async function removeFrom(directory: string, isLitter: (name: string) => boolean): Promise<void> {
+  for (const name of (await readdir(directory)).filter(isLitter)) {
+    await rm(join(directory, name), { recursive: true, force: true });
+  }
+}
+
+async function requireDisk(directory: string, bytes: number): Promise<void> {
+  const { bavail, bsize } = await statfs(directory);
+  if (bavail * bsize >= bytes) return;
+  throw new RegionError(
+    `The build needs ${Math.ceil(bytes / MEGABYTE)} MB of disk, and ${directory} has ${Math.floor((bavail * bsize) / MEGABYTE)} MB free.`,
+  );
+}
+
+/** Whether a name in the region's directory is a build under way, which a copy leaves out. */
+export function isDraft(name: string): boolean {
+  return DRAFT_FOLDER.test(name);
+}
+
+/** Each build has a folder of its own, and one rename of the manifest makes it the current one. */
+export async function replaceRegion(
+  directory: string,
+  diskBytes: number,
+  build: (folder: string, scratch: string) => Promise<RegionInfo>,
+): Promise<RegionInfo> {
+  const id = randomUUID();
+  const folder = `build-${id}`;
+  const draft = join(directory, `draft-${process.pid}-${id}`);
+  const scratch = join(draft, 'scratch');
+  let unfinished = draft;
+  try {
+    await mkdir(directory, { recursive: true });
+    // A build that was killed outright could not clear its own. In a container it had this one's id.
+    await removeFrom(directory, (name) => {
+      const pid = Number(DRAFT_FOLDER.exec(name)?.[1]);
+      return pid > 0 && (pid === process.pid || !isRunning(pid));
+    });
+    await requireDisk(directory, diskBytes);
+    await mkdir(scratch, { recursive: true });
+    const info = await build(draft, scratch);
+    await rm(scratch, { recursive: true });
+    await writeFile(
+      join(draft, MANIFEST),
+      JSON.stringify({ format: FORMAT, folder, info } satisfies Manifest),
+    );
+    for (const name of await readdir(draft)) withFile(join(draft, name), 'r+', fsyncSync);
+    await rename(draft, (unfinished = join(directory, folder)));
+    await rename(join(directory, folder, MANIFEST), join(directory, MANIFEST));
+    unfinished = draft;
+    await removeFrom(directory, (name) => name !== folder && BUILD_FOLDER.test(name));
+    return info;
+  } catch (error) {
+    for (const path of [draft, unfinished])
+      await rm(path, { recursive: true, force: true }).catch(() => {});
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    if (!syscall) throw error;
+    throw new RegionError(`Cannot write to ${directory} (${code}).`, { cause: error });
   }
 }
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildRegion, openRegion, RegionError } from '../src';
-import { MAX_EXTRACT_MEGABYTES } from '../src/sources/pbf-blocks';
+import { MAX_EXTRACTS_BYTES } from '../src/build/build-region';
 import { osmBlocks } from './support/osm-file';
 import { temporaryFolder, Town } from './support/town';
 
@@ -28,6 +28,7 @@ describe('a bad file leaves the previous region whole', async () => {
     expect(error.message).not.toContain('\n');
     expect(openRegion(directory)!.info).toEqual(info);
     expect(readFileSync(tilesFile)).toEqual(tiles);
+    expect(readdirSync(directory)).toHaveLength(2);
   }
 
   test('missing', () => expectRefusal(join(directory, 'nowhere.osm.pbf'), /does not exist/));
@@ -38,8 +39,8 @@ describe('a bad file leaves the previous region whole', async () => {
 
   test('too large', async () => {
     const file = town.save();
-    truncateSync(file, MAX_EXTRACT_MEGABYTES * 2 ** 20 + 1);
-    await expectRefusal(file, new RegExp(`the most is ${MAX_EXTRACT_MEGABYTES} MB`));
+    truncateSync(file, MAX_EXTRACTS_BYTES + 1);
+    await expectRefusal(file, /the most is 3072 MB/);
   });
 
   test('cut off between any two blocks', async () => {

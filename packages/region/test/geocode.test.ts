@@ -9,10 +9,15 @@ import { temporaryFolder, Town } from './support/town';
 const cacheFolder = temporaryFolder();
 const cities = await Cities.load(cacheFolder);
 
+async function placesFor(...question: Parameters<typeof geocode>) {
+  const best = await geocode(...question);
+  return best ? [best, ...best.alternatives] : [];
+}
+
 async function geocoderOf(town?: Town) {
   const sources = { addresses: (await town?.build())?.addresses, cities: async () => cities };
-  const labels = async (text: string) => (await geocode(sources, text)).map(({ label }) => label);
-  return { sources, labels, best: async (text: string) => (await geocode(sources, text))[0] };
+  const labels = async (text: string) => (await placesFor(sources, text)).map(({ label }) => label);
+  return { sources, labels, best: async (text: string) => (await placesFor(sources, text))[0] };
 }
 
 describe('cities', async () => {
@@ -60,7 +65,7 @@ describe('cities', async () => {
     ['Monaco di Baviera', 'Monaco di Baviera (Munich), Bavaria, Germania'],
   ])('in Italian, %s is %s, which finds itself', async (typed, label) => {
     for (const text of [typed, label]) {
-      expect((await geocode(sources, text, { language: 'it' }))[0]!.label).toBe(label);
+      expect((await placesFor(sources, text, { language: 'it' }))[0]!.label).toBe(label);
     }
   });
 
@@ -69,7 +74,7 @@ describe('cities', async () => {
     expect(new Set(castros.filter((label) => label.startsWith('Castro, '))).size).toBeGreaterThan(
       3,
     );
-    const [nearby] = await geocode(sources, 'Castro', { near: { lat: 40.1, lon: 18.4 } });
+    const [nearby] = await placesFor(sources, 'Castro', { near: { lat: 40.1, lon: 18.4 } });
     expect(nearby!.label).toBe('Castro, Apulia, Italy');
   });
 
@@ -176,7 +181,7 @@ describe('addresses', async () => {
 
   test('a town or a position chooses between streets of one name', async () => {
     expect((await best('Via Roma 12, Borgo Alto'))!.label).toBe('Via Roma 12, Borgo Alto');
-    const [nearest] = await geocode(sources, 'Via Roma 12', { near: town.at([0, 8000]) });
+    const [nearest] = await placesFor(sources, 'Via Roma 12', { near: town.at([0, 8000]) });
     expect(nearest!.label).toBe('Via Roma 12, Borgo Alto');
   });
 
@@ -225,7 +230,7 @@ describe('addresses', async () => {
 
   test('pasted coordinates are that point, named after the address there', async () => {
     const { lat, lon } = town.at([95, 15]);
-    expect(await geocode(sources, `${lat.toFixed(6)}, ${lon.toFixed(6)}`)).toMatchObject([
+    expect(await placesFor(sources, `${lat.toFixed(6)}, ${lon.toFixed(6)}`)).toMatchObject([
       { lat: +lat.toFixed(6), lon: +lon.toFixed(6), label: 'Piazza Giuseppe Verdi 3, Forlì' },
     ]);
   });

@@ -1,16 +1,10 @@
 import { distanceKm } from '@breakfast/contract';
 import { hoursSchema } from '@breakfast/contract/schemas';
 import { describe, expect, test } from 'vitest';
-import { buildRegion, Cities, geocode, MONTEVIDEO, openRegion } from '../src';
+import { Cities, geocode, MONTEVIDEO } from '../src';
 import { readMontevideo } from '../src/sources/montevideo';
 import { isAsLong, isAtDoor, listExtracts, typings } from './support/extracts';
-import { temporaryFolder } from './support/town';
-
-async function regionOf(source: string | typeof MONTEVIDEO) {
-  const directory = temporaryFolder();
-  await buildRegion({ source, directory });
-  return openRegion(directory)!;
-}
+import { regionOf, temporaryFolder } from './support/town';
 
 let loadingCities: Promise<Cities> | undefined;
 const cities = () => (loadingCities ??= Cities.load(temporaryFolder()));
@@ -50,7 +44,7 @@ describe('Montevideo', async () => {
     ['calle durazno 1288', 'Durazno 1288'],
     ['acuna de figeroa 1946', 'Francisco Acuña de Figueroa 1946'],
   ])('finds %s', async (typed, address) => {
-    const [best] = await geocode({ addresses: region.addresses, cities }, typed);
+    const best = await geocode({ addresses: region.addresses, cities }, typed);
     expect(best).toMatchObject({ label: `${address}, Montevideo`, country: 'UY' });
   });
 });
@@ -76,7 +70,7 @@ describe.each(extracts)('$name', async ({ file, addresses, walks }) => {
     const hits: boolean[] = [];
     for (const [seed, address] of addresses.entries()) {
       for (const typed of typings(address, style, seed)) {
-        const [best] = await geocode({ addresses: region.addresses, cities }, typed);
+        const best = await geocode({ addresses: region.addresses, cities }, typed);
         hits.push(isAtDoor(best, address));
       }
     }

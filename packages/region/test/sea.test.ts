@@ -1,28 +1,26 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { describeExtent } from '../src/extent';
-import { ringContains, type Polygon } from '../src/map-object';
-import { readExtract } from '../src/sources/extract';
-import { seaOf } from '../src/tiles/sea';
+import { cellAt } from '../src/cells';
+import { ringContains, type Position } from '../src/map-object';
+import { SEA_ZOOM, seaOf } from '../src/tiles/sea';
 import { Town, type Spot } from './support/town';
-
-const COAST = { natural: 'coastline' };
 
 /** A map of 4 by 4 km around its town. Each coast is written as "east,north east,north". */
 async function seaAround(coasts: (string | Spot[])[]) {
   const town = new Town();
-  town.node([0, 0], { place: 'town', name: 'Porto' });
-  for (const corner of [-2000, 2000]) town.node([corner, corner], { name: 'Scoglio' });
-  for (const coast of coasts) {
-    const spots =
-      typeof coast === 'string'
-        ? coast.split(' ').map((spot) => spot.split(',').map(Number) as Spot)
-        : coast;
-    town.way(spots, COAST);
-  }
-  const objects = await readExtract(town.save());
-  const [sea] = seaOf(objects, { ...describeExtent(objects, ''), builtAt: 0 });
-  const polygons = (sea?.shape.coordinates ?? []) as Polygon[];
+  const position = (spot: Spot): Position => [town.at(spot).lon, town.at(spot).lat];
+  const ways = coasts.map((coast) =>
+    (typeof coast === 'string'
+      ? coast.split(' ').map((spot) => spot.split(',').map(Number) as Spot)
+      : coast
+    ).map(position),
+  );
+  const centre = town.at([0, 0]);
+  const polygons = seaOf(ways, {
+    cell: cellAt(centre, SEA_ZOOM),
+    bounds: [...position([-2000, -2000]), ...position([2000, 2000])],
+    dry: [centre],
+  });
   return (spot: Spot) => {
     const { lat, lon } = town.at(spot);
     return polygons.flat().filter((ring) => ringContains(ring, [lon, lat])).length % 2 === 1;
@@ -84,4 +82,17 @@ test.each([
 ])('%s floods nothing', async (_, coasts) => {
   const isSea = await seaAround(coasts);
   expect([-1800, -1000, 0, 1500].filter((north) => isSea([0, north]))).toEqual([]);
+});
+
+test('a coast that runs far beyond the cell and back parts it all the same', async () => {
+  const isSea = await seaAround([
+    '-90000,50000 -60000,-500 0,-500',
+    '0,-500 60000,-500 60000,-3000 -1000,-3000 -1000,-4000 90000,-4000',
+  ]);
+  expect([500, -1500, -3500, -5000].map((north) => isSea([1000, north]))).toEqual([
+    false,
+    true,
+    false,
+    true,
+  ]);
 });

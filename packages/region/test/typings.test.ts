@@ -12,7 +12,7 @@ async function finderIn(city: string, lat: number, lon: number, streets: string[
     town.street(name!, [0, 100 * index], numbers.split(','), { 'addr:city': city });
   });
   const sources = { addresses: (await town.build()).addresses, cities: async () => cities };
-  return async (typed: string) => (await geocode(sources, typed))[0]?.label.split(', ')[0];
+  return async (typed: string) => (await geocode(sources, typed))?.label.split(', ')[0];
 }
 
 describe('in English', async () => {
@@ -108,6 +108,6 @@ test.each([
   ['Ft Worth', /^Fort Worth/],
   ['Chelsea, London', /England/],
 ])('the city %s', async (typed, label) => {
-  const [best] = await geocode({ addresses: undefined, cities: async () => cities }, typed);
+  const best = await geocode({ addresses: undefined, cities: async () => cities }, typed);
   expect(best?.label).toMatch(label);
 });

@@ -6,7 +6,7 @@ import { glyphFolder, worldGeoJson } from '@breakfast/region';
 import fastifyStatic from '@fastify/static';
 import type { Api } from '../http/api';
 import { PUBLIC } from '../http/sign-in-check';
-import type { Atlas } from './atlas';
+import type { ServedRegion } from './served-region';
 
 const KEPT_FOR_MS = 7 * DAY_MS;
 
@@ -15,12 +15,12 @@ async function loadWorld(): Promise<{ plain: string; gzipped: Buffer }> {
   return { plain, gzipped: await promisify(gzip)(plain) };
 }
 
-export async function serveMapFiles(api: Api, atlas: Atlas): Promise<void> {
+export async function serveMapFiles(api: Api, region: ServedRegion): Promise<void> {
   await api.register(fastifyStatic, { root: glyphFolder(), serve: false });
   const options = { config: PUBLIC, schema: { hide: true } };
 
   api.get(MAP_FILES.region, options, (_request, reply) => {
-    const { tilesFile } = atlas.requireRegion();
+    const { tilesFile } = region.require();
     // The map tells a rebuilt archive by its ETag, also from another origin.
     reply.header('access-control-expose-headers', 'etag, content-range');
     return reply.sendFile(basename(tilesFile), dirname(tilesFile));

@@ -9,25 +9,25 @@ import {
   walkQuerySchema,
   walkSchema,
 } from '@breakfast/contract/schemas';
-import { geocode, reverseGeocode } from '@breakfast/region';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { GUEST } from '../http/sign-in-check';
 import { toCandidates } from '../venues/claims';
-import { Atlas } from './atlas';
 import { serveMapFiles } from './map-routes';
+import { ServedRegion } from './served-region';
 
 export const placeRoutes: Routes = async (api, context) => {
-  const atlas = new Atlas(context);
+  const region = new ServedRegion(context);
   // Says at start, not at the first request, when the region has to be built again.
-  atlas.fromRegion(({ info }) => info);
-  api.addHook('onListen', async () => atlas.prepareCities());
-  await serveMapFiles(api, atlas);
+  region.open();
+  api.addHook('onListen', async () => region.prepare());
+  api.addHook('onClose', () => region.close());
+  await serveMapFiles(api, region);
 
   api.get(
     '/region',
     { config: GUEST, schema: { summary: 'The built region', response: { 200: regionSchema } } },
-    () => atlas.requireRegion().info,
+    () => region.require().info,
   );
 
   api.get(
@@ -41,11 +41,12 @@ export const placeRoutes: Routes = async (api, context) => {
       },
     },
     async ({ query: { q, near, only, lang: language } }) => {
-      const sources = atlas.sources();
-      if (only === 'cities') sources.addresses = undefined;
-      const [best, ...alternatives] = await geocode(sources, q, { near, language });
-      if (!best) throw new Refusal('not_found', { message: 'We found no place of that name.' });
-      return { ...best, alternatives, ambiguous: false };
+      const found = await region.ask(only === 'cities' ? 'findCity' : 'geocode', q, {
+        near,
+        language,
+      });
+      if (!found) throw new Refusal('not_found', { message: 'We found no place of that name.' });
+      return found;
     },
   );
 
@@ -58,7 +59,7 @@ export const placeRoutes: Routes = async (api, context) => {
         response: { 200: placeSchema },
       },
     },
-    ({ query }) => reverseGeocode(atlas.sources(), query.at, query.lang),
+    ({ query }) => region.ask('reverseGeocode', query.at, query.lang),
   );
 
   api.get(
@@ -71,7 +72,7 @@ export const placeRoutes: Routes = async (api, context) => {
       },
     },
     async ({ query: { q, near } }) => {
-      const found = atlas.fromRegion((region) => region.searchBusinesses(q, near)) ?? [];
+      const found = await region.ask('findBusinesses', q, near);
       return { businesses: await toCandidates(context.database.read, found, near) };
     },
   );
@@ -86,8 +87,8 @@ export const placeRoutes: Routes = async (api, context) => {
         response: { 200: walkSchema },
       },
     },
-    ({ query }) => {
-      const walk = atlas.fromRegion((region) => region.walk(query.from, query.to));
+    async ({ query }) => {
+      const walk = await region.ask('walk', query.from, query.to);
       if (!walk) throw new Refusal('no_route');
       return walk;
     },

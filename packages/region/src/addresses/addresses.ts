@@ -1,163 +1,154 @@
 import { distanceKm, type LatLon, type Place } from '@breakfast/contract';
-import { addressLabel } from '../address-label';
-import { item, leastBy, lowerBound } from '../arrays';
-import { countryAt, countryNames } from '../country';
-import { roundDegrees } from '../map-object';
+import { leastBy } from '../arrays';
 import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
-import { Segments } from '../segments';
-import { numberOf, type AddressIndex, type Site } from './build-index';
-import { Candidates } from './candidates';
-import { closestDoor } from './door-numbers';
-import { matchSite, type AddressQuery, type SiteMatch } from './match-site';
+import type { ShelvedBook } from './address-book';
+import { MAX_COST, MAX_COST_GAP, type BookSearch, type Finding } from './book-search';
+import { NEARBY_BOOKS_KM, type BookChoice, type Directory } from './directory';
 import { readingsOf, withoutCareOf, withoutUnit } from './readings';
-import { Wordbook } from './site-words';
+import type { Settlement, Settlements } from './settlements';
+import { placeOf, type Surroundings } from './surroundings';
 import { TYPO_COST } from './word-match';
-import { isNumber, runsOf, wordsOf } from './words';
+import { runsOf, wordsOf } from './words';
 
 export interface RankedAddress extends RankedPlace {
   strays: string[];
   /** What the words of its name cost that were changed or left out. */
   looseness: number;
+  isTownGuessed: boolean;
+  /** Another town has it too, and nothing tells which is meant. */
+  isAmbiguous: boolean;
+}
+
+export interface AddressSources {
+  /** Stands in for `near` between namesakes. */
+  centre: LatLon;
+  /** The region is one town with its surroundings, so whoever asks means that town. */
+  isOneTown: boolean;
+  directory: Directory;
+  settlements: Settlements;
+  open(book: ShelvedBook): BookSearch;
+  surroundingsAt(point: LatLon): Surroundings | undefined;
 }
 
 // As in Canada and Britain, or after a country's letter. Their pieces would read as house numbers.
 const LETTERED_POSTCODE =
   /\b([a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}|[a-z]{1,2}-\d{4,5}(?= +[a-z]))\b/gi;
 const MAX_WORDS = 16;
-const MAX_COST = 3.5;
-/** An alternative is at most this much worse than the best. */
-const MAX_COST_GAP = 0.9;
 /** These only choose between namesakes, so they stay below any difference in the words. */
 const TIE_COSTS = { otherTown: 0.015, farthest: 0.01 };
-const DOOR_REACH_METERS = 40;
-const STREET_REACH_METERS = 250;
+/** Puts a nearby street with a typo or without the number before a perfect match far away. */
+const FAR_COST = 0.6;
+/** From further away, `near` does not tell two towns apart. */
+const DECIDING_KM = 50;
 
-function hasDoorBelow(cost: number, [best]: SiteMatch[]): boolean {
-  return best !== undefined && best.doors.length > 0 && best.cost < cost;
+function isLocated({ isTownTyped, match }: Finding): boolean {
+  return isTownTyped || match.hasPostcode;
+}
+
+/** Nothing in another book could be a better answer. */
+function isSettled({ match }: Finding): boolean {
+  return match.strays.length === 0 && match.cost < (match.doors.length > 0 ? TYPO_COST : FAR_COST);
 }
 
 /** The region's streets, house numbers and landmarks. */
 export class Addresses {
-  private readonly wordbook: Wordbook;
-  private readonly candidates: Candidates;
-  private readonly doorPoints: Segments;
-  private readonly streetLines: Segments;
-  private readonly countryWords: string[];
+  constructor(private readonly sources: AddressSources) {}
 
-  constructor(
-    private readonly index: AddressIndex,
-    readonly centre: LatLon,
-  ) {
-    this.doorPoints = new Segments(index.doorPoints);
-    this.streetLines = new Segments(index.streetLines);
-    const country = countryAt(centre);
-    this.countryWords = country ? countryNames(country).flatMap(wordsOf) : [];
-    const towns = new Set(index.sites.flatMap((site) => site.towns));
-    this.wordbook = new Wordbook(index);
-    const townWords = [...towns].flatMap((town) => this.wordbook.ofTown(town));
-    this.candidates = new Candidates(index, new Set([...this.countryWords, ...townWords]));
+  /** Where a person who gives no position is taken to be. */
+  get usualPosition(): LatLon | undefined {
+    return this.sources.isOneTown ? this.sources.centre : undefined;
   }
 
   /** What looks like a flat may be the street, as in "Via del Piano 5", so both are tried. */
-  search(text: string, near = this.centre): RankedAddress[] {
-    const forms = withoutCareOf(text).flatMap((form) => [form, withoutUnit(form)]);
-    const searches = [...new Set(forms)].map((form) => this.find(form, near));
+  search(text: string, near?: LatLon): RankedAddress[] {
+    const forms = new Set(withoutCareOf(text).flatMap((form) => [form, withoutUnit(form)]));
+    const searches = [...forms].map((form) => {
+      const plain = form.replace(LETTERED_POSTCODE, ' ');
+      const books = this.sources.directory.choose(plain, near ?? this.sources.centre);
+      return this.ranked(this.find(plain, books, near), near);
+    });
     return leastBy(searches, ([best]) => best?.cost ?? Infinity) ?? [];
-  }
-
-  private find(text: string, near: LatLon): RankedAddress[] {
-    const words = wordsOf(text.replace(LETTERED_POSTCODE, ' ')).slice(0, MAX_WORDS);
-    const { countryWords } = this;
-    const query = { words, runs: runsOf(words), readings: readingsOf(words), countryWords };
-    return this.bestMatches(query, near)
-      .slice(0, 2 * MAX_RESULTS)
-      .flatMap((match) => this.resultsOf(match, words, near))
-      .sort(byCost);
-  }
-
-  /** Looks further only while no door fits: at names a typo away, and then at unlikely ones. */
-  private bestMatches(query: AddressQuery, near: LatLon): SiteMatch[] {
-    const { words } = query;
-    if (words.some(isNumber) && this.candidates.knowsAll(words)) {
-      const asTyped = this.matchesAmong(this.candidates.find(words, near, false).likely, query);
-      if (hasDoorBelow(TYPO_COST, asTyped)) return asTyped;
-    }
-    const { likely, unlikely } = this.candidates.find(words, near, true);
-    const matches = this.matchesAmong(likely, query);
-    return hasDoorBelow(2 * TYPO_COST, matches)
-      ? matches
-      : this.matchesAmong(unlikely, query, matches);
-  }
-
-  /** The best and its alternatives, from the sites and from what was found before. */
-  private matchesAmong(sites: Site[], query: AddressQuery, found: SiteMatch[] = []): SiteMatch[] {
-    const matches = [...found];
-    let limit = Math.min(MAX_COST, (found[0]?.cost ?? Infinity) + MAX_COST_GAP);
-    for (const site of sites) {
-      const match = matchSite(query, site, this.wordbook.ofSite(site), this.index, limit);
-      if (!match) continue;
-      matches.push(match);
-      limit = Math.min(limit, match.cost + MAX_COST_GAP);
-    }
-    return matches.filter(({ cost }) => cost <= limit).sort(byCost);
   }
 
   /** The nearest house number, or else the nearest street. */
   at(point: LatLon): Place | null {
-    const door = this.doorPoints.around(point, DOOR_REACH_METERS)[0]?.id;
-    if (door === undefined) return this.streetAt(point);
-    const { sites } = this.index;
-    const site = lowerBound(sites.length, (id) => item(sites, id).endDoor <= door);
-    return this.doorPlace(item(sites, site), door);
+    return this.sources.surroundingsAt(point)?.at(point) ?? null;
   }
 
-  streetAt(point: LatLon): Place | null {
-    const [line] = this.streetLines.around(point, STREET_REACH_METERS);
-    if (!line) return null;
-    return this.sitePlace(item(this.index.sites, item(this.index.lineSites, line.id)), line.point);
+  settlementsNamed(text: string): Settlement[] {
+    return this.sources.settlements.named(text);
   }
 
-  private resultsOf(match: SiteMatch, words: string[], near: LatLon): RankedAddress[] {
-    const { site, doors, strays } = match;
-    const ranked = (place: Place, town: string): RankedAddress => {
-      const km = distanceKm(near, place);
-      const isTypedTown = this.wordbook.ofTown(town).some((word) => words.includes(word));
-      const tie = (isTypedTown ? 0 : TIE_COSTS.otherTown) + (TIE_COSTS.farthest * km) / (km + 5);
-      return { place, cost: match.cost + tie, strays, looseness: match.looseness };
+  /** A typed town or postcode decides, then `near`. Only with neither is the whole region asked. */
+  private find(text: string, { inTown, nearby, anywhere }: BookChoice, near?: LatLon): Finding[] {
+    const words = wordsOf(text).slice(0, MAX_WORDS);
+    const query = { words, runs: runsOf(words), readings: readingsOf(words) };
+    const asked = new Set<ShelvedBook>();
+    const findings: Finding[] = [];
+    let limit = MAX_COST;
+    const ask = (books: ShelvedBook[]): void => {
+      for (const book of books.filter((one) => !asked.has(one))) {
+        asked.add(book);
+        for (const finding of this.sources
+          .open(book)
+          .find(query, near ?? this.sources.centre, limit)) {
+          findings.push(finding);
+          limit = Math.min(limit, finding.match.cost + MAX_COST_GAP);
+        }
+      }
     };
-    if (doors.length > 0) {
-      return doors.map((door) => ranked(this.doorPlace(site, door), this.townOf(site, door)));
+    ask(inTown);
+    if (!findings.some((finding) => finding.isTownTyped && isSettled(finding))) {
+      ask(nearby);
+      const isNear = ({ point }: Finding): boolean =>
+        !!near && distanceKm(near, point) <= NEARBY_BOOKS_KM;
+      if (!findings.some((finding) => isNear(finding) && isSettled(finding))) ask(anywhere);
     }
-    const closest = closestDoor(site, match.number, this.index);
-    const point = closest === undefined ? site : this.doorPoint(closest);
-    return [ranked(this.sitePlace(site, point), item(site.towns, 0))];
+    return findings.filter(({ match }) => match.cost <= limit);
   }
 
-  private doorPoint(door: number): LatLon {
-    return this.doorPoints.end(2 * door);
-  }
-
-  private townOf(site: Site, door: number): string {
-    return item(site.towns, item(this.index.doorTowns, door));
-  }
-
-  private doorPlace(site: Site, door: number): Place {
-    const point = this.doorPoint(door);
-    const country = countryAt(point);
-    const number = numberOf(door, this.index).label;
-    const label = addressLabel(
-      { street: site.name, number, town: this.townOf(site, door) },
-      country,
+  private ranked(all: Finding[], near?: LatLon): RankedAddress[] {
+    const least = (findings: Finding[]): number =>
+      Math.min(...findings.map(({ match }) => match.cost));
+    const located = all.filter(
+      (finding) => isLocated(finding) && finding.match.strays.length === 0,
     );
-    return { ...point, label, precision: 'address', country };
-  }
+    const isDecided = least(located) <= least(all) + FAR_COST;
+    const findings = isDecided ? located : all;
+    const kmTo = ({ point }: Finding): number => distanceKm(near ?? this.sources.centre, point);
+    const hasNearby =
+      near !== undefined &&
+      !isDecided &&
+      findings.some(
+        (finding) => finding.match.strays.length === 0 && kmTo(finding) <= NEARBY_BOOKS_KM,
+      );
 
-  private sitePlace({ name, towns, precision }: Site, { lat, lon }: LatLon): Place {
-    const country = countryAt({ lat, lon });
-    const label = addressLabel(
-      { street: name, town: towns.find((town) => town !== name) },
-      country,
-    );
-    return { lat: roundDegrees(lat), lon: roundDegrees(lon), label, precision, country };
+    const ranked = findings
+      .map((finding) => {
+        const km = kmTo(finding);
+        const tie =
+          (finding.isTownTyped ? 0 : TIE_COSTS.otherTown) + (TIE_COSTS.farthest * km) / (km + 5);
+        // From half of the reach on, so that no street has a cliff in its middle.
+        const far = hasNearby
+          ? FAR_COST * Math.max(0, Math.min(1, (2 * km) / NEARBY_BOOKS_KM - 1))
+          : 0;
+        return { finding, km, cost: finding.match.cost + tie + far };
+      })
+      .sort(byCost);
+    return ranked.slice(0, 2 * MAX_RESULTS).map(({ finding, km, cost }) => {
+      const { match, point, precision, number, town } = finding;
+      const isRival = (other: (typeof ranked)[number]): boolean =>
+        Math.abs(other.cost - cost) < TIE_COSTS.farthest &&
+        (other.finding.town !== town || distanceKm(other.finding.point, point) > NEARBY_BOOKS_KM) &&
+        other.finding.match.site !== match.site;
+      return {
+        place: placeOf({ street: match.site.name, number, town }, point, precision),
+        cost,
+        strays: match.strays,
+        looseness: match.looseness,
+        isTownGuessed: match.site.isTownGuessed,
+        isAmbiguous: (!near || km > DECIDING_KM) && ranked.some(isRival),
+      };
+    });
   }
 }

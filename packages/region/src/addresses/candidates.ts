@@ -1,6 +1,6 @@
 import type { LatLon } from '@breakfast/contract';
 import { WordIndex } from '../word-index';
-import type { AddressIndex, Site } from './build-index';
+import type { AddressBook, Site } from './address-book';
 import { isNumber, searchTermsOf } from './words';
 
 const MIN_CANDIDATES = 10;
@@ -33,9 +33,9 @@ export class Candidates {
   private readonly lastTerms: Uint8Array;
   private scored: number[] = [];
 
-  /** `localWords` name the region's towns and country, which say little at the end of an address. */
+  /** `localWords` name the book's towns and country, which say little at the end of an address. */
   constructor(
-    { sites, terms }: AddressIndex,
+    { sites, terms }: AddressBook,
     private readonly localWords: Set<string>,
   ) {
     this.sites = sites;

@@ -1,27 +1,28 @@
 import { RADIANS_PER_DEGREE, type LatLon } from '@breakfast/contract';
 import { append, leastBy } from '../arrays';
+import { METERS_PER_DEGREE } from '../cells';
 import { Groups } from '../groups';
-import { toLatLon } from '../map-object';
-import { METERS_PER_DEGREE, metersBetween } from '../segments';
+import { metersBetween } from '../segments';
 import type { Sighting } from './collect';
 
 /** Parts sightings of one name where they are about `gapMeters` or more apart: each town has its own. */
 export function clusters(sightings: Sighting[], gapMeters: number): Sighting[][] {
-  const [first, second] = sightings;
-  if (!first || !second) return [sightings];
+  if (sightings.length < 2) return [sightings];
   const tall = gapMeters / METERS_PER_DEGREE;
-  const wide = tall / Math.cos(first.point.lat * RADIANS_PER_DEGREE);
   const groups = new Groups(sightings.length);
   // Four grids, shifted by half a cell, so that close points always share a cell in one of them.
   const occupants = new Map<number, number>();
-  sightings.forEach(({ point, lines = [] }, index) => {
-    for (const { lat, lon } of [point, ...lines.flat().map(toLatLon)]) {
-      for (let grid = 0; grid < 4; grid++) {
-        const column = Math.floor(lon / wide + (grid & 1) / 2);
-        const row = Math.floor(lat / tall + (grid >> 1) / 2);
-        const cell = (column * 2 ** 22 + row) * 4 + grid;
-        groups.join(index, occupants.get(cell) ?? index);
-        occupants.set(cell, index);
+  sightings.forEach((sighting, index) => {
+    for (const { lat, lon } of [sighting, ...(sighting.trace ?? [])]) {
+      for (let shift = 0; shift < 2; shift++) {
+        const row = Math.floor(lat / tall + shift / 2);
+        const across = (lon / tall) * Math.cos(row * tall * RADIANS_PER_DEGREE);
+        for (let grid = 2 * shift; grid < 2 * shift + 2; grid++) {
+          const cell = (Math.floor(across + (grid & 1) / 2) * 2 ** 17 + row) * 4 + grid;
+          const occupant = occupants.get(cell);
+          if (occupant === undefined) occupants.set(cell, index);
+          else groups.join(index, occupant);
+        }
       }
     }
   });
@@ -32,8 +33,9 @@ export function clusters(sightings: Sighting[], gapMeters: number): Sighting[][]
 
 /** The one nearest to the middle of them all. */
 export function mostCentral(sightings: Sighting[]): Sighting {
+  if (sightings.length === 1) return sightings[0] as Sighting;
   const mean = (axis: keyof LatLon): number =>
-    sightings.reduce((sum, { point }) => sum + point[axis], 0) / sightings.length;
+    sightings.reduce((sum, sighting) => sum + sighting[axis], 0) / sightings.length;
   const middle = { lat: mean('lat'), lon: mean('lon') };
-  return leastBy(sightings, ({ point }) => metersBetween(point, middle)) as Sighting;
+  return leastBy(sightings, (sighting) => metersBetween(sighting, middle)) as Sighting;
 }

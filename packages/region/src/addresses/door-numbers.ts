@@ -1,5 +1,5 @@
 import { leastBy } from '../arrays';
-import { numberOf, type AddressIndex, type HouseNumber, type Site } from './build-index';
+import { numberOf, type AddressBook, type HouseNumber, type Site } from './address-book';
 
 const RANGE = /^(\d+) ?[-–] ?(\d+)$/;
 /** Two numbers further apart are a house and a flat in it. */
@@ -17,20 +17,26 @@ function isInRange(typed: string, { key, label }: HouseNumber): boolean {
   return last - first <= MAX_RANGE && number > first && number < last && (number - first) % 2 === 0;
 }
 
-function doorsOf({ firstDoor, endDoor }: Site): number[] {
+/** With `towns`, which are positions in the site's, only the doors in one of them. */
+export function doorsOf(
+  { firstDoor, endDoor }: Site,
+  book: AddressBook,
+  towns?: number[],
+): number[] {
   const doors: number[] = [];
-  for (let door = firstDoor; door < endDoor; door++) doors.push(door);
+  for (let door = firstDoor; door < endDoor; door++) {
+    if (!towns || towns.includes(book.doorTowns[door] as number)) doors.push(door);
+  }
   return doors;
 }
 
-/** The site's doors with that number, or else those whose number is written otherwise or spans it. */
+/** The doors with that number, or else those whose number is written otherwise or spans it. */
 export function findDoors(
-  site: Site,
+  all: number[],
   typed: string,
-  index: AddressIndex,
+  book: AddressBook,
 ): { doors: number[]; isExact: boolean } {
-  const all = doorsOf(site);
-  const exact = all.filter((door) => numberOf(door, index).key === typed);
+  const exact = all.filter((door) => numberOf(door, book).key === typed);
   if (exact.length > 0) return { doors: exact, isExact: true };
   const plain = plainForm(typed);
   const [first, last] = plain.split(' ').map(Number);
@@ -38,7 +44,7 @@ export function findDoors(
   // Premises that take up 12-14 may be mapped as 12.
   const single = span > 0 && span <= MAX_RANGE ? String(first) : plain;
   const doors = all.filter((door) => {
-    const number = numberOf(door, index);
+    const number = numberOf(door, book);
     if (!number.key.includes(' ')) return number.key === single;
     return plainForm(number.key) === plain || isInRange(plain, number);
   });
@@ -46,11 +52,11 @@ export function findDoors(
 }
 
 /** An unknown number is probably beside the closest known one, and a street can be miles long. */
-export function closestDoor(site: Site, typed: string, index: AddressIndex): number | undefined {
+export function closestDoor(doors: number[], typed: string, book: AddressBook): number | undefined {
   const number = Number.parseInt(typed);
   if (Number.isNaN(number)) return undefined;
-  return leastBy(doorsOf(site), (door) => {
-    const gap = Math.abs(Number.parseInt(numberOf(door, index).key) - number);
+  return leastBy(doors, (door) => {
+    const gap = Math.abs(Number.parseInt(numberOf(door, book).key) - number);
     const isOtherSide = gap % 2 === 1;
     return isOtherSide ? gap + 10 : gap;
   });

@@ -1,6 +1,6 @@
+import type { AddressBook, Site } from './address-book';
 import { align, STRAY_COST, type Alignment } from './align';
-import type { AddressIndex, Site } from './build-index';
-import { findDoors } from './door-numbers';
+import { doorsOf, findDoors } from './door-numbers';
 import { findMatches } from './matches';
 import { isNumberSuffix, type Reading } from './readings';
 import type { Name, SiteWords } from './site-words';
@@ -25,6 +25,9 @@ export interface SiteMatch {
   number: string;
   /** Words after the street that it does not account for, such as another town. */
   strays: string[];
+  /** Which of the site's towns were typed, by their positions. */
+  typedTowns: number[];
+  hasPostcode: boolean;
 }
 
 /** What holds for every reading of one query as one site. */
@@ -32,7 +35,8 @@ interface Comparison {
   site: Site;
   words: string[];
   townWords: string[];
-  namesTown: boolean;
+  typedTowns: number[];
+  hasPostcode: boolean;
   /** What each typed word costs when it is not read as part of the street's name or number. */
   spareCosts: number[];
 }
@@ -78,8 +82,23 @@ function spareCostsOf(
   });
 }
 
-function doorsNumbered(site: Site, number: string[], index: AddressIndex): [number[], number] {
-  const { doors, isExact } = findDoors(site, number.join(' '), index);
+/** "Via Bolzano 5" names no town, but "Via Bolzano 5, Bolzano" does. */
+function typedTownsOf(words: string[], { townKeys, names }: SiteWords): number[] {
+  const count = (list: string[], key: string): number => list.filter((word) => word === key).length;
+  const isTyped = (key: string): boolean =>
+    words.includes(key) && names.every((name) => count(words, key) > count(name.words, key));
+  // "Bolzano" also stands for "Bozen" where a neighbour's address says "Bolzano - Bozen".
+  const meant = townKeys.filter((keys) => keys.some(isTyped)).flat();
+  return townKeys.flatMap((keys, town) => (keys.some((key) => meant.includes(key)) ? town : []));
+}
+
+/** A street may run on into the next town, whose doors are not this one's. */
+export function doorsInTowns(site: Site, typedTowns: number[], book: AddressBook): number[] {
+  return doorsOf(site, book, typedTowns.length > 0 && !site.isTownGuessed ? typedTowns : undefined);
+}
+
+function doorsNumbered(all: number[], number: string[], book: AddressBook): [number[], number] {
+  const { doors, isExact } = findDoors(all, number.join(' '), book);
   if (doors.length > 0) return [doors, isExact ? 0 : COSTS.otherForm];
   // An unknown number gains nothing by swallowing the postcode or the words around it.
   const swallowed = number.slice(1).filter((word) => !isNumberSuffix(word)).length;
@@ -88,17 +107,18 @@ function doorsNumbered(site: Site, number: string[], index: AddressIndex): [numb
 
 /** Adds the house number and the words around the street to an alignment with its name. */
 function complete(
-  { site, words, townWords, namesTown, spareCosts }: Comparison,
+  { site, words, townWords, typedTowns, hasPostcode, spareCosts }: Comparison,
   alignment: Alignment,
   { street, number: span }: Reading,
   name: Name,
-  index: AddressIndex,
+  book: AddressBook,
 ): SiteMatch | undefined {
+  const namesTown = typedTowns.length > 0;
   const number = words.slice(...span);
   const [doors, doorCost] =
     number.length === 0 || alignment.isDoubtful
       ? [[], COSTS.noNumber[site.isProminent ? 'prominent' : site.precision]]
-      : doorsNumbered(site, number, index);
+      : doorsNumbered(doorsInTowns(site, typedTowns, book), number, book);
   let cost = alignment.cost + doorCost;
   if (number.length > 0 && site.precision === 'place') cost += COSTS.noNumber.place;
   // A loose match is too little to go on when other words are left over beside it.
@@ -124,7 +144,16 @@ function complete(
     if (name.words.includes(word) && !townWords.includes(word)) cost += COSTS.splitName;
     cost += Math.min(spareCost, isCode ? COSTS.extra : STRAY_COST);
   }
-  return { site, cost, looseness: alignment.looseness, doors, number: number.join(' '), strays };
+  return {
+    site,
+    cost,
+    looseness: alignment.looseness,
+    doors,
+    number: number.join(' '),
+    strays,
+    typedTowns,
+    hasPostcode,
+  };
 }
 
 /** The cheapest way to read the query as this street or landmark that costs at most `limit`. */
@@ -132,7 +161,7 @@ export function matchSite(
   query: AddressQuery,
   site: Site,
   siteWords: SiteWords,
-  index: AddressIndex,
+  book: AddressBook,
   limit: number,
 ): SiteMatch | undefined {
   const { words } = query;
@@ -146,13 +175,14 @@ export function matchSite(
       site,
       words,
       townWords,
-      namesTown: words.some((word) => townWords.includes(word)),
+      typedTowns: typedTownsOf(words, siteWords),
+      hasPostcode: words.some((word) => word.length > 3 && siteWords.postcodeWords.includes(word)),
       spareCosts: spareCostsOf(query, siteWords),
     };
     for (const reading of query.readings) {
       const alignment = align(matches, name, comparison.spareCosts, reading.street);
       if (!alignment || alignment.cost > (best?.cost ?? limit)) continue;
-      const match = complete(comparison, alignment, reading, name, index);
+      const match = complete(comparison, alignment, reading, name, book);
       if (match && match.cost <= limit && match.cost < (best?.cost ?? Infinity)) best = match;
     }
   }

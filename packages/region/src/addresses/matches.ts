@@ -39,7 +39,9 @@ function matchOf(
   const isBrief = text !== run && text.length <= 2;
   let isAnchor = !isBrief || (typedEnd === typed.length && !isJoined);
   if (cost === Infinity) {
-    if (isJoined || !spellsOut(text, run)) return undefined;
+    // The D of "Calle D" is the street's whole name, and no initial.
+    const isLetterName = run.length === 1 && nameEnd === name.words.length;
+    if (isJoined || isLetterName || !spellsOut(text, run)) return undefined;
     cost = COSTS.spelledOut;
     isAnchor = false;
   }

@@ -1,6 +1,6 @@
-import { remembered } from '../arrays';
-import type { AddressIndex, Site } from './build-index';
-import { isNumber, runsOf, spellingsOf, wordsOf } from './words';
+import { leastBy, remembered } from '../arrays';
+import type { Site } from './address-book';
+import { isNumber, partsOf, runsOf, spellingsOf, wordsOf } from './words';
 
 export interface Name {
   words: string[];
@@ -14,18 +14,35 @@ export interface SiteWords {
   names: Name[];
   nameWords: string[];
   townWords: string[];
+  /** For each of its towns, the words that tell it from others: "giacomo", but not "san". */
+  townKeys: string[][];
+  postcodeWords: string[];
   /** Those of its names, towns and postcodes. */
   known: string[];
 }
 
-const GENERIC_SHARE = 0.002;
+/** The words that many of the region's street names share. */
+export interface CommonWords {
+  /** In how many names each occurs. */
+  counts: Map<string, number>;
+  /** The count from which a word is common. */
+  least: number;
+}
+
+function keysOf(town: string): string[] {
+  const spellings = partsOf(town).flatMap(spellingsOf);
+  return spellings.flatMap(
+    (spelling) => leastBy(spelling.split(' '), (word) => -word.length) ?? [],
+  );
+}
 
 /** Works out each site's words when it is first a candidate, and keeps them. */
 export class Wordbook {
   private readonly bySite = new Map<Site, SiteWords>();
+  private readonly keysByTown = new Map<string, string[]>();
   private readonly byTown = new Map<string, string[]>();
 
-  constructor(private readonly index: AddressIndex) {}
+  constructor(private readonly commonWords: CommonWords) {}
 
   ofTown(town: string): string[] {
     return remembered(this.byTown, town, () => spellingsOf(town).join(' ').split(' '));
@@ -36,16 +53,19 @@ export class Wordbook {
       const townWords = site.towns.flatMap((town) => this.ofTown(town));
       const names = site.spellings.map((spelling) => this.nameOf(spelling, townWords));
       const nameWords = [...new Set(names.flatMap(({ words }) => words))];
-      const known = [...new Set([...townWords, ...site.postcodes.flatMap(wordsOf), ...nameWords])];
-      return { names, nameWords, townWords, known };
+      const postcodeWords = site.postcodes.flatMap(wordsOf);
+      const known = [...new Set([...townWords, ...postcodeWords, ...nameWords])];
+      const townKeys = site.towns.map((town) =>
+        remembered(this.keysByTown, town, () => keysOf(town)),
+      );
+      return { names, nameWords, townWords, townKeys, postcodeWords, known };
     });
   }
 
   /** Its town's name tells nothing either: it follows every address there. */
   private nameOf(spelling: string, townWords: string[]): Name {
-    const { wordCounts, sites } = this.index;
+    const { counts: wordCounts, least: common } = this.commonWords;
     const words = spelling.split(' ');
-    const common = Math.max(3, sites.length * GENERIC_SHARE);
     const counts = words.map((word) =>
       Math.max(wordCounts.get(word) ?? 1, townWords.includes(word) ? common : 1),
     );

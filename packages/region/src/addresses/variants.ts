@@ -1,4 +1,5 @@
 // Ways to write a street's name that its letters do not tell: "Fifth Avenue" and "5th Avenue".
+import { remembered } from '../arrays';
 import { romanNumeral } from './words';
 
 const listed = (words: string): string[] => words.split(/\s+/);
@@ -27,12 +28,18 @@ function digitForms(number: number, language: string): string[] {
   return [`${number}`, `${number} ${ending}`];
 }
 
+const numberPatterns = new Map<string, RegExp>();
+
 function numberVariants(spelling: string, language: string): string[] {
   const words = NUMBER_WORDS[language];
   if (!words) return [];
   const ending = language === 'en' ? '(?: (?:st|nd|rd|th))?' : '';
   // The longest first, or "dix huit" would be read as "dix".
-  const pattern = new RegExp(`\\b(?:\\d{1,3}${ending}|${words.toReversed().join('|')})\\b`);
+  const pattern = remembered(
+    numberPatterns,
+    language,
+    () => new RegExp(`\\b(?:\\d{1,3}${ending}|${words.toReversed().join('|')})\\b`),
+  );
   const [written] = pattern.exec(spelling) ?? [];
   if (written === undefined) return [];
   const number = words.indexOf(written) + 1 || Number.parseInt(written);

@@ -6,6 +6,7 @@ import {
   type LatLon,
   type Place,
 } from '@breakfast/contract';
+import { radiusKmOf } from '../addresses/settlements';
 import { item } from '../arrays';
 import { byCost, MAX_RESULTS, type RankedPlace } from '../ranked-place';
 import { nameAsSought, surroundingsOf } from './city-label';
@@ -60,8 +61,8 @@ export class Cities {
     this.names = new CityNames(table);
   }
 
-  static async load(cacheFolder: string, buildApart?: () => Promise<unknown>): Promise<Cities> {
-    return new Cities(await loadCityTable(cacheFolder, buildApart));
+  static async load(cacheFolder: string): Promise<Cities> {
+    return new Cities(await loadCityTable(cacheFolder));
   }
 
   /** By any of its names, with or without its province, state or country after it. */
@@ -100,7 +101,7 @@ export class Cities {
     const { lats, populations, settlements } = this.table;
     let [nearest, least] = [0, Infinity];
     for (let id = 0; id < lats.length; id++) {
-      const radiusKm = Math.sqrt(populations[id] as number) / 250;
+      const radiusKm = radiusKmOf(populations[id] as number);
       const atLeastKm = Math.abs((lats[id] as number) - point.lat) * KM_PER_DEGREE - radiusKm;
       if (atLeastKm >= least || !settlements[id]) continue;
       const km = distanceKm(point, pointOf(this.table, id)) - radiusKm;

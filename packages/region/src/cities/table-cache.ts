@@ -34,15 +34,10 @@ async function keep(folder: string, table: CityTable): Promise<void> {
   }
 }
 
-/** `buildApart` has another process put it there, since a heap that has grown for it stays large. */
-export async function loadCityTable(
-  folder: string,
-  buildApart?: () => Promise<unknown>,
-): Promise<CityTable> {
+export async function loadCityTable(folder: string): Promise<CityTable> {
   try {
     return deserialize(await readFile(join(folder, fileName()))) as CityTable;
   } catch {
-    if (buildApart) return buildApart().then(() => loadCityTable(folder));
     const table = await buildCityTable();
     await keep(folder, table).catch((error: Error) =>
       process.emitWarning(`The city index was not kept: ${error.message}`),

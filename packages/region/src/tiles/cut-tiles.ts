@@ -1,63 +1,90 @@
-import { gzipSync } from 'node:zlib';
-import { RADIANS_PER_DEGREE, TILE_ZOOMS } from '@breakfast/contract';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
+// A piece draws its own objects whole, on every tile that they touch. A later step joins each tile's parts.
+import { TILE_LAYERS, TILE_ZOOMS } from '@breakfast/contract';
 import type { Feature } from 'geojson';
-import GeoJSONVT from 'geojson-vt';
+import GeoJSONVT, { type RawFeature } from 'geojson-vt';
+import { PbfWriter } from 'pbf';
 import { zxyToTileId } from 'pmtiles';
-import { append, item } from '../arrays';
-import type { Bounds } from '../extent';
+import { append } from '../arrays';
+import type { Spill } from '../build/spill';
 import type { MapObject } from '../map-object';
-import { placementOf } from './layers';
-import type { ArchiveTile } from './pmtiles';
+import { placementOf, type Placement } from './layers';
 
-type TileLayers = Parameters<typeof fromGeojsonVt>[0];
+/** This many neighbours are joined in one go. */
+const TILES_PER_BATCH = 16;
+// As https://github.com/mapbox/vector-tile-spec/tree/master/2.1 numbers them.
+const GEOMETRY = { point: 1, line: 2, polygon: 3 };
+const COMMANDS = { move: 1, line: 2, close: 7 };
 
-const MERCATOR_LIMIT = 85.05;
-
-export function tileOf(lon: number, lat: number, zoom: number): [column: number, row: number] {
-  const radians = Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat)) * RADIANS_PER_DEGREE;
-  const down = (1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2;
-  return [Math.floor(((lon + 180) / 360) * 2 ** zoom), Math.floor(down * 2 ** zoom)];
-}
-
-function touches([west, south, east, north]: Bounds, zoom: number, x: number, y: number): boolean {
-  const [left, top] = tileOf(west, north, zoom);
-  const [right, bottom] = tileOf(east, south, zoom);
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
-
-/** Gzipped vector tiles of everything that is drawn within the bounds. */
-export function cutTiles(objects: MapObject[], bounds: Bounds): ArchiveTile[] {
-  const groups = new Map<string, Feature[]>();
-  for (const object of objects) {
-    const placement = placementOf(object);
-    if (!placement) continue;
-    const { layer, minZoom, properties } = placement;
-    append(groups, `${layer} ${minZoom}`, { type: 'Feature', properties, geometry: object.shape });
-  }
-  const sources = [...groups].map(([key, features]) => ({
-    layer: item(key.split(' '), 0),
-    minZoom: Number(key.split(' ')[1]),
-    index: new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: TILE_ZOOMS.max }),
-  }));
-
-  const tiles: ArchiveTile[] = [];
-  const descend = (zoom: number, x: number, y: number): void => {
-    if (zoom > TILE_ZOOMS.max || !touches(bounds, zoom, x, y)) return;
-    // The slicer has a tile, if only an empty one, wherever its parent held anything.
-    if (sources.every(({ index }) => index.getTileRaw(zoom, x, y) === null)) return;
-    const layers: TileLayers = {};
-    for (const { layer, minZoom, index } of sources) {
-      const features = zoom >= minZoom ? (index.getTile(zoom, x, y)?.features ?? []) : [];
-      if (features.length === 0) continue;
-      layers[layer] = { features: [...(layers[layer]?.features ?? []), ...features] };
-    }
-    if (Object.keys(layers).length > 0) {
-      const encoded = fromGeojsonVt(layers, { version: 2, extent: 4096 });
-      tiles.push({ id: zxyToTileId(zoom, x, y), data: gzipSync(encoded) });
-    }
-    for (const child of [0, 1, 2, 3]) descend(zoom + 1, 2 * x + (child & 1), 2 * y + (child >> 1));
+function writeGeometry(feature: RawFeature, pbf: PbfWriter): void {
+  let x = 0;
+  let y = 0;
+  const command = (id: number, count: number): void => pbf.writeVarint((count << 3) | id);
+  const goTo = (toX: number, toY: number): void => {
+    pbf.writeSVarint(toX - x);
+    pbf.writeSVarint(toY - y);
+    x = toX;
+    y = toY;
   };
-  descend(0, 0, 0);
-  return tiles;
+  if ('x' in feature) {
+    command(COMMANDS.move, 1);
+    return goTo(feature.x, feature.y);
+  }
+  const isPolygon = feature.type === GEOMETRY.polygon;
+  for (const line of feature.geometry as ArrayLike<number>[]) {
+    const count = line.length / 2 - Number(isPolygon);
+    if (count < 2) continue;
+    for (let at = 0; at < count; at++) {
+      if (at === 0) command(COMMANDS.move, 1);
+      else if (at === 1) command(COMMANDS.line, count - 1);
+      goTo(line[2 * at] as number, line[2 * at + 1] as number);
+    }
+    if (isPolygon) command(COMMANDS.close, 1);
+  }
+}
+
+/** A part is its tile's id, and then for each feature a layer, kind, name, type and geometry. */
+function partOf(id: number, features: readonly RawFeature[]): Uint8Array {
+  const pbf = new PbfWriter();
+  pbf.writeVarint(id);
+  for (const feature of features) {
+    const { layer, properties } = feature.tags as unknown as Placement;
+    pbf.writeVarint(TILE_LAYERS.indexOf(layer));
+    pbf.writeString(properties.kind ?? '');
+    pbf.writeString(properties.name ?? '');
+    pbf.writeVarint('x' in feature ? GEOMETRY.point : feature.type);
+    pbf.writeRawMessage(writeGeometry, feature);
+  }
+  return pbf.finish();
+}
+
+export function cutTiles(objects: MapObject[], tiles: Spill): void {
+  const byMinZoom = new Map<number, Feature[]>();
+  for (const { tags, shape } of objects) {
+    const placement = placementOf(tags, shape.type);
+    if (!placement) continue;
+    append(byMinZoom, placement.minZoom, {
+      type: 'Feature',
+      properties: placement,
+      geometry: shape,
+    });
+  }
+  for (const [minZoom, features] of [...byMinZoom].sort((a, b) => a[0] - b[0])) {
+    const slicer = new GeoJSONVT(
+      { type: 'FeatureCollection', features },
+      { maxZoom: TILE_ZOOMS.max },
+    );
+    const descend = (zoom: number, x: number, y: number): void => {
+      // The slicer has a tile, if only an empty one, wherever its parent held anything.
+      const tile = slicer.getTileRaw(zoom, x, y);
+      if (!tile) return;
+      if (zoom >= minZoom && tile.features.length > 0) {
+        const id = zxyToTileId(zoom, x, y);
+        tiles.add(Math.floor(id / TILES_PER_BATCH), partOf(id, tile.features));
+      }
+      if (zoom === TILE_ZOOMS.max) return;
+      for (const child of [0, 1, 2, 3])
+        descend(zoom + 1, 2 * x + (child & 1), 2 * y + (child >> 1));
+    };
+    descend(0, 0, 0);
+  }
 }

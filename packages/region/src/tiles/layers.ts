@@ -1,5 +1,5 @@
 import { TILE_ZOOMS, type TileLayer } from '@breakfast/contract';
-import { isStation, type MapObject } from '../map-object';
+import { isStation, type OsmTags, type Shape } from '../map-object';
 
 export interface Placement {
   layer: TileLayer;
@@ -43,13 +43,13 @@ function named(
 }
 
 /** Where on the map an object is drawn, if at all. */
-export function placementOf({ tags, shape }: MapObject): Placement | undefined {
+export function placementOf(tags: OsmTags, type: Shape['type']): Placement | undefined {
   const plain = (layer: TileLayer, minZoom: number): Placement => ({
     layer,
     minZoom,
     properties: {},
   });
-  if (shape.type === 'Point') {
+  if (type === 'Point') {
     if (isStation(tags)) {
       const isMetro = /^(subway|light_rail|funicular|monorail)$/.test(tags.station ?? '');
       const properties = { kind: isMetro ? 'metro' : 'rail', name: tags.name };
@@ -57,7 +57,7 @@ export function placementOf({ tags, shape }: MapObject): Placement | undefined {
     }
     return tags.name ? named('places', PLACE_KINDS, tags.place, tags.name) : undefined;
   }
-  if (shape.type === 'MultiLineString') {
+  if (type === 'MultiLineString') {
     if (tags.highway) return named('streets', STREET_KINDS, tags.highway, tags.name);
     if (tags.tunnel && tags.tunnel !== 'no') return undefined;
     if (tags.railway) {

@@ -1,7 +1,9 @@
 // OpenStreetMap has no sea, only coastlines, drawn with the land on their left.
-import type { RegionInfo } from '@breakfast/contract';
+import type { LatLon } from '@breakfast/contract';
 import { item, leastBy } from '../arrays';
-import { isWithin, type Bounds } from '../extent';
+import { readObject } from '../build/object-records';
+import { Spill } from '../build/spill';
+import { boxOf, isWithin, overlap, union, widened, type Bounds, type Cell } from '../cells';
 import {
   linesOf,
   ringContains,
@@ -11,9 +13,18 @@ import {
   type Polygon,
   type Position,
 } from '../map-object';
+import { cutTiles } from './cut-tiles';
 
-/** How far the sea reaches beyond the data: more than a tile of the highest zoom. */
-const MARGIN_DEGREES = 0.03;
+/** The sea is filled cell by cell, so that a coast that ends at a border misleads only its own. */
+export const SEA_ZOOM = 10;
+/** Coasts further from any street are not drawn. */
+const NEARBY_METERS = 3000;
+/** A village's node may lie just off its shore. */
+const MAX_FLOODED_SHARE = 0.25;
+
+export function isCoast({ tags, shape }: MapObject): boolean {
+  return tags.natural === 'coastline' && shape.type === 'MultiLineString';
+}
 
 /** Where a coast meets the frame. `along` counts its sides clockwise from the north-west corner. */
 interface Crossing {
@@ -41,17 +52,35 @@ function joinCoasts(ways: Line[]): Line[] {
   });
 }
 
-function frameAround(bounds: Bounds, coasts: Line[]): Bounds {
-  let [west, south, east, north] = bounds;
-  for (const [lon, lat] of coasts.flat()) {
-    [west, east] = [Math.min(west, lon), Math.max(east, lon)];
-    [south, north] = [Math.min(south, lat), Math.max(north, lat)];
-  }
-  const margin = MARGIN_DEGREES;
-  return [west - margin, south - margin, east + margin, north + margin];
+/** The parts of a line within the frame, each ending exactly on it where the line leaves. */
+function clipped(line: Line, frame: Bounds): Line[] {
+  return frame.reduce<Line[]>(
+    (lines, limit, side) => {
+      const axis = side % 2;
+      const isInside = (position: Position): boolean =>
+        side < 2 ? item(position, axis) >= limit : item(position, axis) <= limit;
+      return lines.flatMap((whole) => {
+        const parts: Line[] = [[]];
+        whole.forEach((to, at) => {
+          const from = whole[at - 1] ?? to;
+          if (isInside(from) !== isInside(to)) {
+            const share = (limit - item(from, axis)) / (item(to, axis) - item(from, axis));
+            const cut = from.map((start, on) =>
+              on === axis ? limit : start + share * (item(to, on) - start),
+            );
+            if (isInside(to)) parts.push([]);
+            parts.at(-1)?.push(cut as Position);
+          }
+          if (isInside(to)) parts.at(-1)?.push(to);
+        });
+        return parts.filter((part) => part.length > 1);
+      });
+    },
+    [line],
+  );
 }
 
-/** The extract cuts a coast near one of its edges. From there the coast runs straight out. */
+/** A coast ends on the frame, or where the extract cut it near one of its edges. From there it runs straight out. */
 function crossingOf([lon, lat]: Position, bounds: Bounds, frame: Bounds): Crossing {
   const [west, south, east, north] = frame;
   const eastward = (lon - west) / (east - west);
@@ -62,12 +91,12 @@ function crossingOf([lon, lat]: Position, bounds: Bounds, frame: Bounds): Crossi
     { gap: lat - bounds[1], along: 3 - eastward, position: [lon, south] },
     { gap: lon - bounds[0], along: 4 - southward, position: [west, lat] },
   ];
-  return leastBy(sides, ({ gap }) => gap) as Crossing;
+  const onFrame = sides.find(({ position }) => position[0] === lon && position[1] === lat);
+  return onFrame ?? (leastBy(sides, ({ gap }) => gap) as Crossing);
 }
 
 /** Follows each coast, and then the frame clockwise to the next. None if the coasts contradict each other. */
-function outlinesOf(coasts: Line[], bounds: Bounds): Line[] {
-  const frame = frameAround(bounds, coasts);
+function outlinesOf(coasts: Line[], bounds: Bounds, frame: Bounds): Line[] {
   const [west, south, east, north] = frame;
   const corners: Line = [
     [west, north],
@@ -101,33 +130,55 @@ function outlinesOf(coasts: Line[], bounds: Bounds): Line[] {
   return outlines;
 }
 
-/** The sea beside the region's coasts, as an area of water. None is better than a flooded town. */
-export function seaOf(objects: MapObject[], { bounds, lat, lon }: RegionInfo): MapObject[] {
-  const ways = objects
-    .filter(({ tags, shape }) => tags.natural === 'coastline' && shape.type === 'MultiLineString')
-    .flatMap(({ shape }) => linesOf(shape));
-  const nearby = frameAround(bounds, []);
-  const coasts = joinCoasts(ways).filter((coast) =>
-    coast.some((position) => isWithin(nearby, toLatLon(position))),
+interface SeaCell {
+  cell: Cell;
+  /** Around the streets in and near the cell. */
+  bounds: Bounds;
+  /** Points that are known to be on land. */
+  dry: LatLon[];
+}
+
+/** The sea beside the coasts in one cell. None is better than a flooded town. */
+export function seaOf(ways: Line[], { cell, bounds, dry }: SeaCell): Polygon[] {
+  const frame = boxOf(cell);
+  const nearby = widened(bounds, NEARBY_METERS);
+  const coasts = joinCoasts(joinCoasts(ways).flatMap((coast) => clipped(coast, frame))).filter(
+    (coast) => !isClosed(coast) || coast.some((position) => isWithin(nearby, toLatLon(position))),
   );
   if (coasts.length === 0) return [];
   const islands = coasts.filter(isClosed);
-  const seas = outlinesOf(
-    coasts.filter((coast) => !isClosed(coast)),
-    bounds,
-  ).map((outline): Polygon => [
+  const shores = coasts.filter((coast) => !isClosed(coast));
+  const seas = outlinesOf(shores, bounds, frame).map((outline): Polygon => [
     outline,
     ...islands.filter((island) => ringContains(outline, item(island, 0))),
   ]);
-  const floodsCentre = seas.some(
-    (sea) => sea.filter((ring) => ringContains(ring, [lon, lat])).length === 1,
+  const flooded = dry.filter(({ lat, lon }) =>
+    seas.some((sea) => sea.filter((ring) => ringContains(ring, [lon, lat])).length === 1),
   );
-  if (seas.length === 0 || floodsCentre) return [];
-  return [
-    {
-      osmId: 'sea',
-      tags: { natural: 'water' },
-      shape: { type: 'MultiPolygon', coordinates: seas },
-    },
-  ];
+  return flooded.length > dry.length * MAX_FLOODED_SHARE ? [] : seas;
+}
+
+/** Nothing for a cell far from any street. */
+export function seaCellOf(cell: Cell, areas: Bounds[], dry: LatLon[]): SeaCell | undefined {
+  const frame = boxOf(cell);
+  const around = widened(frame, NEARBY_METERS);
+  const near = areas.filter((area) => overlap(area, around));
+  if (near.length === 0) return undefined;
+  return { cell, bounds: near.reduce(union), dry: dry.filter((point) => isWithin(frame, point)) };
+}
+
+export function drawSea({ scratch, ...place }: SeaCell & { scratch: string }): void {
+  const coasts = new Map<string, Line[]>();
+  new Spill(scratch, 'coasts').take(place.cell, (record) => {
+    const { osmId, shape } = readObject(record);
+    coasts.set(osmId, linesOf(shape));
+  });
+  const coordinates = seaOf([...coasts.values()].flat(), place);
+  if (coordinates.length === 0) return;
+  const tiles = new Spill(scratch, 'tiles');
+  cutTiles(
+    [{ osmId: 'sea', tags: { natural: 'water' }, shape: { type: 'MultiPolygon', coordinates } }],
+    tiles,
+  );
+  tiles.flush();
 }

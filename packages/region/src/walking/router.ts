@@ -1,117 +1,152 @@
 import { RADIANS_PER_DEGREE, type LatLon, type Walk } from '@breakfast/contract';
 import polyline from '@mapbox/polyline';
 import FlatQueue from 'flatqueue';
-import { item, leastBy } from '../arrays';
-import { METERS_PER_DEGREE, metersBetween, Segments, type NearSegment } from '../segments';
-import type { WalkingGraph } from './build-graph';
+import { append, item, leastBy } from '../arrays';
+import { METERS_PER_DEGREE } from '../cells';
+import { metersBetween } from '../segments';
+import { Network, type Access, type PathSource } from './network';
 
 const METERS_PER_MINUTE = 80;
+/** Between the ends, in a straight line. */
+const MAX_WALK_METERS = 25_000;
+/** No walk is longer than this, which ends the search between two shores that nothing joins. */
+const LONGEST = { meters: 10_000, perStraightMeter: 1.5 };
 /** The first is enough in a town, and spares it the wider search. */
-const REACHES_METERS = [40, 300];
-// Keeps the flat estimate below the true distance, across any region that can be built.
-const ESTIMATE_MARGIN = 0.98;
-const NO_LINK = -1;
+const REACHES_METERS = [50, 300];
+/** A door opens on any path that is this little further than the nearest: its street, or the pavement. */
+const DOORSTEP_METERS = 10;
+/** A metre off the paths counts as this many on them, so that no walk cuts corners. */
+const OFF_PATH_COST = 3;
 
-export class Router {
-  private readonly edges: Segments;
-  private readonly walked: Float64Array;
-  private readonly arrivedBy: Int32Array;
-  private readonly settled: Uint8Array;
+type Ends = [starts: Access[], goals: Access[]];
+interface Route {
+  start: Access;
+  goal: Access;
+  between: LatLon[];
+}
 
-  constructor(private readonly graph: WalkingGraph) {
-    this.edges = new Segments(graph.edges);
-    this.walked = new Float64Array(graph.firstLinks.length);
-    this.arrivedBy = new Int32Array(graph.firstLinks.length);
-    this.settled = new Uint8Array(graph.firstLinks.length);
+/** The nearest edges at each end that can reach each other. */
+function endsOf(network: Network, from: LatLon, to: LatLon): Ends | undefined {
+  const byGroup = (point: LatLon, reach: number): Map<number, Access[]> => {
+    const groups = new Map<number, Access[]>();
+    for (const access of network.accessesAround(point, reach)) {
+      const group = network.groupOf(access);
+      if (group === undefined) continue;
+      const nearest = groups.get(group)?.[0] ?? access;
+      if (access.meters <= nearest.meters + DOORSTEP_METERS) append(groups, group, access);
+    }
+    return groups;
+  };
+  for (const reach of REACHES_METERS) {
+    const goals = byGroup(to, reach);
+    const pairs = [...byGroup(from, reach)].flatMap(([group, starts]): Ends[] => {
+      const reachable = goals.get(group);
+      return reachable ? [[starts, reachable]] : [];
+    });
+    const best = leastBy(pairs, (ends) => item(ends[0], 0).meters + item(ends[1], 0).meters);
+    if (best) return best;
+  }
+  return undefined;
+}
+
+/** A*, from any of the starts to any of the goals. */
+function search(
+  network: Network,
+  [starts, goals]: Ends,
+  to: LatLon,
+  longest: number,
+): Route | undefined {
+  // Flat distances choose the route. Its length is then measured on the globe.
+  const narrowing = Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const flat = (one: LatLon, other: LatLon): number => {
+    const east = (one.lon - other.lon) * narrowing;
+    const north = one.lat - other.lat;
+    return Math.sqrt(east * east + north * north) * METERS_PER_DEGREE;
+  };
+  interface Step {
+    node: number;
+    point: LatLon;
+    cost: number;
+    start: Access;
+    before?: Step;
+  }
+  const steps = new Map<number, Step>();
+  const queue = new FlatQueue<Step>();
+  const arrive = (
+    node: number,
+    from: LatLon,
+    costSoFar: number,
+    start: Access,
+    before?: Step,
+  ): void => {
+    const known = steps.get(node);
+    if (known ? known.cost <= costSoFar : network.isGate(node)) return;
+    const point = known?.point ?? network.pointOf(node);
+    const cost = costSoFar + flat(from, point);
+    if (known && known.cost <= cost) return;
+    const step = { node, point, cost, start, before };
+    steps.set(node, step);
+    queue.push(step, cost + flat(point, to));
+  };
+
+  let least = longest;
+  let best: { start: Access; goal: Access; last?: Step } | undefined;
+  const finish = (
+    from: LatLon,
+    costSoFar: number,
+    start: Access,
+    goal: Access,
+    last?: Step,
+  ): void => {
+    const cost = costSoFar + flat(from, goal.point) + OFF_PATH_COST * goal.meters;
+    if (cost < least) [least, best] = [cost, { start, goal, last }];
+  };
+  const goalsAt = new Map<number, Access[]>();
+  for (const goal of goals) for (const node of goal.nodes) append(goalsAt, node, goal);
+  for (const start of starts) {
+    const cost = OFF_PATH_COST * start.meters;
+    for (const node of start.nodes) arrive(node, start.point, cost, start);
+    for (const goal of goals) {
+      if (goal.nodes.every((node) => start.nodes.includes(node)))
+        finish(start.point, cost, start, goal);
+    }
   }
 
-  /** The shortest walk between the nearest points on the network, or null when it has none near. */
-  walk(from: LatLon, to: LatLon): Walk | null {
-    const ends = this.snap(from, to);
-    if (!ends) return null;
-    const [start, goal] = ends;
-    const between = start.id === goal.id ? [] : this.search(start, goal);
-    const points = [start.point, ...between, goal.point];
-    const offPath = { start: Math.round(start.meters), end: Math.round(goal.meters) };
-    const meters =
-      offPath.start +
-      offPath.end +
-      Math.round(
-        points.reduce(
-          (sum, point, index) => sum + metersBetween(points[index - 1] ?? point, point),
-          0,
-        ),
-      );
-    return {
-      polyline: polyline.encode(points.map(({ lat, lon }) => [lat, lon])),
-      meters,
-      offPath,
-      minutes: Math.max(1, Math.ceil(meters / METERS_PER_MINUTE)),
-    };
+  while ((queue.peekValue() ?? Infinity) < least) {
+    const step = queue.pop() as Step;
+    const { node, point, cost, start } = step;
+    if (steps.get(node) !== step) continue;
+    for (const goal of goalsAt.get(node) ?? []) finish(point, cost, start, goal, step);
+    for (const next of network.neighboursOf(node)) arrive(next, point, cost, start, step);
   }
+  if (!best) return undefined;
+  const between: LatLon[] = [];
+  for (let step = best.last; step; step = step.before) between.push(step.point);
+  return { start: best.start, goal: best.goal, between: between.reverse() };
+}
 
-  /** The nearest two edges that can reach each other. */
-  private snap(from: LatLon, to: LatLon): [NearSegment, NearSegment] | undefined {
-    const nearestByNetwork = (point: LatLon, reach: number): Map<number, NearSegment> => {
-      const farthestFirst = this.edges.around(point, reach).reverse();
-      return new Map(farthestFirst.map((edge) => [item(this.graph.edgeNetworks, edge.id), edge]));
-    };
-    for (const reach of REACHES_METERS) {
-      const goals = nearestByNetwork(to, reach);
-      const pairs: [NearSegment, NearSegment][] = [];
-      for (const [network, start] of nearestByNetwork(from, reach)) {
-        const goal = goals.get(network);
-        if (goal) pairs.push([start, goal]);
-      }
-      if (pairs.length > 0) return leastBy(pairs, ([start, goal]) => start.meters + goal.meters);
-    }
-    return undefined;
-  }
+/** The shortest walk, or null when the ends are too far apart or no paths near them are joined. */
+export function findWalk(source: PathSource, from: LatLon, to: LatLon): Walk | null {
+  const straight = metersBetween(from, to);
+  if (straight > MAX_WALK_METERS) return null;
+  const network = new Network(source);
+  const ends = endsOf(network, from, to);
+  const longest = LONGEST.meters + LONGEST.perStraightMeter * straight;
+  const route = ends && search(network, ends, to, longest);
+  if (!route) return null;
 
-  /** A*, from both ends of the first edge to either end of the last. Gives the nodes passed. */
-  private search(start: NearSegment, goal: NearSegment): LatLon[] {
-    const { linkNodes, firstLinks, nextLinks, edgeMeters } = this.graph;
-    const walked = this.walked.fill(Infinity);
-    const settled = this.settled.fill(0);
-    const queue = new FlatQueue<number>();
-    const narrowing = Math.cos(goal.point.lat * RADIANS_PER_DEGREE);
-    const arrive = (link: number, meters: number, by: number): void => {
-      const node = item(linkNodes, link);
-      if (meters >= item(walked, node)) return;
-      walked[node] = meters;
-      this.arrivedBy[node] = by;
-      const { lat, lon } = this.edges.end(link);
-      const east = (lon - goal.point.lon) * narrowing;
-      const north = lat - goal.point.lat;
-      const ahead = Math.sqrt(east * east + north * north) * METERS_PER_DEGREE * ESTIMATE_MARGIN;
-      queue.push(node, meters + ahead);
-    };
-    for (const link of [2 * start.id, 2 * start.id + 1]) {
-      arrive(link, metersBetween(start.point, this.edges.end(link)), NO_LINK);
-    }
-
-    let [lastLink, shortest] = [NO_LINK, Infinity];
-    while ((queue.peekValue() ?? Infinity) < shortest) {
-      const node = queue.pop() as number;
-      if (settled[node]) continue;
-      settled[node] = 1;
-      const meters = item(walked, node);
-      for (let link = item(firstLinks, node); link !== NO_LINK; link = item(nextLinks, link)) {
-        arrive(link ^ 1, meters + item(edgeMeters, link >> 1), link);
-        if (link >> 1 !== goal.id) continue;
-        const total = meters + metersBetween(this.edges.end(link), goal.point);
-        if (total < shortest) [lastLink, shortest] = [link, total];
-      }
-    }
-
-    const passed: LatLon[] = [];
-    for (
-      let link = lastLink;
-      link !== NO_LINK;
-      link = item(this.arrivedBy, item(linkNodes, link))
-    ) {
-      passed.push(this.edges.end(link));
-    }
-    return passed.reverse();
-  }
+  const { start, between, goal } = route;
+  const points = [start.point, ...between, goal.point];
+  const along = points.reduce(
+    (sum, point, at) => sum + metersBetween(points[at - 1] ?? point, point),
+    0,
+  );
+  const offPath = { start: Math.round(start.meters), end: Math.round(goal.meters) };
+  const meters = offPath.start + Math.round(along) + offPath.end;
+  return {
+    polyline: polyline.encode(points.map(({ lat, lon }) => [lat, lon])),
+    meters,
+    minutes: Math.max(1, Math.ceil(meters / METERS_PER_MINUTE)),
+    offPath,
+  };
 }

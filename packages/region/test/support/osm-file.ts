@@ -1,6 +1,13 @@
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import type { OsmElement } from '../../src/sources/pbf-blocks';
+import type { OsmTags } from '../../src/map-object';
+import type { OsmMember } from '../../src/sources/pbf-block';
+
+export type OsmElement = { id: number; tags?: OsmTags } & (
+  | { type: 'node'; lat: number; lon: number }
+  | { type: 'way'; refs: number[]; points?: { lat: number; lon: number }[] }
+  | { type: 'relation'; members: OsmMember[] }
+);
 
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const GROUP_FIELDS = { node: 1, way: 3, relation: 4 };
@@ -41,8 +48,13 @@ function dataBlock(elements: OsmElement[]): Buffer {
     if (element.type === 'node') {
       pbf.writeSVarintField(8, Math.round(element.lat * 1e7));
       pbf.writeSVarintField(9, Math.round(element.lon * 1e7));
-    } else if (element.type === 'way') pbf.writePackedSVarint(8, deltas(element.refs));
-    else {
+    } else if (element.type === 'way') {
+      pbf.writePackedSVarint(8, deltas(element.refs));
+      const along = (axis: 'lat' | 'lon') =>
+        (element.points ?? []).map((point) => Math.round(point[axis] * 1e7));
+      pbf.writePackedSVarint(9, deltas(along('lat')));
+      pbf.writePackedSVarint(10, deltas(along('lon')));
+    } else {
       const { members } = element;
       pbf.writePackedVarint(
         8,

@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import { RADIANS_PER_DEGREE } from '@breakfast/contract';
 import { afterAll } from 'vitest';
 import { buildRegion, openRegion } from '../../src';
+import type { BuildOptions } from '../../src/build/build-region';
+import { METERS_PER_DEGREE } from '../../src/cells';
 import type { OsmTags } from '../../src/map-object';
-import { METERS_PER_DEGREE } from '../../src/segments';
-import type { OsmElement, OsmMember } from '../../src/sources/pbf-blocks';
-import { osmBlocks } from './osm-file';
+import type { OsmMember } from '../../src/sources/pbf-block';
+import { osmBlocks, type OsmElement } from './osm-file';
 
 /** Metres east and north of the town's origin. */
 export type Spot = [east: number, north: number];
@@ -93,7 +94,15 @@ export class Town {
   }
 
   async build(directory = temporaryFolder()) {
-    await buildRegion({ source: this.save(), directory });
-    return openRegion(directory)!;
+    return regionOf(this.save(), undefined, directory);
   }
+}
+
+export async function regionOf(
+  source: BuildOptions['source'],
+  cutting?: BuildOptions['cutting'],
+  directory = temporaryFolder(),
+) {
+  await buildRegion({ source, directory, cutting });
+  return openRegion(directory)!;
 }

@@ -31,16 +31,16 @@ program
 
 program
   .command('region')
-  .description("build a city's map, address index and walking network into DATA_DIR/region")
-  .argument('<file>', 'an OpenStreetMap extract in the .osm.pbf format')
-  .action(async (file: string) =>
-    (await import('./commands/region')).buildRegionFrom(settings(), file),
+  .description('build the map, addresses and walks of a town or a country into DATA_DIR/region')
+  .argument('<files...>', 'OpenStreetMap extracts in the .osm.pbf format, up to 3 GB in all')
+  .action(async (files: string[]) =>
+    (await import('./commands/region')).buildRegionFrom(settings(), files),
   );
 
 program
   .command('cities')
   .description("index the world's cities now, which serve otherwise does as it starts")
-  .action(async () => void (await (await import('./places/atlas')).loadCities(settings())));
+  .action(async () => void (await (await import('./places/city-index')).loadCities(settings())));
 
 program
   .command('listings')

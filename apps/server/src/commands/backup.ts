@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
-import { join, relative, resolve } from 'node:path';
+import { basename, join, relative, resolve } from 'node:path';
+import { isDraft } from '@breakfast/region';
 import Sqlite from 'better-sqlite3';
 import { existingSqliteFile, sqliteFile } from '../db/open';
 import { OperatorError } from '../operator-error';
@@ -55,7 +56,11 @@ export async function backUp(
     copyDatabase(source, sqliteFile(unfinished));
     await flush(sqliteFile(unfinished), 0o600);
     if (existsSync(regionDir)) {
-      await cp(regionDir, join(unfinished, region), { recursive: true, dereference: true });
+      await cp(regionDir, join(unfinished, region), {
+        recursive: true,
+        dereference: true,
+        filter: (path) => !isDraft(basename(path)),
+      });
       await rename(join(unfinished, region), join(target, region));
     }
     await rename(sqliteFile(unfinished), sqliteFile(target));

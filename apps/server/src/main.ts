@@ -1,6 +1,12 @@
 #!/usr/bin/env node
+import {
+  PAGE_LANGUAGES,
+  PUBLIC_PAGES,
+  type PageLanguage,
+  type PublicPage,
+} from '@breakfast/contract';
 import { RegionError } from '@breakfast/region/error';
-import { program } from 'commander';
+import { Argument, program } from 'commander';
 import { DatabaseUnavailable } from './db/database';
 import { OperatorError } from './operator-error';
 import { readSettings, SETTINGS_HELP, type Settings } from './settings';
@@ -69,6 +75,17 @@ program
   .argument('<email>', 'the address that they sign in with')
   .action(async (email: string) =>
     (await import('./commands/recovery-code')).printRecoveryCode(settings(), email),
+  );
+
+program
+  .command('page-text')
+  .description(
+    'print the text that a public page comes with, to edit as DATA_DIR/pages/PAGE.LANGUAGE.md',
+  )
+  .addArgument(new Argument('<page>').choices(PUBLIC_PAGES))
+  .addArgument(new Argument('<language>').choices(PAGE_LANGUAGES))
+  .action(async (page: PublicPage, language: PageLanguage) =>
+    console.log((await import('./pages/texts')).TEXTS[language].pages[page].trim()),
   );
 
 function isMendable(error: unknown): error is Error {

@@ -10,6 +10,10 @@ export interface Settings {
   host: string;
   dataDir: string;
   regionDir: string;
+  /** Where the operator's own texts for the public pages lie. */
+  pagesDir: string;
+  /** Named on the public pages. */
+  operator: Partial<Record<'name' | 'address' | 'email', string>>;
   databaseUrl: string | null;
   trustProxy: string;
   rateLimits: boolean;
@@ -27,7 +31,9 @@ Settings, from the environment:
   DATABASE_URL  a PostgreSQL address, used in place of SQLite
   TRUST_PROXY   whose X-Forwarded-For is believed; loopback
   RATE_LIMITS   on, or off for load tests
-  LOG_LEVEL     ${LOG_LEVELS.join(', ')}; info`;
+  LOG_LEVEL     ${LOG_LEVELS.join(', ')}; info
+  OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL
+                who runs the service, for the privacy, terms and contact pages`;
 
 const proxySchema = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -68,6 +74,11 @@ const environmentSchema = z.object({
     .toLowerCase()
     .pipe(z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(', ')}`))
     .default('info'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_EMAIL: z
+    .email({ pattern: z.regexes.unicodeEmail, error: 'an e-mail address' })
+    .optional(),
 });
 
 /** A setting that is blank counts as not set. */
@@ -89,6 +100,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     host: data.HOST,
     dataDir,
     regionDir: join(dataDir, 'region'),
+    pagesDir: join(dataDir, 'pages'),
+    operator: {
+      name: data.OPERATOR_NAME,
+      address: data.OPERATOR_ADDRESS,
+      email: data.OPERATOR_EMAIL,
+    },
     databaseUrl: data.DATABASE_URL ?? null,
     trustProxy: data.TRUST_PROXY,
     rateLimits: data.RATE_LIMITS === 'on',

@@ -31,7 +31,7 @@ async function flush(path: string, mode?: number): Promise<void> {
 
 /** Copies whichever release's database it finds, and migrates nothing. */
 export async function backUp(
-  { dataDir, regionDir, databaseUrl }: Settings,
+  { dataDir, regionDir, pagesDir, databaseUrl }: Settings,
   dir: string,
 ): Promise<void> {
   if (databaseUrl) {
@@ -41,9 +41,9 @@ export async function backUp(
   }
   const source = existingSqliteFile(dataDir);
   const target = resolve(dir);
-  const region = relative(dataDir, regionDir);
+  const folders = [regionDir, pagesDir].map((folder) => relative(dataDir, folder));
   // A log left over from another database would be replayed into the copy.
-  const taken = [sqliteFile(target), `${sqliteFile(target)}-wal`, join(target, region)].find(
+  const taken = [sqliteFile(target), `${sqliteFile(target)}-wal`, ...folders.map((folder) => join(target, folder))].find(
     existsSync,
   );
   if (taken)
@@ -55,6 +55,7 @@ export async function backUp(
   try {
     copyDatabase(source, sqliteFile(unfinished));
     await flush(sqliteFile(unfinished), 0o600);
+<<<<<<< Updated upstream
     if (existsSync(regionDir)) {
       await cp(regionDir, join(unfinished, region), {
         recursive: true,
@@ -62,6 +63,11 @@ export async function backUp(
         filter: (path) => !isDraft(basename(path)),
       });
       await rename(join(unfinished, region), join(target, region));
+=======
+    for (const folder of folders.filter((name) => existsSync(join(dataDir, name)))) {
+      await cp(join(dataDir, folder), join(unfinished, folder), { recursive: true, dereference: true });
+      await rename(join(unfinished, folder), join(target, folder));
+>>>>>>> Stashed changes
     }
     await rename(sqliteFile(unfinished), sqliteFile(target));
     await flush(target);

@@ -55,6 +55,8 @@ async function serveUntilStopped(
         throw cannotListen(settings, error);
       });
     onListening?.(address);
+    if (!Object.values(settings.operator).every(Boolean))
+      app.log.info('Set OPERATOR_NAME, OPERATOR_ADDRESS and OPERATOR_EMAIL for the public pages');
     await stopped;
     app.log.info('Stopping after the requests under way');
     setTimeout(() => process.exit(1), EXIT_WITHIN_MS).unref();

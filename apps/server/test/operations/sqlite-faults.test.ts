@@ -25,7 +25,7 @@ const { environment, remove } = await scratchStorage('');
 const settings = readSettings(environment);
 const file = sqliteFile(settings.dataDir);
 const database = await openDatabase(settings);
-const server = await startProgram(environment);
+const server = await startProgram({ ...environment, RATE_LIMITS: 'off' });
 const { url } = server;
 afterAll(() => Promise.all([server.stop('SIGKILL'), database.close()]).then(remove));
 
@@ -39,6 +39,8 @@ test('a backup under load restores, with the region, and is never overwritten', 
   const { transfer, storedKeys } = await addCounter(database);
   mkdirSync(join(settings.regionDir, 'build'), { recursive: true });
   writeFileSync(join(settings.regionDir, 'build/tiles'), 'tiles');
+  mkdirSync(settings.pagesDir);
+  writeFileSync(join(settings.pagesDir, 'terms.en.md'), 'terms');
   const copy = join(settings.dataDir, 'backups', 'on Monday');
   const traffic = keepSending((key) => setTimeout(10).then(() => transfer(url, key)));
   const answeredBefore = await traffic.answered(20);
@@ -46,7 +48,7 @@ test('a backup under load restores, with the region, and is never overwritten', 
   expect(await runProgram(['backup', relative('.', copy)], environment)).toMatchObject({ code: 0 });
   expect((await traffic.stop()).unanswered).toEqual([]);
 
-  expect(readdirSync(copy).sort()).toEqual(['breakfast.db', 'region']);
+  expect(readdirSync(copy).sort()).toEqual(['breakfast.db', 'pages', 'region']);
   expect(statSync(sqliteFile(copy)).mode & 0o077).toBe(0);
   expect(readFileSync(join(copy, 'region/build/tiles'), 'utf8')).toBe('tiles');
   await expect(backUp(settings, copy)).rejects.toThrow('overwrites nothing');

@@ -43,9 +43,11 @@ export async function backUp(
   const target = resolve(dir);
   const folders = [regionDir, pagesDir].map((folder) => relative(dataDir, folder));
   // A log left over from another database would be replayed into the copy.
-  const taken = [sqliteFile(target), `${sqliteFile(target)}-wal`, ...folders.map((folder) => join(target, folder))].find(
-    existsSync,
-  );
+  const taken = [
+    sqliteFile(target),
+    `${sqliteFile(target)}-wal`,
+    ...folders.map((folder) => join(target, folder)),
+  ].find(existsSync);
   if (taken)
     throw new OperatorError(`${taken} exists, and a backup overwrites nothing. Name a new folder.`);
 
@@ -55,19 +57,13 @@ export async function backUp(
   try {
     copyDatabase(source, sqliteFile(unfinished));
     await flush(sqliteFile(unfinished), 0o600);
-<<<<<<< Updated upstream
-    if (existsSync(regionDir)) {
-      await cp(regionDir, join(unfinished, region), {
+    for (const folder of folders.filter((name) => existsSync(join(dataDir, name)))) {
+      await cp(join(dataDir, folder), join(unfinished, folder), {
         recursive: true,
         dereference: true,
         filter: (path) => !isDraft(basename(path)),
       });
-      await rename(join(unfinished, region), join(target, region));
-=======
-    for (const folder of folders.filter((name) => existsSync(join(dataDir, name)))) {
-      await cp(join(dataDir, folder), join(unfinished, folder), { recursive: true, dereference: true });
       await rename(join(unfinished, folder), join(target, folder));
->>>>>>> Stashed changes
     }
     await rename(sqliteFile(unfinished), sqliteFile(target));
     await flush(target);

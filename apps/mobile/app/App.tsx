@@ -5,14 +5,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/navigation/CrashPage';
+import { KeyboardProvider } from '@/components/shared/keyboard';
 import { ToastHost } from '@/components/shared/ToastHost';
 import { watchConnectivity } from '@/lib/connectivity';
 import type { RootState } from '@/lib/links';
 import { readCache, savedReads } from '@/lib/read-cache';
 import { useStage } from '@/stores/session';
 import { AccountUpdates } from './AccountUpdates';
+import { fetchAhead } from './fetch-ahead';
 import { Navigator } from './Navigator';
-import { prepareFirstScreen, prepareOtherScreens } from './start';
+import { prepareFirstScreen } from './start';
 import './global.css';
 
 void SplashScreen.preventAutoHideAsync();
@@ -26,7 +28,7 @@ export function App(): ReactNode {
   useEffect(() => {
     if (!firstStack) return;
     SplashScreen.hide();
-    return prepareOtherScreens();
+    fetchAhead();
   }, [firstStack]);
 
   return (
@@ -34,15 +36,17 @@ export function App(): ReactNode {
       <StatusBar style="dark" />
       {firstStack && (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <View className="flex-1 items-center bg-divider">
-            <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
-              <CrashBoundary>
-                {isSignedIn && <AccountUpdates />}
-                <Navigator firstStack={firstStack} />
-              </CrashBoundary>
-              <ToastHost />
+          <KeyboardProvider>
+            <View className="flex-1 items-center bg-divider">
+              <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
+                <CrashBoundary>
+                  {isSignedIn && <AccountUpdates />}
+                  <Navigator firstStack={firstStack} />
+                </CrashBoundary>
+                <ToastHost />
+              </View>
             </View>
-          </View>
+          </KeyboardProvider>
         </SafeAreaProvider>
       )}
     </PersistQueryClientProvider>

@@ -43,7 +43,12 @@ export function DiscardGuard({ when, message, onDiscard }: DiscardGuardProps): R
     return () => window.removeEventListener('beforeunload', ask);
   }, [when]);
 
-  if (!heldBack) return null;
+  // A save leaves the screen in the same moment as it ends the form's changes.
+  useEffect(() => {
+    if (heldBack && !when) navigation.dispatch(heldBack);
+  }, [heldBack, when, navigation]);
+
+  if (!heldBack || !when) return null;
   return (
     <DiscardQuestion
       message={message}

@@ -1,26 +1,17 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView } from 'react-native';
+// React Native's own keyboard events miss a sheet: from Android 12, those of a Modal stay in its window.
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
-/** Whether a phone's keyboard is on screen. Only iOS tells of it before it moves. */
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
 export function useIsKeyboardUp(): boolean {
-  const [isUp, setUp] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardWillShow', () => setUp(true)),
-      Keyboard.addListener('keyboardDidShow', () => setUp(true)),
-      Keyboard.addListener('keyboardWillHide', () => setUp(false)),
-      Keyboard.addListener('keyboardDidHide', () => setUp(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return isUp;
+  return useKeyboardState(({ isVisible }) => isVisible);
 }
 
 /** Fills the window down to the keyboard. An edge-to-edge window does not shrink by itself. */
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
   return (
-    // Left enabled, it takes Android's system bars for a keyboard once the real one has gone.
-    <KeyboardAvoidingView behavior="padding" enabled={useIsKeyboardUp()} style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       {children}
     </KeyboardAvoidingView>
   );

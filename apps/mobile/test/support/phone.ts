@@ -12,6 +12,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+}));
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 jest.mock('expo-constants', () => {
@@ -36,7 +40,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 
-// Node has these, and the Hermes of React Native 0.83 does not.
+// Node has these, and Hermes may not.
 for (const [holder, names] of [
   [
     Intl,

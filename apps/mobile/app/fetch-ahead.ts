@@ -1,0 +1,2 @@
+/** A phone app has all its code installed already. */
+export function fetchAhead(): void {}

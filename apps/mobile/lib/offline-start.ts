@@ -1,2 +1,0 @@
-/** A phone app has its code installed already. */
-export function prepareOfflineStart(): void {}

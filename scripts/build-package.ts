@@ -14,7 +14,12 @@ const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'ut
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: root,
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/disk/disk-worker.js'],
+  entryPoints: [
+    'apps/server/src/main.ts',
+    'apps/server/src/disk/disk-worker.js',
+    'packages/region/src/build/build-thread.ts',
+    'packages/region/src/search-thread.ts',
+  ],
   entryNames: '[name]',
   outdir,
   bundle: true,

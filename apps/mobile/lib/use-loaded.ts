@@ -1,23 +1,34 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { readCache } from './read-cache';
+import {
+  QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+// Apart from the reads, which a sign-out clears.
+const parts = new QueryClient();
+parts.mount();
+
+const RETRY_MS = 4000;
 
 function loading<Part>(name: string, load: () => Promise<Part>): UseQueryOptions<Part> {
   return {
-    queryKey: ['loaded', name],
+    queryKey: [name],
     queryFn: load,
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,
     networkMode: 'always',
     refetchOnReconnect: true,
+    refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
   };
 }
 
 /** Loads a part of the app once. Unlike `lazy`, it tries again after a failure. */
 export function useLoaded<Part>(name: string, load: () => Promise<Part>): UseQueryResult<Part> {
-  return useQuery(loading(name, load));
+  return useQuery(loading(name, load), parts);
 }
 
 export function preload<Part>(name: string, load: () => Promise<Part>): Promise<void> {
-  return readCache.prefetchQuery(loading(name, load));
+  return parts.prefetchQuery(loading(name, load));
 }

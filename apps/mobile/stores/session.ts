@@ -133,8 +133,7 @@ function forgetSavedWork(): Promise<unknown> {
 
 async function forgetAnswers(): Promise<void> {
   clearStoresInMemory();
-  // The app's own code, which `useLoaded` holds, is nobody's.
-  readCache.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'loaded' });
+  readCache.clear();
   await savedReads.persister.removeClient();
 }
 

@@ -11,6 +11,7 @@ import { healthRoutes } from './http/health';
 import { linkRoutes } from './links/routes';
 import { listingRoutes } from './listings/routes';
 import { offerRoutes } from './offers/routes';
+import { pageRoutes } from './pages/routes';
 import { placeRoutes } from './places/routes';
 import { pointRoutes } from './points/routes';
 import { pushRoutes } from './push/routes';
@@ -42,6 +43,7 @@ const AREAS: Routes[] = [
   offerRoutes,
   accountDeletionRoutes,
   placeRoutes,
+  pageRoutes,
   webAppRoutes,
 ];
 

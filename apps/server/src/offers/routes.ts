@@ -2,6 +2,7 @@ import { partnerOfferListSchema } from '@breakfast/contract/schemas';
 import { venueOwnedBy } from '../access/venue-access';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
+import { listOffers } from './offers';
 
 export const offerRoutes: Routes = (api, { database }) => {
   api.get(
@@ -19,14 +20,7 @@ export const offerRoutes: Routes = (api, { database }) => {
           message: 'Partner offers are for the owners of approved venues.',
         });
       }
-      const offers = await database.read
-        .selectFrom('partner_offers')
-        .select(['id', 'supplier_name as supplierName', 'title', 'code', 'expires_at as expiresAt'])
-        .where('expires_at', '>', Date.now())
-        .orderBy('expires_at')
-        .orderBy('id')
-        .execute();
-      return { offers };
+      return { offers: await listOffers(database.read, venue.time_zone) };
     },
   );
 };

@@ -9,19 +9,20 @@ function toPhoto(id: string): Photo {
   return { id, url: photoUrl(id), thumbUrl: thumbnailUrl(id) };
 }
 
-async function galleryIds(db: Handle, venueId: string): Promise<string[]> {
-  const rows = await db
+/** In their order. A deletion leaves a gap in the positions. */
+function galleryOf(db: Handle, venueId: string): Promise<{ id: string; position: number }[]> {
+  return db
     .selectFrom('photos')
-    .select('id')
+    .select(['id', 'position'])
     .where('venue_id', '=', venueId)
     .where('position', 'is not', null)
     .orderBy('position')
+    .$narrowType<{ position: number }>()
     .execute();
-  return rows.map(({ id }) => id);
 }
 
 export async function readGallery(db: Handle, venueId: string): Promise<Photo[]> {
-  return (await galleryIds(db, venueId)).map(toPhoto);
+  return (await galleryOf(db, venueId)).map(({ id }) => toPhoto(id));
 }
 
 export async function findPhoto(db: Handle, id: string): Promise<Photo | undefined> {
@@ -29,43 +30,27 @@ export async function findPhoto(db: Handle, id: string): Promise<Photo | undefin
   return row && toPhoto(id);
 }
 
-/** Numbers the photos from 0 without gaps, and makes the first the cover. */
-async function arrange(
-  tx: Handle,
-  venueId: string,
-  before: string[],
-  after: string[],
-): Promise<void> {
-  for (const [position, id] of after.entries()) {
-    if (before[position] === id) continue;
-    await tx.updateTable('photos').set({ position }).where('id', '=', id).execute();
-  }
-  if (before[0] === after[0]) return;
-  await tx
-    .updateTable('venues')
-    .set({ cover_photo_id: after[0] ?? null })
-    .where('id', '=', venueId)
-    .execute();
+async function setCover(tx: Handle, venueId: string, id: string): Promise<void> {
+  await tx.updateTable('venues').set({ cover_photo_id: id }).where('id', '=', venueId).execute();
 }
 
 export async function addToGallery(tx: Handle, venueId: string, files: PhotoFiles): Promise<Photo> {
-  const ids = await galleryIds(tx, venueId);
-  if (ids.length >= LIMITS.photosPerVenue) {
+  const gallery = await galleryOf(tx, venueId);
+  if (gallery.length >= LIMITS.photosPerVenue) {
     throw new Refusal('limit_reached', {
       message: `A venue can have ${LIMITS.photosPerVenue} photos. Delete one first.`,
     });
   }
-  const id = await insertPhoto(tx, venueId, ids.length, files);
-  await arrange(tx, venueId, ids, [...ids, id]);
+  const id = await insertPhoto(tx, venueId, (gallery.at(-1)?.position ?? -1) + 1, files);
+  if (gallery.length === 0) await setCover(tx, venueId, id);
   return toPhoto(id);
 }
 
+/** A trigger picks the next cover. */
 export async function removeFromGallery(tx: Handle, venueId: string, id: string): Promise<void> {
-  const ids = await galleryIds(tx, venueId);
-  if (!ids.includes(id)) throw new Refusal('not_found');
+  if (!(await galleryOf(tx, venueId)).some((photo) => photo.id === id))
+    throw new Refusal('not_found');
   await deletePhoto(tx, id);
-  const others = ids.filter((other) => other !== id);
-  await arrange(tx, venueId, ids, others);
 }
 
 /**
@@ -77,11 +62,15 @@ export async function reorderGallery(
   venueId: string,
   named: string[],
 ): Promise<boolean> {
-  const ids = await galleryIds(tx, venueId);
+  const ids = (await galleryOf(tx, venueId)).map(({ id }) => id);
   if (named.some((id) => !ids.includes(id))) {
     throw invalid({ photoIds: { key: 'not_listed', values: { options: ids.join(', ') } } });
   }
   const ordered = [...new Set([...named, ...ids])];
-  await arrange(tx, venueId, ids, ordered);
-  return ordered.some((id, position) => id !== ids[position]);
+  if (ordered.every((id, position) => id === ids[position])) return false;
+  for (const [position, id] of ordered.entries()) {
+    await tx.updateTable('photos').set({ position }).where('id', '=', id).execute();
+    if (position === 0) await setCover(tx, venueId, id);
+  }
+  return true;
 }

@@ -1,4 +1,4 @@
-// A review changes only under its author's lock, so the stars taken off a sum are the ones that were added.
+// Triggers keep each venue's rating equal to its reviews.
 import type { Review, ReviewInput } from '@breakfast/contract';
 import { anyVenue, may, requireActive, venueFor, type VenueStanding } from '../access/venue-access';
 import { lockAccount } from '../accounts/users';
@@ -11,21 +11,6 @@ import { findReview, toReview } from './queries';
 function requireReviewable(venue: VenueStanding, authorId: string): void {
   if (may(authorId, 'manage', venue)) throw new Refusal('own_venue');
   requireActive(venue);
-}
-
-async function shiftRating(
-  tx: Handle,
-  venueId: string,
-  by: { stars: number; reviews: number },
-): Promise<void> {
-  await tx
-    .updateTable('venues')
-    .set((sum) => ({
-      rating_sum: sum('rating_sum', '+', by.stars),
-      rating_count: sum('rating_count', '+', by.reviews),
-    }))
-    .where('id', '=', venueId)
-    .execute();
 }
 
 async function lockOwnReview(
@@ -65,7 +50,6 @@ export async function writeReview(
     .onConflict((conflict) => conflict.columns(['user_id', 'venue_id']).doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('already_reviewed'));
-  await shiftRating(tx, venueId, { stars, reviews: 1 });
   return toReview(await findReview(tx, id), authorId);
 }
 
@@ -79,14 +63,12 @@ export async function editReview(
   requireReviewable(await anyVenue(tx, review.venue_id), authorId);
   const changes = { stars, text, updated_at: Date.now() };
   await tx.updateTable('reviews').set(changes).where('id', '=', id).execute();
-  await shiftRating(tx, review.venue_id, { stars: stars - review.stars, reviews: 0 });
   return toReview({ ...review, ...changes }, authorId);
 }
 
 export async function deleteReview(tx: Handle, id: string, authorId: string): Promise<void> {
-  const review = await lockOwnReview(tx, id, authorId);
+  await lockOwnReview(tx, id, authorId);
   await tx.deleteFrom('reviews').where('id', '=', id).execute();
-  await shiftRating(tx, review.venue_id, { stars: -review.stars, reviews: -1 });
 }
 
 export async function replyToReview(
@@ -112,16 +94,6 @@ export async function withdrawReviews(tx: Handle, userId: string): Promise<void>
     .updateTable('reviews')
     .set({ reply: null, replied_by: null })
     .where('replied_by', '=', userId)
-    .execute();
-  await tx
-    .updateTable('venues')
-    .from('reviews')
-    .set((sum) => ({
-      rating_sum: sum('rating_sum', '-', sum.ref('reviews.stars')),
-      rating_count: sum('rating_count', '-', 1),
-    }))
-    .whereRef('venues.id', '=', 'reviews.venue_id')
-    .where('reviews.user_id', '=', userId)
     .execute();
   await tx.deleteFrom('reviews').where('user_id', '=', userId).execute();
 }

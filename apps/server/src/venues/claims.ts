@@ -56,7 +56,7 @@ export async function toCandidates(
 }
 
 function toBusiness(row: VenueRow): Business {
-  const { name, address, lat, lon, categories, dedicated, features, hours } = toSummary(
+  const { name, address, lat, lon, categories, dedicated, features, hours, listing } = toSummary(
     row,
     Date.now(),
   );
@@ -72,6 +72,9 @@ function toBusiness(row: VenueRow): Business {
     dedicated,
     features,
     hours,
+    kind: listing?.kind ?? 'cafe',
+    otherNames: listing?.otherNames ?? [],
+    holidaysDiffer: listing?.holidaysDiffer ?? false,
   };
 }
 

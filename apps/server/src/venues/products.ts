@@ -128,6 +128,6 @@ export async function setProductPhoto(
 export async function removeProduct(tx: Handle, path: ProductPath): Promise<void> {
   const row = await productAt(tx, path);
   await countAsEdit(tx, path.id);
+  // A trigger deletes its photo.
   await tx.deleteFrom('products').where('id', '=', row.id).execute();
-  if (row.photo_id) await deletePhoto(tx, row.photo_id);
 }

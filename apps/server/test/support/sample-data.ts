@@ -39,11 +39,20 @@ export async function addSampleData({ ask, database }: Installation) {
     return { email, token: token as string, publicCode: publicCode as string };
   }
 
-  async function register(token: string, name: string): Promise<string> {
-    const hours = [{ day: 1, open: '06:30', close: '12:30' }];
-    return (
-      await done(token, 'POST /venues', { ...VENUE_INPUT, name, hours, phone: '06 6988 0000' })
-    ).id;
+  async function register(token: string, name: string, osmId?: string): Promise<string> {
+    const venue = await done(token, 'POST /venues', {
+      ...VENUE_INPUT,
+      name,
+      hours: [{ day: 1, open: '06:30', close: '12:30' }],
+      phone: '06 6988 0000',
+      specialDays: [{ from: '2099-08-01', to: '2099-08-23', intervals: [], note: 'Ferie' }],
+      earning: 'A point for each euro',
+      awardPresets: [5, 10],
+      contactName: 'A private name',
+      businessNumber: 'A private number',
+      osmId,
+    });
+    return venue.id;
   }
 
   const customer = await join('Sample Customer');
@@ -53,11 +62,11 @@ export async function addSampleData({ ask, database }: Installation) {
   const leaver = await join('Sample Leaver');
   await ask('', 'POST /auth/session', { email: customer.email, password: 'a wrong guess' });
 
-  const venueId = await register(owner.token, 'Caffè dell’Esempio');
+  const venueId = await register(owner.token, 'Caffè dell’Esempio', 'node/100');
   const closedVenueId = await register(leaver.token, 'Bar Chiuso');
   await operator("update venues set status = 'approved'");
-  const pendingVenueId = await register(applicant.token, 'A private plan');
-  await addVenue(database, null, { name: 'Bar Elencato', osmId: 'node/1' });
+  const pendingVenueId = await register(applicant.token, 'A private plan', 'node/1');
+  const listingId = await addVenue(database, null, { name: 'Bar Elencato', osmId: 'node/1' });
   await operator(`
     update venues set operator_note = 'A private remark' where registered = 1;
     insert into listing_origins (osm_id, region) values ('node/1', 'Roma');
@@ -71,6 +80,7 @@ export async function addSampleData({ ask, database }: Installation) {
   const product = await done(owner.token, `POST ${venue}/products`, {
     name: 'Cornetto',
     description: 'Warm,\nflaky',
+    categories: ['vegan'],
   });
   await done(owner.token, `POST ${venue}/products/${product.id}/photo`, photoForm(photo));
   const reward = await done(owner.token, `POST ${venue}/rewards`, { title: 'Espresso', cost: 10 });
@@ -105,12 +115,35 @@ export async function addSampleData({ ask, database }: Installation) {
     title: 'Two for one',
     body: 'A private offer',
   });
+
+  const till = await done(owner.token, `POST ${venue}/tills`, { name: 'A private till' });
+  const paired = await done('', 'POST /auth/till', { pairingCode: till.pairingCode });
+  await done(paired.token, 'POST /awards', { customerCode: friend.publicCode, points: 5 });
+  await done(friend.token, 'POST /point-links', { kind: 'gift', venueId, amount: 3 });
+  await done(customer.token, 'PUT /me/seen', { transactionId: transaction.id });
+
+  // A passer-by has no points, and a row in every other table that an account can have one in.
+  const visitor = await join('Sample Visitor');
+  await done(visitor.token, `POST ${venue}/reviews`, { stars: 3, text: 'Crowded at eight.' });
+  await done(visitor.token, `PUT ${venue}/follow`);
+  await done(visitor.token, `PUT /reviews/${review.id}/block`);
+  await done(visitor.token, 'POST /reports', {
+    kind: 'photo',
+    id: photoId,
+    reason: 'A private complaint',
+  });
+  await done(visitor.token, `PUT /venues/${listingId}/saved`);
+  await done(customer.token, `PUT ${venue}/saved`);
+  await done(visitor.token, `POST /venues/${listingId}/suggestions`, { features: ['wifi'] });
+  await operator("update suggestions set status = 'accepted'");
+  await done(visitor.token, `POST /venues/${listingId}/suggestions`, { note: 'A private hint' });
   await done(leaver.token, 'DELETE /me', { password: SAMPLE_PASSWORD, forfeitPoints: true });
 
   const ids = {
     venueId,
     pendingVenueId,
     closedVenueId,
+    listingId,
     photoId,
     productId: product.id as string,
     rewardId: reward.id as string,
@@ -119,7 +152,7 @@ export async function addSampleData({ ask, database }: Installation) {
     openCode,
   };
   return {
-    people: { customer, friend, owner, applicant },
+    people: { customer, friend, owner, applicant, visitor },
     ids,
     transfer: { body: transfer, answer: sent },
   };
@@ -127,31 +160,34 @@ export async function addSampleData({ ask, database }: Installation) {
 
 export type Sample = Awaited<ReturnType<typeof addSampleData>>;
 
-/** The sample as its people see it, under "person path". */
-export async function readSample({ ask }: Installation, { people, ids }: Sample) {
+/** What the sample's people look at. One frozen by release 1.0.0 has no visitor. */
+export function sampleViews({ people, ids }: Sample) {
   const venue = `/venues/${ids.venueId}`;
-  const views = {
+  const paths = {
     customer: [
-      ...['/me', '/wallet', '/inbox', '/me/reviews', `/redemptions/${ids.openCode}`],
+      ...['/me', '/wallet', '/inbox', '/me/reviews', '/me/places', `/redemptions/${ids.openCode}`],
       ...[`/venues?lat=${ROME.lat}&lon=${ROME.lon}`, `/photos/${ids.photoId}`, `${venue}/reviews`],
     ],
-    friend: ['/me', '/wallet'],
+    friend: ['/me', '/wallet', '/me/point-links'],
     owner: [
-      ...['/me', '/partner-offers', `/customers/${people.customer.publicCode}`],
-      ...['', '/rewards', '/activity', '/broadcasts'].map((part) => venue + part),
+      ...['/me', '/inbox', '/partner-offers', `/customers/${people.customer.publicCode}`],
+      ...['', '/rewards', '/activity', '/broadcasts', '/tills'].map((part) => venue + part),
     ],
     applicant: [`/venues/${ids.pendingVenueId}`],
+    visitor: ['/me/blocks', '/me/places', `${venue}/reviews`, `/venues/${ids.listingId}`],
   };
+  return Object.entries(people).flatMap(([person, { token }]) =>
+    paths[person as keyof typeof people].map((path) => ({ person, token, path })),
+  );
+}
+
+/** The sample as its people see it, under "person path". */
+export async function readSample({ ask }: Installation, sample: Sample) {
   const answers: Record<string, unknown> = {};
-  for (const [person, paths] of Object.entries(views)) {
-    for (const path of paths) {
-      const { status, body } = await ask(
-        people[person as keyof typeof people].token,
-        `GET ${path}`,
-      );
-      assert.equal(status, 200, `${person} ${path}`);
-      answers[`${person} ${path}`] = body;
-    }
+  for (const { person, token, path } of sampleViews(sample)) {
+    const { status, body } = await ask(token, `GET ${path}`);
+    assert.equal(status, 200, `${person} ${path}`);
+    answers[`${person} ${path}`] = body;
   }
   return answers;
 }

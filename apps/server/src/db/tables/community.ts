@@ -58,6 +58,8 @@ export interface CommunityTables {
     supplier_name: string;
     title: string;
     code: string;
-    expires_at: number;
+    /** An offer has one of the two. The day, as YYYY-MM-DD, ends at each owner's own midnight. */
+    expires_at: number | null;
+    last_day: string | null;
   };
 }

@@ -46,6 +46,8 @@ export interface VenueTables {
     listing_details: string | null;
     accepted_suggestions: string | null;
   };
+  /** The rest of the profile as it was last approved, for the operator to compare with. */
+  venue_approvals: { venue_id: string };
   photos: {
     id: string;
     venue_id: string;

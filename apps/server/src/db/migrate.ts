@@ -16,6 +16,8 @@ import { venueVersions } from './migrations/011-venue-versions';
 import { finding } from './migrations/012-finding';
 import { tillsAndLinks } from './migrations/013-tills-and-links';
 import { registrationReview } from './migrations/014-registration-review';
+import { consoleConsequences } from './migrations/015-console-consequences';
+import { dropGuards, installGuards } from './migrations/guards/install';
 import { SPELLINGS, type Migration } from './migrations/spellings';
 
 /** A released migration is never edited: add the next one. */
@@ -34,6 +36,7 @@ const MIGRATIONS: readonly (Migration & { afterwards?(tx: Handle): Promise<void>
   finding,
   tillsAndLinks,
   registrationReview,
+  consoleConsequences,
 ];
 
 /** The format that this release reads and writes. */
@@ -88,10 +91,12 @@ export async function applyMigrations(tx: Handle): Promise<void> {
     // Every write shares this lock, so none of an older node can straddle the migration.
     await tx.raw.script('lock table schema_version in exclusive mode');
   }
+  await dropGuards(tx);
   for (const migration of MIGRATIONS.slice(version)) {
     await tx.raw.script(migration(SPELLINGS[tx.dialect]));
     await migration.afterwards?.(tx);
   }
+  await installGuards(tx);
   await tx.updateTable('schema_version').set({ version: MIGRATIONS.length }).execute();
 }
 

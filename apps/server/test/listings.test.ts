@@ -98,6 +98,6 @@ test('the commands show their progress, and their faults as one line', async () 
     stderr: 'missing.osm.pbf does not exist.\n',
   });
   const built = await runProgram(['region', townWith('Forlì', ['A']).save()], environment);
-  expect(built.stdout).toMatch(/Cutting map tiles[^]*Built Forlì/);
+  expect(built.stdout).toMatch(/Packing map tiles: \d+%[^]*Built Forlì/);
   expect((await runProgram(['listings'], environment)).stdout).toContain('1 added');
 }, 180_000);

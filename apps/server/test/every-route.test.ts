@@ -17,18 +17,50 @@ const PUBLIC = [
   'POST /auth/accounts',
   'POST /auth/recovery',
   'POST /auth/session',
+  'POST /auth/till',
 ];
+
+const FOR_GUESTS = [
+  'GET /geocode',
+  'GET /point-links/{code}',
+  'GET /region',
+  'GET /route',
+  'GET /venues',
+  'GET /venues/pins',
+  'GET /venues/{id}',
+  'GET /venues/{id}/reviews',
+  'GET /venues/{id}/rewards',
+];
+
+const FOR_TILLS = [
+  'DELETE /auth/session',
+  'DELETE /point-links/{id}',
+  'GET /customers/{publicCode}',
+  'GET /redemptions/{code}',
+  'GET /till',
+  'GET /till/awards',
+  'POST /awards',
+  'POST /awards/{transactionId}/undo',
+  'POST /point-links',
+  'POST /redemptions/{code}/confirm',
+];
+
+/** They undo the caller's own doing, so they work at a hidden venue too. */
+const UNDOING = ['DELETE /venues/{id}/follow', 'DELETE /venues/{id}/saved'];
 
 /** What anyone may do with an id or a code that is not theirs. */
 const OPEN_TO_STRANGERS = [
   ...PUBLIC,
+  ...FOR_GUESTS,
+  ...UNDOING,
   'GET /customers/{publicCode}',
-  'GET /venues/{id}',
-  'GET /venues/{id}/rewards',
-  'GET /venues/{id}/reviews',
+  'POST /point-links/{code}/accept',
   'POST /venues/{id}/reviews',
+  'POST /venues/{id}/suggestions',
   'PUT /venues/{id}/follow',
-  'DELETE /venues/{id}/follow',
+  'PUT /venues/{id}/saved',
+  'PUT /reviews/{id}/block',
+  'DELETE /reviews/{id}/block',
 ];
 
 const storage = await scratchStorage();
@@ -38,6 +70,18 @@ afterAll(() => service.close().then(storage.remove));
 const { database } = service;
 const sample = await addSampleData(service);
 const { people, ids } = sample;
+const asOwner = async (line: string, body: object) =>
+  (await service.ask(people.owner.token, line, body)).body;
+const till = await asOwner(`POST /venues/${ids.venueId}/tills`, { name: 'A private counter' });
+const link = await asOwner('POST /point-links', { kind: 'award', amount: 1 });
+Object.assign(ids, { tillId: till.id, linkId: link.id, linkCode: link.code });
+const hidden = [ids.pendingVenueId, ids.closedVenueId];
+const secrets = [
+  'private',
+  ids.openCode,
+  ...hidden,
+  ...Object.values(people).flatMap((person) => [person.token, person.publicCode]),
+];
 const operations = listOperations((await service.ask('', 'GET /openapi.json')).body);
 const send = (token: string, { line, body, headers }: Request) =>
   service.ask(token, line, body, headers);
@@ -49,14 +93,35 @@ function freshToken(email: string) {
   );
 }
 
-test('only the routes that should be are public', () => {
-  expect(operations.length).toBeGreaterThan(50);
-  expect(
-    operations
-      .filter(({ isPublic }) => isPublic)
-      .map(({ name }) => name)
-      .sort(),
-  ).toEqual(PUBLIC);
+test('only the routes that should be are public, or open to guests', () => {
+  const names = (list: typeof operations) => list.map(({ name }) => name).sort();
+  expect(operations.length).toBeGreaterThan(80);
+  expect(names(operations.filter(({ isPublic }) => isPublic))).toEqual(PUBLIC);
+  expect(names(operations.filter(({ isForGuests }) => isForGuests))).toEqual(FOR_GUESTS);
+});
+
+describe('as a guest, and as a till', async () => {
+  const { token } = (await service.ask('', 'POST /auth/till', { pairingCode: till.pairingCode }))
+    .body;
+
+  test.each(operations.filter(({ isForGuests }) => isForGuests))('$name', async (operation) => {
+    for (const venueId of [ids.venueId, ...hidden]) {
+      const request = await validRequest(operation, { ...sample, ids: { ...ids, venueId } });
+      const answer = await send('', request);
+      expect([200, 404]).toContain(answer.status);
+      for (const secret of secrets) expect(JSON.stringify(answer)).not.toContain(secret);
+      expect(await send(token, request)).toEqual(answer);
+    }
+  });
+
+  const open = [...PUBLIC, ...FOR_GUESTS, ...FOR_TILLS];
+  test.each(operations.filter(({ name }) => !open.includes(name)))(
+    '$name is closed to a till',
+    async (operation) => {
+      const answer = await send(token, await validRequest(operation, sample));
+      expect(answer).toMatchObject({ status: 403, body: { error: 'not_owner' } });
+    },
+  );
 });
 
 describe('with no token, or a made-up one', () => {
@@ -71,16 +136,10 @@ describe('with no token, or a made-up one', () => {
 describe("with a stranger's token", async () => {
   const [passerBy, rival] = [await addAccount(database), await addAccount(database)];
   await addVenue(database, rival.id, { lat: 45, lon: 9 });
-  const hidden = [ids.pendingVenueId, ids.closedVenueId];
-  const secrets = [
-    'private',
-    ids.openCode,
-    ...hidden,
-    ...Object.values(people).flatMap((person) => [person.token, person.publicCode]),
-  ];
   // These change what the sample's people see, as they should.
   const leavesATrace = [
     'POST /awards',
+    'POST /point-links/{code}/accept',
     'POST /venues',
     'POST /venues/{id}/reviews',
     'PUT /venues/{id}/follow',
@@ -98,8 +157,7 @@ describe("with a stranger's token", async () => {
         expect(status).toBeLessThan(500);
         for (const secret of secrets) expect(JSON.stringify(body)).not.toContain(secret);
         const namesHiddenVenue = hidden.some((id) => request.line.includes(`/venues/${id}`));
-        if (namesHiddenVenue && operation.name !== 'DELETE /venues/{id}/follow')
-          expect(status).toBe(404);
+        if (namesHiddenVenue && !UNDOING.includes(operation.name)) expect(status).toBe(404);
         if (operation.name.includes('{') && !OPEN_TO_STRANGERS.includes(operation.name)) {
           expect([403, 404]).toContain(status);
         }

@@ -5,11 +5,20 @@ import { photoForm, plainPhoto, type Sample } from './sample-data';
 
 type Values = Record<string, unknown>;
 
+interface BodySchema {
+  properties?: Values;
+  oneOf?: BodySchema[];
+}
+
+function fieldsOf({ properties = {}, oneOf = [] }: BodySchema = {}): string[] {
+  return [...new Set([...Object.keys(properties), ...oneOf.flatMap((one) => fieldsOf(one))])];
+}
+
 interface Described {
   security?: unknown[];
   description?: string;
   parameters?: { name: string; in: string; required?: boolean }[];
-  requestBody?: { content: Record<string, { schema: { properties: Values } }> };
+  requestBody?: { content: Record<string, { schema: BodySchema }> };
 }
 
 export function listOperations(document: { paths: Record<string, Record<string, Described>> }) {
@@ -21,13 +30,13 @@ export function listOperations(document: { paths: Record<string, Record<string, 
         isForGuests: security?.length === 2,
         isUpload: description?.startsWith('Multipart') ?? false,
         parameters,
-        fields: Object.keys(requestBody?.content['application/json']?.schema.properties ?? {}),
+        fields: fieldsOf(requestBody?.content['application/json']?.schema),
       }),
     ),
   );
 }
 
-type Operation = ReturnType<typeof listOperations>[number];
+export type Operation = ReturnType<typeof listOperations>[number];
 type Parts = Record<'path' | 'query' | 'header', Values> & { body?: unknown };
 
 export interface Request {
@@ -37,15 +46,26 @@ export interface Request {
   parts: Parts;
 }
 
+/** Where a name means something else than it does in most routes. */
+function exceptions(ids: Values): [RegExp, Values][] {
+  return [
+    [/ \/reviews\//, { id: ids.reviewId }],
+    [/ \/photos\//, { id: ids.photoId }],
+    [/\/point-links/, { id: ids.linkId, code: ids.linkCode, kind: 'gift' }],
+    [/\/products/, { categories: ['vegan'] }],
+    [/\/(figures|activity\.csv)/, { from: '2020-01-01', to: '2099-01-01' }],
+    [/\/reports/, { kind: 'venue', reason: 'A reason' }],
+  ];
+}
+
 /** A value that passes, for each name that a field or parameter has. Ids are the sample's. */
 function examples({ name }: Operation, { people, ids }: Sample): Values {
   const point = `${ROME.lat},${ROME.lon}`;
   const { publicCode } = people.friend;
-  const subject = name.split('/')[1]!;
   return {
     ...VENUE_INPUT,
     ...ids,
-    ...{ id: { reviews: ids.reviewId, photos: ids.photoId }[subject] ?? ids.venueId },
+    ...{ id: ids.venueId, products: [{ name: 'Cake' }], pairingCode: '0'.repeat(16) },
     ...{ code: ids.openCode, publicCode, customerCode: publicCode, toCode: publicCode },
     ...{ email: 'someone@example.com', password: 'not the password', oldPassword: 'nor this one' },
     ...{ recoveryCode: '0'.repeat(20), displayName: 'Someone', photoIds: [ids.photoId] },
@@ -58,6 +78,7 @@ function examples({ name }: Operation, { people, ids }: Sample): Values {
     },
     ...{ points: 1, amount: 1, cost: 10, stars: 3, text: 'Ten letters or more' },
     ...{ kind: 'news', title: 'A title', body: 'A body', reply: 'A reply' },
+    ...exceptions(ids).find(([routes]) => routes.test(name))?.[1],
   };
 }
 

@@ -19,7 +19,7 @@ export async function expectBalance(page: Page, points: number) {
 
 /** The whole screen, once it shows its QR code: what is held up to the merchant's camera. */
 export async function screenWithCode(page: Page) {
-  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^(QR code|Codice QR)$/ })).toBeVisible();
   return page.screenshot();
 }
 

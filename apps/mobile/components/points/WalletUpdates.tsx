@@ -1,33 +1,38 @@
 import type { Unseen } from '@breakfast/contract';
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
+import { inOwnLanguage } from '@/components/inbox/inbox-messages';
 import { unseenRead } from '@/lib/api/unseen';
 import { balancesRead } from '@/lib/api/wallet';
 // Loaded from the start, it catches the browser's offer to install the app.
 import '@/lib/phone-browser';
 import { pushChannel, usePushEvents } from '@/lib/push-channel';
 import { changeAnswer, refreshReads, useRead } from '@/lib/read';
-import { currentScreen, openScreen } from '@/stores/navigation';
+import { currentScreen } from '@/stores/navigation';
 import { walletPaths } from '@/stores/point-writes';
 // Loaded from the start, it learns the server's time before any countdown needs it.
 import '@/stores/server-clock';
+import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { showToast } from '@/stores/toast';
 import { arrivalText } from './arrival';
+import { settleUnseen } from './use-unseen';
 
 /** Tells the newest of what came while the app was closed. The tabs' badges count the rest. */
 function tellUnseen({ transactions: [points], messages }: Unseen): void {
-  const tab = points ? 'wallet' : 'inbox';
-  const message = points
-    ? arrivalText(points)
-    : messages[0] &&
-      t('points.unseen.messages', { count: messages.length, venue: messages[0].venueName });
-  if (!message || currentScreen() === tab || !useSettings.getState().notifications) return;
-  showToast({
-    message,
-    icon: points ? 'plus-circle' : 'bell',
-    action: { label: t('points.unseen.see'), onPress: () => openScreen(`/${tab}`) },
-  });
+  if (!useSettings.getState().notifications) return;
+  const [message] = messages;
+  if (points && currentScreen() !== 'wallet') {
+    showToast({ message: arrivalText(points) ?? '', icon: 'plus-circle' });
+  } else if (message && currentScreen() !== 'inbox') {
+    const words = { venue: message.venueName, title: inOwnLanguage(message).title };
+    showToast({ message: t('points.unseen.message', words), icon: 'bell' });
+    // The merchant's tabs have no Inbox, and the Venue tab shows what these notices say.
+    const ownVenueId = useSession.getState().user?.venueId;
+    if (messages.every(({ notice, venueId }) => notice && venueId === ownVenueId)) {
+      settleUnseen('messages', message.id);
+    }
+  }
 }
 
 /** Keeps the push channel open and the wallet current, for as long as someone is signed in. */

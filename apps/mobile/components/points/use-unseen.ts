@@ -16,6 +16,19 @@ export function useUnseen(kind: Kind): { id: string }[] {
   return useRead({ ...unseenRead, freshMs: FRESH_MS }, { enabled }).data?.[kind] ?? NONE;
 }
 
+/** Tells the server that this, and all before it, has been seen. */
+export function settleUnseen(kind: Kind, newest: string): void {
+  markSeen({ [kind === 'messages' ? 'messageId' : 'transactionId']: newest }).then(
+    () =>
+      changeAnswer(unseenRead, (old) => ({
+        ...old,
+        [kind]: old[kind].filter(({ id }) => Number(id) > Number(newest)),
+      })),
+    // The badge stays, and the next visit tries again.
+    () => undefined,
+  );
+}
+
 /**
  * Tells the server once the screen in front shows the newest of what was unseen.
  * Returns the ids that are new on this visit to the screen.
@@ -32,16 +45,7 @@ export function useMarkSeen(kind: Kind, shown: { id: string }[] | undefined): st
   if (!isFocused && newIds.length > 0) setNewIds([]);
 
   useEffect(() => {
-    if (!isSeen) return;
-    markSeen({ [kind === 'messages' ? 'messageId' : 'transactionId']: newest }).then(
-      () =>
-        changeAnswer(unseenRead, (old) => ({
-          ...old,
-          [kind]: old[kind].filter(({ id }) => Number(id) > Number(newest)),
-        })),
-      // The badge stays, and the next visit tries again.
-      () => undefined,
-    );
+    if (isSeen && newest) settleUnseen(kind, newest);
   }, [isSeen, kind, newest]);
   return newIds;
 }

@@ -1,4 +1,9 @@
-import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import {
+  CameraView,
+  PermissionStatus,
+  useCameraPermissions,
+  type BarcodeScanningResult,
+} from 'expo-camera';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking, Platform, StyleSheet } from 'react-native';
@@ -25,7 +30,8 @@ export function CameraFeed({ onScan, children }: CameraFeedProps): ReactNode {
     permission?.status === PermissionStatus.UNDETERMINED ||
     (permission?.granted === false && !permission.canAskAgain);
   // On the web the camera keeps the first callback that it was given.
-  const report = useStableCallback(({ data }: { data: string }) => onScan(data));
+  // Android's `data` is a form for display, which may leave out part of an address.
+  const report = useStableCallback(({ raw, data }: BarcodeScanningResult) => onScan(raw ?? data));
 
   useEffect(() => {
     if (isWorthAsking) void ask();

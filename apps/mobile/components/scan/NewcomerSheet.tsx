@@ -1,6 +1,6 @@
 import { DAY_MS, LIMITS, type NewPointLink } from '@breakfast/contract';
 import { awardLinkInputSchema } from '@breakfast/contract/schemas';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkActions } from '@/components/links/LinkActions';
@@ -28,6 +28,7 @@ export function NewcomerSheet({
   const { t } = useTranslation();
   const [made, setMade] = useState<{ link: NewPointLink; amount: number } | null>(null);
   const [isTyped, setTyped] = useState(false);
+  const isClosed = useRef(false);
   const create = useKeyedSend(createLink);
   const form = useForm({
     schema: awardLinkInputSchema,
@@ -44,7 +45,11 @@ export function NewcomerSheet({
       code_used: t('points.links.taken'),
       limit_reached: t('points.newcomer.full', { limit: LIMITS.openLinks }),
     },
-    onSuccess: (link, { amount }) => setMade({ link, amount }),
+    onSuccess: (link, { amount }) => {
+      // A slow answer holds up no queue: the sheet can be closed, and nobody has seen this code.
+      if (isClosed.current) void cancelLink(link.id).catch(() => undefined);
+      else setMade({ link, amount });
+    },
   });
   const { amount } = form.values;
   const current = made?.amount === typedNumber(amount) ? made : null;
@@ -56,11 +61,15 @@ export function NewcomerSheet({
   });
   useEffect(() => showPreset(!isTyped), [showPreset, amount, isTyped]);
 
-  const close = (): void => (made ? onDone({ kind: 'link', ...made }) : onClose());
+  function close(): void {
+    isClosed.current = true;
+    if (made && !form.isPending) onDone({ kind: 'link', ...made });
+    else onClose();
+  }
+
   return (
     <Sheet
       title={t('points.newcomer.title')}
-      isBusy={form.isPending}
       onClose={close}
       footer={
         current ? (
@@ -92,6 +101,7 @@ export function NewcomerSheet({
       {current && (
         <LinkActions
           link={current.link}
+          onPaper={{ venueName: counter.venueName, amount: current.amount }}
           message={t('points.newcomer.invitation', {
             count: current.amount,
             venue: counter.venueName,

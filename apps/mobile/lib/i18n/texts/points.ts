@@ -24,11 +24,9 @@ export const points = defineTexts({
     aFriend: 'a friend',
     unseen: {
       new: 'New',
-      see: 'See',
+      message: '{{venue}}: {{title}}',
       badge_one: '{{count}} new',
       badge_other: '{{count}} new',
-      messages_one: 'A new message from {{venue}}',
-      messages_other: '{{count}} new messages',
     },
     sum: { held: 'You have', left: 'You keep', reward: 'Reward', treat: 'Your treat' },
     arrival: {
@@ -75,11 +73,9 @@ export const points = defineTexts({
     aFriend: 'un amico',
     unseen: {
       new: 'Nuovo',
-      see: 'Vedi',
+      message: '{{venue}}: {{title}}',
       badge_one: '{{count}} novità',
       badge_other: '{{count}} novità',
-      messages_one: 'Un nuovo messaggio da {{venue}}',
-      messages_other: '{{count}} nuovi messaggi',
     },
     sum: { held: 'Hai', left: 'Ti restano', reward: 'Premio', treat: 'Offri' },
     arrival: {

@@ -5,6 +5,11 @@ export const linkTexts = defineTexts({
     links: {
       share: 'Share the link',
       print: 'Print',
+      paper: {
+        kicker: 'Your points are waiting at',
+        call: 'Scan it with your camera to take them',
+        file: 'points',
+      },
       terms: 'The link works once, until {{date}}.',
       until: 'until {{date}}',
       untaken: 'Nobody has taken it yet.',
@@ -88,6 +93,11 @@ export const linkTexts = defineTexts({
     links: {
       share: 'Condividi il link',
       print: 'Stampa',
+      paper: {
+        kicker: 'I tuoi punti ti aspettano da',
+        call: 'Inquadra il codice per prenderli',
+        file: 'punti',
+      },
       terms: 'Il link vale una volta sola. Scadenza: {{date}}.',
       until: 'scadenza {{date}}',
       untaken: 'Nessuno l’ha ancora usato.',

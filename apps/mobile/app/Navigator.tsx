@@ -25,8 +25,18 @@ const BROWSER_HISTORY: LinkingOptions<object> = {
   getPathFromState: (state) => browserPathOf(hrefOfState(state)),
 };
 
-function watchLinks(): (() => void) | undefined {
-  if (Platform.OS === 'web') return;
+/** React Navigation takes an address that differs only in its fragment for the same screen. */
+function followFragment({ newURL }: HashChangeEvent): void {
+  const href = hrefOfUrl(newURL);
+  const isElsewhere = href && href !== hrefOfState(navigator.getRootState());
+  if (isElsewhere && browserPathOf(href).includes('#')) navigator.resetRoot(stackForLink(href));
+}
+
+function watchLinks(): () => void {
+  if (Platform.OS === 'web') {
+    window.addEventListener('hashchange', followFragment);
+    return () => window.removeEventListener('hashchange', followFragment);
+  }
   const links = addEventListener('url', ({ url }) => followLink(hrefOfUrl(url) ?? '/'));
   return () => links.remove();
 }

@@ -95,6 +95,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: REASONS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     '@maplibre/maplibre-react-native',

@@ -40,6 +40,7 @@ test('an answer that arrives after a sign-out leaves nothing for the next accoun
   const transfer = pendingWrite();
 
   await forgetAccount();
+  await screen.findByRole('button', { name: 'Sign in' });
   await signInAs(owner);
   await answer(transfer);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -104,9 +104,9 @@ if (Platform.OS === 'android') {
       '--bundle-output',
       'x.js',
     ];
-    await expect(run('expo/bin/cli', bundle, '', { EXPO_NO_DOTENV: '1' })).rejects.toThrow(
-      'A release build needs the server’s address',
-    );
+    await expect(
+      run('expo/bin/cli', bundle, '', { EXPO_NO_DOTENV: '1', NODE_ENV: undefined }),
+    ).rejects.toThrow('A release build needs the server’s address');
   });
 
   test('refuses to build for an address without a scheme', async () => {

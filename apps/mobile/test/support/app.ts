@@ -44,7 +44,8 @@ export async function openApp(path: string, person?: Person) {
   if (person) await signInAs(person);
   jest.mocked(getLinkingURL).mockReturnValue(path.replace(/^\//, 'breakfast://'));
   render(createElement(App));
-  await waitFor(() => expect(navigator.isReady()).toBe(true));
+  // With an empty cache, Jest first has to compile the screen's area.
+  await waitFor(() => expect(navigator.isReady()).toBe(true), { timeout: 100_000 });
 }
 
 export async function press(name: string | RegExp, role = 'button') {

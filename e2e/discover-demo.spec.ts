@@ -3,4 +3,8 @@ import { test } from './support/fixtures';
 
 test.use({ world: 'demo' });
 
-findsBreakfastIn('Montevideo');
+findsBreakfastIn('Montevideo', {
+  timeZone: 'America/Montevideo',
+  station: 'Ciudad Vieja',
+  typed: 'ciudad vieja',
+});

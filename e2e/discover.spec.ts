@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
 import { button, expect, expectAccessible, field, ROME, test } from './support/fixtures';
-import { chip, rows } from './support/discover';
+import { chip, everyDay, holdBack, names, northOf, rows, searchBox } from './support/discover';
 
 // Far from every other flow's venues, since flows may share a server.
 const TURIN = { lat: 45.0705, lon: 7.6868 };
-const north = (km: number) => ({ ...TURIN, lat: TURIN.lat + km / 111.195 });
-const ALWAYS = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '00:00', close: '24:00' }));
-
-const names = (page: Page) => rows(page).getByText(/^Bar \w+$/);
+const north = (km: number) => northOf(TURIN, km);
+const ALWAYS = everyDay('00:00', '24:00');
 
 test.beforeAll(async ({ backstage }) => {
   const vegan = { categories: ['vegan'] };
@@ -51,9 +48,9 @@ test('a diet leads to its 100% places in one tap, also in Italian', async ({
 }) => {
   const as = await backstage.person({ preferredCategories: ['vegan'] });
   const page = await openApp('/discover', { as, position: TURIN });
-  await chip(page, 'Only 100% places 1').click();
+  await chip(page, '100% Vegan 1').click();
   await expect(names(page)).toHaveText(['Bar Cielo']);
-  await chip(page, 'Only 100% places').click();
+  await chip(page, '100% Vegan').click();
   await expect(names(page)).toHaveText(['Bar Alba', 'Bar Cielo']);
 
   const italian = await openApp('/discover', { as, position: TURIN, locale: 'it-IT' });
@@ -101,17 +98,17 @@ test('one box finds a name or a city, and tells namesakes apart', async ({
   // The first lookup loads the world's cities, which on a busy machine outlasts the app's patience.
   await person.get('/geocode?q=Castro');
   const page = await openApp('/discover', { as: person, position: TURIN });
-  await field(page, 'Name, dish or place').fill('BRÌNA');
+  await searchBox(page).fill('BRÌNA');
   await expect(names(page)).toHaveText(['Bar Brina']);
 
-  await field(page, 'Name, dish or place').fill('Castro');
+  await searchBox(page).fill('Castro');
   const choices = page.getByRole('group', { name: 'Go to a place' }).getByRole('button');
   await expect(choices.nth(2)).toContainText('Castro');
   expect(new Set(await choices.allTextContents()).size).toBe(await choices.count());
   await expectAccessible(page);
   await choices.nth(1).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Breakfast in Castro');
-  await expect(field(page, 'Name, dish or place')).toHaveValue('');
+  await expect(searchBox(page)).toHaveValue('');
 
   await button(page, 'Search near me').click();
   await expect(rows(page)).toHaveCount(3);
@@ -124,6 +121,7 @@ test('the map loads when asked for, previews a pin and searches where it was mov
   const { lat, lon } = north(3);
   const page = await openApp(`/discover?lat=${lat}&lon=${lon}&radius=1`, {
     as: await backstage.person(),
+    position: north(-0.5),
   });
   await expect(names(page)).toHaveText(['Bar Cielo']);
   const hasMapFiles = () =>
@@ -149,6 +147,7 @@ test('the map loads when asked for, previews a pin and searches where it was mov
   }).toPass();
   await expectAccessible(page);
 
+  await page.mouse.click(map.x + 40, map.y + 120);
   await expect(async () => {
     await button(page, 'Zoom out').click();
     await button(page, 'Search this area').click();
@@ -157,6 +156,14 @@ test('the map loads when asked for, previews a pin and searches where it was mov
   const count = parseInt(await page.getByText(/places within/).innerText());
   await page.getByRole('radio', { name: 'List' }).click();
   await expect(rows(page)).toHaveCount(count);
+
+  // The area's reach goes with the area, and the chosen distance is back.
+  await button(page, 'Search near me').click();
+  await expect(page.getByText('1 place within 1 km')).toBeVisible();
+  await button(page, 'Filters, 1 on').click();
+  await button(page, 'Clear filters').click();
+  await button(page, 'Show 3 places').click();
+  await expect(page.getByText('3 places within 5 km')).toBeVisible();
 });
 
 test('offline, the last list stays and the chips narrow it', async ({ openApp, backstage }) => {
@@ -177,8 +184,8 @@ test('offline, the last list stays and the chips narrow it', async ({ openApp, b
   await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
   await expect(names(page)).toHaveText(['Bar Alba', 'Bar Cielo']);
   await page.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(rows(page)).toHaveCount(3);
+  await expect(rows(page), 'it recovers with no tap').toHaveCount(3);
+  await expect(page.getByText(/The server cannot be reached/)).toBeHidden();
 });
 
 test('a returning person sees the saved list before the server answers', async ({
@@ -187,13 +194,11 @@ test('a returning person sees the saved list before the server answers', async (
 }) => {
   const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
   await expect(rows(page)).toHaveCount(3);
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(/\/venues\?/, (route) => released.then(() => route.continue()));
+  const release = await holdBack(page, /\/venues\?/);
 
   await page.context().setGeolocation({ latitude: north(1).lat, longitude: TURIN.lon });
   await page.goto('/app/');
-  await expect(page.getByText('Saved results, updating…')).toBeVisible();
+  await expect(page.getByText('Updating…')).toBeVisible();
   await expect(rows(page).first()).toContainText(/Bar Brina.*200 m/);
   await expect(chip(page, 'Vegan'), 'no count from a part of the list').toBeVisible();
   release();
@@ -202,17 +207,9 @@ test('a returning person sees the saved list before the server answers', async (
 
 test('a slow answer never overwrites a newer one', async ({ openApp, backstage }) => {
   const page = await openApp('/discover', { as: await backstage.person(), position: TURIN });
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(
-    /\/venues\?.*categories=vegan$|\/venues\?.*categories=vegan&sort/,
-    async (route) => {
-      await released;
-      await route.continue();
-    },
-  );
+  const release = await holdBack(page, /\/venues\?.*categories=vegan&sort/);
   await chip(page, 'Vegan 2').click();
-  await chip(page, 'Wi-Fi 1').click();
+  await chip(page, /^Wi-Fi/).click();
   await expect(page.getByText('No venues match these filters')).toBeVisible();
   release();
   await page.unrouteAll({ behavior: 'wait' });

@@ -36,6 +36,7 @@ test('on a small phone, a tall card never pushes the zoom buttons over the credi
   const page = await openApp(`${map}none`, phone);
   await expect(button(page, 'Zoom in')).toBeVisible();
 
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(`/app${map}vegan,organic,regional,gluten-free,wifi,takeaway,pet-friendly`);
   await expect(page.getByText('No venues match these filters')).toBeVisible();
   await expect(page.getByText(/OpenStreetMap/)).toBeVisible();

@@ -70,6 +70,21 @@ test('Directions draws the walk on real streets, with its minutes', async ({
   await expectAccessible(page);
 });
 
+test('a map that was opened out of reach gets its streets when the server is back', async ({
+  openApp,
+  backstage,
+}) => {
+  const { venueId } = await backstage.merchant(BAR);
+  const page = await openApp(`/venue/${venueId}`, { position: OLD_TOWN });
+  await page.route(/\/map\/(region|world)/, (route) => route.abort());
+  const failed = page.waitForEvent('requestfailed', (request) => /pmtiles/.test(request.url()));
+  await button(page, 'Directions').click();
+  await failed;
+  await page.unrouteAll();
+  const map = page.getByRole('region', MAP);
+  await expect.poll(() => pixelsOf(map, PAINTS.street)).toBeGreaterThan(3000);
+});
+
 test('with no position there is no line, and the maps app is offered', async ({
   openApp,
   backstage,

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { unpackRegion } from '@/components/map/bundled-region';
-import { streetStyle } from '@/components/map/street-style';
+import type { Bounds } from '@/components/map/map-props';
+import { combinedFiles, streetStyle } from '@/components/map/street-style';
 
 const mockFiles = new Map<string, string>();
 
@@ -22,7 +23,8 @@ jest.mock('expo-file-system', () => {
       return mockFiles.has(this.uri);
     }
     create() {}
-    copy(to: Entry) {
+    async copy(to: Entry) {
+      await new Promise((resolve) => setTimeout(resolve));
       mockFiles.set(to.uri, this.uri);
     }
   }
@@ -37,10 +39,24 @@ test('a bundled map needs no server, and its glyphs are unpacked once', async ()
   const style = streetStyle(await unpack());
 
   expect(style.sources).toMatchObject({
-    region: { url: 'pmtiles://file:///app/1' },
+    bundled: { url: 'pmtiles://file:///app/1' },
     world: { data: 'file:///app/2' },
   });
   const asked = style.glyphs!.replace('{fontstack}', 'NotoSans').replace('{range}', '256-511');
   expect(mockFiles.get(asked)).toBe('file:///app/4');
   expect(copy).toHaveBeenCalledTimes(2);
+});
+
+test('the server’s tiles are read only where the region reaches past the bundle', async () => {
+  const bundled = await unpackRegion({ tiles: 1, world: 2, glyphs: {}, bounds: [11, 46, 12, 47] });
+  const streetSources = (bounds: Bounds) => {
+    const archives = [{ name: 'region', tiles: 'https://example.com/tiles', bounds }];
+    const { layers } = streetStyle(combinedFiles(bundled, { world: '', glyphs: '', archives })!);
+    return layers.flatMap((layer) =>
+      layer.id.endsWith('minor-streets') && 'source' in layer ? layer.source : [],
+    );
+  };
+  expect(streetSources([11, 46, 12, 47])).toEqual(['bundled']);
+  expect(streetSources([6, 36, 19, 47])).toEqual(['region', 'bundled']);
+  expect(combinedFiles(bundled, undefined)).toEqual(bundled);
 });

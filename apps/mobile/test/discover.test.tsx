@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
 import { backstage, fillIn, openApp, press, ROME, setAirplaneMode } from './support/app';
 
 jest.mock('expo-location', () => ({
@@ -75,10 +75,17 @@ test('the sheet changes the radius and the order, and clears the filters', async
     "UPDATE venues SET rating_sum = 14, rating_count = 3 WHERE name = 'Bar Cielo'",
   );
   await openApp('/discover?tags=organic&radius=7', await backstage.person());
-  await press('Filters, 1 on');
-  await press('Larger distance');
+  await press('Filters, 2 on');
   fireEvent(screen.getByLabelText('Sort by'), 'valueChange', 'best');
   fireEvent.press(screen.getAllByRole('button', { name: 'Clear filters' }).at(-1)!);
+  for (const radius of [6, 7, 8]) {
+    await press('Larger distance');
+    await screen.findByText(`Within ${radius} km`);
+  }
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Within 8 km',
+    { queue: true },
+  );
   await press('Show 3 places');
   await expectNames('Bar Cielo', 'Bar Alba', 'Bar Brina');
 });

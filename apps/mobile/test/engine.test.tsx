@@ -27,11 +27,11 @@ describe('in a time zone that the phone does not list', () => {
     ['Asia/Kolkata', 'Open until 12:00', 1],
     ['America/Ciudad_Juarez', 'Hours unknown', 0],
   ])('%s reads "%s"', async (timeZone, line, todays) => {
-    const venue = { hours: MONDAY_MORNING, timeZone };
+    const venue = { hours: MONDAY_MORNING, specialDays: [], timeZone };
     render(
       <>
-        <OpeningLine {...venue} />
-        <WeekHours {...venue} />
+        <OpeningLine venue={venue} />
+        <WeekHours venue={venue} />
       </>,
     );
     await screen.findByText(line);

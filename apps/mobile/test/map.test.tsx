@@ -3,13 +3,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { NativeModules } from 'react-native';
 import type { Pin, StreetMapProps } from '@/components/map/map-props';
 import { StreetMap } from '@/components/map/StreetMap';
-import { regionRead } from '@/lib/api/venues';
 import '@/lib/i18n';
-import { putAnswer } from '@/lib/read';
 import { readCache } from '@/lib/read-cache';
 import { startSession } from '@/stores/session';
-import { backstage, press, ROME } from './support/app';
-import { drawn, showMap } from './support/map';
+import { backstage, openApp, press, ROME } from './support/app';
+import { drawn, mapRome, showMap } from './support/map';
 
 // Jest's native views have no tag, by which the library calls its modules.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
@@ -65,20 +63,13 @@ test('with no region it draws the world alone, with the credit, and says so', as
   expect(screen.getByText(NO_DETAIL)).toBeOnTheScreen();
 });
 
-test('it says that it has no detail only once it leaves the region', async () => {
-  putAnswer(regionRead, {
-    name: 'Roma',
-    ...ROME,
-    bounds: [12, 41, 13, 42],
-    areas: [[12, 41, 13, 42]],
-    towns: [],
-    builtAt: 7,
-  });
+test('it says that it has no detail wherever the region has no streets, also within its bounds', async () => {
+  mapRome();
   render(map({}));
   const { sources } = JSON.parse((await showMap()).props.mapStyle);
   expect(sources.region.url).toBe(`pmtiles://${backstage.url}/map/region.pmtiles?built=7`);
   expect(screen.queryByText(NO_DETAIL)).toBeNull();
-  cameraStops(45.46, 9.19, true);
+  cameraStops(43.77, 11.25, true);
   expect(screen.getByText(NO_DETAIL)).toBeOnTheScreen();
 });
 
@@ -165,4 +156,31 @@ test('a map that cannot start says so, and can be tried again', async () => {
 test('asks for panning outright, without which Android gives drags to the page around it', async () => {
   render(map({}));
   expect((await showMap()).props.dragPan).toBe(true);
+});
+
+describe('on Discover', () => {
+  test('a pin shows its card, and a moved map searches where it is', async () => {
+    const far = { lat: ROME.lat + 0.2, lon: ROME.lon };
+    await backstage.merchant({ name: 'Bar Alba' });
+    await backstage.merchant({ name: 'Bar Brina', lat: ROME.lat + 0.01 });
+    await backstage.merchant({ name: 'Bar Cielo', ...far });
+    await openApp(`/discover?view=map&lat=${ROME.lat}&lon=${ROME.lon}`);
+    await screen.findByText('2 places within 5 km');
+    await showMap();
+    expect(drawn('origin')[0].geometry.coordinates).toEqual([ROME.lon, ROME.lat]);
+    await tap(ROME.lat + 0.01, ROME.lon, drawn('pins'));
+    await screen.findByText('Bar Brina');
+
+    cameraStops(far.lat, far.lon, true);
+    await press('Search this area');
+    await screen.findByText('1 place within 3 km');
+    expect(drawn('pins')[0].geometry.coordinates).toEqual([far.lon, far.lat]);
+  });
+
+  test('"Look around" offers the nearest town that is mapped', async () => {
+    mapRome();
+    await openApp('/discover?lat=45.46&lon=9.19');
+    await press('Look around Genova');
+    expect(await screen.findByText('Breakfast in Genova')).toBeOnTheScreen();
+  });
 });

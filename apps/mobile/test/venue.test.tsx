@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
-import { regionRead, walkRead } from '@/lib/api/venues';
+import { Linking, Platform, Share } from 'react-native';
+import { walkRead } from '@/lib/api/venues';
 import { putAnswer } from '@/lib/read';
-import { setLookedAt } from '@/stores/position';
 import { useVenueDraft } from '@/stores/venue-draft';
 import { backstage, openApp, press, ROME, setAirplaneMode } from './support/app';
-import { drawn, showMap } from './support/map';
+import { drawn, mapRome, showMap } from './support/map';
 
 // Jest cannot run a dynamic import.
 jest.mock('@/lib/use-phone-rules', () => ({
@@ -16,6 +15,7 @@ jest.mock('@/lib/use-phone-rules', () => ({
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
@@ -25,28 +25,21 @@ const WALK = {
   polyline: '_p~iF~ps|U_ulLnnqC_mqNvxq`@',
   meters: 5640,
   minutes: 71,
-  offPath: { start: 0, end: 0 },
+  offPath: { start: 4, end: 200 },
 };
 
 const openLink = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
 function standAt(point: typeof ROME | null) {
   const permission = point ? { status: 'granted' } : { status: 'denied', canAskAgain: false };
-  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission as never);
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockReset()
+    .mockResolvedValue(permission as never);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission as never);
   jest
     .mocked(Location.getCurrentPositionAsync)
     .mockResolvedValue({ coords: { latitude: point?.lat, longitude: point?.lon } } as never);
-}
-
-function mapRome() {
-  putAnswer(regionRead, {
-    name: 'Roma',
-    ...ROME,
-    bounds: [12, 41, 13, 42],
-    areas: [[12, 41, 13, 42]],
-    towns: [],
-    builtAt: 1,
-  });
 }
 
 async function addListing() {
@@ -99,6 +92,7 @@ describe('Venue', () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
     expect(screen.getAllByText('Closed')).toHaveLength(5);
     expect(screen.getAllByText(/^Cake/)).toHaveLength(5);
     await press('Show all 6 products');
@@ -108,10 +102,20 @@ describe('Venue', () => {
     expect(openLink).toHaveBeenLastCalledWith('tel:+390669881234');
   });
 
+  test('Share opens the phone’s sheet with the name and a link for anyone', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { venueId } = await backstage.merchant();
+    await openApp(`/venue/${venueId}?tags=vegan&lat=41&lon=12`);
+    await press('Share');
+    expect(share).toHaveBeenCalledWith({
+      message: `Bar Esempio\n${backstage.url}/app/venue/${venueId}`,
+    });
+  });
+
   test('a listing has no points, reviews or follow, and can be claimed', async () => {
     const id = await addListing();
     await openApp(`/venue/${id}`, await backstage.person());
-    expect(await screen.findByText(/^From OpenStreetMap/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^From OpenStreetMap\. With/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Rewards|Reviews|Follow/ })).toBeNull();
     await press('Is this your bar?');
     await waitFor(() => expect(useVenueDraft.getState().values.name).toBe('Forno Esempio'));
@@ -140,9 +144,9 @@ describe('Venue', () => {
 });
 
 describe('Directions', () => {
-  async function openDirections() {
+  async function openDirections(search = '') {
     const { venueId } = await backstage.merchant({ name: 'Bar (Esempio) & Co' });
-    await openApp(`/venue/${venueId}/directions`, await backstage.person());
+    await openApp(`/venue/${venueId}/directions${search}`, await backstage.person());
     await showMap();
   }
 
@@ -156,6 +160,11 @@ describe('Directions', () => {
       [-120.95, 40.7],
       [-126.453, 43.252],
     ]);
+    expect(drawn('offPath')[1].geometry.coordinates).toEqual([
+      [-126.453, 43.252],
+      [ROME.lon, ROME.lat],
+    ]);
+    expect(screen.getByText(/follow no mapped path/)).toHaveTextContent(/^The last 200 m/);
     expect(drawn('position')[0].geometry.coordinates).toEqual([NEARBY.lon, NEARBY.lat]);
   });
 
@@ -172,16 +181,16 @@ describe('Directions', () => {
     );
   });
 
-  test('from another city it says so, and can start where the search was', async () => {
+  test('starts where the search did, and can switch to the person', async () => {
     mapRome();
     standAt(MILAN);
-    setLookedAt(NEARBY);
     putAnswer(walkRead(NEARBY, ROME), WALK);
-    await openDirections();
-    expect(await screen.findByText(/outside the area that our map covers/)).toBeOnTheScreen();
-    await press('Start from where I searched');
+    await openDirections(`?lat=${NEARBY.lat}&lon=${NEARBY.lon}&near=Termini`);
     expect(await screen.findByText('1 h 11 min walk')).toBeOnTheScreen();
-    expect(screen.getByText(/not from your position/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'From Termini' })).toBeChecked();
+    await press('From me', 'radio');
+    expect(await screen.findByText(/outside the area that our map covers/)).toBeOnTheScreen();
+    expect(drawn('route')).toEqual([]);
   });
 
   test('with location denied for good it offers Settings and the maps app', async () => {

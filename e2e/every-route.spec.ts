@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { SCREEN_NAMES } from '../apps/mobile/lib/screens';
 import type { Backstage, Person } from './support/backstage';
 import { addReward, award } from './support/counter';
+import { addListing } from './support/discover';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 // Far from every other flow's venues, since flows may share a server.
@@ -16,6 +17,8 @@ const ROUTES = {
     '/venue/:id',
     '/venue/:id/directions',
     '/venue/:id/reviews',
+    '/venue/:id/suggest',
+    '/saved',
     '/inbox',
     '/account',
     '/preferences',
@@ -71,6 +74,8 @@ async function setStage(backstage: Backstage) {
   await customer.post(`${venue}/reviews`, { stars: 4, text: 'Tutto senza glutine, che festa.' });
   await owner.post(`${venue}/broadcasts`, { kind: 'news', title: 'Novità', body: 'Da lunedì.' });
   const { code } = (await customer.post('/redemptions', { rewardId: reward.id })).redemption;
+  const listing = await addListing(backstage, { name: 'Panificio del Molo Audace', ...TRIESTE });
+  await customer.put(`/venues/${listing.id}/saved`);
   const people: Record<string, Person | undefined> = {
     newcomer,
     traveller: customer,
@@ -79,7 +84,11 @@ async function setStage(backstage: Backstage) {
   };
   return {
     people,
-    pathOf: (route: string) => route.replace(':id', owner.venueId).replace(':code', code),
+    pathOf: (route: string) =>
+      route
+        .replace(':id/suggest', `${listing.id}/suggest`)
+        .replace(':id', owner.venueId)
+        .replace(':code', code),
   };
 }
 

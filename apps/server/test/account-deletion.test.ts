@@ -1,4 +1,5 @@
 import { SERVICE_NOTICES } from '@breakfast/contract';
+import { venueInputSchema } from '@breakfast/contract/schemas';
 import { expect, test } from 'vitest';
 import { clearUp, clearUpUnfinished, ROWS_PER_PIECE } from '../src/account-deletion/clear-up';
 import { deleteAccount } from '../src/account-deletion/delete-account';
@@ -9,7 +10,8 @@ import { auditLedger } from '../src/points/audit';
 import { movePoints } from '../src/points/move-points';
 import { Switchboard } from '../src/push/switchboard';
 import { newId } from '../src/random';
-import { addAccount } from './support/fixtures';
+import { insertVenue } from '../src/venues/rows';
+import { addAccount, VENUE_INPUT } from './support/fixtures';
 import { refusal, startService, type Merchant, type Person } from './support/service';
 
 const { client, database, merchant, operator, person } = await startService({ RATE_LIMITS: 'off' });
@@ -264,6 +266,39 @@ test('an award to someone who has since left cannot be undone, and says why', as
       undoableUntil: null,
     },
   );
+});
+
+test('links, places, blocks, suggestions, reports and private fields go with the account', async () => {
+  const [owner, author] = [await merchant(), await person()];
+  const secrets = { contactName: 'Zenobia Contact', businessNumber: 'IT99887766554' };
+  const leaver = await merchant(secrets);
+  const listingId = await database.write((tx) =>
+    insertVenue(tx, venueInputSchema.parse(VENUE_INPUT), {
+      owner_id: null,
+      registered: 0,
+      status: 'approved',
+    }),
+  );
+  const review = await author.post(`/venues/${owner.venueId}/reviews`, {
+    stars: 1,
+    text: 'Not for me at all',
+  });
+  const answers = [
+    await leaver.put(`/venues/${listingId}/saved`),
+    await leaver.put(`/reviews/${review.body.id}/block`),
+    await leaver.post(`/venues/${listingId}/suggestions`, { note: 'My own suggestion' }),
+    await leaver.post('/reports', { kind: 'review', id: review.body.id, reason: 'Rude' }),
+    await leaver.post('/point-links', { kind: 'award', amount: 5, note: 'My own link' }, withKey()),
+    await leaver.put('/me/seen', { messageId: '1' }),
+  ];
+  expect(answers.filter(({ status }) => status >= 300)).toEqual([]);
+  const texts = [...Object.values(secrets), 'My own suggestion', 'My own link'];
+  for (const text of texts) expect(await tablesHolding([text])).not.toEqual([]);
+
+  expect((await leave(leaver)).status).toBe(204);
+  expect(await tablesHolding(texts)).toEqual([]);
+  expect(await tablesHolding([leaver.id])).toEqual([`point_links: ${leaver.id}`]);
+  expect(await tablesHolding(['Rude'])).toContain('reports: Rude');
 });
 
 test('a venue that never went live goes with its owner', async () => {

@@ -6,7 +6,6 @@ import type { Secrets } from '../accounts/users';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/locks';
 import { Refusal } from '../http/refusal';
-import { withdrawReviews } from '../reviews/service';
 import { releaseVenue } from '../venues/owner-leaves';
 import { forfeitPoints, readForfeit } from './forfeit';
 
@@ -25,13 +24,12 @@ export async function deleteAccount(
     throw new Refusal('confirm_forfeit');
 
   await forfeitPoints(tx, account.id);
-  await withdrawReviews(tx, account.id);
   const venue = await venueOwnedBy(tx, account.id);
   const isKept = venue && (await releaseVenue(tx, venue.id)) === 'suspended';
   await tx
     .insertInto('unfinished_deletions')
     .values({ user_id: account.id, venue_id: isKept ? venue.id : null })
     .execute();
-  // Sign-ins, tills, links, follows, notices, saved places and blocks go with the row.
+  // The database removes the rest with the row: sign-ins, tills, links, reviews, follows, saved places, blocks.
   await tx.deleteFrom('users').where('id', '=', account.id).execute();
 }

@@ -23,6 +23,7 @@ import { answerAndNotify, countingMisses } from './answers';
 import { award, describeCustomer, recallAward } from './awards';
 import { findTransaction, toMovement } from './history';
 import { refundOverdueCodes } from './hold-wallets';
+import { inTurn } from './in-turn';
 import { transfer } from './transfers';
 import { undoAward } from './undo';
 import { readWallet } from './wallet';
@@ -63,11 +64,13 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(
-        database,
-        request,
-        (tx) => award(context, tx, { ...body, giver: caller }),
-        (id) => recallAward(database.read, caller.id, body.customerCode, id),
+      const write = inTurn(database, [body.customerCode], () =>
+        writeOnce(
+          database,
+          request,
+          (tx) => award(context, tx, { ...body, giver: caller }),
+          (id) => recallAward(database.read, caller.id, body.customerCode, id),
+        ),
       );
       return reply.code(201).send(await answerAndNotify(context, caller, write));
     },
@@ -103,11 +106,13 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(
-        database,
-        request,
-        (tx) => transfer(context, tx, { ...body, senderId: caller.id }),
-        async (id) => toMovement(await findTransaction(database.read, id)),
+      const write = inTurn(database, [caller.id, body.toCode], () =>
+        writeOnce(
+          database,
+          request,
+          (tx) => transfer(context, tx, { ...body, senderId: caller.id }),
+          async (id) => toMovement(await findTransaction(database.read, id)),
+        ),
       );
       return reply.code(201).send(await answerAndNotify(context, caller, write));
     },

@@ -9,23 +9,24 @@ import { Refusal } from '../http/refusal';
 import { refuseIfGuessingCodes } from './answers';
 import { toMovement } from './history';
 import { holdAndRead, selectWallets, type Asking, type WalletFacts } from './hold-wallets';
-import { entryFor, storeEntries, type Entry } from './move-points';
+import { entryFor, storeEntries, type Entry, type Move } from './move-points';
 
 export interface Transfer extends TransferInput {
   senderId: string;
   linkId?: string;
 }
 
-const readWallets = preparedQuery((db, param: Param<Asking & Transfer>) =>
-  selectWallets(
-    db,
-    param,
-    sql`(users.id = ${param('senderId')} or public_code = ${param('toCode')})`,
-  ).where('venues.id', '=', param('venueId')),
+const readWallets = preparedQuery(
+  (db, param: Param<Asking & Pick<Transfer, 'senderId' | 'toCode' | 'venueId'>>) =>
+    selectWallets(
+      db,
+      param,
+      sql`(users.id = ${param('senderId')} or public_code = ${param('toCode')})`,
+    ).where('venues.id', '=', param('venueId')),
 );
 
 function decideTransfer(
-  { senderId, venueId, amount, note, linkId }: Transfer,
+  { senderId, venueId: venue_id, amount, note, linkId: source_id }: Transfer,
   sender: WalletFacts | undefined,
   friend: WalletFacts | undefined,
   now: number,
@@ -33,12 +34,24 @@ function decideTransfer(
   if (!sender) throw new Refusal('not_signed_in');
   if (!friend?.user_id) throw new Refusal('unknown_code');
   if (friend.user_id === senderId) throw new Refusal('self_transfer');
-  const both = { venue_id: venueId, note, source_id: linkId, created_at: now };
-  const sent = { ...both, user_id: senderId, counterpart_id: friend.user_id };
-  const received = { ...both, user_id: friend.user_id, counterpart_id: senderId };
+  const side = (
+    type: Move['type'],
+    amount: number,
+    user_id: string,
+    counterpart_id: string,
+  ): Move => ({
+    type,
+    amount,
+    user_id,
+    counterpart_id,
+    venue_id,
+    note,
+    source_id,
+    created_at: now,
+  });
   return [
-    entryFor({ ...sent, type: 'transfer_out', amount: -amount }, sender.points),
-    entryFor({ ...received, type: 'transfer_in', amount }, friend.points),
+    entryFor(side('transfer_out', -amount, senderId, friend.user_id), sender.points),
+    entryFor(side('transfer_in', amount, friend.user_id, senderId), friend.points),
   ];
 }
 
@@ -47,10 +60,10 @@ export async function transfer(
   tx: Handle,
   asked: Transfer,
 ): Promise<Outcome<Movement>> {
-  const { senderId, toCode, linkId } = asked;
+  const { senderId, toCode, venueId, linkId } = asked;
   const now = Date.now();
   const wallets = await holdAndRead(tx, { ids: [senderId], code: toCode }, () =>
-    readWallets(tx, { ...asked, now, guesser: linkId ? null : senderId }),
+    readWallets(tx, { senderId, toCode, venueId, now, guesser: linkId ? null : senderId }),
   );
   const [venue] = wallets;
   if (!venue) throw new Refusal('not_found');

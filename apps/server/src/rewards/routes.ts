@@ -17,6 +17,7 @@ import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { GUEST, TILLS } from '../http/sign-in-check';
 import { answerAndNotify, countingMisses } from '../points/answers';
+import { inTurn } from '../points/in-turn';
 import { addReward, findReward, listRewards, replaceReward } from './catalogue';
 import { cancelRedemption, confirmRedemption, readRedemption, recallConfirmation } from './codes';
 import { recallRedemption, redeem } from './redeem';
@@ -89,11 +90,13 @@ export const rewardRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = writeOnce(
-        database,
-        request,
-        (tx) => redeem(tx, caller.id, body),
-        (id) => recallRedemption(database.read, id),
+      const write = inTurn(database, [caller.id], () =>
+        writeOnce(
+          database,
+          request,
+          (tx) => redeem(tx, caller.id, body),
+          (id) => recallRedemption(database.read, id),
+        ),
       );
       return reply.code(201).send(await answerAndNotify(context, caller, write));
     },

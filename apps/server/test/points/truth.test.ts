@@ -2,7 +2,7 @@ import { LIMITS } from '@breakfast/contract';
 import { expect, test } from 'vitest';
 import { lock } from '../../src/db/locks';
 import { refusal, setClock, startService } from '../support/service';
-import { accept, award, key, makeGift, openCounter, send } from './counter';
+import { accept, award, key, makeGift, openCounter, send, statusesOf } from './counter';
 
 const service = await startService();
 
@@ -145,12 +145,18 @@ test('points and messages are unseen until their owner says otherwise', async ()
 
 test.runIf(service.settings.databaseUrl)('a locked wallet holds up nobody else', async () => {
   const [held, free] = [await openCounter(service), await openCounter(service)];
+  const senders = await Promise.all(Array.from({ length: 12 }, () => service.person()));
+  for (const sender of senders) await award(held.merchant, sender);
   let waiting;
   await service.database.write(async (tx) => {
     await lock(tx, ['account', held.customer.id]);
-    waiting = send(held.venueId, held.customer, held.friend, 1);
+    // More than there are connections, from it and to it.
+    waiting = senders.flatMap((sender) => [
+      send(held.venueId, held.customer, held.friend, 1),
+      send(held.venueId, sender, held.customer, 1),
+    ]);
     const others = [1, 2, 3].map(() => send(free.venueId, free.customer, free.friend, 1));
     for (const { status } of await Promise.all(others)) expect(status).toBe(201);
   });
-  expect((await waiting).status).toBe(201);
+  expect(await statusesOf(waiting)).toEqual(Array(24).fill(201));
 });

@@ -1,55 +1,30 @@
-import { MINUTE_MS, TRAIT_COUNT } from '@breakfast/contract';
-import { lowestBit } from './bits';
+import { MINUTE_MS, TRAIT_COUNT, type Timetable } from '@breakfast/contract';
+import { BandTexts } from './band-texts';
+import { bitPositions, BLOCK_SIZE, BlockSets } from './block-sets';
 import type { IndexedVenue } from './indexed-venue';
-import { letterPairs, PAIR_KINDS } from './letter-pairs';
 import { DOUBT_KM, pointInSpace } from './sphere';
 
-/** A block is 32 neighbouring venues, so that one integer names any set of them. */
-export const BLOCK_SIZE = 32;
-
-/** For each block, one set of its venues for each kind that `kindsOf` can give. */
-function setsOf(
-  venues: IndexedVenue[],
-  kinds: number,
-  kindsOf: (venue: IndexedVenue) => Iterable<number>,
-): Int32Array {
-  const sets = new Int32Array(Math.ceil(venues.length / BLOCK_SIZE) * kinds);
-  venues.forEach((venue, at) => {
-    for (const kind of kindsOf(venue)) {
-      const slot = Math.floor(at / BLOCK_SIZE) * kinds + kind;
-      sets[slot] = (sets[slot] ?? 0) | (1 << (at % BLOCK_SIZE));
-    }
-  });
-  return sets;
-}
-
-function traitsOf({ traits }: IndexedVenue): number[] {
-  const positions: number[] = [];
-  for (let bits = traits; bits !== 0; bits &= bits - 1) positions.push(lowestBit(bits));
-  return positions;
-}
-
-const [OPEN, UNKNOWN] = [[0], [1]];
+/** The kinds of `clockSets`. */
+export const OPEN = 0;
+export const UNKNOWN = 1;
 
 /** The venues of one strip of latitude from west to east, with what a search reads in typed arrays. */
 export class Band {
-  readonly venues: IndexedVenue[];
+  private readonly venues: IndexedVenue[];
   /** Each venue's x, y and z. */
   readonly points: Float64Array;
   readonly traits: Int32Array;
   readonly ratingTiers: Int32Array;
   /** The lowest rating tier in each block. */
   readonly bestTiers: Int32Array;
-  /** For each block and trait, the venues that have it. */
-  readonly traitSets: Int32Array;
-  /** For each block, the venues that have dishes. */
-  readonly menuSets: Int32Array;
+  readonly traitSets: BlockSets;
+  readonly timetables: Timetable[];
   /** The x, y and z of each block's centre, and the radius of a ball that holds its venues. */
   readonly centres: Float64Array;
   readonly spreads: Float64Array;
   private readonly lons: Float64Array;
-  private pairSets: Int32Array | undefined;
-  private clock: { minute: number; sets: Int32Array } | undefined;
+  private indexedTexts: BandTexts | undefined;
+  private clock: { minute: number; sets: BlockSets } | undefined;
 
   constructor(members: Iterable<IndexedVenue>) {
     const venues = (this.venues = [...members].sort((a, b) => a.lon - b.lon));
@@ -58,8 +33,8 @@ export class Band {
     this.traits = new Int32Array(venues.map(({ traits }) => traits));
     this.ratingTiers = new Int32Array(venues.map(({ ratingTier }) => ratingTier));
     this.lons = new Float64Array(venues.map(({ lon }) => lon));
-    this.traitSets = setsOf(venues, TRAIT_COUNT, traitsOf);
-    this.menuSets = setsOf(venues, 1, ({ menu }) => (menu.length > 0 ? [0] : []));
+    this.traitSets = BlockSets.of(venues, TRAIT_COUNT, ({ traits }) => bitPositions(traits));
+    this.timetables = venues.map(({ timetable }) => timetable);
     this.bestTiers = new Int32Array(blocks);
     this.centres = new Float64Array(blocks * 3);
     this.spreads = new Float64Array(blocks);
@@ -70,25 +45,22 @@ export class Band {
     return this.venues[at] as IndexedVenue;
   }
 
-  /** For each block, the venues that are open in this minute, and then those whose hours are unknown. */
-  clockSets(now: number): Int32Array {
+  /** The venues that are open in this minute, and those whose hours are unknown. */
+  clockSets(now: number): BlockSets {
     const minute = Math.floor(now / MINUTE_MS);
     if (this.clock?.minute !== minute) {
-      const sets = setsOf(this.venues, 2, ({ timetable }) => {
+      const sets = BlockSets.of(this.timetables, 2, (timetable) => {
         const isOpen = timetable.isOpenNow(now);
-        return isOpen === null ? UNKNOWN : isOpen ? OPEN : [];
+        return isOpen === null ? [UNKNOWN] : isOpen ? [OPEN] : [];
       });
       this.clock = { minute, sets };
     }
     return this.clock.sets;
   }
 
-  /** The block's venues whose names may hold all the letter pairs. Indexed at the first search by name. */
-  withPairs(block: number, pairs: number[]): number {
-    this.pairSets ??= setsOf(this.venues, PAIR_KINDS, ({ nameKey }) => letterPairs(nameKey));
-    let venues = -1;
-    for (const pair of pairs) venues &= this.pairSets[block * PAIR_KINDS + pair] ?? 0;
-    return venues;
+  /** Indexed at the first search for a text. */
+  get texts(): BandTexts {
+    return (this.indexedTexts ??= new BandTexts(this.venues));
   }
 
   countWestOf(lon: number): number {

@@ -4,9 +4,10 @@ import {
   type Candidate,
   type Criteria,
   type Dish,
+  type Placed,
   type VenueSummary,
 } from '@breakfast/contract';
-import { jsonMembers } from './json-bytes';
+import { jsonOf, storedMembers } from './json-bytes';
 import type { Schedule } from './schedules';
 
 export interface IndexedVenue extends Candidate {
@@ -34,17 +35,18 @@ export function toIndexed(
     dishes,
     timetable,
   );
-  const json = jsonMembers({ ...summary, ...GIVEN_ELSEWHERE });
+  const json = storedMembers({ ...summary, ...GIVEN_ELSEWHERE });
   // One literal gives every venue the same compact shape, which a spread does not.
   return { id, lat, lon, traits, ratingTier, nameKey, menu, timetable, json };
 }
 
 /** The members of a venue's summary, as `jsonMembers` gives them. */
-export function summaryMembers(venue: IndexedVenue, criteria: Criteria): string {
-  const searched = searchedMembers(venue, criteria);
-  const rest =
-    searched.dishCount === 0
-      ? `"openNow":${searched.openNow},"dishes":[],"dishCount":0`
-      : jsonMembers(searched);
-  return `${venue.json},${venue.timetable.json},${rest}`;
+export function summaryMembers(
+  found: Pick<Placed<IndexedVenue>, 'venue' | 'likelyDishes'>,
+  criteria: Criteria,
+): string {
+  const { venue } = found;
+  const { openNow, dishes, dishCount } = searchedMembers(found, criteria);
+  const named = dishCount === 0 ? '[],"dishCount":0' : `${jsonOf(dishes)},"dishCount":${dishCount}`;
+  return `${venue.json},${venue.timetable.json},"openNow":${openNow},"dishes":${named}`;
 }

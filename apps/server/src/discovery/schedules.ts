@@ -1,5 +1,5 @@
 import { isKnownTimeZone, MINUTE_MS, Timetable, type Opening } from '@breakfast/contract';
-import { jsonMembers } from './json-bytes';
+import { storedMembers } from './json-bytes';
 
 /** A timetable that is shared by every venue that keeps it, and so remembers its last answers. */
 export class Schedule extends Timetable {
@@ -41,7 +41,7 @@ export class Schedules {
 
   take({ hours, specialDays, timeZone }: Opening): Schedule {
     const opening = { hours, specialDays, timeZone };
-    const json = jsonMembers(opening);
+    const json = storedMembers(opening);
     let schedule = this.byJson.get(json);
     if (!schedule) {
       schedule = new Schedule(opening, json);

@@ -9,8 +9,8 @@ import {
   type Window,
 } from '@breakfast/contract';
 import FlatQueue from 'flatqueue';
-import { BLOCK_SIZE, type Band } from './band';
-import { lowestBit } from './bits';
+import type { Band } from './band';
+import { BLOCK_SIZE, lowestBit } from './block-sets';
 import type { IndexedVenue } from './indexed-venue';
 import type { Probe } from './probe';
 import { chordOfArc, DOUBT_KM } from './sphere';
@@ -20,6 +20,12 @@ interface Offer {
   block: number;
   matches: number;
   leastKm: number;
+}
+
+interface Kept {
+  band: Band;
+  at: number;
+  score: number;
 }
 
 // More than any distance, so that one number orders by tier and then by distance.
@@ -32,8 +38,7 @@ const TIER_KM = LIMITS.radiusKm.max + 1;
 export class Shortlist {
   private readonly offers = new FlatQueue<Offer>();
   private readonly worstFirst = new FlatQueue<number>();
-  private readonly scores: number[] = [];
-  private readonly venues: IndexedVenue[] = [];
+  private readonly kept: Kept[] = [];
   private readonly order: Order;
   private readonly size: number;
   private readonly after: Placing | null;
@@ -60,9 +65,9 @@ export class Shortlist {
   inOrder(): Placed<IndexedVenue>[] {
     // The most promising blocks go first, so that the bar soon rules out the others whole.
     while ((this.offers.peekValue() ?? NaN) <= this.bar) this.consider(this.offers.pop() as Offer);
-    return this.venues
-      .filter((_, index) => (this.scores[index] ?? 0) <= this.bar)
-      .map((venue) => this.place(venue))
+    return this.kept
+      .filter(({ score }) => score <= this.bar)
+      .map((kept) => this.place(kept))
       .sort(comparePlacings)
       .slice(0, this.size);
   }
@@ -70,29 +75,35 @@ export class Shortlist {
   private consider({ band, block, matches, leastKm }: Offer): void {
     for (let bits = matches; bits !== 0; bits &= bits - 1) {
       const at = block * BLOCK_SIZE + lowestBit(bits);
-      const tierScore =
-        this.order.tierOf(band.traits[at] ?? 0, band.ratingTiers[at] ?? 0) * TIER_KM;
+      const tierScore = this.tierAt(band, at) * TIER_KM;
       if (tierScore + leastKm > this.bar) continue;
       const score = tierScore + this.probe.chordKm(band.points, at);
-      if (score <= this.bar && score >= this.cursorScore - DOUBT_KM)
-        this.keep(band.venueAt(at), score);
+      if (score <= this.bar && score >= this.cursorScore - DOUBT_KM) this.keep({ band, at, score });
     }
   }
 
-  private keep(venue: IndexedVenue, score: number): void {
-    const isCloseToCursor = score <= this.cursorScore + DOUBT_KM;
-    if (isCloseToCursor && this.after && comparePlacings(this.place(venue), this.after) <= 0)
-      return;
-    this.scores.push(score);
-    this.venues.push(venue);
-    this.worstFirst.push(0, -score);
+  private keep(kept: Kept): void {
+    const isCloseToCursor = kept.score <= this.cursorScore + DOUBT_KM;
+    if (isCloseToCursor && this.after && comparePlacings(this.place(kept), this.after) <= 0) return;
+    this.kept.push(kept);
+    this.worstFirst.push(0, -kept.score);
     if (this.worstFirst.length > this.size) this.worstFirst.pop();
     if (this.worstFirst.length === this.size)
       this.bar = DOUBT_KM - (this.worstFirst.peekValue() ?? 0);
   }
 
-  private place(venue: IndexedVenue): Placed<IndexedVenue> {
-    const tier = this.order.tierOf(venue.traits, venue.ratingTier);
-    return { tier, km: distanceKm(this.centre, venue), id: venue.id, venue };
+  private tierAt(band: Band, at: number): number {
+    return this.order.tierOf(band.traits[at] ?? 0, band.ratingTiers[at] ?? 0);
+  }
+
+  private place({ band, at }: Kept): Placed<IndexedVenue> {
+    const venue = band.venueAt(at);
+    return {
+      tier: this.tierAt(band, at),
+      km: distanceKm(this.centre, venue),
+      id: venue.id,
+      venue,
+      likelyDishes: this.probe.text?.likelyDishesAt(band, at),
+    };
   }
 }

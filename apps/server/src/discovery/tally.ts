@@ -1,11 +1,5 @@
-import {
-  countBits,
-  COUNTED_TRAITS,
-  TRAIT_COUNT,
-  traitCounts,
-  type MatchCounts,
-} from '@breakfast/contract';
-import type { Band } from './band';
+import { countBits, COUNTED_TRAITS, traitCounts, type MatchCounts } from '@breakfast/contract';
+import { OPEN, type Band } from './band';
 
 /** Counts the matches and their traits, a block at a time. */
 export class Tally {
@@ -15,13 +9,13 @@ export class Tally {
 
   constructor(private readonly now: number) {}
 
-  add(band: Band, block: number, matches: number, uncounted: Int32Array): void {
+  add(band: Band, block: number, matches: number, uncounted?: Int32Array): void {
     const { byTrait } = this;
     this.total += countBits(matches);
-    this.openNow += countBits(matches & (band.clockSets(this.now)[block * 2] ?? 0));
+    this.openNow += countBits(matches & band.clockSets(this.now).having(block, OPEN));
     for (let trait = 0; trait < byTrait.length; trait++) {
-      const having = matches & (band.traitSets[block * TRAIT_COUNT + trait] ?? 0);
-      byTrait[trait] = (byTrait[trait] ?? 0) + countBits(having & ~(uncounted[trait] ?? 0));
+      const having = matches & band.traitSets.having(block, trait);
+      byTrait[trait] = (byTrait[trait] ?? 0) + countBits(having & ~(uncounted?.[trait] ?? 0));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { Criteria, Dish, LatLon, Select, VenueSummary } from '@breakfast/contract';
-import { Band, BLOCK_SIZE } from './band';
-import { lowestBit } from './bits';
+import { Band } from './band';
+import { BLOCK_SIZE, lowestBit } from './block-sets';
 import { toIndexed, type IndexedVenue } from './indexed-venue';
 import { Probe } from './probe';
 import { Schedules } from './schedules';
@@ -57,7 +57,7 @@ export class VenueIndex {
     const shortlist = new Shortlist(criteria.filters, probe, window);
     for (const stretch of this.around(criteria)) {
       probe.scan(stretch, (band, block, matches, leastKm) => {
-        tally.add(band, block, matches, probe.uncounted);
+        tally.add(band, block, matches, probe.text?.uncounted);
         shortlist.offer(band, block, matches, leastKm);
       });
     }

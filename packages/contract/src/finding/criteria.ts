@@ -98,8 +98,13 @@ export class Criteria {
   /**
    * Null if the text does not fit. Otherwise the venue's diets that none of its fitting dishes has:
    * selecting one would lose the venue, so their facets leave it out. A name that fits leaves none.
+   * An index may leave out a name and dishes that cannot fit.
    */
-  dietsBeyondText({ nameKey, menu, traits }: Candidate): number | null {
+  dietsBeyondText({
+    nameKey,
+    menu,
+    traits,
+  }: Pick<Candidate, 'nameKey' | 'menu' | 'traits'>): number | null {
     if (this.words === null || hasWords(nameKey, this.words)) return 0;
     let beyond: number | null = null;
     for (const item of menu) {
@@ -117,8 +122,9 @@ export class Criteria {
   }
 
   /** The dishes that fit the text. Where none does, those that have every selected diet. */
-  dishesAmong<Item extends MenuItem>(menu: readonly Item[]): Item[] {
-    const typed = this.words === null ? [] : menu.filter((item) => fitsWish(item, this.dishWishes));
+  dishesAmong<Item extends MenuItem>(menu: readonly Item[], likely = menu): Item[] {
+    const typed =
+      this.words === null ? [] : likely.filter((item) => fitsWish(item, this.dishWishes));
     if (typed.length > 0 || this.diets === 0) return typed;
     return menu.filter(({ diets }) => hasAll(diets, this.diets));
   }

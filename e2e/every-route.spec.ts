@@ -1,5 +1,5 @@
+import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
-import { SCREEN_NAMES } from '../apps/mobile/lib/screens';
 import type { Backstage, Person } from './support/backstage';
 import { addReward, award } from './support/counter';
 import { addListing } from './support/discover';
@@ -109,6 +109,8 @@ function textsOffScreen(page: Page) {
 }
 
 test('every screen has an entry here', () => {
+  // The app is no ES module, so Playwright cannot import names from it.
+  const { SCREEN_NAMES } = createRequire(import.meta.url)('../apps/mobile/lib/screens');
   const routes = ['', ...SCREEN_NAMES].map((name) => `/${name}`);
   expect(routes.sort()).toEqual(Object.values(ROUTES).flat().sort());
 });

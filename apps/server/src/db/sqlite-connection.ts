@@ -6,6 +6,9 @@ import type { Connection } from './handle';
 // Faults of the file or the machine, and not of the statement.
 const OUTSIDE_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM|CORRUPT)/;
 
+// Preparing costs more than running. The bound is for texts that vary, such as those with a list.
+const KEPT_STATEMENTS = 500;
+
 function explained(error: unknown): unknown {
   const isOutside = error instanceof Sqlite.SqliteError && OUTSIDE_FAULT.test(error.code);
   return isOutside ? new DatabaseUnavailable(error) : error;
@@ -16,12 +19,13 @@ export class SqliteConnection implements Connection {
 
   constructor(readonly native: Sqlite.Database) {}
 
-  query<Row>(text: string, values: readonly unknown[], reused = false): QueryResult<Row> {
+  query<Row>(text: string, values: readonly unknown[]): QueryResult<Row> {
     try {
       let statement = this.statements.get(text);
       if (!statement) {
         statement = this.native.prepare(text);
-        if (reused) this.statements.set(text, statement);
+        if (this.statements.size >= KEPT_STATEMENTS) this.statements.clear();
+        this.statements.set(text, statement);
       }
       if (statement.reader) return { rows: statement.all(values) as Row[] };
       const { changes, lastInsertRowid } = statement.run(values);
@@ -40,6 +44,6 @@ export class SqliteConnection implements Connection {
   }
 
   command(text: string): void {
-    this.query(text, [], true);
+    this.query(text, []);
   }
 }

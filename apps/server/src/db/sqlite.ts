@@ -30,7 +30,7 @@ export function openSqlite(file: string, { format }: OpenOptions = {}): Database
   const idlest = (): SqliteConnection =>
     writer.native.inTransaction || isSyncing ? reader : writer;
   const read = new Handle('sqlite', {
-    query: (text, values, reused) => idlest().query(text, values, reused),
+    query: (text, values) => idlest().query(text, values),
     script: (text) => reader.script(text),
   });
   let openSnapshots = 0;
@@ -50,8 +50,7 @@ export function openSqlite(file: string, { format }: OpenOptions = {}): Database
   const commits: GroupCommit = new GroupCommit(writer, {
     check() {
       log?.requireSound();
-      if (format)
-        requireFormat(writer.query<{ version: number }>(READ_FORMAT, [], true).rows, format);
+      if (format) requireFormat(writer.query<{ version: number }>(READ_FORMAT, []).rows, format);
     },
     async commit() {
       if (!log) return writer.command('commit');

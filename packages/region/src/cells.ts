@@ -34,7 +34,8 @@ export function partsOfCell(cell: Cell): [zoom: number, column: number, row: num
 }
 
 export function cellAt({ lat, lon }: LatLon, zoom: number): Cell {
-  return cellOf(zoom, ...tileOf(lon, lat, zoom));
+  const [column, row] = tileOf(lon, lat, zoom);
+  return cellOf(zoom, column, row);
 }
 
 export function parentOf(cell: Cell): Cell {

@@ -1,8 +1,10 @@
 import { isCovered, type LatLon, type RegionInfo } from '@breakfast/contract';
+import { isStreet } from './addresses/collect';
 import type { Settlement } from './addresses/settlements';
 import { leastBy, remembered } from './arrays';
 import { boxOf, cellAt, holds, overlap, union, widened, type Bounds, type Cell } from './cells';
 import { anchorOf, linesOf, roundDegrees, type MapObject } from './map-object';
+import { isWalkable } from './walking/foot-access';
 
 /** Cells of 7 km at 45°. */
 const COVERAGE_ZOOM = 12;
@@ -41,7 +43,7 @@ class Patches {
       this.current = { patch, limits: boxOf(cell) };
     }
     const { patch } = this.current;
-    patch.box = union(patch.box, [lon, lat, lon, lat]);
+    if (!holds(patch.box, lon, lat)) patch.box = union(patch.box, [lon, lat, lon, lat]);
     patch.points++;
   }
 }
@@ -49,7 +51,7 @@ class Patches {
 export function surveyExtent(objects: MapObject[], own: MapObject[], box: Bounds): PieceExtent {
   const [streets, others] = [new Patches(), new Patches()];
   for (const { tags, shape } of objects) {
-    if (!tags.highway) continue;
+    if (!isStreet(tags) && !isWalkable(tags)) continue;
     for (const line of linesOf(shape)) {
       for (const [lon, lat] of line) if (holds(box, lon, lat)) streets.add(lon, lat);
     }

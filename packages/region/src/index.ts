@@ -1,5 +1,5 @@
 export { buildRegion, MONTEVIDEO } from './build/build-region';
-export { isWithin } from './cells';
+export { isWithin, overlap, pointBox, widened, type Bounds } from './cells';
 export { Cities } from './cities/cities';
 export { areCitiesIndexed } from './cities/table-cache';
 export { countryAt } from './country';
@@ -11,3 +11,4 @@ export { RegionError } from './region-error';
 export type { AnswerTo, DetailsOf, Question, QuestionName, Reply } from './search-thread';
 export { isDraft, manifestStamp } from './storage';
 export { startThreads } from './threads';
+export { cutArchive } from './tiles/cut-archive';

@@ -3,11 +3,11 @@ import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { item } from './arrays';
-import { packageFile } from './package-file';
+import { dataFile } from './data-files';
 
 /** Holds `0-255.pbf` and the other ranges of `MAP_FONT`: Noto Sans, under the SIL Open Font License. */
 export function glyphFolder(): string {
-  return packageFile('tileserver-gl-styles/package.json', 'fonts/Noto Sans Regular');
+  return dataFile('glyphs');
 }
 
 /**
@@ -30,10 +30,7 @@ function flattened(ring: Position[]): Position[] {
 
 /** Country outlines from Natural Earth, as the text of a GeoJSON file. */
 export async function worldGeoJson(): Promise<string> {
-  const text = await readFile(
-    packageFile('world-atlas/package.json', 'countries-50m.json'),
-    'utf8',
-  );
+  const text = await readFile(dataFile('countries.json'), 'utf8');
   const atlas = JSON.parse(text) as Topology<{ countries: GeometryCollection }>;
   const world = feature(atlas, atlas.objects.countries) as FeatureCollection<
     Polygon | MultiPolygon

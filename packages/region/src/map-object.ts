@@ -1,5 +1,5 @@
 import type { LatLon } from '@breakfast/contract';
-import { item, leastBy } from './arrays';
+import { item } from './arrays';
 
 export type Position = [lon: number, lat: number];
 export type Line = Position[];
@@ -24,11 +24,12 @@ export interface MapObject {
 /** The parts of a line, or the rings of an area. */
 export function linesOf(shape: Shape): Line[] {
   if (shape.type === 'Point') return [];
-  return shape.type === 'MultiLineString' ? shape.coordinates : shape.coordinates.flat();
+  if (shape.type === 'MultiLineString') return shape.coordinates;
+  return shape.coordinates.length === 1 ? item(shape.coordinates, 0) : shape.coordinates.flat();
 }
 
-export function toLatLon([lon, lat]: Position): LatLon {
-  return { lat, lon };
+export function toLatLon(position: Position): LatLon {
+  return { lat: position[1], lon: position[0] };
 }
 
 /** To OpenStreetMap's own precision, about a centimetre. */
@@ -39,16 +40,20 @@ export function roundDegrees(degrees: number): number {
 /** One point that stands for the shape: the centre of an area, the middle of a line. */
 export function anchorOf(shape: Shape): LatLon {
   if (shape.type === 'Point') return toLatLon(shape.coordinates);
-  const outlines =
-    shape.type === 'MultiPolygon'
-      ? shape.coordinates.map((polygon) => item(polygon, 0))
-      : shape.coordinates;
-  const longest = leastBy(outlines, (line) => -line.length) as Line;
+  let longest: Line = [];
+  for (const part of shape.coordinates) {
+    const outline = (shape.type === 'MultiPolygon' ? part[0] : part) as Line;
+    if (outline.length > longest.length) longest = outline;
+  }
   if (shape.type === 'MultiLineString') return toLatLon(item(longest, longest.length >> 1));
-  const corners = longest.slice(1);
-  const mean = (axis: 0 | 1): number =>
-    roundDegrees(corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length);
-  return { lat: mean(1), lon: mean(0) };
+  let lon = 0;
+  let lat = 0;
+  for (let at = 1; at < longest.length; at++) {
+    lon += (longest[at] as Position)[0];
+    lat += (longest[at] as Position)[1];
+  }
+  const corners = longest.length - 1;
+  return { lat: roundDegrees(lat / corners), lon: roundDegrees(lon / corners) };
 }
 
 export function ringContains(ring: Line, [lon, lat]: Position): boolean {

@@ -87,7 +87,7 @@ export class Region {
   }
 
   searchBusinesses(text: string, near: LatLon = this.info): Business[] {
-    const books = new Set(Object.values(this.directory.choose(text, near)).flat());
+    const books = new Set(Object.values(this.directory.choose(text, near)).flat(2));
     const found = [...books].flatMap(({ businesses }) =>
       this.#shelf.load(businesses, GROWTH.businesses, createBusinessSearch)(text, near),
     );

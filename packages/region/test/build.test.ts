@@ -1,11 +1,17 @@
-import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { buildRegion, openRegion, RegionError } from '../src';
 import { MAX_EXTRACTS_BYTES } from '../src/build/build-region';
+import { Progress } from '../src/build/progress';
+import { sharedFile } from '../src/files';
+import { Shelf, shelve } from '../src/shelf';
+import { replaceRegion } from '../src/storage';
 import { osmBlocks } from './support/osm-file';
-import { temporaryFolder, Town } from './support/town';
+import { regionOf, temporaryFolder, Town } from './support/town';
 
 function gridTown() {
   const town = new Town();
@@ -125,4 +131,76 @@ test('a folder that cannot be written is named', async () => {
   const source = gridTown().save();
   const building = buildRegion({ source, directory: join(source, 'region') });
   await expect(building).rejects.toThrow(/^Cannot write to .*region \(ENOTDIR\)\.$/);
+});
+
+test("an extract with its nodes' positions on the ways is read right", async () => {
+  const town = gridTown();
+  const nodes = new Map(
+    town.elements.flatMap((one) => (one.type === 'node' ? [[one.id, one]] : [])),
+  );
+  const ways = town.elements.flatMap((one) =>
+    one.type === 'way' ? { ...one, points: one.refs.map((id) => nodes.get(id)!) } : [],
+  );
+  const region = await regionOf(town.save(Buffer.concat(osmBlocks(ways))));
+  expect(region.walk(town.at([0, 0]), town.at([400, 0]))).toMatchObject({ meters: 400 });
+});
+
+test.each([1, 2])(
+  'a build on %i threads that is stopped leaves the old region and no litter',
+  async (threads) => {
+    const directory = temporaryFolder();
+    const { info } = await gridTown().build(directory);
+    const before = readdirSync(directory);
+    const stopping = new AbortController();
+    const building = buildRegion({
+      source: gridTown().save(),
+      directory,
+      cutting: { threads },
+      signal: stopping.signal,
+      onProgress: (line) => line.startsWith('Drawing') && stopping.abort(new Error('stopped')),
+    });
+    await expect(building).rejects.toThrow('stopped');
+    expect(readdirSync(directory)).toEqual(before);
+    expect(openRegion(directory)!.info).toEqual(info);
+  },
+);
+
+test('what a killed build left is cleared by the next, and a running one is left alone', async () => {
+  const directory = temporaryFolder();
+  const [killed, running] = [spawnSync(process.execPath, ['-v']).pid, process.ppid].map(
+    (pid) => `draft-${pid}-${randomUUID()}`,
+  );
+  for (const name of [killed!, running!]) mkdirSync(join(directory, name));
+  await gridTown().build(directory);
+  expect(readdirSync(directory).filter((name) => name.startsWith('draft'))).toEqual([running]);
+});
+
+test('too little disk is refused before anything is built', async () => {
+  const directory = temporaryFolder();
+  const build = vi.fn();
+  await expect(replaceRegion(directory, 2 ** 60, build)).rejects.toThrow(/needs \d+ MB of disk/);
+  expect(build).not.toHaveBeenCalled();
+  expect(readdirSync(directory)).toEqual([]);
+});
+
+test('progress tells the time left, without a line for every job', () => {
+  const lines: string[] = [];
+  let now = 0;
+  const progress = new Progress(
+    (line) => lines.push(line),
+    () => now,
+  );
+  for (; now <= 20_000; now += 1000) progress.tell('readNodes', now / 20_000);
+  expect(lines).toHaveLength(3);
+  expect(lines[0]).toBe('Reading points: 0%');
+  expect(lines[2]).toMatch(/^Reading points: \d+%, about \d min left$/);
+});
+
+test('the shelf keeps only the latest parts', () => {
+  const file = sharedFile(join(temporaryFolder(), 'shelf'));
+  const slots = ['one', 'two', 'six'].map((part) => shelve(file, part));
+  const shelf = new Shelf(file.path, 2 * slots[0]![1], (cause) => cause as Error);
+  const loaded: string[] = [];
+  for (const at of [0, 1, 0, 2, 0, 1]) shelf.load(slots[at]!, 1, (part) => loaded.push(part));
+  expect(loaded).toEqual(['one', 'two', 'six', 'two']);
 });

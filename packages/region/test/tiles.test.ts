@@ -4,22 +4,14 @@ import { gzipSync } from 'node:zlib';
 import { TILE_LAYERS, TILE_ZOOMS } from '@breakfast/contract';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { PMTiles, tileIdToZxy, zxyToTileId } from 'pmtiles';
+import { tileIdToZxy, zxyToTileId } from 'pmtiles';
 import { expect, test } from 'vitest';
 import { worldGeoJson } from '../src';
 import { tileOf, type Bounds } from '../src/cells';
 import { cutArchive } from '../src/tiles/cut-archive';
 import { writeArchive } from '../src/tiles/pmtiles';
+import { openArchive } from './support/tile-reader';
 import { temporaryFolder, Town } from './support/town';
-
-function openArchive(bytes: Buffer) {
-  return new PMTiles({
-    getKey: () => 'archive',
-    getBytes: async (offset, length) => ({
-      data: new Uint8Array(bytes.subarray(offset, offset + length)).buffer,
-    }),
-  });
-}
 
 const town = new Town({ lat: 44.2226, lon: 12.03 });
 town.node([0, 0], { place: 'city', name: 'Forlì' });

@@ -172,3 +172,54 @@ test('on a grid, every walk is as long as the blocks between its ends', async ()
     }),
   );
 });
+
+test('a door nearer to a pavement that joins far away still walks along its street', async () => {
+  const town = new Town();
+  town.way(
+    [
+      [-600, 0],
+      [0, 0],
+      [300, 0],
+    ],
+    ROAD,
+  );
+  town.way(
+    [
+      [-20, 8],
+      [300, 8],
+      [300, 0],
+    ],
+    { highway: 'footway', footway: 'sidewalk' },
+  );
+  const region = await town.build();
+  const [door, far] = [town.at([0, 5]), town.at([-100, 0])];
+  expect(region.walk(door, far)).toMatchObject({ meters: 105, offPath: { start: 5, end: 0 } });
+  expect(region.walk(far, door)).toMatchObject({ meters: 105, offPath: { start: 0, end: 5 } });
+});
+
+test('the stretch from the last path to a venue counts', async () => {
+  expect(await walkIn(hairpin(), [100, 0], [110, -200])).toMatchObject({
+    meters: 210,
+    minutes: 3,
+    offPath: { start: 0, end: 200 },
+  });
+});
+
+test('a walk goes up to 25 km', async () => {
+  const town = new Town();
+  town.way(
+    Array.from({ length: 2700 }, (_, step): Spot => [0, 10 * step]),
+    ROAD,
+  );
+  town.way(
+    [
+      [-50, 100],
+      [-50, 200],
+    ],
+    { highway: 'footway' },
+  );
+  const region = await town.build();
+  // The footway is nearer, but joined to nothing.
+  expect(region.walk(town.at([0, 25_000]), town.at([-45, 150]))).toMatchObject({ meters: 24_895 });
+  expect(region.walk(town.at([0, 0]), town.at([0, 25_100]))).toBeNull();
+});

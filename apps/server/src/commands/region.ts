@@ -5,10 +5,7 @@ import type { Settings } from '../settings';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
-export async function buildRegionFrom(
-  settings: Settings,
-  source: string | string[],
-): Promise<void> {
+export async function buildRegionFrom(settings: Settings, source: string[]): Promise<void> {
   const seconds = (): string => `${(performance.now() / 1000).toFixed(1)} s`;
   const onProgress = (line: string): void => console.log(`${seconds().padStart(8)}  ${line}`);
   const stopped = new AbortController();

@@ -96,7 +96,7 @@ function bookOf(wholeSites: WholeSite[]): AddressBook {
       doorTowns.push(town);
       doorPoints.push(toUnits(lon), toUnits(lat));
     }
-    return { ...facts, firstDoor, endDoor: doorNumbers.length };
+    return Object.assign(facts, { firstDoor, endDoor: doorNumbers.length });
   });
   return {
     sites,

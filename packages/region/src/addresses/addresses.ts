@@ -45,9 +45,9 @@ function isLocated({ isTownTyped, match }: Finding): boolean {
   return isTownTyped || match.hasPostcode;
 }
 
-/** Nothing in another book could be a better answer. */
+/** Nothing in another town could come before it. */
 function isSettled({ match }: Finding): boolean {
-  return match.strays.length === 0 && match.cost < (match.doors.length > 0 ? TYPO_COST : FAR_COST);
+  return match.strays.length === 0 && match.cost < FAR_COST;
 }
 
 /** The region's streets, house numbers and landmarks. */
@@ -97,12 +97,21 @@ export class Addresses {
         }
       }
     };
-    ask(inTown);
-    if (!findings.some((finding) => finding.isTownTyped && isSettled(finding))) {
-      ask(nearby);
-      const isNear = ({ point }: Finding): boolean =>
-        !!near && distanceKm(near, point) <= NEARBY_BOOKS_KM;
-      if (!findings.some((finding) => isNear(finding) && isSettled(finding))) ask(anywhere);
+    const isNear = ({ point }: Finding): boolean =>
+      !!near && distanceKm(near, point) <= NEARBY_BOOKS_KM;
+    const isInTown = ({ isTownTyped }: Finding): boolean => isTownTyped;
+    for (const [[first, second], suits] of [
+      [inTown, isInTown],
+      [nearby, isNear],
+      [anywhere, () => false],
+    ] as const) {
+      const answers = (): Finding[] =>
+        findings.filter((finding) => isSettled(finding) && suits(finding));
+      ask(first);
+      // Short of a door, a street or landmark in the second tier may fit better, or be worth offering.
+      if (!answers().some(({ match }) => match.doors.length > 0 && match.cost < TYPO_COST))
+        ask(second);
+      if (answers().length > 0) break;
     }
     return findings.filter(({ match }) => match.cost <= limit);
   }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, type LatLon } from '@breakfast/contract';
+import { RADIANS_PER_DEGREE } from '@breakfast/contract';
 import { append, leastBy } from '../arrays';
 import { METERS_PER_DEGREE } from '../cells';
 import { Groups } from '../groups';
@@ -34,8 +34,10 @@ export function clusters(sightings: Sighting[], gapMeters: number): Sighting[][]
 /** The one nearest to the middle of them all. */
 export function mostCentral(sightings: Sighting[]): Sighting {
   if (sightings.length === 1) return sightings[0] as Sighting;
-  const mean = (axis: keyof LatLon): number =>
-    sightings.reduce((sum, sighting) => sum + sighting[axis], 0) / sightings.length;
-  const middle = { lat: mean('lat'), lon: mean('lon') };
+  const middle = { lat: 0, lon: 0 };
+  for (const { lat, lon } of sightings) {
+    middle.lat += lat / sightings.length;
+    middle.lon += lon / sightings.length;
+  }
   return leastBy(sightings, (sighting) => metersBetween(sighting, middle)) as Sighting;
 }

@@ -24,12 +24,14 @@ export interface PackedDirectory {
   commonWords: CommonWords;
 }
 
-/** Each the most promising first. */
+/** The most promising books, and then those to ask if they have no good answer. */
+export type Tiers = [first: ShelvedBook[], second: ShelvedBook[]];
+
 export interface BookChoice {
   /** Those of a town or postcode that the text may name. */
-  inTown: ShelvedBook[];
-  nearby: ShelvedBook[];
-  anywhere: ShelvedBook[];
+  inTown: Tiers;
+  nearby: Tiers;
+  anywhere: Tiers;
 }
 
 const GENERIC_SHARE = 0.002;
@@ -38,6 +40,8 @@ const MAX_WORDS = 16;
 const LOOSE_WEIGHT = 0.7;
 /** A book with less than this share of the best score is passed over. */
 const MIN_SHARE = 0.75;
+/** A book this far behind the best is of the second tier. */
+const TIER_GAP = 0.15;
 export const NEARBY_BOOKS_KM = 20;
 
 function packPostings(wordLists: string[]): PackedPostings {
@@ -164,7 +168,7 @@ export class Directory {
     /** `meritOf` gives nothing for a book that is not in the running. */
     const leaders = (
       meritOf: (name: number, town: number, km: number) => number | false,
-    ): ShelvedBook[] => {
+    ): Tiers => {
       const running: { id: number; merit: number }[] = [];
       kms.forEach((km, id) => {
         const merit = meritOf(
@@ -174,10 +178,10 @@ export class Directory {
         );
         if (merit !== false) running.push({ id, merit });
       });
-      return running
-        .sort((a, b) => b.merit - a.merit)
-        .slice(0, MAX_BOOKS)
-        .map(({ id }) => item(this.books, id));
+      const best = running.sort((a, b) => b.merit - a.merit).slice(0, MAX_BOOKS);
+      const books = best.map(({ id }) => item(this.books, id));
+      const cut = best.findLastIndex(({ merit }) => merit > item(best, 0).merit - TIER_GAP) + 1;
+      return [books.slice(0, cut), books.slice(cut)];
     };
     return {
       inTown: leaders((name, town, km) => town >= MIN_SHARE / 2 && 2 * town + name - km / 1e6),

@@ -1,4 +1,5 @@
 // A street may cross any number of pieces, so its sightings meet by its name, and it is made whole here.
+import type { LatLon } from '@breakfast/contract';
 import { append, item, mostCommon, remembered } from '../arrays';
 import { Spill } from '../build/spill';
 import { cellAt } from '../cells';
@@ -37,13 +38,17 @@ export function spillSightings(
   }
 }
 
+function textOf({ name, number, town }: Sighting): string {
+  return `${name} ${number} ${town}`;
+}
+
 function byPlace(a: Sighting, b: Sighting): number {
-  const text = ({ name, number, town }: Sighting): string => `${name} ${number} ${town}`;
-  return a.lat - b.lat || a.lon - b.lon || (text(a) < text(b) ? -1 : 1);
+  return a.lat - b.lat || a.lon - b.lon || (textOf(a) < textOf(b) ? -1 : 1);
 }
 
 class SiteMaker {
   private readonly numberKeys = new Map<string, string>();
+  private readonly languages = new Map<string, string>();
   private readonly spellings = new Map<string, string[]>();
 
   make(sightings: Sighting[], precision: Precision): WholeSite {
@@ -66,7 +71,7 @@ class SiteMaker {
       lon: central.lon,
       precision,
       isProminent: own.some(({ isProminent }) => isProminent),
-      spellings: this.spellingsOf([...names], languageOf(countryAt(central) ?? 'US')),
+      spellings: this.spellingsOf([...names], this.languageAt(central)),
       towns,
       isTownGuessed,
       postcodes: [...new Set(sightings.map(({ postcode }) => postcode))].filter(
@@ -80,6 +85,14 @@ class SiteMaker {
         towns.indexOf(townOf(door)),
       ]),
     };
+  }
+
+  /** To within a few kilometres of a border. */
+  private languageAt(point: LatLon): string {
+    const [lat, lon] = [Math.round(point.lat * 25) / 25, Math.round(point.lon * 25) / 25];
+    return remembered(this.languages, `${lat} ${lon}`, () =>
+      languageOf(countryAt({ lat, lon }) ?? 'US'),
+    );
   }
 
   private spellingsOf(names: string[], language: string): string[] {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { LENGTHS, type Business } from '@breakfast/contract';
+import { LENGTHS, type Business, type LatLon } from '@breakfast/contract';
 import type { BookEntry } from '../addresses/address-book';
 import { collectSightings, type Sighting } from '../addresses/collect';
 import { Settlements, type Settlement } from '../addresses/settlements';
@@ -7,16 +7,7 @@ import { spillSightings } from '../addresses/sites';
 import { createNameKeys, renameAfterStreets } from '../addresses/street-names';
 import { packSurroundings, Surroundings } from '../addresses/surroundings';
 import { findBusinesses } from '../businesses/find-businesses';
-import {
-  boxOf,
-  cellAt,
-  cellsOver,
-  holds,
-  partsOfCell,
-  quartersOf,
-  type Bounds,
-  type Cell,
-} from '../cells';
+import { boxOf, cellAt, holds, overlap, quartersOf, type Cell } from '../cells';
 import { surveyExtent, type PieceExtent } from '../extent';
 import type { SharedFile } from '../files';
 import { fitText } from '../fit-text';
@@ -43,19 +34,10 @@ export interface PieceJob {
 /** Passes a piece's objects on to its quarters, without holding them. */
 export function quarterPiece({ scratch, cell }: { scratch: string; cell: Cell }): void {
   const objects = new Spill(scratch, 'objects');
-  const quarters = quartersOf(cell);
-  const zoom = partsOfCell(cell)[0] + 1;
-  const box = boxOf(cell);
+  const quarters = quartersOf(cell).map((quarter) => ({ quarter, box: boxOf(quarter) }));
   objects.take(cell, (record) => {
-    // A long road's reach covers a great many cells besides.
-    const reach = readReach(record).map((degrees, side) =>
-      side < 2
-        ? Math.max(degrees, (box[side] as number) - 1e-6)
-        : Math.min(degrees, (box[side] as number) + 1e-6),
-    );
-    for (const quarter of cellsOver(reach as Bounds, zoom)) {
-      if (quarters.includes(quarter)) objects.add(quarter, record);
-    }
+    const reach = readReach(record);
+    for (const { quarter, box } of quarters) if (overlap(box, reach)) objects.add(quarter, record);
   });
   objects.flush();
 }
@@ -83,15 +65,22 @@ function settlementsIn(file: string): Settlements {
 }
 
 /** Many cafés on the map have no town, or no address at all: the street that they are on serves. */
-async function businessesAmong(objects: MapObject[], around: Surroundings): Promise<Business[]> {
+async function businessesAmong(
+  isOwn: (point: LatLon) => boolean,
+  objects: MapObject[],
+  around: Surroundings,
+): Promise<Business[]> {
   const candidates = objects
     .filter(({ tags }) => mayBeBusiness(tags))
     .map((object) => ({
       ...object,
-      tags: { 'addr:city': around.townAt(anchorOf(object.shape)), ...object.tags },
+      tags: {
+        ...object.tags,
+        'addr:city': object.tags['addr:city'] ?? around.townAt(anchorOf(object.shape)),
+      },
     }));
   if (candidates.length === 0) return [];
-  return (await findBusinesses(candidates)).map((business) => {
+  return (await findBusinesses(candidates)).filter(isOwn).map((business) => {
     const address =
       business.address || (around.streetAt(business)?.label ?? around.townAt(business));
     return { ...business, address: fitText(address ?? '', LENGTHS.address.max) };
@@ -104,7 +93,7 @@ export async function buildPiece(
 ): Promise<{ piece: ShelvedPiece; extent: PieceExtent }> {
   const { scratch, cell, shelf } = job;
   const box = boxOf(cell);
-  const isOwn = ({ lat, lon }: { lat: number; lon: number }): boolean => holds(box, lon, lat);
+  const isOwn = ({ lat, lon }: LatLon): boolean => holds(box, lon, lat);
   const objects = takeObjects(job);
   nameStreetsOfHouses(objects, job.houseStreets);
   const own = objects.filter(({ shape }) => isOwn(anchorOf(shape)));
@@ -118,10 +107,12 @@ export async function buildPiece(
   renameAfterStreets(sightings.doors, sightings.streets, keyOf);
   const packed = packSurroundings(objects, sightings);
   const around = new Surroundings(packed, settlementsIn(job.settlementFile));
-  const withTowns = (all: Sighting[]): Sighting[] =>
-    all
-      .filter(isOwn)
-      .map((one) => (one.town ? one : { ...one, town: around.townAt(one), isTownGuessed: true }));
+  const withTowns = (all: Sighting[]): Sighting[] => {
+    const kept = all.filter(isOwn);
+    for (const one of kept)
+      if (!one.town) [one.town, one.isTownGuessed] = [around.townAt(one), true];
+    return kept;
+  };
   const heaps = new Spill(scratch, 'sightings');
   const streets = [...sightings.streets.map(({ sighting }) => sighting), ...sightings.doors];
   spillSightings(heaps, job.heaps, 'street', withTowns(streets), keyOf);
@@ -129,7 +120,7 @@ export async function buildPiece(
   heaps.flush();
 
   const books = new Spill(scratch, 'books');
-  for (const business of (await businessesAmong(objects, around)).filter(isOwn)) {
+  for (const business of await businessesAmong(isOwn, objects, around)) {
     books.addJson(cellAt(business, job.bookZoom), { business } satisfies BookEntry);
   }
   books.flush();

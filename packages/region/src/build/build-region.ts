@@ -33,7 +33,7 @@ const MAX_THREADS = 5;
 /** Less is built sooner than threads would have started. */
 const BYTES_PER_THREAD = 3 * MEGABYTE;
 const BYTES_PER_HEAP = 2 * MEGABYTE;
-const MAX_PIECE_BYTES = 4 * MEGABYTE;
+const MAX_PIECE_BYTES = 6 * MEGABYTE;
 const JOB_BYTES = 2 * MEGABYTE;
 
 export interface BuildOptions {

@@ -6,7 +6,7 @@ import type { Progress } from './progress';
 import runTask, { type JobOf, type Outcome, type ResultOf, type TaskName } from './build-thread';
 
 /** A heap is collected sooner the lower its limit. A piece needs well under half of this. */
-const THREAD_HEAP = { maxOldGenerationSizeMb: 400, maxYoungGenerationSizeMb: 48 };
+const THREAD_HEAP = { maxOldGenerationSizeMb: 400, maxYoungGenerationSizeMb: 96 };
 
 /** Runs a build's jobs on its threads. With one, that is the calling thread. */
 export class Crew {

@@ -1,6 +1,6 @@
-// A map object on its way to its pieces: its reach, id and tags, and then its shape as whole numbers.
+// A map object on its way to its pieces: its reach and shape as whole numbers, and then its id and tags.
 import type { Bounds } from '../cells';
-import type { Line, MapObject, OsmTags, Shape } from '../map-object';
+import type { Line, MapObject, OsmTags, Position, Shape } from '../map-object';
 import { toUnits, UNITS_PER_DEGREE } from '../segments';
 
 const SHAPES = ['Point', 'MultiLineString', 'MultiPolygon'] as const;
@@ -17,64 +17,47 @@ export function writeObject(
   reach: Bounds,
   source: number,
 ): Buffer {
-  const text = JSON.stringify([osmId, source, tags]);
+  const text = JSON.stringify([osmId, tags]);
+  const numbers = [...reach.map(toUnits), source, SHAPES.indexOf(shape.type)];
   const polygons = polygonsOf(shape);
-  let numbers = 3;
+  numbers.push(polygons.length);
   for (const lines of polygons) {
-    numbers += 1 + lines.length;
-    for (const line of lines) numbers += 2 * line.length;
-  }
-  const textBytes = Buffer.byteLength(text);
-  const record = Buffer.allocUnsafe(REACH_BYTES + 4 * numbers + textBytes);
-  let at = 0;
-  for (const degrees of reach) at = record.writeInt32LE(toUnits(degrees), at);
-  at = record.writeInt32LE(textBytes, at);
-  at += record.write(text, at);
-  at = record.writeInt32LE(SHAPES.indexOf(shape.type), at);
-  at = record.writeInt32LE(polygons.length, at);
-  for (const lines of polygons) {
-    at = record.writeInt32LE(lines.length, at);
+    numbers.push(lines.length);
     for (const line of lines) {
-      at = record.writeInt32LE(line.length, at);
-      for (const position of line) {
-        at = record.writeInt32LE(
-          toUnits(position[1]),
-          record.writeInt32LE(toUnits(position[0]), at),
-        );
-      }
+      numbers.push(line.length);
+      for (const position of line) numbers.push(toUnits(position[0]), toUnits(position[1]));
     }
   }
+  const record = Buffer.allocUnsafe(4 * numbers.length + Buffer.byteLength(text));
+  for (let at = 0; at < numbers.length; at++) record.writeInt32LE(numbers[at] as number, 4 * at);
+  record.write(text, 4 * numbers.length);
   return record;
+}
+
+function degreesAt(record: Buffer, at: number): number {
+  return record.readInt32LE(at) / UNITS_PER_DEGREE;
 }
 
 /** Every piece that overlaps it gets the object. */
 export function readReach(record: Buffer): Bounds {
-  const degrees = (at: number): number => record.readInt32LE(at) / UNITS_PER_DEGREE;
-  return [degrees(0), degrees(4), degrees(8), degrees(12)];
+  return [degreesAt(record, 0), degreesAt(record, 4), degreesAt(record, 8), degreesAt(record, 12)];
 }
 
 export function readObject(record: Buffer): MapObject & { source: number } {
-  const textStart = REACH_BYTES + 4;
-  let at = textStart + record.readInt32LE(REACH_BYTES);
-  const [osmId, source, tags] = JSON.parse(record.toString('utf8', textStart, at)) as [
-    string,
-    number,
-    OsmTags,
-  ];
-  const next = (): number => record.readInt32LE((at += 4) - 4);
-  const type = SHAPES[next()];
-  const polygons: Line[][] = [];
-  for (let polygon = next(); polygon > 0; polygon--) {
-    const lines: Line[] = [];
-    for (let part = next(); part > 0; part--) {
-      const line: Line = [];
-      for (let left = next(); left > 0; left--) {
-        line.push([next() / UNITS_PER_DEGREE, next() / UNITS_PER_DEGREE]);
+  const source = record.readInt32LE(REACH_BYTES);
+  const type = SHAPES[record.readInt32LE(REACH_BYTES + 4)];
+  let at = REACH_BYTES + 8;
+  const polygons = new Array<Line[]>(record.readInt32LE(at));
+  for (let polygon = 0; polygon < polygons.length; polygon++) {
+    const lines = (polygons[polygon] = new Array<Line>(record.readInt32LE((at += 4))));
+    for (let part = 0; part < lines.length; part++) {
+      const line = (lines[part] = new Array<Position>(record.readInt32LE((at += 4))));
+      for (let point = 0; point < line.length; point++) {
+        line[point] = [degreesAt(record, (at += 4)), degreesAt(record, (at += 4))];
       }
-      lines.push(line);
     }
-    polygons.push(lines);
   }
+  const [osmId, tags] = JSON.parse(record.toString('utf8', at + 4)) as [string, OsmTags];
   const lines = polygons[0];
   const coordinates =
     type === 'Point' ? lines?.[0]?.[0] : type === 'MultiPolygon' ? polygons : lines;

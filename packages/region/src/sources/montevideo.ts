@@ -1,10 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import type { Geometry } from 'geojson';
 import { PbfReader } from 'pbf';
+import { dataFile } from '../data-files';
 import type { MapObject, OsmTags, Shape } from '../map-object';
-import { packageFile } from '../package-file';
 
 function shapeOf(geometry: Geometry): Shape {
   if (geometry.type === 'LineString') {
@@ -33,11 +34,12 @@ function addPiece({ shape }: MapObject, piece: Shape): void {
 
 /** The demo's city: eight tiles of raw OpenStreetMap data, with what their edges cut put together. */
 export async function readMontevideo(): Promise<MapObject[]> {
-  const folder = packageFile('@mapbox/mvt-fixtures/package.json', 'real-world/osm-qa-montevideo');
+  const folder = dataFile('montevideo');
   const objects = new Map<string, MapObject>();
   for (const name of (await readdir(folder)).sort()) {
     const [zoom = 0, column = 0, row = 0] = name.split(/[-.]/).map(Number);
-    const tile = new VectorTile(new PbfReader(await readFile(join(folder, name))));
+    const bytes = await readFile(join(folder, name));
+    const tile = new VectorTile(new PbfReader(name.endsWith('.gz') ? gunzipSync(bytes) : bytes));
     for (const layer of Object.values(tile.layers)) {
       for (let index = 0; index < layer.length; index++) {
         const feature = layer.feature(index);

@@ -43,6 +43,9 @@ export interface Block {
 }
 
 const NANODEGREES_PER_UNIT = 100;
+/** No step reads these, and they are half of all tags. */
+const UNUSED_KEY =
+  /^(addr:\w+:|(source|note|ref|check_date|species|genus|taxon|leaf|roof|tiger)([:_]|$)|building:|(surface|smoothness|lit|lanes|maxspeed|oneway|created_by)$)|wikidata$/;
 const NONE: number[] = [];
 
 class BlockDecoder {
@@ -55,6 +58,7 @@ class BlockDecoder {
   private readonly pbf: PbfReader;
   private readonly stringStarts: number[] = [];
   private readonly strings: (string | undefined)[];
+  private readonly usedKeys: (boolean | undefined)[];
   private readonly stringReader: PbfReader;
   private granularity = NANODEGREES_PER_UNIT;
   private latOffset = 0;
@@ -72,6 +76,7 @@ class BlockDecoder {
       else if (field === 20) this.lonOffset = pbf.readVarint(true);
     }
     this.strings = new Array<string | undefined>(this.stringStarts.length);
+    this.usedKeys = new Array<boolean | undefined>(this.stringStarts.length);
     const { counts } = this.block;
     for (const start of groupStarts) {
       pbf.pos = start;
@@ -100,6 +105,11 @@ class BlockDecoder {
     if (id === undefined || start === undefined) throw new RangeError('No such string');
     this.stringReader.pos = start;
     return (this.strings[id] ??= this.stringReader.readString());
+  }
+
+  private addTag(tags: Record<string, string>, key = -1, value = -1): void {
+    if ((this.usedKeys[key] ??= !UNUSED_KEY.test(this.text(key))))
+      tags[this.text(key)] = this.text(value);
   }
 
   /** Each number is stored as its difference from the one before. */
@@ -132,7 +142,7 @@ class BlockDecoder {
         for (const listEnd = this.end(); pbf.pos < listEnd; index++) {
           let tags: Record<string, string> | undefined;
           for (let key = pbf.readVarint(); key > 0; key = pbf.readVarint()) {
-            (tags ??= {})[this.text(key)] = this.text(pbf.readVarint());
+            this.addTag((tags ??= {}), key, pbf.readVarint());
           }
           if (tags) nodes.tags.set(index, tags);
         }
@@ -161,8 +171,7 @@ class BlockDecoder {
           kind === 'way' || field === 9 ? this.readDeltas() : pbf.readPackedVarint();
     }
     let tags: Record<string, string> | undefined;
-    for (let at = 0; at < keys.length; at++)
-      (tags ??= {})[this.text(keys[at])] = this.text(values[at]);
+    for (let at = 0; at < keys.length; at++) this.addTag((tags ??= {}), keys[at], values[at]);
 
     const [first = NONE, second = NONE, third = NONE] = lists;
     if (kind === 'way') {

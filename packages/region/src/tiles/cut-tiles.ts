@@ -15,30 +15,32 @@ const TILES_PER_BATCH = 16;
 const GEOMETRY = { point: 1, line: 2, polygon: 3 };
 const COMMANDS = { move: 1, line: 2, close: 7 };
 
+function commandOf(id: number, count: number): number {
+  return (count << 3) | id;
+}
+
 function writeGeometry(feature: RawFeature, pbf: PbfWriter): void {
-  let x = 0;
-  let y = 0;
-  const command = (id: number, count: number): void => pbf.writeVarint((count << 3) | id);
-  const goTo = (toX: number, toY: number): void => {
-    pbf.writeSVarint(toX - x);
-    pbf.writeSVarint(toY - y);
-    x = toX;
-    y = toY;
-  };
   if ('x' in feature) {
-    command(COMMANDS.move, 1);
-    return goTo(feature.x, feature.y);
+    pbf.writeVarint(commandOf(COMMANDS.move, 1));
+    pbf.writeSVarint(feature.x);
+    pbf.writeSVarint(feature.y);
+    return;
   }
   const isPolygon = feature.type === GEOMETRY.polygon;
+  let x = 0;
+  let y = 0;
   for (const line of feature.geometry as ArrayLike<number>[]) {
     const count = line.length / 2 - Number(isPolygon);
     if (count < 2) continue;
     for (let at = 0; at < count; at++) {
-      if (at === 0) command(COMMANDS.move, 1);
-      else if (at === 1) command(COMMANDS.line, count - 1);
-      goTo(line[2 * at] as number, line[2 * at + 1] as number);
+      if (at === 0) pbf.writeVarint(commandOf(COMMANDS.move, 1));
+      else if (at === 1) pbf.writeVarint(commandOf(COMMANDS.line, count - 1));
+      pbf.writeSVarint((line[2 * at] as number) - x);
+      pbf.writeSVarint((line[2 * at + 1] as number) - y);
+      x = line[2 * at] as number;
+      y = line[2 * at + 1] as number;
     }
-    if (isPolygon) command(COMMANDS.close, 1);
+    if (isPolygon) pbf.writeVarint(commandOf(COMMANDS.close, 1));
   }
 }
 

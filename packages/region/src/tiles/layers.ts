@@ -42,13 +42,12 @@ function named(
   return { layer, minZoom, properties: name ? { kind, name } : { kind } };
 }
 
+function plain(layer: TileLayer, minZoom: number): Placement {
+  return { layer, minZoom, properties: {} };
+}
+
 /** Where on the map an object is drawn, if at all. */
 export function placementOf(tags: OsmTags, type: Shape['type']): Placement | undefined {
-  const plain = (layer: TileLayer, minZoom: number): Placement => ({
-    layer,
-    minZoom,
-    properties: {},
-  });
   if (type === 'Point') {
     if (isStation(tags)) {
       const isMetro = /^(subway|light_rail|funicular|monorail)$/.test(tags.station ?? '');

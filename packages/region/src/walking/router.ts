@@ -17,6 +17,7 @@ const REACHES_METERS = [50, 300];
 const DOORSTEP_METERS = 10;
 /** A metre off the paths counts as this many on them, so that no walk cuts corners. */
 const OFF_PATH_COST = 3;
+const SAME_POINT_METERS = 0.01;
 
 type Ends = [starts: Access[], goals: Access[]];
 interface Route {
@@ -29,7 +30,16 @@ interface Route {
 function endsOf(network: Network, from: LatLon, to: LatLon): Ends | undefined {
   const byGroup = (point: LatLon, reach: number): Map<number, Access[]> => {
     const groups = new Map<number, Access[]>();
+    const passed = new Set<number>();
     for (const access of network.accessesAround(point, reach)) {
+      // An edge that is nearest where it meets a nearer one is only that path going on.
+      const goesOn = access.nodes.some(
+        (node) =>
+          passed.has(node) &&
+          metersBetween(network.pointOf(node), access.point) < SAME_POINT_METERS,
+      );
+      for (const node of access.nodes) passed.add(node);
+      if (goesOn && !access.nodes.some((node) => network.isGate(node))) continue;
       const group = network.groupOf(access);
       if (group === undefined) continue;
       const nearest = groups.get(group)?.[0] ?? access;
@@ -136,7 +146,14 @@ export function findWalk(source: PathSource, from: LatLon, to: LatLon): Walk | n
   if (!route) return null;
 
   const { start, between, goal } = route;
-  const points = [start.point, ...between, goal.point];
+  // A walk that joins a path at a corner has that point twice.
+  const points = [
+    start.point,
+    ...between.filter((point) =>
+      [start, goal].every((end) => metersBetween(end.point, point) >= SAME_POINT_METERS),
+    ),
+    goal.point,
+  ];
   const along = points.reduce(
     (sum, point, at) => sum + metersBetween(points[at - 1] ?? point, point),
     0,

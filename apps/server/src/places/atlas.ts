@@ -1,1 +1,0 @@
-export { loadCities } from './city-index';

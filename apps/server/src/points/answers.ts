@@ -1,9 +1,12 @@
+import type { FastifyRequest } from 'fastify';
 import { actorOf, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
+import type { Work } from '../db/database';
 import type { Handle } from '../db/handle';
 import { codeGuesser, recordMiss, refuseIfGuessing } from '../http/guess-limit';
-import type { Outcome } from '../http/idempotency';
+import { writeOnce, type Outcome } from '../http/idempotency';
 import { Refusal } from '../http/refusal';
+import { inTurn } from './in-turn';
 
 export function refuseIfGuessingCodes(
   context: Context,
@@ -28,13 +31,25 @@ export async function countingMisses<Result>(
   }
 }
 
-/** Finishes a write to wallets: wakes the phones that it concerns, and gives the answer. */
-export async function answerAndNotify<Answer>(
+interface WalletWrite<Answer> {
+  /** Those of its wallets that the request names. */
+  wallets?: string[];
+  write: Work<Outcome<Answer>>;
+  /** With it, the write happens once for each `Idempotency-Key`. */
+  recall?: (id: string) => Promise<Answer>;
+}
+
+/** Runs a write to wallets, wakes the phones that it concerns, and gives the answer. */
+export async function writeWallets<Answer>(
   context: Context,
-  caller: Caller,
-  write: Promise<Outcome<Answer>>,
+  request: FastifyRequest,
+  { wallets = [], write, recall }: WalletWrite<Answer>,
 ): Promise<Answer> {
-  const { answer, notify } = await countingMisses(context, caller, write);
-  if (notify) context.push.notifyUsers(...notify);
+  const { database, push } = context;
+  const written = inTurn(database, wallets, () =>
+    recall ? writeOnce(database, request, write, recall) : database.write(write),
+  );
+  const { answer, notify } = await countingMisses(context, request.caller, written);
+  if (notify) push.notifyUsers(...notify);
   return answer;
 }

@@ -15,15 +15,14 @@ import {
 import { z } from 'zod';
 import { venueFor } from '../access/venue-access';
 import type { Routes } from '../http/api';
-import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
+import { idempotencyHeadersSchema } from '../http/idempotency';
 import { repeatWhileServing } from '../http/repeat';
 import { TILLS } from '../http/sign-in-check';
 import { readActivity } from './activity';
-import { answerAndNotify, countingMisses } from './answers';
+import { countingMisses, writeWallets } from './answers';
 import { award, describeCustomer, recallAward } from './awards';
 import { findTransaction, toMovement } from './history';
 import { refundOverdueCodes } from './hold-wallets';
-import { inTurn } from './in-turn';
 import { transfer } from './transfers';
 import { undoAward } from './undo';
 import { readWallet } from './wallet';
@@ -64,15 +63,12 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = inTurn(database, [body.customerCode], () =>
-        writeOnce(
-          database,
-          request,
-          (tx) => award(context, tx, { ...body, giver: caller }),
-          (id) => recallAward(database.read, caller.id, body.customerCode, id),
-        ),
-      );
-      return reply.code(201).send(await answerAndNotify(context, caller, write));
+      const answer = await writeWallets(context, request, {
+        wallets: [body.customerCode],
+        write: (tx) => award(context, tx, { ...body, giver: caller }),
+        recall: (id) => recallAward(database.read, caller.id, body.customerCode, id),
+      });
+      return reply.code(201).send(answer);
     },
   );
 
@@ -86,12 +82,10 @@ export const pointRoutes: Routes = (api, context) => {
         response: { 200: movementSchema },
       },
     },
-    ({ caller, params }) =>
-      answerAndNotify(
-        context,
-        caller,
-        database.write((tx) => undoAward(tx, caller, params.transactionId)),
-      ),
+    (request) =>
+      writeWallets(context, request, {
+        write: (tx) => undoAward(tx, request.caller, request.params.transactionId),
+      }),
   );
 
   api.post(
@@ -106,15 +100,12 @@ export const pointRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = inTurn(database, [caller.id, body.toCode], () =>
-        writeOnce(
-          database,
-          request,
-          (tx) => transfer(context, tx, { ...body, senderId: caller.id }),
-          async (id) => toMovement(await findTransaction(database.read, id)),
-        ),
-      );
-      return reply.code(201).send(await answerAndNotify(context, caller, write));
+      const answer = await writeWallets(context, request, {
+        wallets: [caller.id, body.toCode],
+        write: (tx) => transfer(context, tx, { ...body, senderId: caller.id }),
+        recall: async (id) => toMovement(await findTransaction(database.read, id)),
+      });
+      return reply.code(201).send(answer);
     },
   );
 

@@ -8,9 +8,8 @@ import { findTransaction, selectHistory, toMovement } from './history';
 import { holdWallets } from './hold-wallets';
 import { movePoints } from './move-points';
 
-/** Those of the awards that were undone. */
+/** Those of the awards, one at least, that were undone. */
 export async function undoneAmong(db: Handle, awardIds: string[]): Promise<Set<string | null>> {
-  if (awardIds.length === 0) return new Set();
   const undos = await selectHistory(db)
     .where('source_id', 'in', awardIds)
     .where('type', '=', 'award_undo')

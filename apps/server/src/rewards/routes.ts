@@ -14,10 +14,9 @@ import {
 import { z } from 'zod';
 import { createAsOwner, writeAsOwner } from '../access/owner-writes';
 import type { Routes } from '../http/api';
-import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
+import { idempotencyHeadersSchema } from '../http/idempotency';
 import { GUEST, TILLS } from '../http/sign-in-check';
-import { answerAndNotify, countingMisses } from '../points/answers';
-import { inTurn } from '../points/in-turn';
+import { countingMisses, writeWallets } from '../points/answers';
 import { addReward, findReward, listRewards, replaceReward } from './catalogue';
 import { cancelRedemption, confirmRedemption, readRedemption, recallConfirmation } from './codes';
 import { recallRedemption, redeem } from './redeem';
@@ -90,15 +89,12 @@ export const rewardRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const write = inTurn(database, [caller.id], () =>
-        writeOnce(
-          database,
-          request,
-          (tx) => redeem(tx, caller.id, body),
-          (id) => recallRedemption(database.read, id),
-        ),
-      );
-      return reply.code(201).send(await answerAndNotify(context, caller, write));
+      const answer = await writeWallets(context, request, {
+        wallets: [caller.id],
+        write: (tx) => redeem(tx, caller.id, body),
+        recall: (id) => recallRedemption(database.read, id),
+      });
+      return reply.code(201).send(answer);
     },
   );
 
@@ -127,16 +123,11 @@ export const rewardRoutes: Routes = (api, context) => {
         response: { 200: confirmationSchema },
       },
     },
-    (request) => {
-      const { caller, params } = request;
-      const write = writeOnce(
-        database,
-        request,
-        (tx) => confirmRedemption(context, tx, caller, params.code),
-        () => recallConfirmation(database.read, params.code),
-      );
-      return answerAndNotify(context, caller, write);
-    },
+    (request) =>
+      writeWallets(context, request, {
+        write: (tx) => confirmRedemption(context, tx, request.caller, request.params.code),
+        recall: () => recallConfirmation(database.read, request.params.code),
+      }),
   );
 
   api.post(
@@ -148,11 +139,10 @@ export const rewardRoutes: Routes = (api, context) => {
         response: { 200: redemptionWithBalanceSchema },
       },
     },
-    ({ caller, params }) =>
-      answerAndNotify(
-        context,
-        caller,
-        database.write((tx) => cancelRedemption(context, tx, caller, params.code)),
-      ),
+    (request) =>
+      writeWallets(context, request, {
+        wallets: [request.caller.id],
+        write: (tx) => cancelRedemption(context, tx, request.caller, request.params.code),
+      }),
   );
 };

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { buildWebAppIfStale } from '../apps/server/src/web-app/build';
+import { packData } from '../packages/region/src/pack-data';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const outdir = join(root, 'apps/server/dist');
@@ -30,4 +31,5 @@ await build({
   target: 'node20.19',
   external: Object.keys(dependencies),
 });
+packData(outdir);
 await buildWebAppIfStale();

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Share } from 'react-native';
 import { amountsOf, award, setCounter } from '../../../e2e/support/counter';
 import { backstage, fillIn, openApp, press, setAirplaneMode } from './support/app';
 import { interceptNext, loseNextReply, requestsTo } from './support/network';
@@ -39,7 +39,7 @@ async function type(code: string) {
   await press('Look up the code');
 }
 
-test('30 sightings in a tick open one sheet, and a double tap gives one award', async () => {
+test('30 scans in a tick open one sheet, and a double tap gives one award', async () => {
   const { owner, alba } = await setCounter(backstage);
   await openApp('/scan', owner);
   await hold(alba.publicCode);
@@ -134,7 +134,7 @@ test('a camera that fails to start is started again by a tap', async () => {
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
 
-test('another amount is checked, and the next customer starts from it', async () => {
+test('another amount is checked, and the next customer starts from the presets', async () => {
   const { owner, alba, bruno } = await setCounter(backstage);
   await openApp('/scan', owner);
   await hold(alba.publicCode);
@@ -148,9 +148,9 @@ test('another amount is checked, and the next customer starts from it', async ()
   await screen.findByText('Alba now has 7 points');
 
   await hold(bruno.publicCode);
-  await press('Give 7 points');
-  await screen.findByText('Bruno now has 7 points');
-  expect((await bruno.get('/wallet')).transactions).toMatchObject([{ amount: 7, note: 'Coffee' }]);
+  await press('Give 10 points');
+  await screen.findByText('Bruno now has 10 points');
+  expect((await bruno.get('/wallet')).transactions).toMatchObject([{ amount: 10, note: 'Coffee' }]);
 });
 
 test('a slow answer leaves the next customer’s sheet open', async () => {
@@ -200,6 +200,73 @@ test('another venue’s code shows nothing of its reward or holder', async () =>
   await hold(code);
   await screen.findByText('This code is for another venue.');
   expect(screen.queryByText(/Cornetto|Alba/)).toBeNull();
+});
+
+test('the camera asks once, and a failure ends on the return from the background', async () => {
+  const { owner, alba } = await setCounter(backstage);
+  mockCamera.permission = { status: 'undetermined', granted: false, canAskAgain: true };
+  mockCamera.ask.mockImplementationOnce(async () => (mockCamera.permission = GRANTED));
+  const watchers = jest.mocked(AppState.addEventListener).mockClear();
+  const become = (state: 'active' | 'background') =>
+    act(() => watchers.mock.calls.forEach(([, listener]) => listener(state)));
+  await openApp('/scan', owner);
+  fireEvent(await screen.findByTestId('camera'), 'mountError');
+  await screen.findByText('The camera did not start');
+
+  become('background');
+  become('active');
+  await hold(alba.publicCode);
+  await screen.findByRole('heading', { name: 'Alba' });
+  expect(mockCamera.ask).toHaveBeenCalledTimes(1);
+
+  // Withdrawn in Settings meanwhile: the sheet stays, and the camera says why it is off.
+  become('background');
+  mockCamera.permission = { status: 'denied', granted: false, canAskAgain: true };
+  become('active');
+  await press('Give 10 points');
+  await screen.findByText('Alba now has 10 points');
+  expect(await screen.findByText('The camera is off')).toBeOnTheScreen();
+});
+
+test('a phone pairs from the raw text of the QR code, and shares a newcomer’s link', async () => {
+  const { owner, alba } = await setCounter(backstage);
+  const { pairingCode } = await owner.post(`/venues/${owner.venueId}/tills`, { name: 'Patio' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp('/pair');
+  const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
+  const address = `${backstage.url}/app/pair`;
+  act(() => onBarcodeScanned({ data: address, raw: `${address}#${pairingCode}` }));
+  await press('Pair this device');
+  await screen.findByText('Till · Patio');
+
+  await press('Not on the app yet?');
+  await press('Share the link');
+  const [, code] = /\/app\/link#(\w+)$/.exec(share.mock.lastCall![0].message!)!;
+  expect((await alba.post(`/point-links/${code}/accept`)).balance).toBe(10);
+  await press('Next customer');
+  await press('Cancel it');
+  await screen.findByText('Someone has already taken these points.');
+});
+
+test('a newcomer’s link that is slow holds up nobody, and is cancelled when it comes', async () => {
+  const { owner, alba } = await setCounter(backstage);
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await openApp('/scan', owner);
+  interceptNext('/point-links', (send) => held.then(send));
+  await press('Not on the app yet?');
+  await waitFor(() => expect(requestsTo('/point-links')).toHaveLength(1));
+  await press('Close');
+  await hold(alba.publicCode);
+  await screen.findByRole('heading', { name: 'Alba' });
+  release();
+  await waitFor(async () =>
+    expect(
+      await backstage.operator(
+        `SELECT status FROM point_links WHERE venue_id = '${owner.venueId}'`,
+      ),
+    ).toEqual([{ status: 'cancelled' }]),
+  );
 });
 
 test('offline, scanning and typing are disabled', async () => {

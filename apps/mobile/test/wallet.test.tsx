@@ -53,8 +53,14 @@ describe('My Code', () => {
 
     const { alba, cornetto } = await setCounter(backstage, 20);
     const { code } = (await alba.post('/redemptions', { rewardId: cornetto.id })).redemption;
+    let release = () => {};
+    const held = new Promise<void>((resolve) => (release = resolve));
+    // The wallet's answer has the code too, and the first cursor would ask for both again.
+    for (const path of [code, '/wallet', '/push']) interceptNext(path, (send) => held.then(send));
     await openApp(`/redemption/${code}`, alba);
+    await screen.findByRole('heading', { name: 'Your reward' });
     expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
+    release();
     await screen.findByText(/^(30:00|29:\d\d) left$/);
     expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(code);
   });
@@ -217,7 +223,7 @@ test('the wallet keeps paused points out of Transfer, and shows open codes offli
   await openApp('/wallet', alba);
   await screen.findByText('Paused');
   await press('Treat a friend');
-  expect(await screen.findAllByRole('radio')).toHaveLength(1);
+  expect(await screen.findAllByRole('radio', { name: /points$/ })).toHaveLength(1);
   await press('Back');
 
   setAirplaneMode(true);

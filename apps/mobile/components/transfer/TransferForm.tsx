@@ -21,7 +21,7 @@ export function TransferForm({ start, onDone }: TransferFormProps): ReactNode {
   const wallet = useRead(balancesRead);
   const balances =
     wallet.data?.balances.filter(({ paused, points }) => !paused && points > 0) ?? [];
-  const transfer = useTransfer(balances, start, onDone);
+  const transfer = useTransfer({ balances, isLoading: wallet.isFetching }, start, onDone);
   const { balance, amount, form } = transfer;
   const isLink = transfer.delivery === 'link';
   const hasPoints = balances.length > 0 || balance !== undefined;

@@ -53,13 +53,13 @@ export interface Transfer {
 }
 
 export function useTransfer(
-  balances: Balance[],
+  { balances, isLoading }: { balances: Balance[]; isLoading: boolean },
   start: TransferStart,
   onDone: (result: TransferResult) => void,
 ): Transfer {
   const { t } = useTranslation();
-  const [venueId, chooseVenue] = useState(start.venueId);
-  if (!venueId && balances[0]) chooseVenue(balances[0].venueId);
+  const [chosenId, chooseVenue] = useState(start.venueId);
+  const venueId = chosenId ?? balances[0]?.venueId;
   const [delivery, setDelivery] = useState<Delivery>('code');
   const [review, setReview] = useState<Review | null>(null);
   const [hasTried, setTried] = useState(false);
@@ -89,6 +89,9 @@ export function useTransfer(
     onSuccess: onDone,
     onError: () => setReview(null),
   });
+
+  // Only a saved wallet, with nothing typed yet, may still give way to the server's.
+  if (!chosenId && venueId && (!isLoading || form.isDirty)) chooseVenue(venueId);
 
   const friend = useFriend(form.values.toCode);
   const promised = usePromisedPoints(venueId);

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import type { Backstage, Person } from './support/backstage';
-import { addReward, award } from './support/counter';
+import { addReward, award, makeGift } from './support/counter';
 import { addListing } from './support/discover';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -10,7 +10,7 @@ const TRIESTE = { lat: 45.6495, lon: 13.7768 };
 
 /** Each route of the app, under the one who opens it. */
 const ROUTES = {
-  stranger: ['/', '/sign-in', '/sign-up', '/recover', '/not-found'],
+  stranger: ['/', '/sign-in', '/sign-up', '/recover', '/not-found', '/link', '/pair'],
   newcomer: ['/welcome'],
   traveller: [
     '/discover',
@@ -41,6 +41,9 @@ const ROUTES = {
     '/scan',
     '/messages',
     '/activity',
+    '/award-links',
+    '/figures',
+    '/tills',
     '/edit-venue',
     '/photos',
     '/products',
@@ -49,6 +52,7 @@ const ROUTES = {
     '/venue-reviews',
     '/partner-offers',
   ],
+  till: ['/till', '/till-awards'],
 };
 
 /** Something on every screen, with long names. */
@@ -76,6 +80,9 @@ async function setStage(backstage: Backstage) {
   const { code } = (await customer.post('/redemptions', { rewardId: reward.id })).redemption;
   const listing = await addListing(backstage, { name: 'Panificio del Molo Audace', ...TRIESTE });
   await customer.put(`/venues/${listing.id}/saved`);
+  const gift = await makeGift(customer, owner.venueId, 20, 'In bocca al lupo per l’esame!');
+  await owner.post('/point-links', { kind: 'award', amount: 20 });
+  const { pairingCode } = await owner.post(`${venue}/tills`, { name: 'Tablet del bancone' });
   const people: Record<string, Person | undefined> = {
     newcomer,
     traveller: customer,
@@ -84,8 +91,10 @@ async function setStage(backstage: Backstage) {
   };
   return {
     people,
+    pairingCode,
     pathOf: (route: string) =>
       route
+        .replace(/^\/link$/, `/link#${gift.code}`)
         .replace(':id/suggest', `${listing.id}/suggest`)
         .replace(':id', owner.venueId)
         .replace(':code', code),
@@ -131,6 +140,11 @@ test.describe('in Italian at 320 px', () => {
         locale: 'it-IT',
         viewport: { width: 320, height: 640 },
       });
+      if (who === 'till') {
+        await page.goto(`/app/pair#${stage.pairingCode}`);
+        await page.getByRole('button', { name: 'Abbina il dispositivo' }).click();
+        await page.waitForURL('**/till');
+      }
       const settings = await page.context().newCDPSession(page);
       await settings.send('Page.enable');
       await settings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });

@@ -5,6 +5,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { format, resolveConfig } from 'prettier';
 import { moveToPostgres } from '../../src/commands/move-to-postgres';
+import { markAsService } from '../../src/db/migrations/guards/service-mark';
 import { sqliteFile } from '../../src/db/open';
 import { readSettings } from '../../src/settings';
 import { startCluster } from '../support/cluster';
@@ -13,7 +14,9 @@ import { withInstallation } from '../support/installation';
 import { addSampleData, readSample } from '../support/sample-data';
 
 function dumpSqlite(file: string) {
-  const db = new Sqlite(file);
+  const db = markAsService(new Sqlite(file));
+  // A running service clears this table at once. The row is of a deletion that a crash cut short.
+  db.exec("insert into unfinished_deletions (user_id) values ('cut-short')");
   const column = (query: string) => db.prepare<[], string>(query).pluck().all();
   const inserts = column("select name from sqlite_master where type = 'table'").flatMap((table) => {
     const values = column(`select 'quote("' || name || '")' from pragma_table_info('${table}')`);

@@ -48,10 +48,12 @@ class TableGuard {
     private readonly rules: TableRules,
   ) {}
 
-  private refuse(operation: string, rules: Rules): string {
+  private refuse(operation: string, rules: Rules, column?: string): string {
     if (rules.length === 0) return '';
     const { dialect, table } = this;
-    const event = { name: `guard_${operation}_${table}`, on: `${operation} on ${table}` };
+    const event = column
+      ? { name: `guard_${table}_${column}`, on: `${operation} of "${column}" on ${table}` }
+      : { name: `guard_${operation}_${table}`, on: `${operation} on ${table}` };
     return TRIGGERS[dialect].refuse({ ...event, when: IS_CONSOLE[dialect] }, rules);
   }
 
@@ -86,15 +88,34 @@ class TableGuard {
   update(allColumns: string[]): string {
     const { columns, update = [], row = [] } = this.rules;
     if (!columns) return this.refuseAll('update');
-    const checks = allColumns.map((column): Rules[number] => {
-      const check = columns[column];
-      const [isBroken, sentence] = check
-        ? this.broken(column, check)
-        : ['true', this.closed(`The console cannot change ${this.table}.${column}.`)];
-      const isChanged = TRIGGERS[this.dialect].differs(`new."${column}"`, `old."${column}"`);
-      return [`${isChanged} and ${isBroken}`, sentence];
-    });
-    return this.refuse('update', [...checks, ...update, ...row]);
+    const ifChanged = (column: string, [isBroken, sentence]: Rules[number]): Rules[number] => [
+      `${TRIGGERS[this.dialect].differs(`new."${column}"`, `old."${column}"`)} and ${isBroken}`,
+      sentence,
+    ];
+    const closed = allColumns
+      .filter((column) => !(column in columns))
+      .map((column) =>
+        ifChanged(column, [
+          'true',
+          this.closed(`The console cannot change ${this.table}.${column}.`),
+        ]),
+      );
+    const checks = Object.entries(columns).map(
+      ([column, check]) => [column, ifChanged(column, this.broken(column, check))] as const,
+    );
+    if (this.dialect === 'postgres') {
+      return this.refuse('update', [
+        ...closed,
+        ...checks.map(([, rule]) => rule),
+        ...update,
+        ...row,
+      ]);
+    }
+    // SQLite compiles a trigger into every statement that could fire it, so each column has its own.
+    return [
+      this.refuse('update', [...closed, ...update, ...row]),
+      ...checks.map(([column, rule]) => this.refuse('update', [rule], column)),
+    ].join('');
   }
 
   /** A row whose parent has gone may always follow it. */

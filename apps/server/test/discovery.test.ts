@@ -1,5 +1,6 @@
-import { TAGS } from '@breakfast/contract';
+import { TAGS, typedWords } from '@breakfast/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { requiredRuns } from '../src/discovery/letter-runs';
 import { addVenue, ROME } from './support/fixtures';
 import { refusal, setClock, startService } from './support/service';
 
@@ -82,6 +83,13 @@ test.each([
   await listing("Caffè dell'Angolo");
   await listing('Forno Nuovo');
   expect(await names({ q })).toEqual(["Caffè dell'Angolo"]);
+});
+
+test('a text that unfolds to hundreds of letters costs the index no more looks than a word', async () => {
+  const q = '\ufdfa'.repeat(20);
+  await listing('Plain');
+  expect(requiredRuns(typedWords(q)).length).toBeLessThanOrEqual(5);
+  expect((await search({ q })).body).toMatchObject({ total: 0, loosen: [{ drop: 'q', total: 1 }] });
 });
 
 test('Open now follows the clock of the venue and leaves out unknown hours', async () => {

@@ -47,20 +47,3 @@ export function findOverlap(hours: readonly Interval[]): Interval | undefined {
 function covers([start, end]: WeekSpan, minute: number): boolean {
   return (minute - start + WEEK_MINUTES) % WEEK_MINUTES < end - start;
 }
-
-/** The week's opening times in order, with touching intervals joined, also from Saturday into Sunday. */
-export function weekSpans(hours: readonly Interval[]): WeekSpan[] {
-  const joined: WeekSpan[] = [];
-  for (const span of hours.map(spanOf).sort((a, b) => a[0] - b[0])) {
-    const previous = joined[joined.length - 1];
-    if (previous && span[0] <= previous[1]) previous[1] = Math.max(previous[1], span[1]);
-    else joined.push(span);
-  }
-  const first = joined[0];
-  const last = joined[joined.length - 1];
-  if (first && last && first !== last && last[1] >= first[0] + WEEK_MINUTES) {
-    last[1] = first[1] + WEEK_MINUTES;
-    joined.shift();
-  }
-  return joined;
-}

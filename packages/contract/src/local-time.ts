@@ -87,11 +87,6 @@ export function localMinute(timeZone: string, now: number): number {
   return wallClockMs(timeZone, now) / MINUTE_MS;
 }
 
-/** Minutes since Sunday 00:00 in the zone. */
-export function minuteOfWeek(timeZone: string, now: number): number {
-  return (localMinute(timeZone, now) + THURSDAY * DAY_MINUTES) % WEEK_MINUTES;
-}
-
 /** 0 for a Sunday. */
 export function weekdayOf(day: number): number {
   return (day + THURSDAY) % 7;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockText, findOverlap, isOpenNow } from '../src';
 import { check, hoursSchema } from '../src/schemas';
-import { localDay, minuteOfWeek, openState, WEEK_MINUTES } from '../src';
+import { localDay, localMinute, openState, WEEK_MINUTES } from '../src';
 import type { Interval } from '../src';
 
 const SUNDAY = Date.UTC(2027, 0, 3);
@@ -132,6 +132,8 @@ describe('local time', () => {
     ['Asia/Kathmandu', '2027-01-03T00:00Z', 345],
     ['America/Montevideo', '2027-01-03T02:59Z', WEEK_MINUTES - 1],
   ])('in %s, %s is minute %i of the week', (zone, time, minute) => {
-    expect(minuteOfWeek(zone, Date.parse(time))).toBe(minute);
+    expect(
+      (localMinute(zone, Date.parse(time)) - SUNDAY / 60_000 + WEEK_MINUTES) % WEEK_MINUTES,
+    ).toBe(minute);
   });
 });

@@ -1,4 +1,4 @@
-import { countCharacters, weekSpans, clockText } from '@breakfast/contract';
+import { countCharacters, Timetable, clockText } from '@breakfast/contract';
 import { businessSchema, hoursSchema } from '@breakfast/contract/schemas';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -100,6 +100,11 @@ test('a long name and address are cut to the limits', async () => {
   expect(businessSchema.parse(cafe)).toEqual(cafe);
 });
 
+test('nothing in a name steers the text around it', async () => {
+  const cafe = await cafeOf({ name: 'Bar\u202e Uno', alt_name: 'Due\u2066' });
+  expect([cafe.name, ...cafe.otherNames]).toEqual(['Bar Uno', 'Due']);
+});
+
 describe('hours', () => {
   const written = (tag: string) =>
     readHours(tag).map(({ day, open, close }) => `${day} ${open}-${close}`);
@@ -152,6 +157,10 @@ describe('hours', () => {
 
   test('any plain week reads back as the same opening times', () => {
     const DAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+    const halfHoursOpen = (hours) => {
+      const timetable = new Timetable({ hours, specialDays: [], timeZone: 'UTC' });
+      return Array.from({ length: 7 * 48 }, (_, half) => timetable.isOpenAt((48 + half) * 30));
+    };
     const times = fc.uniqueArray(fc.integer({ min: 0, max: 48 }), { minLength: 2, maxLength: 2 });
     fc.assert(
       fc.property(fc.array(times, { minLength: 7, maxLength: 7 }), (week) => {
@@ -163,7 +172,7 @@ describe('hours', () => {
         const read = readHours(
           hours.map(({ day, open, close }) => `${DAYS[day]} ${open}-${close}`).join('; '),
         );
-        expect(weekSpans(hoursSchema.parse(read))).toEqual(weekSpans(hours));
+        expect(halfHoursOpen(hoursSchema.parse(read))).toEqual(halfHoursOpen(hours));
       }),
     );
   });

@@ -4,7 +4,6 @@ import {
   type Candidate,
   type Criteria,
   type Dish,
-  type Placed,
   type VenueSummary,
 } from '@breakfast/contract';
 import { jsonOf, storedMembers } from './json-bytes';
@@ -41,12 +40,8 @@ export function toIndexed(
 }
 
 /** The members of a venue's summary, as `jsonMembers` gives them. */
-export function summaryMembers(
-  found: Pick<Placed<IndexedVenue>, 'venue' | 'likelyDishes'>,
-  criteria: Criteria,
-): string {
-  const { venue } = found;
-  const { openNow, dishes, dishCount } = searchedMembers(found, criteria);
+export function summaryMembers(venue: IndexedVenue, criteria: Criteria): string {
+  const { openNow, dishes, dishCount } = searchedMembers(venue, criteria);
   const named = dishCount === 0 ? '[],"dishCount":0' : `${jsonOf(dishes)},"dishCount":${dishCount}`;
   return `${venue.json},${venue.timetable.json},"openNow":${openNow},"dishes":${named}`;
 }

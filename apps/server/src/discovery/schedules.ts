@@ -1,11 +1,9 @@
 import { isKnownTimeZone, MINUTE_MS, Timetable, type Opening } from '@breakfast/contract';
 import { storedMembers } from './json-bytes';
 
-/** A timetable that is shared by every venue that keeps it, and so remembers its last answers. */
+/** A timetable that is shared by every venue that keeps it, and so remembers whether it is open now. */
 export class Schedule extends Timetable {
   users = 0;
-  private askedMinute = -1;
-  private openThen: boolean | null = null;
   private presentMinute = -1;
   private openNow: boolean | null = null;
 
@@ -16,14 +14,6 @@ export class Schedule extends Timetable {
     super(opening);
     if (!isKnownTimeZone(opening.timeZone))
       throw new RangeError(`Unknown time zone: ${opening.timeZone}`);
-  }
-
-  override isOpenAt(minute: number): boolean | null {
-    if (this.askedMinute !== minute) {
-      this.openThen = super.isOpenAt(minute);
-      this.askedMinute = minute;
-    }
-    return this.openThen;
   }
 
   override isOpenNow(now: number): boolean | null {

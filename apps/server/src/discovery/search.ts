@@ -43,9 +43,9 @@ export function findPage({ select }: VenueIndex, search: VenueSearch, now: numbe
   const isEmpty = counts.total === 0;
   const loosen = isEmpty ? findLoosenings(select, criteria) : [];
   const closest = (isEmpty ? findClosest(select, criteria) : []).map(
-    ({ venue, ...shortfall }) => `${summaryMembers({ venue }, criteria)},${jsonMembers(shortfall)}`,
+    ({ venue, ...shortfall }) => `${summaryMembers(venue, criteria)},${jsonMembers(shortfall)}`,
   );
-  const venues = rows.map((found) => summaryMembers(found, criteria));
+  const venues = rows.map(({ venue }) => summaryMembers(venue, criteria));
   const rest = jsonMembers({ ...counts, next, loosen });
   return jsonBytes(`{${rest},"closest":${jsonList(closest)},"venues":${jsonList(venues)}}`);
 }

@@ -98,12 +98,6 @@ export class Shortlist {
 
   private place({ band, at }: Kept): Placed<IndexedVenue> {
     const venue = band.venueAt(at);
-    return {
-      tier: this.tierAt(band, at),
-      km: distanceKm(this.centre, venue),
-      id: venue.id,
-      venue,
-      likelyDishes: this.probe.text?.likelyDishesAt(band, at),
-    };
+    return { tier: this.tierAt(band, at), km: distanceKm(this.centre, venue), id: venue.id, venue };
   }
 }

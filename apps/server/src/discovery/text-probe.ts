@@ -60,12 +60,6 @@ export class TextProbe {
     return fitting;
   }
 
-  likelyDishesAt(band: Band, at: number): MenuItem[] {
-    const place = at % BLOCK_SIZE;
-    const hasAny = this.findLikelyDishes(band, Math.floor(at / BLOCK_SIZE), 1 << place) !== 0;
-    return (hasAny && this.likelyDishes[place]) || NO_DISHES;
-  }
-
   /** Gives the venues that have any. */
   private findLikelyDishes({ texts }: Band, block: number, venues: number): number {
     const first = block * BLOCK_SIZE;

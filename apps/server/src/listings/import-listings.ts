@@ -36,7 +36,7 @@ const MAPPED_COLUMNS = [
 type MappedRow = Pick<VenueRow, (typeof MAPPED_COLUMNS)[number]> & { osm_id: string };
 
 interface MappedCafes {
-  info: RegionInfo;
+  info: Pick<RegionInfo, 'name'> & Parameters<typeof isCovered>[0];
   businesses: Business[];
 }
 

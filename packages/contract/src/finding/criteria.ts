@@ -122,9 +122,8 @@ export class Criteria {
   }
 
   /** The dishes that fit the text. Where none does, those that have every selected diet. */
-  dishesAmong<Item extends MenuItem>(menu: readonly Item[], likely = menu): Item[] {
-    const typed =
-      this.words === null ? [] : likely.filter((item) => fitsWish(item, this.dishWishes));
+  dishesAmong<Item extends MenuItem>(menu: readonly Item[]): Item[] {
+    const typed = this.words === null ? [] : menu.filter((item) => fitsWish(item, this.dishWishes));
     if (typed.length > 0 || this.diets === 0) return typed;
     return menu.filter(({ diets }) => hasAll(diets, this.diets));
   }

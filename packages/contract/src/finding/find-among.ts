@@ -6,15 +6,15 @@ import { Criteria, toCandidate, type Candidate } from './criteria';
 import { toMenuItem, type Dish } from './dishes';
 import { findClosest, findLoosenings, NO_FILTERS } from './no-match';
 import { comparePlacings, ORDERS } from './order';
-import { traitCounts, type Placed, type Select } from './selection';
+import { traitCounts, type Select } from './selection';
 import { Timetable } from './timetable';
 
 /** The members of a summary that depend on the search. */
 export function searchedMembers(
-  { venue, likelyDishes }: Pick<Placed<Candidate>, 'venue' | 'likelyDishes'>,
+  venue: Candidate,
   criteria: Criteria,
 ): Pick<VenueSummary, 'openNow' | 'dishes' | 'dishCount'> {
-  const dishes = criteria.dishesAmong(venue.menu, likelyDishes);
+  const dishes = criteria.dishesAmong(venue.menu);
   return {
     openNow: venue.timetable.isOpenNow(criteria.now),
     dishes: dishes.slice(0, LIMITS.dishesNamed).map(({ name }) => name),
@@ -79,7 +79,7 @@ export function findAmong(
   const { counts, placed } = select(criteria, window);
   const show = (venue: (typeof placed)[number]['venue']): VenueSummary => ({
     ...venue.summary,
-    ...searchedMembers({ venue }, criteria),
+    ...searchedMembers(venue, criteria),
   });
   const closest = counts.total === 0 ? findClosest(select, criteria) : [];
   return {

@@ -1,7 +1,6 @@
 import type { VenuePage } from '../schemas/discovery';
 import { TAGS } from '../tags';
 import type { Candidate, Criteria } from './criteria';
-import type { MenuItem } from './dishes';
 import type { Order, Placing } from './order';
 import { REGISTERED_TRAIT } from './traits';
 
@@ -23,8 +22,6 @@ export function traitCounts(
 
 export interface Placed<Venue> extends Placing {
   venue: Venue;
-  /** Those of its dishes that could fit the text, where an index has narrowed them. */
-  likelyDishes?: readonly MenuItem[];
 }
 
 /** Which of the matches are wanted: the first `size` that come after a place in an order. */

@@ -9,7 +9,7 @@ import {
 import type { Context } from '../context';
 import type { Handle } from '../db/handle';
 import { lock } from '../db/locks';
-import { forgetMisses, recordMiss, refuseIfGuessing, secretGuesser } from '../http/guess-limit';
+import { forgetMisses, recordMiss, refuseIfGuessing, secretGuesser } from '../limits/guesses';
 import { Refusal } from '../http/refusal';
 import { digest } from '../random';
 import { hashPassword, passwordMatches } from './passwords';

@@ -14,7 +14,7 @@ import {
   userSchema,
 } from '@breakfast/contract/schemas';
 import type { Routes } from '../http/api';
-import { forgetOldMisses } from '../http/guess-limit';
+import { forgetOldMisses } from '../limits/guesses';
 import { repeatWhileServing } from '../http/repeat';
 import { NAMELESS, PUBLIC, TILLS } from '../http/sign-in-check';
 import { changePassword, recover, replaceRecoveryCode, signIn, signUp } from './credentials';

@@ -1,12 +1,12 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { copyToPostgres } from '../db/copy-to-postgres';
 import { reasonOf, type Database } from '../db/database';
 import { describeLocation, movedMark, openExistingDatabase, sqliteFile } from '../db/open';
 import { openPostgres } from '../db/postgres';
 import { OperatorError } from '../operator-error';
 import { auditLedger } from '../points/audit';
 import type { Settings } from '../settings';
+import { copyToPostgres } from './copy-to-postgres';
 
 /** Nobody else can have the file open until it is closed, so no write can fall beside the copy. */
 function openAlone(file: string): Sqlite.Database {

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { workQueue, type WorkQueue } from '../http/work-queue';
+import { workQueue, type WorkQueue } from './work-queue';
 import { subscriberAt } from './subscriber';
 
 export interface Asker {

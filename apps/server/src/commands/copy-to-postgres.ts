@@ -1,7 +1,7 @@
 import type Sqlite from 'better-sqlite3';
-import { reasonOf } from './database';
-import type { Handle } from './handle';
-import { applyMigrations } from './migrate';
+import { reasonOf } from '../db/database';
+import type { Handle } from '../db/handle';
+import { applyMigrations } from '../db/migrate';
 
 // PostgreSQL takes 65,535 values a statement, and a row may hold a photo.
 const BATCH = { values: 20_000, bytes: 8 * 1024 * 1024 };

@@ -11,7 +11,7 @@ export function IconLine({
   ...text
 }: ComponentProps<typeof AppText> & { icon: IconName }): ReactNode {
   return (
-    <View className="flex-row items-baseline gap-1">
+    <View className="max-w-full flex-row items-baseline gap-1">
       <View className="translate-y-px">
         <Icon name={icon} size={13} tone={tone} />
       </View>

@@ -134,7 +134,7 @@ export function ResultMap({
         focus={focus}
         focusKey={focusKey}
         insets={{ top: TOP_COVERED, bottom: covered + cardHeight }}
-        hidesZoom={chosen !== null}
+        hidesZoom={chosen !== null || (isEmpty && !hasRoom)}
         pins={pins}
         selectedPin={chosen}
         onPinPress={([id]) => setTapped({ id })}

@@ -6,6 +6,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Tap } from '@/components/shared/Tap';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { numberText } from '@/lib/numbers';
+import { isTextLarge } from '@/lib/text-scale';
 import { TONES } from '@/lib/theme';
 import type { Discovery } from './use-discovery';
 
@@ -68,14 +69,15 @@ export function UnknownHoursLine({ counts, filters, change }: Discovery): ReactN
   const { t } = useTranslation();
   const count = counts?.unknownHoursTotal;
   if (!count || !(filters.openNow || filters.openAt)) return null;
+  const isLarge = isTextLarge();
   const state = filters.unknownHours ? 'shown' : 'hidden';
   return (
     <Tap
-      className="flex-row items-center gap-2 rounded-md bg-surface px-3 py-1.5"
+      className={`gap-x-2 rounded-md bg-surface px-3 py-1.5 ${isLarge ? '' : 'flex-row items-center'}`}
       onPress={() => change({ unknownHours: !filters.unknownHours })}
     >
-      <Icon name="help-circle" size={15} tone="muted" />
-      <AppText variant="caption" tone="soft" className="flex-1">
+      {!isLarge && <Icon name="help-circle" size={15} tone="muted" />}
+      <AppText variant="caption" tone="soft" className="shrink grow">
         {t(`discover.unknownHours.${state}`, { count, number: numberText(count) })}
       </AppText>
       <AppText variant="captionStrong" tone="action">

@@ -144,19 +144,18 @@ test('the decoder loads only for scanning, and the camera stops with its tab', a
 }) => {
   const owner = await backstage.merchant();
   const till = await openApp('/my-rewards', { as: owner, cameraSees: 'https://example.com/menu' });
-  const decoderFiles = () =>
-    till.evaluate(() =>
-      performance
-        .getEntriesByType('resource')
-        .filter(({ name }) => /zxing|CameraFeed/.test(name))
-        .map(({ name }) => name),
-    );
+  // The page's own list of what it fetched ends at 250 entries.
+  const decoderFiles: string[] = [];
+  till.on('request', (request) => {
+    if (/zxing|CameraFeed/.test(request.url())) decoderFiles.push(request.url());
+  });
+  await till.reload();
   await expect(shown(till, 'No rewards yet')).toBeVisible();
-  expect(await decoderFiles()).toEqual([]);
+  expect(decoderFiles).toEqual([]);
 
   await openTab(till, 'Scan');
   await expect(shown(till, 'This is not the code we need')).toBeVisible();
-  expect(await decoderFiles()).toContainEqual(expect.stringMatching(/\.wasm$/));
+  expect(decoderFiles).toContainEqual(expect.stringMatching(/\.wasm$/));
   const stream = await till
     .locator('video')
     .evaluateHandle((video: HTMLVideoElement) => video.srcObject as MediaStream);

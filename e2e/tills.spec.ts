@@ -109,6 +109,38 @@ test('a signed-in device is told first, has only Scan and its awards, and stops 
   await expect(button(till, 'Sign in')).toBeVisible();
 });
 
+test('a till prints a link, the owner finds and cancels it, and the till unpairs itself', async ({
+  openApp,
+  backstage,
+}) => {
+  const { owner } = await setCounter(backstage);
+  const { pairingCode } = await owner.post(`/venues/${owner.venueId}/tills`, { name: 'Patio' });
+  const till = await openApp(`/pair#${pairingCode}`);
+  await button(till, 'Pair this device').click();
+  await button(till, 'Not on the app yet?').click();
+  await expect(shown(till, 'Scan with your camera for 10 points')).toBeVisible();
+  await till.getByRole('radio', { name: 'Another amount' }).click();
+  await expect(till.getByRole('img', { name: 'QR code' })).toBeHidden();
+  await field(till, 'Amount, 1 to 100').fill('70');
+  await button(till, 'Show the code').click();
+  await till.evaluate(() => (window.print = () => undefined));
+  await button(till, 'Print').click();
+  await expect(till.locator('#printed-sheet')).toContainText('70 points');
+  await button(till, 'Next customer').click();
+
+  const office = await openApp('/activity', { as: owner });
+  await button(office, 'Open links 1 is waiting for a new customer').click();
+  await button(office, /^70 points .* Patio/).click();
+  await button(office, 'Cancel this link').click();
+  await expect(shown(office, 'No open links')).toBeVisible();
+
+  await button(till, 'This till’s awards').click();
+  await button(till, 'Stop being a till').click();
+  await button(till, 'Unpair this device').click();
+  await expect(button(till, 'Sign in')).toBeVisible();
+  expect((await owner.get(`/venues/${owner.venueId}/tills`)).tills).toEqual([]);
+});
+
 test('the figures count a week and a month, and export as CSV', async ({ openApp, backstage }) => {
   const { owner, alba, bruno, cornetto } = await setCounter(backstage, 20);
   await bruno.put('/me', { displayName: '=Niccolò' });

@@ -33,7 +33,11 @@ export function AcceptLink({ code, link, ended }: AcceptLinkProps): ReactNode {
   const isInDoubt = useUnconfirmed(TOPICS.accept(code)).length > 0;
   if (ended && !form.isPending && !isInDoubt) return ended;
 
-  const obstacle = (till && t('points.link.onTill')) || (link.paused && t('points.link.paused'));
+  const isOwnVenue = link.kind === 'award' && link.venueId === user?.venueId;
+  const obstacle =
+    (till && t('points.link.onTill')) ||
+    (isOwnVenue && t('points.link.ownVenue')) ||
+    (link.paused && t('points.link.paused'));
   const take = (
     <OnceButton
       topic={TOPICS.accept(code)}

@@ -73,7 +73,6 @@ export function useAccept(
     refusalTexts: {
       email_taken: t('points.link.emailTaken'),
       self_transfer: t('points.link.own'),
-      own_venue: t('points.link.ownVenue'),
       not_enough_points: t('points.link.spent'),
       daily_award_limit: t('points.link.dailyLimit'),
       venue_not_active: t('points.link.paused'),

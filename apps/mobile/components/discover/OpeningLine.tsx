@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { weekdayText } from '@/lib/dates';
 import { calendarDateText, openAtText } from '@/lib/discover/wording';
-import { useNow } from '@/lib/use-now';
+import { useMinute } from '@/lib/use-minute';
 import { IconLine } from './IconLine';
 
 const DAYS_IN_WEEK = 7;
@@ -53,7 +53,7 @@ interface OpeningLineProps {
 /** "Open until 13:00", "Closed · opens 15:30" or "Closed until 23 Aug", on the venue's own clock. */
 export function OpeningLine({ venue, openAt = null, hidesUnknown }: OpeningLineProps): ReactNode {
   useTranslation();
-  const now = Math.max(useNow(), Date.now());
+  const now = useMinute();
   const state = openState(venue, now, openAt);
   if (state.kind === 'unknown' && hidesUnknown) return null;
   const text = stateText(state, () => (openAt ? null : localDate(venue.timeZone, now)));

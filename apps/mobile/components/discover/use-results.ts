@@ -1,7 +1,6 @@
 import {
   findAmong,
   isOpenNow,
-  MINUTE_MS,
   selectedDiets,
   type VenueFilters,
   type VenuePage,
@@ -13,7 +12,7 @@ import { matchesRead } from '@/lib/api/discovery';
 import { useIsOnline } from '@/lib/connectivity';
 import { refreshReads, usePagedRead, type PagedResult } from '@/lib/read';
 import { useDebounced } from '@/lib/use-debounced';
-import { useNow } from '@/lib/use-now';
+import { useMinute } from '@/lib/use-minute';
 import { saveResults, useLastResults, type SavedResults } from '@/stores/last-results';
 import type { LinkedSearch } from './use-search';
 
@@ -62,20 +61,17 @@ function useIsUnreachable(read: PagedResult<VenuePage>): boolean {
 /** A venue that closes leaves "Open now" at once, and the server is asked for those that opened. */
 function useOpenOnly(answer: Results | null, now: number): Results | null {
   const screen = useNavigation();
-  const minute = Math.floor(now / MINUTE_MS);
-  const seenMinute = useRef(minute);
+  const seenMinute = useRef(now);
   useEffect(() => {
-    if (minute === seenMinute.current) return;
-    seenMinute.current = minute;
+    if (now === seenMinute.current) return;
+    seenMinute.current = now;
     const hasTurned = answer?.venues.some((venue) => isOpenNow(venue, now) !== venue.openNow);
     if (screen.isFocused() && (answer?.query.openNow || hasTurned)) void refreshReads('/venues');
-  }, [minute, answer, now, screen]);
+  }, [answer, now, screen]);
 
   return useMemo(() => {
     if (!answer?.query.openNow) return answer;
-    // `now` may be half a minute old, which would drop a venue that has just opened.
-    const time = Math.max(now, Date.now());
-    const venues = answer.venues.filter((venue) => isOpenNow(venue, time) !== false);
+    const venues = answer.venues.filter((venue) => isOpenNow(venue, now) !== false);
     const closed = answer.venues.length - venues.length;
     return closed === 0 ? answer : { ...answer, venues, total: answer.total - closed };
   }, [answer, now]);
@@ -86,7 +82,7 @@ export function useResults(
   query: VenueFilters | null,
   isLocating: boolean,
 ): Found {
-  const now = useNow();
+  const now = useMinute();
   // Each search has its own place in the cache, so a slow answer cannot land on a newer one.
   const read = usePagedRead(matchesRead(query ?? { ...filters, ...NOWHERE }), {
     enabled: query !== null,

@@ -97,17 +97,17 @@ export function useSearchBox(discovery: Discovery): SearchBoxState {
   // The search key stays with what is listed, and never leaves town while a venue here has that name.
   const areNamesKnown = query === null || (isListed && !(findsNone && named.isPending));
   const isDecided = isSubmitted && isSettled && !geocode.isFetching && areNamesKnown;
-  const followSubmit = useStableCallback<void>(() => {
+  const followSubmit = useStableCallback((found: Geocode | null) => {
     setSubmitted(false);
     const hasVenues = filters.q !== null && query !== null && Boolean(results?.total);
-    if (!best || best.ambiguous || hasVenues) return;
-    if (withName.length > 0 && (!isNearby(best) || isVenue(best))) return;
-    goTo(best);
-    setPicked(best);
+    if (!found || found.ambiguous || hasVenues) return;
+    if (withName.length > 0 && (!isNearby(found) || isVenue(found))) return;
+    goTo(found);
+    setPicked(found);
   });
   useEffect(() => {
-    if (isDecided) followSubmit();
-  }, [isDecided, followSubmit]);
+    if (isDecided) followSubmit(best);
+  }, [isDecided, best, followSubmit]);
 
   const isAtPicked = picked !== null && place?.name === shortName(picked.label) && typed === '';
   return {

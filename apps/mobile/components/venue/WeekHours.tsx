@@ -19,14 +19,14 @@ import { Card } from '@/components/shared/Card';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { MONDAY_FIRST, weekdayText } from '@/lib/dates';
 import { calendarDateText, dayAndDateText } from '@/lib/discover/wording';
-import { useNow } from '@/lib/use-now';
+import { useMinute } from '@/lib/use-minute';
 
 /** The day at the venue, counted from 1970, and the special hours that it has. Null on a phone that lacks the zone. */
 function useToday({
   timeZone,
   specialDays,
 }: Opening): { day: number; special?: SpecialDay } | null {
-  const now = useNow();
+  const now = useMinute();
   if (!isKnownTimeZone(timeZone)) return null;
   const day = localDay(timeZone, now);
   return { day, special: specialDayOn(specialDays, dateOfDay(day)) };

@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import { absoluteUrl } from '@/lib/api/client';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/sharing/share-text';
 import { showToast } from '@/stores/toast';
 
 /** The link holds the venue alone: the maps app finds the person by itself. */

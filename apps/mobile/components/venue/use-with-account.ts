@@ -11,15 +11,15 @@ let wanted: string | null = null;
 export function useWithAccount(key: string, action: () => void): () => void {
   const screen = useNavigation();
   const hasAccount = useStage() === 'ready';
-  const resume = useStableCallback<void>(() => {
+  const resume = useStableCallback((isSignedUp: boolean) => {
     if (wanted !== key || !screen.isFocused()) return;
     // Coming back still a guest is a change of mind.
     wanted = null;
-    if (hasAccount) action();
+    if (isSignedUp) action();
   });
   useEffect(() => {
-    if (hasAccount) resume();
-    return screen.addListener('focus', () => resume());
+    if (hasAccount) resume(hasAccount);
+    return screen.addListener('focus', () => resume(hasAccount));
   }, [screen, hasAccount, resume]);
 
   return () => {

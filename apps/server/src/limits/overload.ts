@@ -17,7 +17,7 @@ declare module 'fastify' {
 const DISPENSABLE = /^\/(venues(\/pins)?$|geocode|route$|photos\/)/;
 const UPLOAD = /\/photos?$/;
 
-const PATIENCE_MS = { dispensable: 250, other: 3000 };
+const PATIENCE_MS = { dispensable: 250, other: 2000 };
 
 // Fewer than this have met a pause, such as a garbage collection, and not an overload.
 const CROWD = 16;
@@ -41,7 +41,9 @@ function sinceProxySaw({ headers }: FastifyRequest): number {
 export async function spareTheTill(api: Api): Promise<void> {
   // With no threshold of its own it only measures.
   await api.register(underPressure, { sampleInterval: 100 });
-  const line = new WaitingLine({ perTurn: 4, atOnce: 32, placeMs: 100 });
+  const line = new WaitingLine({ perTurn: 4, atOnce: 32, placeMs: 100, skipMs: 10 });
+  // Node.js accepts one connection a turn, and the next in the system's queue may be a till's.
+  api.server.on('connection', () => line.skipTurn());
   const refusal = unavailable();
   let overloadedUntil = 0;
 

@@ -12,6 +12,8 @@ interface LineOptions {
   atOnce: number;
   /** One that takes longer gives up its place, and carries on. */
   placeMs: number;
+  /** How long `skipTurn` can keep the line still. */
+  skipMs: number;
 }
 
 /** Lets work in a little at a time, so that the event loop turns quickly for whatever does not queue here. */
@@ -19,6 +21,8 @@ export class WaitingLine {
   private readonly waiting: Waiter[] = [];
   private begunThisTurn = 0;
   private underWay = 0;
+  private lastLetInAt = 0;
+  private isSkipping = false;
   private nextTurn?: NodeJS.Immediate;
 
   constructor(private readonly options: LineOptions) {}
@@ -28,11 +32,17 @@ export class WaitingLine {
     else this.waiting.push(waiter);
   }
 
+  /** Lets nobody in at the end of this turn, so that the next comes sooner. */
+  skipTurn(): void {
+    this.isSkipping = performance.now() - this.lastLetInAt < this.options.skipMs;
+  }
+
   private hasRoom(): boolean {
     return this.begunThisTurn < this.options.perTurn && this.underWay < this.options.atOnce;
   }
 
   private letIn(waiter: Waiter): void {
+    this.lastLetInAt = performance.now();
     this.begunThisTurn++;
     this.underWay++;
     this.awaitTurn();
@@ -52,6 +62,10 @@ export class WaitingLine {
     this.nextTurn ??= setImmediate(() => {
       this.nextTurn = undefined;
       this.begunThisTurn = 0;
+      if (this.isSkipping) {
+        this.isSkipping = false;
+        return this.awaitTurn();
+      }
       while (this.hasRoom()) {
         const waiter = this.waiting.shift();
         if (!waiter) return;

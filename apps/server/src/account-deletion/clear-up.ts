@@ -7,6 +7,7 @@ import type { Handle } from '../db/handle';
 import { lock } from '../db/locks';
 import type { Tables } from '../db/tables';
 import { OPEN } from '../points/redemption-rows';
+import { removeAbandoned } from '../venues/owner-leaves';
 
 export const ROWS_PER_PIECE = 250;
 
@@ -76,6 +77,7 @@ async function clearPiece(tx: Handle, userId: string): Promise<string[] | null> 
     .where('user_id', '=', userId)
     .executeTakeFirst();
   if (!stored) return null;
+  if (stored.venue_id && (await removeAbandoned(tx, stored.venue_id)) === 'unfinished') return [];
 
   const { progress, told } = stored.venue_id
     ? await tellCustomers(tx, stored.venue_id, stored)

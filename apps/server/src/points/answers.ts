@@ -3,7 +3,7 @@ import { actorOf, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Work } from '../db/database';
 import type { Handle } from '../db/handle';
-import { codeGuesser, recordMiss, refuseIfGuessing } from '../http/guess-limit';
+import { codeGuesser, recordMiss, refuseIfGuessing } from '../limits/guesses';
 import { writeOnce, type Outcome } from '../http/idempotency';
 import { Refusal } from '../http/refusal';
 import { inTurn } from './in-turn';

@@ -1,22 +1,25 @@
 // What waits for the disk, on a thread of its own. It is JavaScript so that the thread needs no compiler.
-import { closeSync, fdatasyncSync, fstatSync, openSync } from 'node:fs';
+import { fdatasyncSync, fstatSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 
 // Enough for the node's own reads to end. A backup's or the console's is not waited for.
 const READERS_WAIT_MS = 20;
 
 /**
- * Gives the size of the log. SQLite holds no lock on this file, so closing it here drops none.
+ * Kept open, so that a flood of connections cannot leave a sync without a descriptor. It closes with the
+ * thread, which is safe since SQLite holds no lock on this file.
+ * @type {number | undefined}
+ */
+let log;
+
+/**
+ * Gives the size of the log.
  * @type {(file: string) => number}
  */
 export function sync(file) {
-  const log = openSync(`${file}-wal`, 'r+');
-  try {
-    fdatasyncSync(log);
-    return fstatSync(log).size;
-  } finally {
-    closeSync(log);
-  }
+  log ??= openSync(`${file}-wal`, 'r+');
+  fdatasyncSync(log);
+  return fstatSync(log).size;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { kmToCovered, nearestTown } from '@breakfast/contract';
+import { distanceKm, kmToCovered, nearestTown } from '@breakfast/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
@@ -68,13 +68,19 @@ export function SavedBanner({
   );
 }
 
+/** Seen from far away, a suburb is hardly nearer than its city, and the city is the better offer. */
+const CLEARLY_NEARER = 0.9;
+
 /** Leads to the nearest town that the server has mapped, whenever the search reaches none. */
 export function RegionOffer({ query, results, saved, change }: Discovery): ReactNode {
   const { t } = useTranslation();
   const region = useRead(regionRead).data;
   const search = query ?? results?.query;
   if (!region || saved || (search && kmToCovered(region, search) <= search.radius)) return null;
-  const town = nearestTown(region, search);
+  const nearest = nearestTown(region, search);
+  const isNearer =
+    search && distanceKm(search, nearest) < CLEARLY_NEARER * distanceKm(search, region);
+  const town = isNearer ? nearest : nearestTown(region);
   return (
     <Button
       variant={results?.total ? 'tonal' : 'primary'}

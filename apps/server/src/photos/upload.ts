@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { invalid, Refusal } from '../http/refusal';
-import { workQueue } from '../http/work-queue';
+import { workQueue } from '../limits/work-queue';
 import type { PhotoFiles } from './files';
 import { resizePhoto } from './resize';
 

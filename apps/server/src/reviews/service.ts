@@ -87,13 +87,3 @@ export async function replyToReview(
     .execute();
   return toReview(await findReview(tx, id), ownerId);
 }
-
-/** Removes a person's reviews and replies. The caller holds their lock. */
-export async function withdrawReviews(tx: Handle, userId: string): Promise<void> {
-  await tx
-    .updateTable('reviews')
-    .set({ reply: null, replied_by: null })
-    .where('replied_by', '=', userId)
-    .execute();
-  await tx.deleteFrom('reviews').where('user_id', '=', userId).execute();
-}

@@ -1,4 +1,4 @@
-import { MINUTE_MS, TRAIT_COUNT, type Timetable } from '@breakfast/contract';
+import { MINUTE_MS, TRAIT_COUNT, type Criteria, type Timetable } from '@breakfast/contract';
 import { BandTexts } from './band-texts';
 import { bitPositions, BLOCK_SIZE, BlockSets } from './block-sets';
 import type { IndexedVenue } from './indexed-venue';
@@ -7,6 +7,9 @@ import { DOUBT_KM, pointInSpace } from './sphere';
 /** The kinds of `clockSets`. */
 export const OPEN = 0;
 export const UNKNOWN = 1;
+
+// The kept times then take memory in proportion to the venues, whatever is asked.
+const VENUES_PER_KEPT_TIME = 4;
 
 /** The venues of one strip of latitude from west to east, with what a search reads in typed arrays. */
 export class Band {
@@ -18,12 +21,12 @@ export class Band {
   /** The lowest rating tier in each block. */
   readonly bestTiers: Int32Array;
   readonly traitSets: BlockSets;
-  readonly timetables: Timetable[];
   /** The x, y and z of each block's centre, and the radius of a ball that holds its venues. */
   readonly centres: Float64Array;
   readonly spreads: Float64Array;
   private readonly lons: Float64Array;
   private indexedTexts: BandTexts | undefined;
+  private readonly chosenTimes = new Map<string, BlockSets>();
   private clock: { minute: number; sets: BlockSets } | undefined;
 
   constructor(members: Iterable<IndexedVenue>) {
@@ -34,7 +37,6 @@ export class Band {
     this.ratingTiers = new Int32Array(venues.map(({ ratingTier }) => ratingTier));
     this.lons = new Float64Array(venues.map(({ lon }) => lon));
     this.traitSets = BlockSets.of(venues, TRAIT_COUNT, ({ traits }) => bitPositions(traits));
-    this.timetables = venues.map(({ timetable }) => timetable);
     this.bestTiers = new Int32Array(blocks);
     this.centres = new Float64Array(blocks * 3);
     this.spreads = new Float64Array(blocks);
@@ -49,13 +51,24 @@ export class Band {
   clockSets(now: number): BlockSets {
     const minute = Math.floor(now / MINUTE_MS);
     if (this.clock?.minute !== minute) {
-      const sets = BlockSets.of(this.timetables, 2, (timetable) => {
-        const isOpen = timetable.isOpenNow(now);
-        return isOpen === null ? [UNKNOWN] : isOpen ? [OPEN] : [];
-      });
-      this.clock = { minute, sets };
+      this.clock = { minute, sets: this.judgeHours((timetable) => timetable.isOpenNow(now)) };
     }
     return this.clock.sets;
+  }
+
+  /** The same for the time that a search asks about. Many ask about the same few, so the latest are kept. */
+  timeSets(criteria: Criteria): BlockSets {
+    const { openAt } = criteria.filters;
+    if (openAt === null) return this.clockSets(criteria.now);
+    const known = this.chosenTimes.get(openAt);
+    if (known) return known;
+    if (this.chosenTimes.size * VENUES_PER_KEPT_TIME >= this.venues.length) {
+      const [oldest = ''] = this.chosenTimes.keys();
+      this.chosenTimes.delete(oldest);
+    }
+    const sets = this.judgeHours((timetable) => criteria.isOpen(timetable));
+    this.chosenTimes.set(openAt, sets);
+    return sets;
   }
 
   /** Indexed at the first search for a text. */
@@ -71,6 +84,13 @@ export class Band {
       else high = middle;
     }
     return low;
+  }
+
+  private judgeHours(isOpen: (timetable: Timetable) => boolean | null): BlockSets {
+    return BlockSets.of(this.venues, 2, ({ timetable }) => {
+      const state = isOpen(timetable);
+      return state === null ? [UNKNOWN] : state ? [OPEN] : [];
+    });
   }
 
   private placeBlock(block: number): void {

@@ -1,6 +1,6 @@
-import { countBits, type Criteria, type Timetable } from '@breakfast/contract';
+import { countBits, type Criteria } from '@breakfast/contract';
 import { OPEN, UNKNOWN, type Band } from './band';
-import { between, bitPositions, BLOCK_SIZE, lowestBit } from './block-sets';
+import { between, bitPositions, BLOCK_SIZE, lowestBit, type BlockSets } from './block-sets';
 import { chordOfArc, DOUBT_KM, pointInSpace } from './sphere';
 import { TextProbe } from './text-probe';
 import type { Stretch } from './venue-index';
@@ -31,6 +31,7 @@ export class Probe {
 
   /** Calls `visit` for each block that holds a match. */
   scan({ band, start, end }: Stretch, visit: BlockVisitor): void {
+    const times = this.criteria.asksTime ? band.timeSets(this.criteria) : null;
     for (let block = Math.floor(start / BLOCK_SIZE); block * BLOCK_SIZE < end; block++) {
       let venues = band.traitSets.havingAll(block, this.traits, between(block, start, end));
       if (venues !== 0 && this.text !== null) venues = this.text.fitting(band, block, venues);
@@ -40,7 +41,7 @@ export class Probe {
       const spread = band.spreads[block] ?? 0;
       if (toCentre - spread > this.radiusChord) continue;
       if (toCentre + spread >= this.radiusChord) venues = this.withinRadius(band, block, venues);
-      if (this.criteria.asksTime) venues = this.openInTime(band, block, venues);
+      if (times !== null) venues = this.openInTime(times, block, venues);
       if (venues !== 0) visit(band, block, venues, Math.max(0, toCentre - spread));
     }
   }
@@ -64,22 +65,10 @@ export class Probe {
     return within;
   }
 
-  private openInTime(band: Band, block: number, venues: number): number {
-    const { criteria } = this;
-    let open = 0;
-    let unknown = 0;
-    if (criteria.filters.openNow) {
-      open = venues & band.clockSets(criteria.now).having(block, OPEN);
-      unknown = venues & band.clockSets(criteria.now).having(block, UNKNOWN);
-    } else {
-      for (let bits = venues; bits !== 0; bits &= bits - 1) {
-        const timetable = band.timetables[block * BLOCK_SIZE + lowestBit(bits)] as Timetable;
-        const isOpen = criteria.isOpen(timetable);
-        if (isOpen === null) unknown |= bits & -bits;
-        else if (isOpen) open |= bits & -bits;
-      }
-    }
+  private openInTime(times: BlockSets, block: number, venues: number): number {
+    const open = venues & times.having(block, OPEN);
+    const unknown = venues & times.having(block, UNKNOWN);
     this.unknownHours += countBits(unknown);
-    return criteria.filters.unknownHours ? open | unknown : open;
+    return this.criteria.filters.unknownHours ? open | unknown : open;
   }
 }

@@ -17,7 +17,7 @@ import { treatLinks } from '@/lib/code-links';
 import { feelSuccess } from '@/lib/haptics';
 import { usePushEvents } from '@/lib/push-channel';
 import { useRead } from '@/lib/read';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/sharing/share-text';
 import { openScreen } from '@/stores/navigation';
 import { useUser } from '@/stores/session';
 

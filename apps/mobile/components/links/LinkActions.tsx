@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/Button';
 import { SubmitButton } from '@/components/shared/SubmitButton';
 import { secretUrl } from '@/lib/code-links';
 import { dateText } from '@/lib/dates';
-import { shareText } from '@/lib/share';
+import { shareText } from '@/components/sharing/share-text';
 import { useWrite } from '@/lib/write';
 
 interface LinkActionsProps {

@@ -7,7 +7,7 @@ import { figureRoutes } from './figures/routes';
 import { friendRoutes } from './friends/routes';
 import type { Api, Routes } from './http/api';
 import { createApi } from './http/create-api';
-import { healthRoutes } from './http/health';
+import { healthRoutes } from './health/routes';
 import { linkRoutes } from './links/routes';
 import { listingRoutes } from './listings/routes';
 import { offerRoutes } from './offers/routes';

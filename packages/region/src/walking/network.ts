@@ -87,7 +87,7 @@ export class Network {
     return group;
   }
 
-  private pieceOf(node: number): PathPiece {
+  pieceOf(node: number): PathPiece {
     return this.opened[node >>> NODE_BITS] as PathPiece;
   }
 
@@ -104,5 +104,24 @@ export class Network {
     }
     if (!this.opened.includes(piece)) this.opened.push(piece);
     return (this.opened.indexOf(piece) << NODE_BITS) | node;
+  }
+}
+
+/** A number for each node. A long walk reaches millions, which a Map could not hold. */
+export class NodeTable {
+  private readonly byPiece: (Float64Array | undefined)[] = [];
+
+  constructor(
+    private readonly network: Network,
+    private readonly initial: number,
+  ) {}
+
+  get(node: number): number {
+    return this.byPiece[node >>> NODE_BITS]?.[node & NODE_MASK] ?? this.initial;
+  }
+
+  set(node: number, value: number): void {
+    const values = (this.byPiece[node >>> NODE_BITS] ??= new Float64Array(this.network.pieceOf(node).kinds.length).fill(this.initial));
+    values[node & NODE_MASK] = value;
   }
 }

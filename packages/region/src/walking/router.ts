@@ -1,10 +1,9 @@
-import { RADIANS_PER_DEGREE, type LatLon, type Walk } from '@breakfast/contract';
+import type { LatLon, Walk } from '@breakfast/contract';
 import polyline from '@mapbox/polyline';
-import FlatQueue from 'flatqueue';
 import { append, item, leastBy } from '../arrays';
-import { METERS_PER_DEGREE } from '../cells';
 import { metersBetween } from '../segments';
 import { Network, type Access, type PathSource } from './network';
+import { search, type Ends } from './search';
 
 const METERS_PER_MINUTE = 80;
 /** Between the ends, in a straight line. */
@@ -15,16 +14,7 @@ const LONGEST = { meters: 10_000, perStraightMeter: 1.5 };
 const REACHES_METERS = [50, 300];
 /** A door opens on any path that is this little further than the nearest: its street, or the pavement. */
 const DOORSTEP_METERS = 10;
-/** A metre off the paths counts as this many on them, so that no walk cuts corners. */
-const OFF_PATH_COST = 3;
 const SAME_POINT_METERS = 0.01;
-
-type Ends = [starts: Access[], goals: Access[]];
-interface Route {
-  start: Access;
-  goal: Access;
-  between: LatLon[];
-}
 
 /** The nearest edges at each end that can reach each other. */
 function endsOf(network: Network, from: LatLon, to: LatLon): Ends | undefined {
@@ -57,82 +47,6 @@ function endsOf(network: Network, from: LatLon, to: LatLon): Ends | undefined {
     if (best) return best;
   }
   return undefined;
-}
-
-/** A*, from any of the starts to any of the goals. */
-function search(
-  network: Network,
-  [starts, goals]: Ends,
-  to: LatLon,
-  longest: number,
-): Route | undefined {
-  // Flat distances choose the route. Its length is then measured on the globe.
-  const narrowing = Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const flat = (one: LatLon, other: LatLon): number => {
-    const east = (one.lon - other.lon) * narrowing;
-    const north = one.lat - other.lat;
-    return Math.sqrt(east * east + north * north) * METERS_PER_DEGREE;
-  };
-  interface Step {
-    node: number;
-    point: LatLon;
-    cost: number;
-    start: Access;
-    before?: Step;
-  }
-  const steps = new Map<number, Step>();
-  const queue = new FlatQueue<Step>();
-  const arrive = (
-    node: number,
-    from: LatLon,
-    costSoFar: number,
-    start: Access,
-    before?: Step,
-  ): void => {
-    const known = steps.get(node);
-    if (known ? known.cost <= costSoFar : network.isGate(node)) return;
-    const point = known?.point ?? network.pointOf(node);
-    const cost = costSoFar + flat(from, point);
-    if (known && known.cost <= cost) return;
-    const step = { node, point, cost, start, before };
-    steps.set(node, step);
-    queue.push(step, cost + flat(point, to));
-  };
-
-  let least = longest;
-  let best: { start: Access; goal: Access; last?: Step } | undefined;
-  const finish = (
-    from: LatLon,
-    costSoFar: number,
-    start: Access,
-    goal: Access,
-    last?: Step,
-  ): void => {
-    const cost = costSoFar + flat(from, goal.point) + OFF_PATH_COST * goal.meters;
-    if (cost < least) [least, best] = [cost, { start, goal, last }];
-  };
-  const goalsAt = new Map<number, Access[]>();
-  for (const goal of goals) for (const node of goal.nodes) append(goalsAt, node, goal);
-  for (const start of starts) {
-    const cost = OFF_PATH_COST * start.meters;
-    for (const node of start.nodes) arrive(node, start.point, cost, start);
-    for (const goal of goals) {
-      if (goal.nodes.every((node) => start.nodes.includes(node)))
-        finish(start.point, cost, start, goal);
-    }
-  }
-
-  while ((queue.peekValue() ?? Infinity) < least) {
-    const step = queue.pop() as Step;
-    const { node, point, cost, start } = step;
-    if (steps.get(node) !== step) continue;
-    for (const goal of goalsAt.get(node) ?? []) finish(point, cost, start, goal, step);
-    for (const next of network.neighboursOf(node)) arrive(next, point, cost, start, step);
-  }
-  if (!best) return undefined;
-  const between: LatLon[] = [];
-  for (let step = best.last; step; step = step.before) between.push(step.point);
-  return { start: best.start, goal: best.goal, between: between.reverse() };
 }
 
 /** The shortest walk, or null when the ends are too far apart or no paths near them are joined. */

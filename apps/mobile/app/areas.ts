@@ -7,6 +7,7 @@ export const AREAS: Record<Area, () => Promise<Pages>> = {
   account: () => import('./account'),
   auth: () => import('./auth'),
   discover: () => import('./discover'),
+  feedback: () => import('./feedback'),
   link: () => import('./link'),
   merchant: () => import('./merchant'),
   till: () => import('./till'),

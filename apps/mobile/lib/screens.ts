@@ -23,9 +23,9 @@ export const SCREENS = {
   discover: { area: 'discover', access: 'anyone', isTab: true },
   saved: { area: 'venue', access: 'account' },
   'venue/:id': { area: 'venue', access: 'anyone' },
-  'venue/:id/suggest': { area: 'venue', access: 'account' },
+  'venue/:id/suggest': { area: 'feedback', access: 'account' },
   'venue/:id/directions': { area: 'venue', access: 'anyone' },
-  'venue/:id/reviews': { area: 'venue', access: 'anyone' },
+  'venue/:id/reviews': { area: 'feedback', access: 'anyone' },
 
   wallet: { area: 'wallet', access: 'account', isTab: true },
   'my-code': { area: 'wallet', access: 'account', isTab: true },
@@ -93,4 +93,11 @@ export function isTab(name: string): name is TabName {
 }
 
 /** What a customer needs, which is fetched ahead so that it opens offline. */
-export const CUSTOMER_AREAS: Area[] = ['auth', 'discover', 'venue', 'wallet', 'account'];
+export const CUSTOMER_AREAS: Area[] = [
+  'auth',
+  'discover',
+  'venue',
+  'feedback',
+  'wallet',
+  'account',
+];

@@ -40,10 +40,15 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`grow flex-row items-center justify-center gap-1.5 rounded-xl border ${floating ? 'px-4' : 'px-2'} ${isChosen ? 'border-outline bg-white' : 'border-transparent'}`}
+            className={`max-w-full grow flex-row items-center justify-center gap-1.5 rounded-xl border ${floating ? 'px-4' : 'px-2'} ${isChosen ? 'border-outline bg-white' : 'border-transparent'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <AppText variant="label" tone={tone} maxFontSizeMultiplier={floating ? 1.3 : undefined}>
+            <AppText
+              variant="label"
+              tone={tone}
+              className="shrink text-center"
+              maxFontSizeMultiplier={floating ? 1.3 : undefined}
+            >
               {option.label}
             </AppText>
           </Tap>

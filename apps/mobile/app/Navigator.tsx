@@ -28,7 +28,8 @@ const BROWSER_HISTORY: LinkingOptions<object> = {
 /** React Navigation takes an address that differs only in its fragment for the same screen. */
 function followFragment({ newURL }: HashChangeEvent): void {
   const href = hrefOfUrl(newURL);
-  const isElsewhere = href && href !== hrefOfState(navigator.getRootState());
+  const stack = navigator.getRootState();
+  const isElsewhere = href && stack && href !== hrefOfState(stack);
   if (isElsewhere && browserPathOf(href).includes('#')) navigator.resetRoot(stackForLink(href));
 }
 

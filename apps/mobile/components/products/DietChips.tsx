@@ -39,7 +39,7 @@ export function DietChips({ label, chosen, disabled, onChange }: DietChipsProps)
             onPress={() => onChange(diet, !isChosen)}
           >
             <View
-              className={`flex-row items-center justify-center gap-1 rounded-full border px-1.5 py-1.5 ${isChosen ? 'border-action bg-action' : 'border-outline-soft bg-white'}`}
+              className={`flex-row items-center justify-center gap-0.5 rounded-full border px-1 py-1.5 ${isChosen ? 'border-action bg-action' : 'border-outline-soft bg-white'}`}
             >
               <Icon name={isChosen ? 'check' : 'plus'} size={13} tone={tone} />
               <AppText variant="captionStrong" tone={tone} className="shrink">

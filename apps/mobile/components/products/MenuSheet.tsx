@@ -5,7 +5,7 @@ import {
   type ProductInput,
   type Venue,
 } from '@breakfast/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { FormSheet } from '@/components/shared/FormSheet';
@@ -14,7 +14,7 @@ import { addProducts, fetchVenue } from '@/lib/api/registration';
 import { tellErrorsShown } from '@/lib/errors-shown';
 import { leavesDoubt } from '@/lib/outcome';
 import { newProducts, readMenu } from '@/lib/products/typed-menu';
-import { randomKey } from '@/lib/random-key';
+import { useKeyedSend } from '@/lib/use-keyed-send';
 import { useWrite } from '@/lib/write';
 import { useProductDrafts } from '@/stores/product-draft';
 import { showToast } from '@/stores/toast';
@@ -34,7 +34,7 @@ export function MenuSheet({ venue, onClose }: { venue: Venue; onClose: () => voi
   const text = useProductDrafts(({ menu }) => menu);
   const [isChecked, setChecked] = useState(false);
   const [isInDoubt, setInDoubt] = useState(false);
-  const lastTry = useRef({ body: '', key: '' });
+  const add = useKeyedSend((products: ProductInput[], key) => addProducts(venue.id, products, key));
   const menu = readMenu(text);
   const added = newProducts(menu, venue.products);
   const room = LIMITS.productsPerVenue - venue.products.length;
@@ -48,9 +48,7 @@ export function MenuSheet({ venue, onClose }: { venue: Venue; onClose: () => voi
     send: async () => {
       // An earlier try may have added them, or may still be on its way.
       const products = newProducts(menu, (await fetchVenue(venue.id)).products);
-      const body = JSON.stringify(products);
-      if (body !== lastTry.current.body) lastTry.current = { body, key: randomKey() };
-      if (products.length > 0) await addProducts(venue.id, products, lastTry.current.key);
+      if (products.length > 0) await add(products);
     },
     refreshes: ['/venues'],
     refusalTexts: {
@@ -88,7 +86,7 @@ export function MenuSheet({ venue, onClose }: { venue: Venue; onClose: () => voi
       submitLabel={
         added.length > 0
           ? t('registration.menu.add', { count: added.length })
-          : t('registration.menu.done')
+          : t('registration.menu.addNone')
       }
       discardMessage={isInDoubt ? t('registration.menu.discardInDoubt') : undefined}
       onClose={close}

@@ -51,7 +51,7 @@ export const ownVenue = defineTexts({
       fix: 'Make the change',
     },
     nextSteps: {
-      title: 'To your first customer',
+      title: 'Next steps',
       left_one: '{{count}} step left',
       left_other: '{{count}} steps left',
       skip: 'Skip: {{step}}',
@@ -172,7 +172,7 @@ export const ownVenue = defineTexts({
       fix: 'Fai la modifica',
     },
     nextSteps: {
-      title: 'Verso il primo cliente',
+      title: 'Prossimi passi',
       left_one: 'Manca {{count}} passo',
       left_other: 'Mancano {{count}} passi',
       skip: 'Salta: {{step}}',

@@ -59,6 +59,8 @@ export const test = base.extend<
       opened.push(context);
       context.setDefaultTimeout(30_000);
       watchForFaults(context, backstage.url, faults);
+      // Chromium notes only the first 250 files that a page fetches.
+      await context.addInitScript(() => performance.setResourceTimingBufferSize(10_000));
       const page = await context.newPage();
       await page.goto(`/app${path}`);
       await expect(page.getByRole('main')).toBeVisible();

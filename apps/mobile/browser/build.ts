@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 import { fetchBeforeImports, urlOf, withImports } from './chunks';
 import { BASE, DIST, PROJECT } from './folders';
 import { writeInstallFiles } from './install-files';
-import { libraryStyles, subsetFonts, tailwind, withoutZodLocales, worklets } from './plugins';
+import { libraryStyles, subsetFonts, tailwind, worklets } from './plugins';
 import { writeServiceWorker } from './service-worker';
 
 const CODE = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
@@ -37,7 +37,7 @@ const { metafile } = await build({
     'process.env.EXPO_OS': '"web"',
     'process.env': '{}',
   },
-  plugins: [tailwind, libraryStyles, subsetFonts, withoutZodLocales, worklets],
+  plugins: [tailwind, libraryStyles, subsetFonts, worklets],
 });
 
 const outputs = Object.entries(metafile.outputs);

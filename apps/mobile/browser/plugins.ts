@@ -55,6 +55,8 @@ async function usedIcons(): Promise<number[]> {
   return Object.entries(icons).flatMap(([name, character]) => (words.has(name) ? character : []));
 }
 
+const SMALLEST_FONT = { targetFormat: 'woff2', keepFeatures: ['kern'], noHinting: true } as const;
+
 /** Any other letter is drawn in the system's font. */
 export const subsetFonts: Plugin = {
   name: 'subset-fonts',
@@ -65,23 +67,9 @@ export const subsetFonts: Plugin = {
     build.onLoad({ filter: /\.woff2$/ }, async ({ path }) => {
       const whole = await readFile(path.replace(/woff2$/, 'ttf'));
       const kept = path.endsWith('Feather.woff2') ? await usedIcons() : LETTERS;
-      const contents = await subsetFont(whole, String.fromCodePoint(...kept), {
-        targetFormat: 'woff2',
-        keepFeatures: ['kern'],
-        noHinting: true,
-      });
+      const contents = await subsetFont(whole, String.fromCodePoint(...kept), SMALLEST_FONT);
       return { contents, loader: 'file' };
     });
-  },
-};
-
-/** zod's messages in every language are large, and never used. */
-export const withoutZodLocales: Plugin = {
-  name: 'without-zod-locales',
-  setup(build) {
-    build.onLoad({ filter: /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.js$/ }, () => ({
-      contents: 'export {};',
-    }));
   },
 };
 

@@ -2,7 +2,7 @@ import type { RefusalCode } from '@breakfast/contract';
 import { check } from '@breakfast/contract/schemas';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { ApiError } from './api/api-error';
 import { tellErrorsShown } from './errors-shown';
 import { failureText, problemTexts } from './i18n/failure-text';

@@ -142,6 +142,10 @@ export async function forgetAccount(): Promise<void> {
   await Promise.all([forgetSavedWork(), forgetAnswers()]);
 }
 
+export function noteDeletionInDoubt(): void {
+  useSession.setState({ deletionInDoubtAt: Date.now() });
+}
+
 export function finishDeletion(): void {
   void forgetAccount();
   showToast({ message: t('account.deletion.done') });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { cleanText, isolateText, LENGTHS, plainEmail } from '../src';
 import * as schemas from '../src/schemas';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { CODE_ALPHABET, CODE_LENGTHS, codeKind, countCharacters, foldText } from '../src';
 import { check } from '../src/schemas';
 import { LENGTHS, normalizeCode, problemText, spaceCode } from '../src';

@@ -4,7 +4,7 @@ import { mkdir, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises'
 import { join } from 'node:path';
 import type { RegionInfo } from '@breakfast/contract';
 import { regionSchema } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Settlement } from './addresses/settlements';
 import type { PackedSurroundings } from './addresses/surroundings';
 import type { Cell } from './cells';

@@ -8,7 +8,7 @@ import { deleteAccount, forfeitRead } from '@/lib/api/account-deletion';
 import { profileRead } from '@/lib/api/accounts';
 import { useForm } from '@/lib/form';
 import { leavesDoubt } from '@/lib/outcome';
-import { finishDeletion, useSession } from '@/stores/session';
+import { finishDeletion, noteDeletionInDoubt } from '@/stores/session';
 import { SuspensionNotice } from './ForfeitSummary';
 
 interface DeleteAccountSheetProps {
@@ -38,7 +38,7 @@ export function DeleteAccountSheet({ forfeit, onClose }: DeleteAccountSheetProps
     },
     onSuccess: finishDeletion,
     onError: (error) => {
-      if (leavesDoubt(error, false)) useSession.setState({ deletionInDoubtAt: Date.now() });
+      if (leavesDoubt(error, false)) noteDeletionInDoubt();
     },
   });
   const loss = t('account.deletion.forfeit', { points: t('common.points', { count: total }) });

@@ -2,7 +2,7 @@ import type { Movement } from '@breakfast/contract';
 import { profileChangeSchema, signUpSchema } from '@breakfast/contract/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { arrivalText } from '@/components/points/arrival';
 import { changeProfile, createAccount, openSession } from '@/lib/api/accounts';
 import { useForm, type Form } from '@/lib/form';

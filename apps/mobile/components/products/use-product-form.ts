@@ -49,11 +49,7 @@ export function useProductForm({
 
   const texts = useSaveOnce(
     resumed?.progress ?? { id: product?.id ?? null },
-    (id, input: ProductInput, key) => {
-      // The key must be on the phone before the request leaves, in case the app ends meanwhile.
-      keep({ ...form.values, isPicking: false, outcome: 'inDoubt' });
-      return saveProduct(venueId, id, input, key);
-    },
+    (id, input: ProductInput, key) => saveProduct(venueId, id, input, key),
   );
 
   const keep = useStableCallback((draft: Omit<ProductDraft, 'progress'> | null) =>
@@ -93,7 +89,10 @@ export function useProductForm({
     },
     send: async (input: ProductInput): Promise<void> => {
       setPhotoError(null);
-      const { id } = await texts.save(input).catch((error: unknown) => {
+      const saving = texts.save(input);
+      // Its key goes on the phone as the request leaves, in case the app ends meanwhile.
+      keep({ ...form.values, isPicking: false, outcome: 'inDoubt' });
+      const { id } = await saving.catch((error: unknown) => {
         if (leavesDoubt(error, false)) setOutcome('inDoubt');
         throw error;
       });

@@ -2,4 +2,4 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 /** A phone's own navigation moves the focus between screens. */
-export function usePageFocus(_header: RefObject<View | null>): void {}
+export function usePageFocus(_headerRef: RefObject<View | null>): void {}

@@ -11,11 +11,11 @@ function isShown(element: Element | null): element is HTMLElement {
 }
 
 /** When the focus is lost with the last screen, it goes to this one's title, or back to where it was. */
-export function usePageFocus(header: RefObject<View | null>): void {
+export function usePageFocus(headerRef: RefObject<View | null>): void {
   const lastControl = useRef<Element>(null);
   useFocusEffect(
     useCallback(() => {
-      const main = (header.current as unknown as Element | null)?.closest('main');
+      const main = (headerRef.current as unknown as Element | null)?.closest('main');
       if (!main) return;
       const title = main.querySelector('h1');
       title?.setAttribute('tabindex', '-1');
@@ -28,6 +28,6 @@ export function usePageFocus(header: RefObject<View | null>): void {
       }
       main.addEventListener('focusin', remember);
       return () => main.removeEventListener('focusin', remember);
-    }, [header]),
+    }, [headerRef]),
   );
 }

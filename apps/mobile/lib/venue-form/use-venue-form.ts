@@ -2,7 +2,7 @@ import type { Place, Venue, VenueInput } from '@breakfast/contract';
 import { check, venueFieldsSchema, venueInputSchema } from '@breakfast/contract/schemas';
 import type { readPhone } from '@breakfast/contract/phone';
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ApiError, isRefusal } from '@/lib/api/api-error';
 import { placeAtRead } from '@/lib/api/registration';
 import { venueRead } from '@/lib/api/venues';

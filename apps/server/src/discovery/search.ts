@@ -10,7 +10,7 @@ import {
   type VenueSearch,
 } from '@breakfast/contract';
 import { SORTS } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import { pageOf, readCursor } from '../http/paging';
 import { summaryMembers } from './indexed-venue';
 import { jsonBytes, jsonMembers } from './json-bytes';

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DatabaseUnavailable } from '../db/database';
 import type { Routes } from '../http/api';
 import { unavailable } from '../http/refusal';

@@ -2,7 +2,7 @@ import { LIMITS } from '@breakfast/contract';
 import { check } from '@breakfast/contract/schemas';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { stopWhenSuperseded } from '../health/superseded';
 import { spareTheTill } from '../limits/overload';

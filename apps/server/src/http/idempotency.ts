@@ -1,6 +1,6 @@
 import { idSchema } from '@breakfast/contract/schemas';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database, Work } from '../db/database';
 import { preparedQuery, type Param } from '../db/prepared-query';
 import type { Tables } from '../db/tables';

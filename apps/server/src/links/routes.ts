@@ -9,7 +9,7 @@ import {
   pointLinkSchema,
   typedCodeSchema,
 } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema, writeOnce } from '../http/idempotency';
 import { repeatWhileServing } from '../http/repeat';

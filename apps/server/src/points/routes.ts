@@ -12,7 +12,7 @@ import {
   walletQuerySchema,
   walletSchema,
 } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import { venueFor } from '../access/venue-access';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema } from '../http/idempotency';

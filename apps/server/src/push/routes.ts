@@ -6,7 +6,7 @@ import {
   seenInputSchema,
   unseenSchema,
 } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Caller } from '../accounts/sessions';
 import { followedVenues } from '../broadcasts/follows';
 import { inBatches } from '../db/batches';

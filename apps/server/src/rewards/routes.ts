@@ -11,7 +11,7 @@ import {
   rewardUpdateSchema,
   typedCodeSchema,
 } from '@breakfast/contract/schemas';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAsOwner, writeAsOwner } from '../access/owner-writes';
 import type { Routes } from '../http/api';
 import { idempotencyHeadersSchema } from '../http/idempotency';

@@ -2,7 +2,7 @@ import type { VenueStatus } from '@breakfast/contract';
 import { refusalSchema } from '@breakfast/contract/schemas';
 import type { InjectOptions } from 'fastify';
 import { afterAll, afterEach, expect, vi } from 'vitest';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { buildApp } from '../../src/app';
 import { openDatabase } from '../../src/db/open';
 import { createLog } from '../../src/log';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS } from '../limits';
 import { failsWith } from '../problems';
 import { plainEmail } from '../text';

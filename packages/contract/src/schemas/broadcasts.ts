@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS } from '../limits';
 import { SERVICE_NOTICES, type ServiceNotice } from '../notices';
 import { nextCursorSchema, timestampSchema, trimmedText } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { canAskOpenAt } from '../finding/open-state';
 import { LENGTHS, LIMITS } from '../limits';
 import { isLocalTime } from '../local-time';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PROBLEM_TEXTS, type ProblemKey } from '../problems';
 import { REFUSALS, type RefusalCode } from '../refusals';
 

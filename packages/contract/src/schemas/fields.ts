@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { normalizeCode } from '../codes';
 import type { LatLon } from '../distance';
 import { LIMITS, type Range } from '../limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { failsWith } from '../problems';
 
 /** Days on the venue's calendar, both included. */

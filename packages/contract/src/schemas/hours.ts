@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { findDateOverlap, type SpecialDay } from '../finding/special-days';
 import { findOverlap, type Interval } from '../hours';
 import { LENGTHS, LIMITS } from '../limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS } from '../limits';
 import { pastedPoint } from '../pasted-point';
 import { categoriesSchema, featuresSchema, queryPoint, trimmedText } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS, LIMITS } from '../limits';
 import { idSchema, optionalText, timestampSchema, wholeNumber } from './fields';
 import { rewardGoalSchema } from './points';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { inboxMessageSchema } from './broadcasts';
 import { idSchema } from './fields';
 import { transactionSchema } from './points';

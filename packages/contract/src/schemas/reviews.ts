@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS, LIMITS } from '../limits';
 import { nextCursorSchema, timestampSchema, trimmedText, wholeNumber } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { venueSummarySchema } from './summary';
 
 /** A venue that is not live shows only the name that was last approved. */

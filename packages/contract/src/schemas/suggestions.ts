@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SUGGESTIBLE_FEATURES } from '../finding/suggestible';
 import { LENGTHS } from '../limits';
 import { failsWith } from '../problems';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DIETS, TAGS } from '../tags';
 import { categoriesSchema, featuresSchema } from './fields';
 import { intervalSchema, storedSpecialDaySchema } from './hours';

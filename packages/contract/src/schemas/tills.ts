@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS } from '../limits';
 import { timestampSchema, trimmedText, typedCodeSchema } from './fields';
 import { activityRowSchema } from './points';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LENGTHS, LIMITS } from '../limits';
 import { failsWith } from '../problems';
 import { keepsApartWithDiet } from '../tags';

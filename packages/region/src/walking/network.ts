@@ -121,7 +121,9 @@ export class NodeTable {
   }
 
   set(node: number, value: number): void {
-    const values = (this.byPiece[node >>> NODE_BITS] ??= new Float64Array(this.network.pieceOf(node).kinds.length).fill(this.initial));
+    const values = (this.byPiece[node >>> NODE_BITS] ??= new Float64Array(
+      this.network.pieceOf(node).kinds.length,
+    ).fill(this.initial));
     values[node & NODE_MASK] = value;
   }
 }

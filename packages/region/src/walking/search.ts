@@ -17,7 +17,12 @@ export interface Route {
 }
 
 /** A*, from any of the starts to any of the goals, which lie around `to`. */
-export function search(network: Network, [starts, goals]: Ends, to: LatLon, longest: number): Route | undefined {
+export function search(
+  network: Network,
+  [starts, goals]: Ends,
+  to: LatLon,
+  longest: number,
+): Route | undefined {
   // Flat distances choose the route. Its length is then measured on the globe.
   const narrowing = Math.cos(to.lat * RADIANS_PER_DEGREE);
   const flat = (one: LatLon, other: LatLon): number => {
@@ -51,7 +56,8 @@ export function search(network: Network, [starts, goals]: Ends, to: LatLon, long
   starts.forEach(({ nodes, point, meters }, at) => {
     for (const node of nodes) arrive(node, point, OFF_PATH_COST * meters, ~at);
     for (const goal of goals) {
-      if (goal.nodes.every((node) => nodes.includes(node))) finish(point, OFF_PATH_COST * meters, goal, ~at);
+      if (goal.nodes.every((node) => nodes.includes(node)))
+        finish(point, OFF_PATH_COST * meters, goal, ~at);
     }
   });
 

@@ -57,7 +57,8 @@ export const ownVenueContent = defineTexts({
         saved: 'The product is saved. Only its new photo and later changes are lost.',
       },
       offer: {
-        message: 'A product is {{tag}}, but your venue lacks that tag. People who filter for it miss you.',
+        message:
+          'A product is {{tag}}, but your venue lacks that tag. People who filter for it miss you.',
         add: 'Add {{tag}}',
         added: 'Your venue is now found under {{tag}}.',
       },
@@ -141,7 +142,8 @@ export const ownVenueContent = defineTexts({
         saved: 'Il prodotto è salvato. Perdi solo la nuova foto e le modifiche successive.',
       },
       offer: {
-        message: 'Un prodotto è {{tag}}, ma al tuo locale manca l’etichetta. Chi usa quel filtro non ti trova.',
+        message:
+          'Un prodotto è {{tag}}, ma al tuo locale manca l’etichetta. Chi usa quel filtro non ti trova.',
         add: 'Aggiungi {{tag}}',
         added: 'Ora il tuo locale compare sotto {{tag}}.',
       },

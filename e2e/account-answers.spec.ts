@@ -119,6 +119,8 @@ test('a draft and an unconfirmed transfer wait for the same person, and for nobo
   await field(page, 'Name of the venue').fill('Bar Bozza');
 
   async function signInAgain(email: string) {
+    // An open app would notice first, and say so before this page is loaded.
+    await page.goto('about:blank');
     await backstage.operator(`DELETE FROM sessions WHERE user_id = '${alba.id}'`);
     await page.goto('/app/account');
     await expect(page.getByText('You were signed out. Sign in again.')).toBeVisible();

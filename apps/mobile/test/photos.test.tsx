@@ -9,7 +9,7 @@ import * as Picker from 'expo-image-picker';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import { useProductDrafts } from '@/stores/product-draft';
-import { clearAccountStores } from '@/stores/saved-store';
+import { clearSavedStores, clearStoresInMemory } from '@/stores/saved-store';
 import { backstage, fillIn, openApp, press, type Merchant, type Person } from './support/app';
 import { files, origins } from './support/files';
 import { interceptNext, loseNextReply, requestsTo, stopNextRequest } from './support/network';
@@ -33,9 +33,8 @@ beforeEach(() => {
   files.clear();
   jest.mocked(Picker.launchImageLibraryAsync).mockReset();
   jest.mocked(ImageManipulator.manipulate).mockImplementation((uri) => {
-    let size = files.has(uri as string)
-      ? SIZES[origins.get(uri as string) ?? (uri as string)]
-      : undefined;
+    const origin = (origins.get(uri as string) ?? (uri as string)).replace(/#.*/, '');
+    let size = files.has(uri as string) ? SIZES[origin] : undefined;
     const context = {
       release() {},
       resize: (to: typeof size) => ((size = to), context),
@@ -70,7 +69,8 @@ async function choose(...uris: string[]) {
 /** Loses all that was in memory, and keeps the files. */
 async function restart(path: string, owner: Person) {
   await screen.unmountAsync();
-  await clearAccountStores();
+  clearStoresInMemory();
+  await clearSavedStores();
   await openApp(path, owner);
 }
 
@@ -199,7 +199,8 @@ test('a file that cannot be read says so, and the others still go', async () => 
 
 test('no more than 20 are sent, even from a picker that ignores the limit', async () => {
   await openApp('/photos', await backstage.merchant());
-  await choose(...Array(22).fill('file:///small.png'));
+  const uris = Array.from({ length: 22 }, (_, at) => `file:///small.png#${at}`);
+  await choose(...uris);
   await screen.findByText('2 photos were left out: a venue can have 20.');
   await seesPhotos(20);
   expect(keysSent()).toHaveLength(20);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { t } from 'i18next';
-import { BackHandler, KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 import { StreetMap } from '@/components/map/StreetMap';
 import { BLANK_VENUE } from '@/lib/venue-form/venue-values';
 import type { RegistrationStep } from '@/lib/venue-form/steps';
@@ -189,7 +189,7 @@ test('with the keyboard open the last field scrolls, and the button takes the fi
   const next = screen.getByRole('button', { name: 'Next: preview' });
   expect(holderOf(description, ScrollView)!.props.keyboardShouldPersistTaps).toBe('handled');
   expect(holderOf(next, ScrollView)).toBeUndefined();
-  expect(holderOf(next, KeyboardAvoidingView)!.props.behavior).toBe('padding');
+  expect(holderOf(next, 'KeyboardAvoidingView')!.props.behavior).toBe('padding');
 });
 
 if (Platform.OS === 'android') {

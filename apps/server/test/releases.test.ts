@@ -128,9 +128,8 @@ test('what the console of 1.0.0 let in opens with nothing lost, and is mended', 
   });
 });
 
-test.skipIf(process.env.TEST_DATABASE_URL)(
-  'an account that the SQLite console of 1.0.0 deleted takes its reviews along',
-  async () => {
+if (!process.env.TEST_DATABASE_URL)
+  test('an account that the SQLite console of 1.0.0 deleted takes its reviews along', async () => {
     const { environment, recorded } = await restore('1.0.0');
     const { people, ids } = recorded.sample;
     const operator = await openConsole(readSettings(environment));
@@ -143,5 +142,4 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
         { rule: expect.stringContaining('Points are held') },
       ]);
     });
-  },
-);
+  });

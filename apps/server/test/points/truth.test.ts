@@ -143,20 +143,21 @@ test('points and messages are unseen until their owner says otherwise', async ()
   expect(await unseen()).toEqual({ transactions: [], messages: [] });
 });
 
-test.runIf(service.settings.databaseUrl)('a locked wallet holds up nobody else', async () => {
-  const [held, free] = [await openCounter(service), await openCounter(service)];
-  const senders = await Promise.all(Array.from({ length: 12 }, () => service.person()));
-  for (const sender of senders) await award(held.merchant, sender);
-  let waiting;
-  await service.database.write(async (tx) => {
-    await lock(tx, ['account', held.customer.id]);
-    // More than there are connections, from it and to it.
-    waiting = senders.flatMap((sender) => [
-      send(held.venueId, held.customer, held.friend, 1),
-      send(held.venueId, sender, held.customer, 1),
-    ]);
-    const others = [1, 2, 3].map(() => send(free.venueId, free.customer, free.friend, 1));
-    for (const { status } of await Promise.all(others)) expect(status).toBe(201);
+if (service.settings.databaseUrl)
+  test('a locked wallet holds up nobody else', async () => {
+    const [held, free] = [await openCounter(service), await openCounter(service)];
+    const senders = await Promise.all(Array.from({ length: 12 }, () => service.person()));
+    for (const sender of senders) await award(held.merchant, sender);
+    let waiting;
+    await service.database.write(async (tx) => {
+      await lock(tx, ['account', held.customer.id]);
+      // More than there are connections, from it and to it.
+      waiting = senders.flatMap((sender) => [
+        send(held.venueId, held.customer, held.friend, 1),
+        send(held.venueId, sender, held.customer, 1),
+      ]);
+      const others = [1, 2, 3].map(() => send(free.venueId, free.customer, free.friend, 1));
+      for (const { status } of await Promise.all(others)) expect(status).toBe(201);
+    });
+    expect(await statusesOf(waiting)).toEqual(Array(24).fill(201));
   });
-  expect(await statusesOf(waiting)).toEqual(Array(24).fill(201));
-});

@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   name: 'Breakfast Bar Finder',
   slug: 'breakfast-bar-finder',
   scheme: 'breakfast',
-  version: '1.0.0',
+  version: '1.1.0',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { en: { ios: REASONS.en }, it: { ios: REASONS.it } },

@@ -136,7 +136,7 @@ test('a claim is questioned when the name moves away, and a pin beside a like na
   backstage,
 }) => {
   const owner = await backstage.person();
-  const [bar] = (await barsNamed('Bar Mario', owner)) as [ClaimCandidate];
+  const [bar] = (await barsNamed('Cafe Mario', owner)) as [ClaimCandidate];
   const page = await openApp('/register-venue', {
     as: owner,
     viewport: { width: 360, height: 640 },
@@ -148,11 +148,11 @@ test('a claim is questioned when the name moves away, and a pin beside a like na
   await field(page, 'Name of the venue').fill('Pasticceria Inventata');
   await button(page, 'Next: address').click();
   await expect(page.getByText('Say whether it is the same bar')).toBeInViewport();
-  await expect(page.getByText('The map calls it Bar Mario.')).toBeVisible();
+  await expect(page.getByText('The map calls it Cafe Mario.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Not my bar').click();
 
-  await field(page, 'Name of the venue').fill('Caffè Mario');
+  await field(page, 'Name of the venue').fill('Bar Mario');
   await button(page, 'Next: address').click();
   await field(page, 'Address').fill(`geo:${bar.lat + 0.0002},${bar.lon}`);
   await button(page, /Put the pin on the pasted position/).click();
@@ -161,7 +161,7 @@ test('a claim is questioned when the name moves away, and a pin beside a like na
   await claim(page, bar);
   await finish(page);
   expect(await ownVenue(owner)).toMatchObject({
-    name: 'Caffè Mario',
+    name: 'Bar Mario',
     osmId: bar.osmId,
     address: expect.stringContaining('Bolzano'),
   });

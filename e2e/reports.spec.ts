@@ -64,7 +64,8 @@ test('a messageâ€™s banner leaves Back free, and an approval reaches the ownerâ€
   await page.goto('/app/preferences');
   await polling;
   await backstage.operator(`UPDATE venues SET status = 'approved' WHERE id = '${owner.venueId}'`);
-  await expect(page.getByText(/: Your venue is live/)).toBeVisible();
+  // The console wakes no poll, so the news comes when this one ends, within 25 seconds.
+  await expect(page.getByText(/: Your venue is live/)).toBeVisible({ timeout: 40_000 });
   await button(page, 'Back').click({ timeout: 3000 });
   await expect(page).toHaveURL(/\/account$/);
 

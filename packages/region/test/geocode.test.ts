@@ -243,6 +243,8 @@ describe('addresses', async () => {
     local.node([0, 500], { place: 'suburb', name: 'Ciudad Vieja' });
     local.node([0, 900], { railway: 'station', name: 'Forlì' });
     local.node([0, 990], { amenity: 'fuel', name: 'Stazione di servizio Forlì' });
+    local.node([900, 900], { railway: 'station', name: 'Casanova' });
+    local.node([900, 990], { amenity: 'fuel', name: 'Stazione di servizio' });
     local.street('Via Merano', [0, 200]);
     const { labels } = await geocoderOf(local);
     expect((await labels('Tivoli')).slice(0, 2)).toEqual([
@@ -250,12 +252,23 @@ describe('addresses', async () => {
       'Tivoli, Lazio, Italy',
     ]);
     expect((await labels('Ciudad Vieja'))[0]).toBe('Ciudad Vieja, Forlì');
-    for (const typed of ['stazione', 'Stazione di Forlì', 'forli station']) {
+    for (const typed of ['stazione', 'Stazione di Forlì', 'stazione forli', 'forli station']) {
       expect((await labels(typed))[0], typed).toBe('Stazione di Forlì, Forlì');
     }
     for (const city of ['Milano', 'Merano', 'Forlì']) {
       expect((await labels(city))[0]).toMatch(new RegExp(`^${city}.*Italy$`));
     }
+  });
+
+  test("a landmark is not found by its town's name alone, and an airport is one", async () => {
+    const local = new Town();
+    local.node([0, 0], { place: 'city', name: 'Forlì' });
+    local.node([0, 300], { amenity: 'university', name: 'Campus of Cesena/Forlì' });
+    local.node([0, 900], { aeroway: 'aerodrome', name: 'Aeroporto Ridolfi' });
+    local.street('Via Merano', [0, 200]);
+    const { labels } = await geocoderOf(local);
+    expect(await labels('Zoo di Forlì')).not.toContainEqual(expect.stringMatching(/Campus/));
+    expect((await labels('Aeroporto di Forlì'))[0]).toBe('Aeroporto Ridolfi, Forlì');
   });
 
   test('a landmark is a place', async () => {

@@ -123,7 +123,10 @@ export class Addresses {
       (finding) => isLocated(finding) && finding.match.strays.length === 0,
     );
     const isDecided = least(located) <= least(all) + FAR_COST;
-    const findings = isDecided ? located : all;
+    // "Stazione di Bolzano" has the typed town within its own name, and is there as much as the others.
+    const fitsBetterThere = ({ match, town }: Finding): boolean =>
+      match.cost < least(located) && located.some((other) => other.town === town);
+    const findings = isDecided ? [...all.filter(fitsBetterThere), ...located] : all;
     const kmTo = ({ point }: Finding): number => distanceKm(near ?? this.sources.centre, point);
     const hasNearby =
       near !== undefined &&

@@ -51,7 +51,8 @@ export function isStreet({ name, highway }: OsmTags): boolean {
 export function isLandmark(tags: OsmTags): boolean {
   if (!tags.name || tags.place === 'city' || tags.place === 'town') return false;
   if (tags.tourism === 'information') return false;
-  return isStation(tags) || LANDMARK_KEYS.some((key) => tags[key] !== undefined);
+  if (isStation(tags) || tags.aeroway === 'aerodrome') return true;
+  return LANDMARK_KEYS.some((key) => tags[key] !== undefined);
 }
 
 function sightingOf({ tags, shape }: MapObject, name: string): Sighting {

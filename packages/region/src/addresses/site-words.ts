@@ -51,7 +51,14 @@ export class Wordbook {
   ofSite(site: Site): SiteWords {
     return remembered(this.bySite, site, () => {
       const townWords = site.towns.flatMap((town) => this.ofTown(town));
-      const names = site.spellings.map((spelling) => this.nameOf(spelling, townWords));
+      // "University of Bozen/Bolzano" is not also called "Bolzano".
+      const isJustTown = ({ words }: Name): boolean =>
+        site.precision === 'place' &&
+        !site.isProminent &&
+        words.every((word) => townWords.includes(word));
+      const names = site.spellings
+        .map((spelling) => this.nameOf(spelling, townWords))
+        .filter((name) => !isJustTown(name));
       const nameWords = [...new Set(names.flatMap(({ words }) => words))];
       const postcodeWords = site.postcodes.flatMap(wordsOf);
       const known = [...new Set([...townWords, ...postcodeWords, ...nameWords])];

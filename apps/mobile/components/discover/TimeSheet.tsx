@@ -144,7 +144,11 @@ export function TimeSheet({ discovery, onClose }: SearchSheetProps): ReactNode {
           variant="strong"
           tone={asked === null ? 'muted' : 'ink'}
           className="flex-1 text-center"
-          text={`${dayAndDateText(dateOfDay(day))} · ${clockText(minute)}`}
+          text={
+            asked === null
+              ? t('discover.when.any')
+              : `${dayAndDateText(dateOfDay(day))} · ${clockText(minute)}`
+          }
         />
         <IconButton
           icon="plus"

@@ -1,7 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isTab } from '@/lib/screens';
 import { SHADOWS } from '@/lib/theme';
+import { currentScreen, navigator } from '@/stores/navigation';
 import { hideToast, useToast } from '@/stores/toast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,10 +13,13 @@ import { useAnnouncement } from './use-announcement';
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 
+const onNavigation = (notify: () => void): (() => void) => navigator.addListener('state', notify);
+
 /** Shows the toast over the page's title, and leaves Back free beside it. */
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const { top } = useSafeAreaInsets();
+  const hasBack = !isTab(useSyncExternalStore(onNavigation, currentScreen) ?? '');
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -25,7 +30,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="status"
-      className="absolute left-16 right-2"
+      className={`absolute right-2 ${hasBack ? 'left-16' : 'left-2'}`}
       style={{ top: top + 6, pointerEvents: toast?.action ? 'auto' : 'none' }}
     >
       {toast && (

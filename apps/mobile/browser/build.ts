@@ -27,6 +27,8 @@ const { metafile } = await build({
   logLevel: 'error',
   jsx: 'automatic',
   jsxImportSource: 'nativewind',
+  // Also for `require`, which would otherwise bring in react-native-web's slower CommonJS build.
+  mainFields: ['browser', 'module', 'main'],
   alias: { 'react-native': 'react-native-web' },
   resolveExtensions: [...CODE.map((ending) => `.web${ending}`), ...CODE, '.json'],
   loader: { '.js': 'jsx', '.png': 'file', '.wasm': 'file' },

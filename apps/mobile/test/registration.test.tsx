@@ -8,7 +8,7 @@ import { BLANK_VENUE } from '@/lib/venue-form/venue-values';
 import type { RegistrationStep } from '@/lib/venue-form/steps';
 import { useVenueDraft } from '@/stores/venue-draft';
 import { backstage, fillIn, openApp, press, ROME, setAirplaneMode } from './support/app';
-import { interceptNext, loseNextReply } from './support/network';
+import { holdRequests, loseNextReply } from './support/network';
 
 jest.mock('@/components/map/StreetMap', () => ({ StreetMap: jest.fn(() => null) }));
 jest.mock('expo-location');
@@ -131,11 +131,12 @@ test('what is typed after a lost answer to registering goes on in Edit Venue', a
   const owner = await openDraft('preview');
   await screen.findByText('What customers will see');
   loseNextReply('/venues');
-  interceptNext('/me', () => new Promise(() => {}));
+  const releaseProfile = holdRequests('/me');
   await press('Send for approval');
   await screen.findByText(t('common.noAnswer'));
   await fillIn('Contact name (optional)', 'Elena');
   await press('Send for approval');
+  releaseProfile();
   await press('Go on editing');
   await screen.findByDisplayValue('Elena');
   await press('Save');

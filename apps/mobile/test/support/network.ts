@@ -32,6 +32,18 @@ export function interceptNext(path: string, handler: Handler) {
   handlers.push({ path, handler });
 }
 
+/** Every request to the path waits until the returned call. */
+export function holdRequests(path: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  interceptNext(path, async function hold(send) {
+    interceptNext(path, hold);
+    await released;
+    return send();
+  });
+  return release;
+}
+
 /** The server carries the request out, and its reply never arrives. */
 export function loseNextReply(path: string) {
   interceptNext(path, async (send) => {

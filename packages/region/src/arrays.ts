@@ -21,7 +21,11 @@ export function append<Key, Item>(groups: Map<Key, Item[]>, key: Key, added: Ite
   else groups.set(key, [added]);
 }
 
-export function remembered<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
+export function remembered<Key, Value>(
+  known: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  make: () => Value,
+): Value {
   let value = known.get(key);
   if (value === undefined) known.set(key, (value = make()));
   return value;

@@ -26,7 +26,7 @@ import { findWalk } from './walking/router';
 
 const MAX_LOADED_BYTES = 96 * 2 ** 20;
 /** How many times its size on disk each part takes in memory, once it has been used. */
-const GROWTH = { paths: 4, surroundings: 2, addresses: 5, businesses: 8 };
+const GROWTH = { paths: 4, surroundings: 2, addresses: 2, businesses: 8 };
 const ONE_TOWN_METERS = 70_000;
 
 /** A built region. Each part is read from disk when it is used, and throws a `RegionError` if damaged. */

@@ -14,7 +14,7 @@ import type { Slot } from './shelf';
 import type { PackedPaths } from './walking/build-paths';
 
 /** Raise it whenever a file's layout changes. */
-const FORMAT = 5;
+const FORMAT = 6;
 const MANIFEST = 'region.json';
 const BUILD_FOLDER = /^build-[0-9a-f-]{36}$/;
 /** A build under way, with the id of its process. */

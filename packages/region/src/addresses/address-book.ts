@@ -1,5 +1,5 @@
 // A book holds the streets and landmarks whose middle lies in one cell, each whole, and that cell's cafés.
-import type { Business, LatLon } from '@breakfast/contract';
+import type { Business } from '@breakfast/contract';
 import { remembered } from '../arrays';
 import { Spill } from '../build/spill';
 import type { Cell } from '../cells';
@@ -7,33 +7,14 @@ import type { SharedFile } from '../files';
 import { toUnits } from '../segments';
 import { shelve, type Slot } from '../shelf';
 import { WordPacker, type PackedWords } from '../word-packer';
+import { packSites, type PackedSites, type Site, type SiteFacts } from './site-table';
 import { searchTermsOf, spellingsOf, wordsOf } from './words';
 
 /** Cells of 7 km at 45°. */
 export const BOOK_ZOOM = 12;
 
-interface SiteFacts extends LatLon {
-  name: string;
-  precision: 'street' | 'place';
-  /** A station or a district, which is meant more often than what is named after it. */
-  isProminent: boolean;
-  /** Each as its words, parted by spaces. */
-  spellings: string[];
-  /** The main one first. */
-  towns: string[];
-  /** No address on it names a town. */
-  isTownGuessed: boolean;
-  postcodes: string[];
-}
-
 export interface WholeSite extends SiteFacts {
   doors: [label: string, key: string, lon: number, lat: number, town: number][];
-}
-
-/** A street or a landmark. Its doors are those from `firstDoor` up to `endDoor`. */
-export interface Site extends SiteFacts {
-  firstDoor: number;
-  endDoor: number;
 }
 
 export interface HouseNumber {
@@ -44,7 +25,7 @@ export interface HouseNumber {
 }
 
 export interface AddressBook {
-  sites: Site[];
+  sites: PackedSites;
   terms: PackedWords;
   /** Each one once. */
   numbers: HouseNumber[];
@@ -99,7 +80,7 @@ function bookOf(wholeSites: WholeSite[]): AddressBook {
     return Object.assign(facts, { firstDoor, endDoor: doorNumbers.length });
   });
   return {
-    sites,
+    sites: packSites(sites),
     terms: terms.pack(),
     numbers,
     doorNumbers: new Uint32Array(doorNumbers),

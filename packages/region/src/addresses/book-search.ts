@@ -3,10 +3,11 @@ import { item } from '../arrays';
 import { countryAt, countryNames } from '../country';
 import { byCost, MAX_RESULTS } from '../ranked-place';
 import { pointAt } from '../segments';
-import { numberOf, type AddressBook, type Site } from './address-book';
+import { numberOf, type AddressBook } from './address-book';
 import { Candidates } from './candidates';
 import { closestDoor } from './door-numbers';
 import { doorsInTowns, matchSite, type AddressQuery, type SiteMatch } from './match-site';
+import { SiteTable, type Site } from './site-table';
 import { Wordbook, type CommonWords } from './site-words';
 import { TYPO_COST } from './word-match';
 import { isNumber, wordsOf } from './words';
@@ -39,16 +40,20 @@ export class BookSearch {
     private readonly book: AddressBook,
     commonWords: CommonWords,
   ) {
-    const { sites } = book;
+    const sites = new SiteTable(book.sites);
     // The first and the last lie at opposite edges, which a border may part.
+    const edges = sites.size === 0 ? [] : [0, sites.size - 1];
     const countries = new Set(
-      [sites[0], sites.at(-1)].flatMap((site) => (site && countryAt(site)) ?? []),
+      edges.flatMap((id) => countryAt(pointAt(book.sites.points, id)) ?? []),
     );
     this.countryWords = [...countries].flatMap(countryNames).flatMap(wordsOf);
     this.wordbook = new Wordbook(commonWords);
-    const towns = new Set(sites.flatMap((site) => site.towns));
-    const townWords = [...towns].flatMap((town) => this.wordbook.ofTown(town));
-    this.candidates = new Candidates(book, new Set([...this.countryWords, ...townWords]));
+    const townWords = book.sites.towns.flatMap((town) => this.wordbook.ofTown(town));
+    this.candidates = new Candidates(
+      sites,
+      book.terms,
+      new Set([...this.countryWords, ...townWords]),
+    );
   }
 
   /** Only what costs at most `limit`. */

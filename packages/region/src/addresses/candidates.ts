@@ -1,6 +1,8 @@
 import type { LatLon } from '@breakfast/contract';
+import { pointAt } from '../segments';
 import { WordIndex } from '../word-index';
-import type { AddressBook, Site } from './address-book';
+import type { PackedWords } from '../word-packer';
+import type { Site, SiteTable } from './site-table';
 import { isNumber, searchTermsOf } from './words';
 
 const MIN_CANDIDATES = 10;
@@ -10,7 +12,7 @@ const MIN_SHARE = 0.3;
 const WEIGHTS = { exact: 1, loose: 0.7, looser: 0.5, local: 0.3 };
 
 interface Leader {
-  site: Site;
+  id: number;
   merit: number;
 }
 
@@ -23,7 +25,6 @@ export interface Shortlist {
 
 /** Finds the sites that share the most and the rarest words with a query, however they are mistyped. */
 export class Candidates {
-  private readonly sites: Site[];
   private readonly terms: WordIndex;
   /** Streets with many doors are asked for most. */
   private readonly popularity: Float64Array;
@@ -35,17 +36,16 @@ export class Candidates {
 
   /** `localWords` name the book's towns and country, which say little at the end of an address. */
   constructor(
-    { sites, terms }: AddressBook,
+    private readonly sites: SiteTable,
+    terms: PackedWords,
     private readonly localWords: Set<string>,
   ) {
-    this.sites = sites;
     this.terms = new WordIndex(terms);
-    this.popularity = Float64Array.from(
-      sites,
-      ({ firstDoor, endDoor }) => 1 + Math.log1p(endDoor - firstDoor) / 8,
+    this.popularity = new Float64Array(sites.packed.doorCounts).map(
+      (doors) => 1 + Math.log1p(doors) / 8,
     );
-    this.scores = new Float64Array(sites.length);
-    this.lastTerms = new Uint8Array(sites.length);
+    this.scores = new Float64Array(sites.size);
+    this.lastTerms = new Uint8Array(sites.size);
   }
 
   /** Whether each word could be one of the map's, or its beginning. */
@@ -108,20 +108,20 @@ export class Candidates {
     for (const id of this.scored) {
       const score = (scores[id] as number) * (popularity[id] as number);
       if (score <= least) continue;
-      const site = sites[id] as Site;
+      const { lat, lon } = pointAt(sites.packed.points, id);
       // Among equals, the nearest comes first.
-      const merit = score - (Math.abs(site.lat - near.lat) + Math.abs(site.lon - near.lon)) / 100;
+      const merit = score - (Math.abs(lat - near.lat) + Math.abs(lon - near.lon)) / 100;
       if (merit <= least) continue;
       let rank = Math.min(leaders.length, MAX_CANDIDATES - 1);
       for (; rank > 0 && (leaders[rank - 1] as Leader).merit < merit; rank--) {
         leaders[rank] = leaders[rank - 1] as Leader;
       }
-      leaders[rank] = { site, merit };
+      leaders[rank] = { id, merit };
       least = leaders[MAX_CANDIDATES - 1]?.merit ?? least;
     }
     const enough = (leaders[0]?.merit ?? 0) * MIN_SHARE;
     const likelyCount = leaders.findLastIndex(({ merit }) => merit >= enough) + 1;
-    const ranked = leaders.map(({ site }) => site);
+    const ranked = leaders.map(({ id }) => sites.at(id));
     return {
       likely: ranked.slice(0, likelyCount),
       unlikely: ranked.slice(likelyCount, MIN_CANDIDATES),

@@ -1,5 +1,6 @@
 import { leastBy } from '../arrays';
-import { numberOf, type AddressBook, type HouseNumber, type Site } from './address-book';
+import { numberOf, type AddressBook, type HouseNumber } from './address-book';
+import type { Site } from './site-table';
 
 const RANGE = /^(\d+) ?[-–] ?(\d+)$/;
 /** Two numbers further apart are a house and a flat in it. */

@@ -1,4 +1,5 @@
-import type { AddressBook, Site } from './address-book';
+import type { AddressBook } from './address-book';
+import type { Site } from './site-table';
 import { align, STRAY_COST, type Alignment } from './align';
 import { doorsOf, findDoors } from './door-numbers';
 import { findMatches } from './matches';

@@ -1,5 +1,5 @@
 import { leastBy, remembered } from '../arrays';
-import type { Site } from './address-book';
+import type { Site } from './site-table';
 import { isNumber, partsOf, runsOf, spellingsOf, wordsOf } from './words';
 
 export interface Name {
@@ -36,9 +36,9 @@ function keysOf(town: string): string[] {
   );
 }
 
-/** Works out each site's words when it is first a candidate, and keeps them. */
+/** Works out each site's words when it is first a candidate, and keeps them as long as the site. */
 export class Wordbook {
-  private readonly bySite = new Map<Site, SiteWords>();
+  private readonly bySite = new WeakMap<Site, SiteWords>();
   private readonly keysByTown = new Map<string, string[]>();
   private readonly byTown = new Map<string, string[]>();
 

@@ -4,12 +4,14 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { fetchBeforeImports, urlOf, withImports } from './chunks';
+import { LOADER, toClassicScript, writeLoader } from './classic-scripts';
 import { BASE, DIST, PROJECT } from './folders';
 import { writeInstallFiles } from './install-files';
 import { libraryStyles, subsetFonts, tailwind, worklets } from './plugins';
 import { writeServiceWorker } from './service-worker';
 
 const CODE = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
+const TARGET = ['es2022', 'safari16'];
 
 await rm(DIST, { recursive: true, force: true });
 const { metafile } = await build({
@@ -21,7 +23,7 @@ const { metafile } = await build({
   bundle: true,
   splitting: true,
   format: 'esm',
-  target: ['es2022', 'safari16'],
+  target: TARGET,
   minify: true,
   metafile: true,
   logLevel: 'error',
@@ -50,16 +52,19 @@ const fonts = outputs.map(([file]) => file).filter((file) => file.endsWith('.wof
 
 for (const [file] of outputs.filter(([name]) => name.endsWith('.js'))) {
   const code = await readFile(join(PROJECT, file), 'utf8');
-  await writeFile(join(PROJECT, file), fetchBeforeImports(metafile, file, code));
+  const script = await toClassicScript(fetchBeforeImports(metafile, file, code), TARGET);
+  await writeFile(join(PROJECT, file), script);
 }
+await writeLoader();
 
 // Named in the page, the entry's imports and the fonts come with it and not one after the other.
 const head = [
   `<link rel="stylesheet" href="${urlOf(cssBundle)}" />`,
-  `<script type="module" src="${urlOf(entry)}"></script>`,
+  `<script defer src="${urlOf(LOADER)}"></script>`,
+  `<script type="systemjs-module" src="${urlOf(entry)}"></script>`,
   ...withImports(metafile, [entry])
-    .filter((file) => file !== entry && file.endsWith('.js'))
-    .map((file) => `<link rel="modulepreload" href="${urlOf(file)}" />`),
+    .filter((file) => file.endsWith('.js'))
+    .map((file) => `<link rel="preload" as="script" href="${urlOf(file)}" />`),
   ...fonts.map((file) => `<link rel="preload" as="font" crossorigin href="${urlOf(file)}" />`),
 ];
 const page = await readFile(join(PROJECT, 'browser/index.html'), 'utf8');

@@ -3,6 +3,7 @@ import type { Metafile } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { CUSTOMER_AREAS } from '../lib/screens';
 import { withImports } from './chunks';
+import { LOADER } from './classic-scripts';
 import { BASE, DIST } from './folders';
 
 /** Keeps the customer's screens from the first visit, and other files once they are used. No API answer. */
@@ -11,7 +12,9 @@ export async function writeServiceWorker(metafile: Metafile): Promise<void> {
   const entries = Object.entries(metafile.outputs)
     .filter(([, { entryPoint = '' }]) => sources.includes(entryPoint))
     .map(([file]) => file);
-  const kept = withImports(metafile, entries).map((file) => file.replace(/^dist\//, ''));
+  const kept = [LOADER, ...withImports(metafile, entries)].map((file) =>
+    file.replace(/^dist\//, ''),
+  );
 
   await generateSW({
     swDest: join(DIST, 'service-worker.js'),

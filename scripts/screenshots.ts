@@ -16,6 +16,8 @@ import { SCREEN, writeStrip } from './screenshot-strip';
 
 const FOLDER = 'docs/screenshots';
 const SETTLE_MS = 1500;
+// The demo's own venue is at the centre, and its walk should be worth a picture.
+const WALK_DEGREES = 0.002;
 
 interface Session {
   token: string;
@@ -65,7 +67,7 @@ try {
       deviceScaleFactor: 2,
       locale: 'en-GB',
       timezoneId: venue.timeZone,
-      geolocation: { latitude: region.lat, longitude: region.lon },
+      geolocation: { latitude: region.lat - WALK_DEGREES, longitude: region.lon + WALK_DEGREES },
       permissions: ['geolocation', 'camera'],
       storageState: { cookies: [], origins: [{ origin: url, localStorage: [saved] }] },
     });
@@ -74,7 +76,12 @@ try {
     return page;
   }
 
-  const phone = await open('/discover', customer);
+  // Once seen, the demo's news puts no banner over the pictures.
+  const phone = await open('/wallet', customer);
+  await picture(phone, 'History');
+  await press(phone, 'Inbox', 'tab');
+  await picture(phone, venue.name);
+  await phone.goto(`${url}/app/discover`);
   await phone.getByRole('checkbox', { name: 'Vegan', checked: true }).waitFor();
   const list = await picture(phone, venue.name);
   await press(phone, /^Filters/);

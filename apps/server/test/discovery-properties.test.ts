@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  bruteForce,
-  searchNear,
-  venueNear,
-  withTiesAsSets,
-} from '../../../packages/contract/test/brute-force';
+import { bruteForce, withTiesAsSets } from '../../../packages/contract/test/brute-force';
+import { searchNear, venueNear } from '../../../packages/contract/test/generators';
 import type { Handle } from '../src/db/handle';
 import { lastingSummary } from '../src/discovery/summary';
 import { newId } from '../src/random';

@@ -9,7 +9,8 @@ import {
   TRAIT_COUNT,
   typedWords,
 } from '../src';
-import { bruteForce, searchNear, venueNear, withTiesAsSets } from './brute-force';
+import { bruteForce, withTiesAsSets } from './brute-force';
+import { searchNear, venueNear } from './generators';
 
 const MILAN = { lat: 45.4642, lon: 9.19 };
 

@@ -9,7 +9,8 @@ import {
   withSpecialDay,
 } from '../src';
 import { check, specialDaysSchema } from '../src/schemas';
-import { anyMoment, anyOpening, isOpenThen, wallClock } from './brute-force';
+import { isOpenThen, wallClock } from './brute-force';
+import { anyMoment, anyOpening } from './generators';
 
 const HALF_HOUR = 30 * 60_000;
 const MORNINGS = [1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '07:00', close: '12:00' }));

@@ -12,7 +12,13 @@ import { useProductDrafts } from '@/stores/product-draft';
 import { clearSavedStores, clearStoresInMemory } from '@/stores/saved-store';
 import { backstage, fillIn, openApp, press, type Merchant, type Person } from './support/app';
 import { files, origins } from './support/files';
-import { interceptNext, loseNextReply, requestsTo, stopNextRequest } from './support/network';
+import {
+  holdRequests,
+  interceptNext,
+  loseNextReply,
+  requestsTo,
+  stopNextRequest,
+} from './support/network';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -286,9 +292,7 @@ test('the Venue tab shows a photo on its way, and counts it though the venue can
   const owner = await backstage.merchant();
   await openApp('/my-venue', owner);
   await press(/^Add photos/);
-  let arrive = () => {};
-  const held = new Promise<void>((resolve) => (arrive = resolve));
-  interceptNext('/photos', (send) => held.then(send));
+  const arrive = holdRequests('/photos');
   await choose('file:///small.png');
   await press('Back');
   await screen.findByText('0 of 20');

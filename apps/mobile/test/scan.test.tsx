@@ -3,7 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 import { AppState, Linking, Share } from 'react-native';
 import { amountsOf, award, setCounter } from '../../../e2e/support/counter';
 import { backstage, fillIn, openApp, press, setAirplaneMode } from './support/app';
-import { interceptNext, loseNextReply, requestsTo } from './support/network';
+import { holdRequests, loseNextReply, requestsTo } from './support/network';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const mockCamera = { permission: GRANTED, ask: jest.fn(async () => mockCamera.permission) };
@@ -155,9 +155,7 @@ test('another amount is checked, and the next customer starts from the presets',
 
 test('a slow answer leaves the next customer’s sheet open', async () => {
   const { owner, alba, bruno } = await setCounter(backstage);
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  interceptNext('/awards', (send) => held.then(send));
+  const release = holdRequests('/awards');
   await openApp('/scan', owner);
   await hold(alba.publicCode);
   await press('Give 10 points');
@@ -250,10 +248,8 @@ test('a phone pairs from the raw text of the QR code, and shares a newcomer’s 
 
 test('a newcomer’s link that is slow holds up nobody, and is cancelled when it comes', async () => {
   const { owner, alba } = await setCounter(backstage);
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
   await openApp('/scan', owner);
-  interceptNext('/point-links', (send) => held.then(send));
+  const release = holdRequests('/point-links');
   await press('Not on the app yet?');
   await waitFor(() => expect(requestsTo('/point-links')).toHaveLength(1));
   await press('Close');

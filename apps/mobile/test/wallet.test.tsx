@@ -6,7 +6,13 @@ import { COLORS } from '@/lib/theme';
 import { useSettings } from '@/stores/settings';
 import { addReward, amountsOf, award, setCounter } from '../../../e2e/support/counter';
 import { backstage, fillIn, openApp, press, setAirplaneMode, type Person } from './support/app';
-import { interceptNext, loseNextReply, requestsTo, stopNextRequest } from './support/network';
+import {
+  holdRequests,
+  interceptNext,
+  loseNextReply,
+  requestsTo,
+  stopNextRequest,
+} from './support/network';
 
 jest.mock('expo-haptics');
 
@@ -53,10 +59,8 @@ describe('My Code', () => {
 
     const { alba, cornetto } = await setCounter(backstage, 20);
     const { code } = (await alba.post('/redemptions', { rewardId: cornetto.id })).redemption;
-    let release = () => {};
-    const held = new Promise<void>((resolve) => (release = resolve));
     // The wallet's answer has the code too, and the first cursor would ask for both again.
-    for (const path of [code, '/wallet', '/push']) interceptNext(path, (send) => held.then(send));
+    const release = holdRequests(code, '/wallet', '/push');
     await openApp(`/redemption/${code}`, alba);
     await screen.findByRole('heading', { name: 'Your reward' });
     expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();

@@ -32,15 +32,16 @@ export function interceptNext(path: string, handler: Handler) {
   handlers.push({ path, handler });
 }
 
-/** Every request to the path waits until the returned call. */
-export function holdRequests(path: string) {
+/** Every request to the paths waits until the returned call. */
+export function holdRequests(...paths: string[]) {
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
-  interceptNext(path, async function hold(send) {
-    interceptNext(path, hold);
-    await released;
-    return send();
-  });
+  for (const path of paths)
+    interceptNext(path, async function hold(send) {
+      interceptNext(path, hold);
+      await released;
+      return send();
+    });
   return release;
 }
 

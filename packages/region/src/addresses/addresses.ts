@@ -122,10 +122,11 @@ export class Addresses {
     const located = all.filter(
       (finding) => isLocated(finding) && finding.match.strays.length === 0,
     );
-    const isDecided = least(located) <= least(all) + FAR_COST;
+    const leastLocated = least(located);
+    const isDecided = leastLocated <= least(all) + FAR_COST;
     // "Stazione di Bolzano" has the typed town within its own name, and is there as much as the others.
     const fitsBetterThere = ({ match, town }: Finding): boolean =>
-      match.cost < least(located) && located.some((other) => other.town === town);
+      match.cost < leastLocated && located.some((other) => other.town === town);
     const findings = isDecided ? [...all.filter(fitsBetterThere), ...located] : all;
     const kmTo = ({ point }: Finding): number => distanceKm(near ?? this.sources.centre, point);
     const hasNearby =

@@ -19,7 +19,7 @@ export function withImports({ outputs }: Metafile, files: string[]): string[] {
 const FETCH_WHOLE = 'u=>fetch(u).then(r=>r.ok?r.blob():Promise.reject(Error(u)))';
 
 /**
- * A browser never repeats an import that failed, so a map that was opened offline would stay away
+ * SystemJS never repeats an import that failed, so a map that was opened offline would stay away
  * until a reload. Each import therefore waits until all its files are in the cache, fetched side by side.
  */
 export function fetchBeforeImports(metafile: Metafile, file: string, code: string): string {

@@ -69,7 +69,7 @@ export function unpackSite({ records, starts }: PackedSites, id: number): Site {
   return Object.fromEntries(entries) as Pick<Site, (typeof FIELDS)[number]>;
 }
 
-/** Unpacks sites as they are asked for, and keeps the latest. */
+/** Unpacks sites as they are asked for, and lets them all go once there are too many. */
 export class SiteTable {
   private readonly kept = new Map<number, Site>();
 
